@@ -1,0 +1,4 @@
+export interface TempoSource {
+  /** Beats a minute, or `null` when nothing is playing. */
+  currentTempo(): Promise<number | null>;
+}

@@ -1,0 +1,74 @@
+import type { AlertState } from '~/lib/alert/state';
+import type { FallEvent, FallOutcome, Run, RunRecord, TrackOverview, Turn } from '~/model/run';
+import type { Session } from '~/model/session';
+
+/** One local day of the owner's finished runs: no lessons. */
+export interface DayTotals {
+  day: number;
+  /** `null` when no run of the day has a score. */
+  avgScore: number | null;
+  turnsPerRun: number;
+  /** `null` when the day has only indoor runs. */
+  maxSpeedMs: number | null;
+}
+
+/** All that Run Summary draws, at a size that does not grow with the run. */
+export interface RunOverview extends TrackOverview {
+  run: Run;
+  falls: FallEvent[];
+}
+
+export interface RunPage {
+  /** Newest first. */
+  runs: Run[];
+  /** Whether older runs exist. */
+  more: boolean;
+  /** How many stored summaries could not be read. */
+  damaged: number;
+}
+
+/**
+ * Stored runs and sessions. Calls take effect in the order made. A failed write rejects and leaves
+ * what was stored whole. A read of a damaged record rejects with `DamagedRecordError`.
+ */
+export interface Archive {
+  /** Migrates, clears up after a kill, and ends each run left recording. Resolves to those runs. */
+  open(): Promise<Run[]>;
+
+  /**
+   * Keeps a run that is still recording, at a cost that does not grow with it. The first
+   * `settled.points` points and `settled.turns` turns will not change in later checkpoints.
+   * `record.run` is the run as it would be if it ended now, so its state is `finished` or
+   * `discarded`. It stays out of every list until `save`, or until the next launch's `open`.
+   */
+  checkpoint(record: RunRecord, settled: { points: number; turns: number }): Promise<void>;
+  /**
+   * Stores an ended run, whole or not at all, in place of any with its id. It joins its session
+   * and the day's count. A discarded run is kept only when it has a fall.
+   */
+  save(record: RunRecord): Promise<void>;
+  setFallOutcome(runId: string, fallId: string, outcome: FallOutcome): Promise<void>;
+  remove(id: string): Promise<void>;
+  /** Removes everything in the store. */
+  clear(): Promise<void>;
+
+  has(id: string): Promise<boolean>;
+  read(id: string): Promise<RunRecord>;
+  overview(id: string): Promise<RunOverview>;
+  turns(id: string, from: number, count: number): Promise<Turn[]>;
+  /** The newest `count` runs; `Infinity` gives all. */
+  newest(count: number): Promise<RunPage>;
+  /** The owner's newest run with a score. */
+  lastScored(): Promise<Run | null>;
+  /** Oldest first, from `firstDay` on. */
+  days(firstDay: number): Promise<DayTotals[]>;
+  /** Runs counted toward the limit on a local day, deleted ones included. */
+  countedOn(day: number): Promise<number>;
+
+  saveSession(session: Omit<Session, 'runIds'>): Promise<void>;
+  session(id: string): Promise<{ session: Session; runs: Run[] } | null>;
+
+  /** The alert to bring back after a kill. */
+  saveAlert(alert: AlertState | null): Promise<void>;
+  alert(): Promise<AlertState | null>;
+}

@@ -1,0 +1,21 @@
+// Everything that differs between the free tier and Pro. Fall detection does not.
+import type { SubscoreName } from '~/model/run';
+import type { CoachTip } from '~/model/tip';
+
+export const FREE_RUNS_PER_DAY = 3;
+
+export function runsLeft(pro: boolean, runsToday: number): number {
+  return pro ? Infinity : Math.max(0, FREE_RUNS_PER_DAY - runsToday);
+}
+
+export function showsSubscore(pro: boolean, name: SubscoreName): boolean {
+  return pro || name === 'edgeControl' || name === 'turnQuality';
+}
+
+export function givesTip(pro: boolean, tip: CoachTip): boolean {
+  return pro || tip.level === 'basic';
+}
+
+export function allowsExport(pro: boolean, what: { json: boolean; allRuns: boolean }): boolean {
+  return pro || !(what.json || what.allRuns);
+}
