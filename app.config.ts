@@ -1,0 +1,78 @@
+import type { ExpoConfig } from 'expo/config';
+
+import english from './assets/permissions/en.json';
+
+const APP_ID = 'app.offlineskicoach';
+const BRAND_COLOUR = '#B8430B';
+const LANGUAGES = ['en', 'de', 'fr', 'it'];
+
+/** Asked for by Expo's template or by a library, and used by nothing in the app. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_BACKGROUND_LOCATION',
+  'android.permission.ACTIVITY_RECOGNITION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+const config: ExpoConfig = {
+  name: 'Ski Coach',
+  slug: 'offline-ski-coach',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  locales: Object.fromEntries(LANGUAGES.map(code => [code, `./assets/permissions/${code}.json`])),
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { UIBackgroundModes: ['audio'], RCTAsyncStorageExcludeFromBackup: true },
+    // Lets the fall notification through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_COLOUR,
+    },
+    allowBackup: false,
+    // expo-task-manager hands each fix over as a persisted job, and crashes without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: UNUSED_PERMISSIONS,
+  },
+  web: { output: 'single', favicon: './assets/images/favicon.png' },
+  plugins: [
+    // Mods run last to first, so this one sees what the others have added.
+    './plugins/withPrivacy',
+    './plugins/withStorageCap',
+    './plugins/withVoiceInstaller',
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash.png', imageWidth: 160, backgroundColor: BRAND_COLOUR },
+    ],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-notifications', { icon: './assets/images/notification.png', color: BRAND_COLOUR }],
+    ['expo-sensors', { motionPermission: english.ios.NSMotionUsageDescription }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: english.ios.NSMotionUsageDescription,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+  ],
+};
+
+export default config;
