@@ -1,0 +1,98 @@
+// What a simulation is told to do.
+
+/** Mistakes that a coach would name. Each changes one thing about otherwise clean turns. */
+export type Fault =
+  | 'weakLeft'
+  | 'weakRight'
+  | 'lateEdging'
+  | 'unsteadyEdge'
+  | 'zShaped'
+  | 'unfinished'
+  | 'traverses'
+  | 'unevenCadence'
+  | 'runaway'
+  | 'noisyBody';
+
+export interface Technique {
+  /** The greatest lean in a turn. With the speed, it sets how tightly the path bends. */
+  leanDeg: number;
+  /** One turn, left or right. */
+  turnS: number;
+  speedMs: number;
+  /** How much further across the slope than the path the skis point when a turn ends. */
+  skidDeg: number;
+}
+
+/** How steeply the path descends: `dropM` over the whole segment, or else `slopeDeg`. */
+export interface Gradient {
+  slopeDeg?: number;
+  dropM?: number;
+}
+
+/** Linked turns, the first to the left. What is not given is a carver's. */
+export type Ski = Partial<Technique> &
+  Gradient & { kind: 'ski'; faults?: readonly Fault[]; moguls?: boolean } & (
+    { turns: number } | { seconds: number }
+  );
+
+export interface Lift {
+  kind: 'lift';
+  /** The whole ride, halts included. */
+  seconds: number;
+  riseM: number;
+  speedMs?: number;
+  /** False for a drag lift or a gondola. */
+  seated?: boolean;
+  halts?: readonly { atS: number; seconds: number }[];
+}
+
+/** Ends on the ground and at rest. Follow it with `lie` to stay down. */
+export interface Fall {
+  kind: 'fall';
+  peakG?: number;
+  tumbleS?: number;
+  /** By default, as long as the snow takes to stop the skier. */
+  slideS?: number;
+}
+
+/** A segment takes its first moments to reach its speed and posture. `seconds` may be infinite. */
+export type Segment =
+  | Ski
+  | Lift
+  | Fall
+  | ({ kind: 'straight'; seconds: number; speedMs: number } & Gradient)
+  | { kind: 'stand' | 'walk' | 'lie'; seconds: number }
+  /** Drops onto a seat with a bump, and stays. */
+  | { kind: 'sit'; seconds: number; peakG?: number }
+  | { kind: 'jump'; airS?: number; peakG?: number };
+
+/** The phone against the body. At zero it lies flat: x forward, y left, z up. */
+export interface Orientation {
+  yawDeg: number;
+  pitchDeg: number;
+  rollDeg: number;
+}
+
+export interface Place {
+  lat: number;
+  lon: number;
+  altM: number;
+}
+
+export interface Script {
+  segments: Iterable<Segment>;
+  startT?: number;
+  seed?: number;
+  origin?: Place;
+  /** The weather: pressure at the origin. By default, the standard atmosphere's. */
+  originHpa?: number;
+  phone?: Orientation;
+  /** The phone slips to another orientation in the pocket. */
+  shift?: { atS: number; to: Orientation };
+  /** In Hz; 0 leaves a stream out. */
+  rates?: { accel?: number; gyro?: number; baro?: number; fix?: number };
+  /** `speed: false` is a receiver that gives positions only. */
+  gps?: { noiseM?: number; speed?: boolean };
+  /** Scales the body's shaking and the sensors' noise; 0 gives ideal readings. */
+  noise?: number;
+}

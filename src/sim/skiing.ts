@@ -1,0 +1,103 @@
+import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
+import { CHANNEL, type Noise } from './noise';
+import { type Move, SHAKE_G_PER_MS, steepness } from './pose';
+import type { Fault, Ski, Technique } from './script';
+
+/** Leans and turn times are those measured on real legs. */
+export const TECHNIQUES = {
+  snowplough: { leanDeg: 10, turnS: 6.5, speedMs: 3.5, skidDeg: 5 },
+  skidded: { leanDeg: 25, turnS: 2.3, speedMs: 7, skidDeg: 20 },
+  carved: { leanDeg: 35, turnS: 2.3, speedMs: 9, skidDeg: 10 },
+} as const satisfies Record<string, Technique>;
+
+/** The mean of `edging` over a turn. */
+const MEAN_EDGING = 0.74;
+const MAX_SWING = 150 * RAD_PER_DEG;
+/** Speed ebbs and flows by this share within a turn. */
+const SURGE = 0.04;
+const MOGUL = { hz: 1.3, heaveMs: 0.8, pitch: 8 * RAD_PER_DEG, shake: 1.5 };
+
+const WEAK_LEAN = 0.55;
+/** Raising the phase to this power moves the greatest lean to the last quarter. */
+const LATE_POWER = 2.6;
+const UNSTEADY = { hz: 4.3, share: 0.3 };
+/** A Z-shaped turn does most of its turning in its first part. */
+const PIVOT = { part: 0.3, share: 0.8 };
+const UNFINISHED_SWING = 0.35;
+/** The straight after each turn, as a share of the turn's time. */
+const TRAVERSE_SHARE = 0.9;
+const UNEVEN_SHARE = 0.45;
+const RUNAWAY = { gainMs2: 0.35, topMs: 33 };
+const NOISY = { shake: 2, hz: 3.1, pitch: 9 * RAD_PER_DEG };
+
+/** How much of a round turn is done at phase `u`. */
+const turned = (u: number) => (u >= 1 ? 1 : (1 - Math.cos(Math.PI * u)) / 2);
+/** The lean at phase `u`, as a share of the greatest: on early, and held. */
+const edging = (u: number) => (Math.sin(Math.PI * u) + 0.1 * Math.sin(3 * Math.PI * u)) / 0.9;
+
+/** When each turn starts, and when the last one ends. */
+function turnStarts(ski: Ski, cycleS: number, uneven: boolean, noise: Noise): number[] {
+  const count = 'turns' in ski ? ski.turns : Math.max(1, Math.round(ski.seconds / cycleS));
+  const starts = [0];
+  for (let i = 0; i < count; i++) {
+    const stretch = uneven ? Math.tanh(2 * noise.white(CHANNEL.cadence, i)) * UNEVEN_SHARE : 0;
+    starts.push(starts[i]! + cycleS * (1 + stretch));
+  }
+  return 'turns' in ski ? starts : starts.map(s => (s * ski.seconds) / starts[count]!);
+}
+
+export function skiing(ski: Ski, noise: Noise): Move {
+  const { leanDeg, turnS, speedMs, skidDeg } = { ...TECHNIQUES.carved, ...ski };
+  const has = (fault: Fault) => ski.faults?.includes(fault) ?? false;
+  const [late, unsteady, zShaped] = [has('lateEdging'), has('unsteadyEdge'), has('zShaped')];
+  const [runaway, noisy] = [has('runaway'), has('noisyBody')];
+  const cycle = has('traverses') ? 1 + TRAVERSE_SHARE : 1;
+  const starts = turnStarts(ski, turnS * cycle, has('unevenCadence'), noise);
+  const last = starts.length - 2;
+  const seconds = starts[last + 1]!;
+
+  const lean = leanDeg * RAD_PER_DEG;
+  const leftLean = has('weakLeft') ? lean * WEAK_LEAN : lean;
+  const rightLean = has('weakRight') ? lean * WEAK_LEAN : lean;
+  // A balanced skier's path bends at g tan(lean) / speed.
+  const balancedSwing = ((GRAVITY_MS2 * Math.tan(lean)) / speedMs) * MEAN_EDGING * turnS;
+  const finish = has('unfinished') ? UNFINISHED_SWING : 1;
+  const swing = Math.min(MAX_SWING, balancedSwing) * finish;
+  const skid = skidDeg * RAD_PER_DEG * finish;
+  const descent = steepness(ski, speedMs * seconds);
+  const shake = SHAKE_G_PER_MS * (noisy ? NOISY.shake : 1) * (ski.moguls ? MOGUL.shake : 1);
+
+  let turn = 0;
+  return {
+    seconds,
+    shape(s, pose) {
+      while (turn < last && s >= starts[turn + 1]!) turn++;
+      while (turn > 0 && s < starts[turn]!) turn--;
+      const u = Math.min(1, (cycle * (s - starts[turn]!)) / (starts[turn + 1]! - starts[turn]!));
+      const left = turn % 2 === 0;
+      const side = left ? 1 : -1;
+
+      const path = turned(u);
+      const skis = zShaped ? path + PIVOT.share * (turned(u / PIVOT.part) - path) : path;
+      const skidBefore = turn === 0 ? 0 : skid;
+      const skidAfter = turn === last ? 0 : skid;
+      pose.yaw +=
+        (left ? 0 : swing) + side * (skis * (swing + skidBefore + skidAfter) - skidBefore);
+      pose.course += (left ? 0 : swing) + side * path * swing;
+
+      pose.roll = (left ? -leftLean : rightLean) * edging(late ? u ** LATE_POWER : u);
+      if (unsteady) pose.roll *= 1 + UNSTEADY.share * noise.smooth(CHANNEL.edge, s * UNSTEADY.hz);
+      if (noisy) pose.pitch = NOISY.pitch * noise.smooth(CHANNEL.sway, s * NOISY.hz);
+
+      const held = runaway ? Math.min(RUNAWAY.topMs, speedMs + RUNAWAY.gainMs2 * s) : speedMs;
+      pose.speedMs = held * (1 + SURGE * Math.sin(2 * Math.PI * u));
+      pose.climbMs = -descent * pose.speedMs;
+      pose.shakeG = shake * held;
+      if (ski.moguls) {
+        const bump = Math.sin(2 * Math.PI * MOGUL.hz * s);
+        pose.climbMs += MOGUL.heaveMs * bump;
+        pose.pitch -= MOGUL.pitch * bump;
+      }
+    },
+  };
+}
