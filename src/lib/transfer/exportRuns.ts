@@ -1,0 +1,127 @@
+import { ROWS_PER_CHUNK } from '~/formats/chunks';
+import { EXCEL, RFC_4180 } from '~/formats/csvDialect';
+import { FileError } from '~/formats/errors';
+import { type ExportFormat, exportRun, hasPositions } from '~/formats/export';
+import { summaryChunks, type SummaryRow } from '~/formats/summaryCsv';
+import { fileStamp } from '~/formats/timeText';
+import { ZipWriter } from '~/formats/zipWriter';
+import type { Files } from '~/lib/ports/files';
+import { DamagedRecordError } from '~/lib/storage/errors';
+import type { Archive } from '~/lib/storage/types';
+import type { Run, RunRecord } from '~/model/run';
+import type { Session } from '~/model/session';
+
+import { orFail, part, type Step } from './job';
+import { shareFile } from './shareFile';
+
+export interface TransferParts {
+  archive: Archive;
+  files: Files;
+  utcOffsetMin: (t: number) => number;
+}
+
+/** `null` in place of a record that is damaged. Any other failure ends the export. */
+async function unlessDamaged<T>(read: Promise<T>): Promise<T | null> {
+  try {
+    return await read;
+  } catch (error) {
+    if (error instanceof DamagedRecordError) return null;
+    throw new FileError('export', 'damagedRun');
+  }
+}
+
+/** Reads each session once, however many runs it has. */
+function sessionReader(archive: Archive): (run: Run) => Promise<Session | null> {
+  const known = new Map<string, Session | null>();
+  return async ({ sessionId }) => {
+    if (sessionId === null) return null;
+    if (!known.has(sessionId)) {
+      known.set(sessionId, (await unlessDamaged(archive.session(sessionId)))?.session ?? null);
+    }
+    return known.get(sessionId) ?? null;
+  };
+}
+
+/** Gives the names `run-….csv`, `run-…-2.csv` and so on to runs of the same minute. */
+function distinctNames(): (name: string) => string {
+  const uses = new Map<string, number>();
+  return name => {
+    const use = (uses.get(name) ?? 0) + 1;
+    uses.set(name, use);
+    return use === 1 ? name : name.replace('.', `-${use}.`);
+  };
+}
+
+/** Passes a run's chunks on, counting them for the progress bar. */
+async function write(
+  chunks: Iterable<string>,
+  rows: number,
+  append: (chunk: string) => Promise<void>,
+  step: Step,
+): Promise<void> {
+  let written = 0;
+  for (const chunk of chunks) {
+    await append(chunk);
+    written += ROWS_PER_CHUNK;
+    await step(Math.min(1, written / (rows + ROWS_PER_CHUNK)));
+  }
+}
+
+export async function exportOne(
+  { archive, files }: TransferParts,
+  id: string,
+  format: ExportFormat,
+  step: Step,
+): Promise<void> {
+  const record = await orFail('export', 'damagedRun', () => archive.read(id));
+  const file = exportRun(record, await sessionReader(archive)(record.run), format);
+  await shareFile(files, file, async append => {
+    await write(file.chunks, record.points.length, append, step);
+    await step(1);
+  });
+}
+
+/** A run without positions goes into a GPX zip as CSV, so that the zip still holds every run. */
+function formatFor({ points }: RunRecord, format: ExportFormat): ExportFormat {
+  return format === 'gpx' && !hasPositions(points) ? 'csv' : format;
+}
+
+/** Resolves to the number of damaged runs left out. */
+export async function exportAll(
+  { archive, files, utcOffsetMin }: TransferParts,
+  format: ExportFormat,
+  step: Step,
+): Promise<number> {
+  const { runs, damaged } = await orFail('export', 'damagedRun', () => archive.newest(Infinity));
+  if (runs.length === 0) throw new FileError('export', damaged > 0 ? 'damagedRun' : 'noRuns');
+  const now = Date.now();
+  const name = `ski-runs-${fileStamp(now, utcOffsetMin(now))}.zip`;
+
+  return shareFile(files, { name, mimeType: 'application/zip' }, async append => {
+    const zip = new ZipWriter(append);
+    const sessionOf = sessionReader(archive);
+    const distinct = distinctNames();
+    const rows: SummaryRow[] = [];
+    const parts = runs.length + 1;
+
+    for (const run of [...runs].reverse()) {
+      const record = await unlessDamaged(archive.read(run.id));
+      const session = await sessionOf(run);
+      let file = null;
+      if (record) {
+        const exported = exportRun(record, session, formatFor(record, format));
+        file = distinct(exported.name);
+        const stepOfRun = part(step, rows.length, parts);
+        await zip.add(file, put => write(exported.chunks, record.points.length, put, stepOfRun));
+      }
+      rows.push({ run, file, pupilLabel: session?.pupilLabel ?? null });
+    }
+
+    const summary = summaryChunks(rows, format === 'csv-excel' ? EXCEL : RFC_4180);
+    const stepOfSummary = part(step, runs.length, parts);
+    await zip.add('summary.csv', put => write(summary, rows.length, put, stepOfSummary));
+    await zip.end();
+    await step(1);
+    return damaged + rows.filter(row => row.file === null).length;
+  });
+}

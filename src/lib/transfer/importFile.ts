@@ -1,0 +1,85 @@
+import { FileError, type FileErrorKind } from '~/formats/errors';
+import { MAX_GPX_BYTES, MAX_ZIP_BYTES, refuseOver } from '~/formats/limits';
+import { backupEntries, readBackupEntry } from '~/formats/readBackup';
+import { readRunJson, type RunFile } from '~/formats/readJson';
+import { firstCharacter } from '~/formats/text';
+import { isZip } from '~/formats/zipReader';
+import type { PickedFile } from '~/lib/ports/files';
+import type { Archive } from '~/lib/storage/types';
+import type { Run } from '~/model/run';
+
+import { importGpx } from './importGpx';
+import { orFail, part, type Step } from './job';
+
+export interface Imported {
+  added: Run[];
+  /** Runs of the file that were stored already, and are left as they were. */
+  duplicates: number;
+}
+
+/** Stores the runs that are new. If anything fails, it takes them out again. */
+async function store(
+  archive: Archive,
+  kind: FileErrorKind,
+  readEach: (take: (file: RunFile) => Promise<void>) => Promise<void>,
+): Promise<Imported> {
+  const added: Run[] = [];
+  let duplicates = 0;
+
+  async function take({ record, session }: RunFile): Promise<void> {
+    if (await archive.has(record.run.id)) {
+      duplicates++;
+      return;
+    }
+    // The session first, so that a kill never leaves a run without it.
+    if (session && !(await archive.session(session.id))) {
+      const { id, startedAt, pupilLabel } = session;
+      await archive.saveSession({ id, startedAt, pupilLabel });
+    }
+    const run = { ...record.run, countsTowardLimit: false };
+    await archive.save({ ...record, run });
+    added.push(run);
+  }
+
+  try {
+    await readEach(file => orFail(kind, 'diskFull', () => take(file)));
+  } catch (error) {
+    for (const run of added) await orFail(kind, 'diskFull', () => archive.remove(run.id));
+    throw error;
+  }
+  return { added, duplicates };
+}
+
+async function restoreZip(archive: Archive, zip: Uint8Array, step: Step): Promise<Imported> {
+  const entries = backupEntries(zip);
+  async function readEach(take: (file: RunFile) => Promise<void>, pass: Step): Promise<void> {
+    for (const [i, entry] of entries.entries()) {
+      const file = await readBackupEntry(entry, () => pass(i / entries.length));
+      if (file) await take(file);
+    }
+  }
+
+  // Every run is checked before the first is stored. They do not fit in memory, so each is read twice.
+  let runs = 0;
+  await readEach(async () => void runs++, part(step, 0, 2));
+  if (runs === 0) throw new FileError('gpx', 'zipWithoutBackup');
+  return store(archive, 'backup', take => readEach(take, part(step, 1, 2)));
+}
+
+/** Imports a GPX file, or restores a JSON export, single or zipped. Content decides, not the name. */
+export async function importFile(
+  archive: Archive,
+  picked: PickedFile,
+  utcOffsetMin: (t: number) => number,
+  step: Step,
+): Promise<Imported> {
+  if (picked.size > MAX_ZIP_BYTES) refuseOver(MAX_GPX_BYTES, picked.size, 'gpx');
+  await step(0);
+  const bytes = await orFail('gpx', 'cannotOpen', () => picked.bytes());
+  if (isZip(bytes)) return restoreZip(archive, bytes, step);
+
+  const backup = firstCharacter(bytes) === '{' ? readRunJson(bytes) : null;
+  const file = backup ?? { record: importGpx(bytes, utcOffsetMin), session: null };
+  await step(0.5);
+  return store(archive, backup ? 'backup' : 'gpx', take => take(file));
+}
