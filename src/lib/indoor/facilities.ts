@@ -13,3 +13,9 @@ export function findFacility(typed: string): Facility | null {
   const wanted = bare(typed);
   return FACILITIES.find(facility => bare(facility.code) === wanted) ?? null;
 }
+
+/** Whether typing on could still give a known code. */
+export function beginsCode(typed: string): boolean {
+  const start = bare(typed);
+  return FACILITIES.some(facility => bare(facility.code).startsWith(start));
+}

@@ -2,8 +2,8 @@
 export class DamagedRecordError extends Error {
   override readonly name = 'DamagedRecordError';
 
-  constructor(readonly key: string) {
-    super(`The stored record ${key} is missing or damaged.`);
+  constructor(key: string, options?: ErrorOptions) {
+    super(`The stored record ${key} is missing or damaged.`, options);
   }
 }
 
@@ -11,7 +11,7 @@ export class DamagedRecordError extends Error {
 export class NewerFormatError extends Error {
   override readonly name = 'NewerFormatError';
 
-  constructor(readonly format: number) {
+  constructor(format: number) {
     super(`The stored runs are in format ${format}, which needs a newer version of the app.`);
   }
 }

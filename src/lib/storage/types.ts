@@ -25,14 +25,21 @@ export interface RunPage {
   more: boolean;
   /** How many stored summaries could not be read. */
   damaged: number;
+  /** Their ids, which `remove` accepts. */
+  damagedIds: string[];
 }
 
 /**
  * Stored runs and sessions. Calls take effect in the order made. A failed write rejects and leaves
- * what was stored whole. A read of a damaged record rejects with `DamagedRecordError`.
+ * what was stored whole. A read of a missing or damaged run rejects with `DamagedRecordError`.
+ * On a store that a later release wrote, every call but `clear` rejects with `NewerFormatError`.
  */
 export interface Archive {
-  /** Migrates, clears up after a kill, and ends each run left recording. Resolves to those runs. */
+  /**
+   * Migrates, clears up after a kill, and ends each run left recording. Resolves to those that
+   * were kept. When one cannot be saved it rejects, and the run waits for the next `open`; every
+   * other call still works.
+   */
   open(): Promise<Run[]>;
 
   /**
@@ -52,6 +59,7 @@ export interface Archive {
   /** Removes everything in the store. */
   clear(): Promise<void>;
 
+  /** False for a run whose summary is damaged, so that a backup can replace it. */
   has(id: string): Promise<boolean>;
   read(id: string): Promise<RunRecord>;
   overview(id: string): Promise<RunOverview>;

@@ -1,0 +1,61 @@
+import type { Run } from '~/model/run';
+
+import { readSummary } from '../runs';
+import type { DayTotals, RunPage } from '../types';
+import { readEach } from '../values';
+import { blockOf, type Pages } from './pages';
+
+const reversed = <T>(items: readonly T[]) => [...items].reverse();
+
+/** Up to `count` ids, newest first. */
+async function newestIds(pages: Pages, count: number): Promise<string[]> {
+  const ids: string[] = [];
+  for (const [block] of reversed((await pages.root()).blocks)) {
+    for (const [day] of reversed(await pages.block(block))) {
+      for (const [id] of reversed((await pages.day(day)).entries)) {
+        if (ids.push(id) >= count) return ids;
+      }
+    }
+  }
+  return ids;
+}
+
+export async function newest(pages: Pages, count: number): Promise<RunPage> {
+  const found = await newestIds(pages, count + 1);
+  const ids = found.slice(0, count);
+  const runs = await readEach(ids, id => readSummary(pages.store, id));
+  const damagedIds = [...(await pages.root()).damaged, ...ids.filter((_, i) => !runs[i])];
+  return {
+    runs: runs.filter(run => run !== null),
+    more: found.length > count,
+    damaged: damagedIds.length,
+    damagedIds,
+  };
+}
+
+export async function lastScored(pages: Pages): Promise<Run | null> {
+  for (const [block, hasScore] of reversed((await pages.root()).blocks)) {
+    if (!hasScore) continue;
+    for (const [day, , , scored] of reversed(await pages.block(block))) {
+      if (scored === 0) continue;
+      for (const [id, , own] of reversed((await pages.day(day)).entries)) {
+        const run = own && own[0] !== null && (await readSummary(pages.store, id));
+        if (run) return run;
+      }
+    }
+  }
+  return null;
+}
+
+export async function days(pages: Pages, firstDay: number): Promise<DayTotals[]> {
+  const blocks = (await pages.root()).blocks.filter(([block]) => block >= blockOf(firstDay));
+  return (await readEach(blocks, ([block]) => pages.block(block)))
+    .flat()
+    .filter(([day, runs]) => day >= firstDay && runs > 0)
+    .map(([day, runs, turns, scored, scoreSum, maxSpeedMs]) => ({
+      day,
+      avgScore: scored > 0 ? scoreSum / scored : null,
+      turnsPerRun: turns / runs,
+      maxSpeedMs,
+    }));
+}

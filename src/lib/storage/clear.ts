@@ -1,0 +1,24 @@
+import type { KeyValueStore } from '~/lib/ports/keyValueStore';
+
+import { CLEARING_KEY, DETAIL_PREFIX, FORMAT_KEY, ROOT_KEY } from './keys';
+import { erase } from './values';
+
+/** Removes everything. After a kill, the mark that it sets first has the next launch finish. */
+export async function clearStore(store: KeyValueStore): Promise<void> {
+  // A full store has no room for the mark. Then the order below still leaves each run whole or gone.
+  await store.setItem(CLEARING_KEY, '1').catch(() => {});
+  await erase(store, [ROOT_KEY]);
+  const keys = (await store.getAllKeys()).filter(key => key !== FORMAT_KEY && key !== CLEARING_KEY);
+  const isDetail = (key: string) => key.startsWith(DETAIL_PREFIX);
+  await erase(
+    store,
+    keys.filter(key => !isDetail(key)),
+  );
+  await erase(store, keys.filter(isDetail));
+  await erase(store, [FORMAT_KEY]);
+  await erase(store, [CLEARING_KEY]);
+}
+
+export async function finishClearing(store: KeyValueStore): Promise<void> {
+  if ((await store.getItem(CLEARING_KEY)) !== null) await clearStore(store);
+}

@@ -1,0 +1,38 @@
+// An id comes last in its key, so that no id from a restored file can be read as another key.
+
+export const FORMAT_KEY = 'ski/format';
+export const CLEARING_KEY = 'ski/clearing';
+export const ALERT_KEY = 'ski/alert';
+
+export const HEAD_PREFIX = 'ski/run/';
+export const CHECKPOINT_PREFIX = 'ski/checkpoint/';
+export const DETAIL_PREFIX = 'ski/detail/';
+export const SESSION_PREFIX = 'ski/session/';
+
+export const CATALOG_PREFIX = 'ski/catalog/';
+export const ROOT_KEY = `${CATALOG_PREFIX}root`;
+export const DAY_PREFIX = `${CATALOG_PREFIX}day/`;
+
+/** Each save of a run writes its detail anew. A recording's detail is generation 0. */
+export const RECORDING = 0;
+
+export const headKey = (id: string) => HEAD_PREFIX + id;
+export const checkpointKey = (id: string) => CHECKPOINT_PREFIX + id;
+export const sessionKey = (id: string) => SESSION_PREFIX + id;
+export const detailKey = (id: string, generation: number, part: string) =>
+  `${DETAIL_PREFIX}${generation}.${part}/${id}`;
+
+export const blockKey = (block: number) => `${CATALOG_PREFIX}block/${block}`;
+export const dayKey = (day: number) => DAY_PREFIX + day;
+export const lessonKey = (sessionId: string) => `${CATALOG_PREFIX}lesson/${sessionId}`;
+
+/** The run and generation that a detail key belongs to. */
+export function ownerOf(key: string): { id: string; generation: number } {
+  const rest = key.slice(DETAIL_PREFIX.length);
+  return { id: rest.slice(rest.indexOf('/') + 1), generation: parseInt(rest, 10) };
+}
+
+/** What follows `prefix` in each key that has it. */
+export function namesUnder(prefix: string, keys: readonly string[]): string[] {
+  return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+}
