@@ -6,5 +6,3 @@ export const TONES: Record<Urgency, number> = {
   1: require('../../../assets/sounds/alarm1.wav'),
   2: require('../../../assets/sounds/alarm2.wav'),
 };
-
-export const VIBRATION_MS: Record<Urgency, number> = { 0: 250, 1: 450, 2: 600 };

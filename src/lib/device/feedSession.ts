@@ -1,0 +1,141 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import type { LocationObject } from 'expo-location';
+import { Platform } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { i18n } from '~/lib/i18n';
+import type { FeedListener, FeedStatus } from '~/lib/ports/sensorFeed';
+import { SECOND_MS } from '~/util/time';
+import { attempt } from './attempt';
+import { FeedClock } from './feedClock';
+import { FixReader } from './fixes';
+import {
+  LOCATES_WHEN_LOCKED,
+  locationAccess,
+  startLocation,
+  stopLocation,
+  type LocationUse,
+} from './location';
+import { lockedRecording } from './lockedRecording';
+import { motion } from './motion';
+import { BatchReader } from './sampleBatch';
+
+/** A barometer that has said nothing for this long after Start is taken to be missing. */
+const BAROMETER_WAIT_MS = 10 * SECOND_MS;
+const SCREEN_LOCK = 'feed';
+
+/** Only precise background location keeps a locked iPhone app running. */
+function locationKeepsAlive(access: FeedStatus['location']): boolean {
+  return Platform.OS === 'ios' && LOCATES_WHEN_LOCKED && access === 'precise';
+}
+
+function locationUse(access: FeedStatus['location'], indoor: boolean): LocationUse | null {
+  if (indoor) return locationKeepsAlive(access) ? 'keepAlive' : null;
+  return access === 'precise' || access === 'approximate' ? 'track' : null;
+}
+
+export async function probeStatus(): Promise<FeedStatus> {
+  // Whatever is wrong with location, fall detection must still start.
+  const location = await locationAccess().catch(() => 'off' as const);
+  const survivesLock = lockedRecording !== null || locationKeepsAlive(location);
+  return { ...(await motion.probe()), location, survivesLock, locationAsKeepAlive: false };
+}
+
+/** Switches off all that keeps the app running, whichever launch switched it on. */
+export async function letSleep(): Promise<void> {
+  await attempt(() => deactivateKeepAwake(SCREEN_LOCK));
+  await attempt(() => lockedRecording?.stopService());
+  await stopLocation();
+}
+
+/** The feed from its start to its stop. */
+export class FeedSession {
+  readonly clock = new FeedClock();
+  private readonly startT = this.clock.now();
+  private readonly samples = new BatchReader(motion.gPerUnit);
+  private readonly fixes = new FixReader(this.clock);
+  private target: { listener: FeedListener; indoor: boolean; status: FeedStatus } | null = null;
+  private stopMotion: (() => unknown) | null = null;
+  /** The use and permission that location was last started with. */
+  private locating: string | null = null;
+  private serviceRuns = false;
+  private barometerSilent = false;
+
+  /** May be called again, for a new listener or mode, without a break in the samples. */
+  async start(listener: FeedListener, indoor: boolean): Promise<FeedStatus> {
+    this.target = null;
+    this.stopMotion ??= await motion.start(rows => this.onBatch(rows));
+    this.target = { listener, indoor, status: await this.switchOn(indoor) };
+    return this.status(this.target.status);
+  }
+
+  /** Follows a change of permissions, and starts what could not start in the background. */
+  async refresh(): Promise<void> {
+    if (!this.target) return;
+    const { target } = this;
+    const before = target.status;
+    target.status = await this.switchOn(target.indoor);
+    if (!shallow(before, target.status)) this.target?.listener.status(this.status(target.status));
+  }
+
+  /** Stops deliveries at once. */
+  detach(): void {
+    this.target = null;
+  }
+
+  async stop(): Promise<void> {
+    this.detach();
+    await attempt(() => this.stopMotion?.());
+  }
+
+  private async switchOn(indoor: boolean): Promise<FeedStatus> {
+    const probed = await probeStatus();
+    await this.startService();
+    const locating = await this.locate(locationUse(probed.location, indoor), probed.location);
+    const survivesLock = this.serviceRuns || (locating && locationKeepsAlive(probed.location));
+    await attempt(() => (survivesLock ? deactivateKeepAwake : activateKeepAwakeAsync)(SCREEN_LOCK));
+    return { ...probed, survivesLock, locationAsKeepAlive: indoor && locating };
+  }
+
+  private async startService(): Promise<void> {
+    const native = lockedRecording;
+    if (!native) return;
+    this.serviceRuns ||= await attempt(() =>
+      native.startService(i18n.t('notify.serviceTitle'), i18n.t('notify.serviceBody')),
+    );
+  }
+
+  /** Resolves to whether location runs. */
+  private async locate(use: LocationUse | null, access: FeedStatus['location']): Promise<boolean> {
+    const wanted = use && `${use} ${access}`;
+    if (!use) {
+      await stopLocation();
+      this.locating = null;
+    } else if (wanted !== this.locating) {
+      const started = await attempt(() => startLocation(use, found => this.onLocations(found)));
+      if (started) this.locating = wanted;
+    }
+    return this.locating !== null;
+  }
+
+  private status(probed: FeedStatus): FeedStatus {
+    return { ...probed, barometer: probed.barometer && !this.barometerSilent };
+  }
+
+  private onBatch(rows: readonly number[]): void {
+    const now = this.clock.now();
+    if (!this.target) return;
+    const { listener, status } = this.target;
+    this.samples.read(rows, now, listener);
+    const overdue = status.barometer && now - this.startT > BAROMETER_WAIT_MS;
+    if (this.barometerSilent !== (overdue && !this.samples.hasHeardBarometer)) {
+      this.barometerSilent = !this.barometerSilent;
+      listener.status(this.status(status));
+    }
+    listener.tick(now);
+  }
+
+  private onLocations(locations: LocationObject[]): void {
+    if (this.target && !this.target.indoor) this.fixes.read(locations, this.target.listener);
+  }
+}

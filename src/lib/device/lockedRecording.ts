@@ -1,0 +1,27 @@
+import { requireOptionalNativeModule } from 'expo';
+
+import type { Voice } from '~/lib/ports/speaker';
+
+/** The Android module in modules/locked-recording. */
+interface LockedRecording {
+  /** The accelerometer's range is in m/s², and `null` when there is none. */
+  sensors(): Promise<{ accelRange: number | null; gyroscope: boolean; barometer: boolean }>;
+  /** Sends `batch` ten times a second, also when it is empty, in the layout of sampleBatch.ts. */
+  startSensors(): Promise<void>;
+  stopSensors(): Promise<void>;
+  addListener(name: 'batch', listener: (event: { rows: number[] }) => void): { remove(): void };
+  /** Rejects while the app is in the background. */
+  startService(title: string, body: string): Promise<void>;
+  stopService(): Promise<void>;
+  beginAlarm(): Promise<void>;
+  playTone(file: string): Promise<void>;
+  vibrate(ms: number): Promise<void>;
+  endAlarm(): Promise<void>;
+  voices(): Promise<Voice[]>;
+  /** Settles when the speech has ended, however it did. */
+  speak(text: string, voiceId: string): Promise<void>;
+  stopSpeaking(): Promise<void>;
+}
+
+/** `null` on iOS and in Expo Go. */
+export const lockedRecording = requireOptionalNativeModule<LockedRecording>('LockedRecording');
