@@ -12,6 +12,7 @@ export const SUBSCORES = [
   'balance',
   'speedControl',
 ] as const;
+export const INDOOR_SUBSCORES = ['edgeControl', 'turnQuality'] as const;
 export const NO_SCORE_REASONS = ['noTurns', 'noGyroscope', 'imported'] as const;
 
 export type RunMode = (typeof RUN_MODES)[number];

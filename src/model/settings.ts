@@ -2,6 +2,11 @@ export const LANGUAGES = ['en', 'de', 'fr', 'it'] as const;
 export const UNITS = ['metric', 'imperial'] as const;
 export const VERBOSITIES = ['off', 'key', 'detailed'] as const;
 
+export const TEXT_SCALES = [0.9, 1, 1.15, 1.3, 1.5];
+
+/** Each in its own language, so that anyone can find theirs. */
+export const LANGUAGE_NAMES = { en: 'English', de: 'Deutsch', fr: 'Français', it: 'Italiano' };
+
 export type Language = (typeof LANGUAGES)[number];
 export type Units = (typeof UNITS)[number];
 export type Verbosity = (typeof VERBOSITIES)[number];
@@ -21,4 +26,8 @@ export interface Settings {
   /** Multiplies the system's text size. */
   textScale: number;
   onboarded: boolean;
+  /** The hall chosen last. */
+  facilityCode: string;
+  /** The instructor session that Home offers to go on with. */
+  openSessionId: string | null;
 }

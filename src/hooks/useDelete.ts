@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { archive, deleteAllData } from '~/services';
+import { showNotice } from '~/store/notice';
+import { runsChanged } from '~/store/runs';
+
+import { useChoice } from './useChoice';
+
+/** Deleting, each kind after a question. */
+export function useDelete() {
+  const { t } = useTranslation();
+  const choose = useChoice();
+
+  const confirm = (title: string, message: string, label: string, remove: () => Promise<void>) => {
+    const onPress = () =>
+      remove().catch(error =>
+        showNotice({ tone: 'error', text: t('errors.delete'), detail: String(error) }),
+      );
+    choose({ title, message }, [{ label, destructive: true, onPress }]);
+  };
+
+  return {
+    deleteRun: (id: string, onDeleted?: () => void) =>
+      confirm(t('delete.runTitle'), t('delete.runBody'), t('delete.confirm'), async () => {
+        await archive.remove(id);
+        onDeleted?.();
+        runsChanged();
+      }),
+    deleteAll: () =>
+      confirm(t('delete.allTitle'), t('delete.allBody'), t('delete.confirmAll'), deleteAllData),
+  };
+}

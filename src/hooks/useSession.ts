@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+
+import { archive } from '~/services';
+import { showNotice } from '~/store/notice';
+import { changeSettings } from '~/store/settings';
+
+import { useRouter } from './useRouter';
+import { useStored } from './useStored';
+
+export function useSession(id: string | null) {
+  return useStored(useCallback(async stored => (id ? stored.session(id) : null), [id]));
+}
+
+export function useBeginSession() {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  return async (pupil: string) => {
+    const sessionId = uuid();
+    try {
+      await archive.saveSession({
+        id: sessionId,
+        startedAt: Date.now(),
+        pupilLabel: pupil.trim() || null,
+      });
+    } catch (error) {
+      return showNotice({ tone: 'error', text: t('errors.write'), detail: String(error) });
+    }
+    changeSettings({ openSessionId: sessionId });
+    router.replace('Session', { sessionId });
+  };
+}

@@ -1,0 +1,27 @@
+import type { Settings } from '~/model/settings';
+
+export type TabRoutes = {
+  Home: undefined;
+  History: undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type PickedSetting = keyof Pick<Settings, 'language' | 'units' | 'verbosity'>;
+export type PaywallReason = 'limit' | 'export' | 'general';
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Permissions: undefined;
+  Tabs: { screen: keyof TabRoutes } | undefined;
+  Live: undefined;
+  Summary: { runId: string };
+  IndoorSetup: { sessionId: string | null };
+  NewSession: undefined;
+  Session: { sessionId: string };
+  Comparison: { sessionId: string };
+  Paywall: { reason: PaywallReason };
+  Picker: { setting: PickedSetting };
+  EmergencyNumber: undefined;
+  Tempo: undefined;
+};

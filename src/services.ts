@@ -1,0 +1,136 @@
+// Wires the device's adapters and the settings into the recorder. It runs before React and without
+// it, because nothing renders while the phone is locked.
+import { AppState } from 'react-native';
+
+import { Purchases } from '~/lib/billing/purchases';
+import { Coach } from '~/lib/coaching/coach';
+import { alarm } from '~/lib/device/alarm';
+import { billing } from '~/lib/device/billing';
+import { dial } from '~/lib/device/dialer';
+import { feed } from '~/lib/device/feed';
+import { files } from '~/lib/device/files';
+import { isMusicPlaying } from '~/lib/device/music';
+import { notifier } from '~/lib/device/notifier';
+import { simulator } from '~/lib/device/simulator';
+import { speaker } from '~/lib/device/speaker';
+import { keyValueStore } from '~/lib/device/storage';
+import { i18n } from '~/lib/i18n';
+import { Recorder } from '~/lib/recorder/recorder';
+import type { LiveState, RecorderEvent } from '~/lib/recorder/types';
+import { playingTempo } from '~/lib/rhythm/tempoSources';
+import { Narrator } from '~/lib/speech/narrator';
+import { createArchive } from '~/lib/storage/archive';
+import { createAnnouncer } from '~/lib/text/announcer';
+import { createTransfer } from '~/lib/transfer/transfer';
+import { useCoachingStore } from '~/store/coaching';
+import { useLaunchStore } from '~/store/launch';
+import { useLiveStore } from '~/store/live';
+import { showNotice } from '~/store/notice';
+import { runsChanged, useRunsStore } from '~/store/runs';
+import { changeSettings, useSettingsStore } from '~/store/settings';
+import { deviceOffsetMin } from '~/util/time';
+
+const settings = useSettingsStore.getState;
+const narrator = new Narrator(speaker, () => feed.now());
+const announcer = createAnnouncer(notifier, narrator);
+const coach = new Coach(() => ({
+  verbosity: settings().verbosity,
+  pro: settings().proUnlocked,
+  indoor: Boolean(useLiveStore.getState().plan?.facility),
+}));
+
+export const archive = createArchive(keyValueStore);
+export const transfer = createTransfer({ archive, files, utcOffsetMin: deviceOffsetMin });
+
+export const purchases = new Purchases(billing, {
+  onUnlock: proReceiptId => changeSettings({ proUnlocked: true, proReceiptId }),
+  onRevoke: () => changeSettings({ proUnlocked: false, proReceiptId: null }),
+});
+
+export const recorder = new Recorder({
+  feed,
+  archive,
+  alarm,
+  tempo: playingTempo(
+    () => (settings().musicLinkEnabled ? settings().musicBpm : null),
+    isMusicPlaying,
+  ),
+  isPro: () => settings().proUnlocked,
+  utcOffsetMin: deviceOffsetMin,
+  onState,
+  onEvent,
+  onTurn(turn) {
+    const tip = useLiveStore.getState().alert ? null : coach.hear(turn);
+    if (!tip) return;
+    useCoachingStore.setState({ tip });
+    if (!useCoachingStore.getState().muted) narrator.say(tip.text[settings().language]);
+  },
+});
+
+function onState(state: LiveState): void {
+  const before = useLiveStore.getState();
+  announcer.alert(state.alert);
+  simulator?.holdRealTime(state.alert !== null);
+  if (state.saveFailed && !before.saveFailed) announcer.announce('saveFailed');
+  if (state.status === 'recording' && before.status !== 'recording') {
+    coach.reset();
+    useCoachingStore.setState({ tip: null });
+    useRunsStore.setState({ lastRecordedId: null });
+  }
+  useLiveStore.setState(state);
+}
+
+function onEvent(event: RecorderEvent): void {
+  if (event.type === 'stored') return runsChanged();
+  if (event.type !== 'runClosed')
+    return showNotice({ tone: 'info', text: announcer.announce(event.type) });
+  const { id, state } = event.record.run;
+  if (state === 'finished') useRunsStore.setState({ lastRecordedId: id });
+}
+
+/** Opens the dialler, except in a test, and never dials. The alert shows the number either way. */
+export function callEmergency(): void {
+  const real = Boolean(recorder.state.alert?.fall);
+  recorder.answerAlert('called');
+  if (real) void dial(settings().emergencyNumber);
+}
+
+export async function deleteAllData(): Promise<void> {
+  await recorder.reset();
+  files.clearTemporary();
+  await archive.clear();
+  await useSettingsStore.persist.rehydrate();
+  useCoachingStore.setState({ muted: false, tip: null });
+  runsChanged();
+}
+
+async function applyLanguage(): Promise<void> {
+  const { language } = settings();
+  void i18n.changeLanguage(language);
+  const hasVoice = await narrator.useLanguage(language);
+  if (language === settings().language) useCoachingStore.setState({ voiceMissing: !hasVoice });
+}
+
+/** A voice may have been installed, or a purchase approved, while the app was away. */
+function catchUp(): void {
+  void applyLanguage();
+  if (settings().purchaseAttempted) void purchases.refresh();
+}
+
+export async function launch(): Promise<void> {
+  await useSettingsStore.persist.rehydrate();
+  catchUp();
+  AppState.addEventListener('change', state => state === 'active' && catchUp());
+  useSettingsStore.subscribe((now, before) => now.language !== before.language && applyLanguage());
+  useCoachingStore.subscribe((now, before) => now.muted && !before.muted && narrator.silence());
+  try {
+    const recovered = await recorder.launch();
+    if (recovered.some(run => run.state === 'finished'))
+      showNotice({ tone: 'info', text: i18n.t('home.recovered') });
+  } catch (error) {
+    showNotice({ tone: 'error', text: i18n.t('errors.read'), detail: String(error) });
+  }
+  notifier.onFallAction(action => (action === 'ok' ? recorder.answerAlert('ok') : callEmergency()));
+  useLaunchStore.setState({ ready: true });
+  files.clearTemporary();
+}
