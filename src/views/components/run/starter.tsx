@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecording } from '~/hooks/useRecording';
+import { useRouter } from '~/hooks/useRouter';
+import { useLiveStore } from '~/store/live';
+import { SIZES } from '~/util/theme';
+
+import { Button } from '../button';
+import { Segments } from '../segments';
+
+const MODES = ['outdoor', 'indoor'] as const;
+
+/** The Outdoor and Indoor toggle with Start Run, or the way back to a recording under way. */
+export function Starter({ sessionId }: { sessionId: string | null }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { start } = useRecording();
+  const recording = useLiveStore(state => state.status === 'recording');
+  const [mode, setMode] = useState<(typeof MODES)[number]>('outdoor');
+  const big = {
+    huge: true,
+    style: { flexGrow: 1, minHeight: SIZES.start, maxHeight: 2 * SIZES.start },
+  };
+
+  if (recording)
+    return (
+      <Button
+        {...big}
+        icon="pulse"
+        label={t('home.backToRun')}
+        onPress={() => router.navigate('Live')}
+      />
+    );
+  return (
+    <>
+      <Segments
+        label={t('home.mode')}
+        options={MODES}
+        chosen={mode}
+        nameOf={name => t(`mode.${name}`)}
+        onChoose={setMode}
+      />
+      <Button
+        {...big}
+        icon="play"
+        label={t('home.start')}
+        onPress={() =>
+          mode === 'indoor'
+            ? router.navigate('IndoorSetup', { sessionId })
+            : start({ facility: null, sessionId })
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '~/hooks/useTheme';
+import { SIZES, SPACE } from '~/util/theme';
+
+import { Tappable } from '../tappable';
+import { AppText } from '../text';
+
+interface Props<T> {
+  label: string;
+  options: readonly T[];
+  chosen: T;
+  nameOf(option: T): string;
+  onChoose(option: NoInfer<T>): void;
+}
+
+/** Two or three choices side by side. */
+export function Segments<T extends string | number>({
+  label,
+  options,
+  chosen,
+  nameOf,
+  onChoose,
+}: Props<T>) {
+  const colors = useTheme();
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { borderColor: colors.accent }]}
+    >
+      {options.map(option => (
+        <Tappable
+          key={option}
+          role="radio"
+          aria-checked={option === chosen}
+          onPress={() => onChoose(option)}
+          style={[
+            styles.segment,
+            { backgroundColor: option === chosen ? colors.brand : colors.surface },
+          ]}
+        >
+          <AppText
+            weight="bold"
+            centered
+            maxScale={1.3}
+            color={option === chosen ? 'onBrand' : 'accent'}
+          >
+            {nameOf(option)}
+          </AppText>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', borderWidth: 2, borderRadius: SIZES.corner, overflow: 'hidden' },
+  segment: { flex: 1, justifyContent: 'center', padding: SPACE.xs },
+});

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { useLiveStore } from '~/store/live';
+import { showNotice, useNoticeStore } from '~/store/notice';
+import { Banner } from '~/views/components/banner';
+import { IconButton } from '~/views/components/button/iconButton';
+
+export function Notices() {
+  const { t } = useTranslation();
+  const notice = useNoticeStore(state => state.notice);
+  const saveFailed = useLiveStore(state => state.saveFailed);
+
+  useEffect(() => {
+    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
+  }, [notice]);
+
+  return (
+    <>
+      {saveFailed && <Banner icon="warning-outline" text={t('notify.saveFailed')} />}
+      {notice && (
+        <Banner
+          icon={notice.tone === 'error' ? 'warning-outline' : undefined}
+          text={notice.text}
+          detail={notice.detail}
+          trail={
+            <IconButton icon="close" label={t('common.dismiss')} onPress={() => showNotice(null)} />
+          }
+        />
+      )}
+    </>
+  );
+}

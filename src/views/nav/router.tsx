@@ -1,0 +1,86 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '~/hooks/useTheme';
+import type { StackRoutes } from '~/lib/routes';
+import { dismissReadNotice } from '~/store/notice';
+import { useSettingsStore } from '~/store/settings';
+import { ComparisonScene } from '~/views/scenes/comparison';
+import { EmergencyNumberScene } from '~/views/scenes/emergencyNumber';
+import { IndoorSetupScene } from '~/views/scenes/indoorSetup';
+import { LiveScene } from '~/views/scenes/live';
+import { NewSessionScene } from '~/views/scenes/newSession';
+import { PaywallScene } from '~/views/scenes/paywall';
+import { PermissionsScene } from '~/views/scenes/permissions';
+import { PickerScene } from '~/views/scenes/picker';
+import { SessionScene } from '~/views/scenes/session';
+import { SummaryScene } from '~/views/scenes/summary';
+import { TempoScene } from '~/views/scenes/tempo';
+import { WelcomeScene } from '~/views/scenes/welcome';
+
+import { Header } from './header';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+// Modals are cards that slide up: iOS would draw a true modal over the fall alert.
+const MODAL = { animation: 'slide_from_bottom' } as const;
+
+export function Router() {
+  const { t } = useTranslation();
+  const colors = useTheme();
+  const onboarded = useSettingsStore(state => state.onboarded);
+
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
+      documentTitle={{ formatter: () => t('app.name') }}
+      onStateChange={dismissReadNotice}
+    >
+      <Stack.Navigator
+        screenOptions={({ route }) => ({
+          title: t(`screens.${route.name}`),
+          header: ({ options, back, navigation }) => (
+            <Header
+              title={options.title}
+              onBack={back && navigation.goBack}
+              modal={options.animation === MODAL.animation}
+            />
+          ),
+        })}
+      >
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+            <Stack.Screen name="Live" component={LiveScene} />
+            <Stack.Screen name="Summary" component={SummaryScene} />
+            <Stack.Screen name="IndoorSetup" component={IndoorSetupScene} />
+            <Stack.Screen name="NewSession" component={NewSessionScene} />
+            <Stack.Screen
+              name="Session"
+              component={SessionScene}
+              getId={({ params }) => params.sessionId}
+            />
+            <Stack.Screen name="Comparison" component={ComparisonScene} />
+            <Stack.Group screenOptions={MODAL}>
+              <Stack.Screen name="Paywall" component={PaywallScene} />
+              <Stack.Screen
+                name="Picker"
+                component={PickerScene}
+                options={({ route }) => ({ title: t(`settings.${route.params.setting}`) })}
+              />
+              <Stack.Screen name="EmergencyNumber" component={EmergencyNumberScene} />
+              <Stack.Screen name="Tempo" component={TempoScene} />
+            </Stack.Group>
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScene} />
+            <Stack.Screen name="Permissions" component={PermissionsScene} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+/** Phones have real sensors; the panel is in this file's web twin. */
+export function SimulatorPanel() {
+  return null;
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRecording } from '~/hooks/useRecording';
+import { useLiveStore } from '~/store/live';
+import { HoldButton } from '~/views/components/button/holdButton';
+import { Page } from '~/views/components/page';
+import { Line } from '~/views/components/stack';
+
+import { LapCard } from './lapCard';
+import { MuteButton } from './muteButton';
+import { NotRecording } from './notRecording';
+import { SensorBanners } from './sensorBanners';
+import { SpeedCard } from './speedCard';
+import { StatusLine } from './statusLine';
+import { TechniqueCard } from './techniqueCard';
+import { TipCard } from './tipCard';
+
+export function LiveScene() {
+  const { t } = useTranslation();
+  const { stop } = useRecording();
+  const status = useLiveStore(state => state.status);
+  const facility = useLiveStore(state => state.plan?.facility);
+  const recording = status === 'recording';
+
+  const controls = (
+    <Line>
+      {recording && <MuteButton />}
+      <HoldButton
+        icon="stop"
+        label={t(recording ? 'live.stop' : 'live.switchOff')}
+        onHeld={stop}
+        style={{ flex: 1 }}
+      />
+    </Line>
+  );
+
+  return (
+    <Page footer={status !== 'idle' && controls}>
+      {status !== 'idle' && <StatusLine />}
+      <SensorBanners />
+      {recording ? (
+        <>
+          {facility ? <LapCard facility={facility} /> : <SpeedCard />}
+          <TechniqueCard />
+          <TipCard />
+        </>
+      ) : (
+        <NotRecording />
+      )}
+    </Page>
+  );
+}

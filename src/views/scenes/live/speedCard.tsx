@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '~/hooks/useFormat';
+import type { LiveState } from '~/lib/recorder/types';
+import { useLiveStore } from '~/store/live';
+import { Card } from '~/views/components/card';
+import { Figure, FigureRow } from '~/views/components/figure';
+import { Column } from '~/views/components/stack';
+import { AppText } from '~/views/components/text';
+
+import { Sparkline } from './sparkline';
+
+/** A max stays marked as new for this many seconds. */
+const NEW_MAX_S = 5;
+
+const hasSpeed = (state: LiveState) => state.speedMs !== null || state.maxSpeedMs > 0;
+
+function isNewMax({ maxSpeedMs, recentSpeeds }: LiveState): boolean {
+  const setAt = recentSpeeds.findIndex(speed => speed !== null && speed >= maxSpeedMs);
+  return maxSpeedMs > 0 && setAt >= recentSpeeds.length - NEW_MAX_S && setAt >= 0;
+}
+
+// Each figure selects its own text, so a fix renders only those whose digits changed.
+export function SpeedCard() {
+  return (
+    <Card style={{ flexGrow: 1, justifyContent: 'space-evenly', gap: 0 }}>
+      <CurrentSpeed />
+      <Sparkline />
+      <FigureRow>
+        <MaxSpeed />
+        <AverageSpeed />
+      </FigureRow>
+    </Card>
+  );
+}
+
+function CurrentSpeed() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const value = useLiveStore(state => format.speedFigure(state.speedMs));
+
+  return (
+    <Column accessible role="group" aria-label={`${t('live.speed')}: ${value} ${format.speedUnit}`}>
+      <AppText size="hero" weight="heavy" centered tabular>
+        {value}
+      </AppText>
+      <AppText size="title" maxScale={1.2} weight="bold" color="muted" centered>
+        {format.speedUnit}
+      </AppText>
+    </Column>
+  );
+}
+
+function MaxSpeed() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const value = useLiveStore(state =>
+    format.speedFigure(hasSpeed(state) ? state.maxSpeedMs : null),
+  );
+  const isNew = useLiveStore(isNewMax);
+
+  return (
+    <Figure
+      large
+      label={t(isNew ? 'live.newMax' : 'live.max')}
+      value={value}
+      unit={format.speedUnit}
+      color={isNew ? 'accent' : undefined}
+    />
+  );
+}
+
+function AverageSpeed() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const value = useLiveStore(state =>
+    format.speedFigure(hasSpeed(state) ? state.avgSpeedMs : null),
+  );
+
+  return <Figure large label={t('live.average')} value={value} unit={format.speedUnit} />;
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDelete } from '~/hooks/useDelete';
+import { useExport } from '~/hooks/useExport';
+import { useRecording } from '~/hooks/useRecording';
+import { useRouter } from '~/hooks/useRouter';
+import { useSettingName } from '~/hooks/useSettingName';
+import type { PickedSetting } from '~/lib/routes';
+import { useSettingsStore } from '~/store/settings';
+import type { IconName } from '~/views/components/icon';
+import { ListItem } from '~/views/components/list/item';
+import { LinkItem } from '~/views/components/list/link';
+import { SectionTitle } from '~/views/components/list/sectionTitle';
+import { Page } from '~/views/components/page';
+import { Inset } from '~/views/components/page/inset';
+import { AppText } from '~/views/components/text';
+import { VoiceBanner } from '~/views/components/voiceBanner';
+
+import { MusicRows } from './musicRows';
+import { ProRows } from './proRows';
+import { TextSizeRow } from './textSizeRow';
+
+export function SettingsScene() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { testAlert } = useRecording();
+  const { deleteAll } = useDelete();
+  const exportRuns = useExport();
+  const emergencyNumber = useSettingsStore(state => state.emergencyNumber);
+
+  return (
+    <Page rows>
+      <SectionTitle title={t('settings.general')} />
+      <PickerRow setting="language" icon="language-outline" />
+      <PickerRow setting="units" icon="speedometer-outline" />
+      <TextSizeRow />
+
+      <SectionTitle title={t('settings.coaching')} />
+      <PickerRow setting="verbosity" icon="chatbubble-ellipses-outline" />
+      <VoiceBanner />
+      <MusicRows />
+
+      <SectionTitle title={t('settings.safety')} />
+      <LinkItem
+        lead="call-outline"
+        title={t('screens.EmergencyNumber')}
+        detail={emergencyNumber}
+        onPress={() => router.navigate('EmergencyNumber')}
+      />
+      <ListItem
+        lead="notifications-outline"
+        title={t('settings.testAlert')}
+        detail={t('settings.testAlertHint')}
+        onPress={testAlert}
+      />
+
+      <SectionTitle title={t('screens.Paywall')} />
+      <ProRows />
+
+      <SectionTitle title={t('settings.data')} />
+      <ListItem lead="share-outline" title={t('files.exportAll')} onPress={() => exportRuns()} />
+      <ListItem
+        lead="trash-outline"
+        color="danger"
+        title={t('settings.deleteAll')}
+        onPress={deleteAll}
+      />
+      <Inset>
+        <AppText size="small" color="muted">
+          {t('settings.dataHint')}
+        </AppText>
+      </Inset>
+    </Page>
+  );
+}
+
+function PickerRow({ setting, icon }: { setting: PickedSetting; icon: IconName }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const nameOf = useSettingName();
+  const value = useSettingsStore(state => state[setting]);
+
+  return (
+    <LinkItem
+      lead={icon}
+      title={t(`settings.${setting}`)}
+      detail={nameOf(value)}
+      onPress={() => router.navigate('Picker', { setting })}
+    />
+  );
+}

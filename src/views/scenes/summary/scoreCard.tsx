@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '~/hooks/useFormat';
+import { usePro } from '~/hooks/usePro';
+import { nextFocus } from '~/lib/coaching/tips';
+import { findFacility } from '~/lib/indoor/facilities';
+import { facilityName } from '~/lib/text/place';
+import type { Run } from '~/model/run';
+import { useSettingsStore } from '~/store/settings';
+import { localDay } from '~/util/time';
+import { Badge } from '~/views/components/badge';
+import { Banner } from '~/views/components/banner';
+import { Card } from '~/views/components/card';
+import { Column, Line } from '~/views/components/stack';
+import { AppText } from '~/views/components/text';
+
+import { SubscoreList } from './subscoreList';
+
+export function ScoreCard({ run }: { run: Run }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const language = useSettingsStore(state => state.language);
+  const focus = nextFocus(run, usePro());
+  const facility = run.facilityId === null ? null : findFacility(run.facilityId);
+  const score = format.number(run.score);
+  const whyNone = run.state === 'discarded' ? 'uncounted' : run.noScoreReason;
+
+  return (
+    <Card>
+      <Line gap="l">
+        <Column accessible role="group" aria-label={`${t('run.score')}: ${score}`}>
+          <Badge large value={score} />
+        </Column>
+        <Column grow>
+          <AppText size="title" maxScale={1.2} weight="bold">
+            {facility ? facilityName(facility, t, format) : t(`mode.${run.mode}`)}
+          </AppText>
+          <AppText color="muted" maxScale={1.2}>
+            {`${format.day(localDay(run.startedAt, run.utcOffsetMin))}\n${format.clock(run.startedAt, run.utcOffsetMin)}`}
+          </AppText>
+        </Column>
+      </Line>
+      {whyNone && <AppText color="muted">{t(`summary.noScore.${whyNone}`)}</AppText>}
+      {focus && (
+        <Banner icon="flag-outline" text={t('summary.workOn')} detail={focus.text[language]} />
+      )}
+      {run.subscores && <SubscoreList subscores={run.subscores} indoor={run.mode === 'indoor'} />}
+    </Card>
+  );
+}
