@@ -1,6 +1,7 @@
 // From a trace file's bytes to its text.
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { Gunzip, ZipPassThrough } from 'fflate';
+
+import { decodeText, firstCharacter } from './text';
 
 /** About ten hours of every stream at the app's own rates. */
 const MAX_TRACE_MB = 256;
@@ -66,10 +67,10 @@ function gunzip(packed: Uint8Array): Uint8Array {
 
 export function traceText(bytes: Uint8Array): string {
   checkTraceSize(bytes.length);
-  return legacyHookDecode(isGzip(bytes) ? gunzip(bytes) : bytes);
+  return decodeText(isGzip(bytes) ? gunzip(bytes) : bytes);
 }
 
 /** Tells a trace from a GPX file by its first bytes, whatever its name. */
 export function looksLikeTrace(bytes: Uint8Array): boolean {
-  return isGzip(bytes) || /^\s*\[/.test(legacyHookDecode(bytes.subarray(0, SLICE_BYTES)));
+  return isGzip(bytes) || firstCharacter(bytes) === '[';
 }

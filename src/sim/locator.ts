@@ -42,7 +42,11 @@ export class Locator {
   }
 
   fix(t: number, s: number, index: number): Sample {
-    const { noiseM = GPS_NOISE_M * this.scale, speed = true } = this.script.gps ?? {};
+    const {
+      noiseM = GPS_NOISE_M * this.scale,
+      speed = true,
+      altitude = true,
+    } = this.script.gps ?? {};
     const errorM = (axis: number) =>
       noiseM * this.noise.smooth(CHANNEL.position + axis, s / GPS_WANDER_S);
     const speedErrorMs = noiseM * GPS_SPEED_NOISE_MS_PER_M * this.noise.white(CHANNEL.speed, index);
@@ -57,7 +61,7 @@ export class Locator {
       t,
       lat + (northM + errorM(0)) / METRES_PER_DEGREE,
       lon + (eastM + errorM(1)) / (METRES_PER_DEGREE * Math.cos(lat * RAD_PER_DEG)),
-      altM + upM + GPS_VERTICAL_FACTOR * errorM(2),
+      altitude ? altM + upM + GPS_VERTICAL_FACTOR * errorM(2) : null,
       speed ? Math.abs(speedMs + speedErrorMs) : null,
       BEST_ACCURACY_M + noiseM,
       speed && speedMs > 0 ? bearingDeg : null,

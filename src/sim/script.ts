@@ -91,8 +91,8 @@ export interface Script {
   shift?: { atS: number; to: Orientation };
   /** In Hz; 0 leaves a stream out. */
   rates?: { accel?: number; gyro?: number; baro?: number; fix?: number };
-  /** `speed: false` is a receiver that gives positions only. */
-  gps?: { noiseM?: number; speed?: boolean };
+  /** With `speed` or `altitude` false, the fixes leave that out. */
+  gps?: { noiseM?: number; speed?: boolean; altitude?: boolean };
   /** Scales the body's shaking and the sensors' noise; 0 gives ideal readings. */
   noise?: number;
 }

@@ -14,7 +14,7 @@ export class ReplayFeed implements SensorFeed {
   protected playhead: Playhead;
   protected listener: FeedListener | null = null;
   protected clockT: number;
-  private indoor = false;
+  protected indoor = false;
   private silenceMs = 0;
 
   constructor(

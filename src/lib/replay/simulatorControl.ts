@@ -1,0 +1,81 @@
+import { createStore } from 'zustand/vanilla';
+
+import { readTrace } from '~/formats/trace';
+import { checkTraceSize } from '~/formats/traceBytes';
+import type { SensorFeed } from '~/lib/ports/sensorFeed';
+import { type ScenarioName, SCENARIOS } from '~/sim/scenarios';
+import { clamp } from '~/util/math';
+
+import { type Programme, SimulatedFeed } from './simulatedFeed';
+
+const MAX_RATE = 1000;
+
+interface SimulatorState {
+  scenario: ScenarioName | 'file';
+  fileName: string | null;
+  rate: number;
+  locationDenied: boolean;
+  /** The scenario or trace has played to its end, and the feed is still on. */
+  ended: boolean;
+}
+
+type TraceFile = Pick<File, 'name' | 'size' | 'arrayBuffer'>;
+
+export type Simulator = ReturnType<typeof createSimulator>['simulator'];
+
+/** The browser's feed, and the controls of the panel that steers it. */
+export function createSimulator(pick: () => Promise<TraceFile | undefined>) {
+  const store = createStore<SimulatorState>(() => ({
+    scenario: 'carver',
+    fileName: null,
+    rate: 1,
+    locationDenied: false,
+    ended: false,
+  }));
+  let chosen: Programme | null = null;
+
+  const feed = new SimulatedFeed({
+    programme(indoor) {
+      if (chosen) return chosen;
+      const scenario = indoor ? 'indoorLaps' : 'carver';
+      store.setState({ scenario });
+      return { scenario: SCENARIOS[scenario] };
+    },
+    onEnded(ended) {
+      if (ended !== store.getState().ended) store.setState({ ended });
+    },
+  });
+
+  function play(programme: Programme, shown: Pick<SimulatorState, 'scenario' | 'fileName'>): void {
+    chosen = programme;
+    store.setState({ ...shown, ended: false });
+    feed.changeProgramme();
+  }
+
+  const simulator = {
+    store,
+    choose(scenario: ScenarioName): void {
+      play({ scenario: SCENARIOS[scenario] }, { scenario, fileName: null });
+    },
+    /** Opens a picker. Rejects when the file is no trace, and then changes nothing. */
+    async loadFile(): Promise<void> {
+      const file = await pick();
+      if (!file) return;
+      checkTraceSize(file.size);
+      const trace = readTrace(new Uint8Array(await file.arrayBuffer()));
+      play({ trace }, { scenario: 'file', fileName: file.name });
+    },
+    setRate(rate: number): void {
+      feed.rate = clamp(rate || 1, 1, MAX_RATE);
+      store.setState({ rate: feed.rate });
+    },
+    setLocationDenied(locationDenied: boolean): void {
+      store.setState({ locationDenied });
+      feed.denyLocation(locationDenied);
+    },
+    /** Does nothing while the feed is off. */
+    injectFall: () => feed.injectFall(),
+    holdRealTime: (held: boolean) => feed.holdRealTime(held),
+  };
+  return { simulator, feed: feed as SensorFeed };
+}
