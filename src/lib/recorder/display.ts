@@ -1,11 +1,11 @@
 import { SECOND_MS } from '~/util/time';
+import type { Connection } from './connection';
 import type { Recording } from './recording';
-import type { Connection } from './sensors';
 import { IDLE, type LiveState } from './types';
 
 const RECENT_S = 60;
 
-export type Overall = Pick<LiveState, 'status' | 'plan' | 'saveFailed' | 'alert'>;
+type Overall = Pick<LiveState, 'status' | 'plan' | 'saveFailed' | 'alert'>;
 
 /** Keeps the screen's state, and reports it only when it has changed. */
 export class Display {

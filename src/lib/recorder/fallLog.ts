@@ -5,31 +5,27 @@ import type { AlertState } from '~/lib/alert/state';
 import type { Position } from '~/model/live';
 import { DECIMALS, type FallEvent, type FallOutcome, type RunRecord } from '~/model/run';
 import { round } from '~/util/math';
-import { SECOND_MS } from '~/util/time';
 import { blankRun } from './openRun';
 import type { Recording } from './recording';
 import type { RunWriter } from './runWriter';
 import type { RunPlan } from './types';
 
-/** How old the position of a stored alert may be. */
-const POSITION_SAVE_MS = 10 * SECOND_MS;
 const NO_PLAN: RunPlan = { facility: null, sessionId: null };
 
 type FallKey = NonNullable<AlertState['fall']>;
 
-interface Options {
+export interface FallLogOptions {
   writer: RunWriter;
   recording(): Recording | null;
   utcOffsetMin(t: number): number;
 }
 
-/** Stores falls, their answers, and the alert that must outlive a kill. */
+/** Stores falls and their answers. */
 export class FallLog {
   /** The falls that the alert on screen asks about; no event for one from before a relaunch. */
   private awaiting: { key: FallKey; event?: FallEvent }[] = [];
-  private saved: AlertState | null = null;
 
-  constructor(private readonly options: Options) {}
+  constructor(private readonly options: FallLogOptions) {}
 
   add({ t, peakG }: Fall, position: Position | null, plan: RunPlan | null): FallKey {
     const { writer, recording, utcOffsetMin } = this.options;
@@ -51,8 +47,9 @@ export class FallLog {
     return key;
   }
 
-  resumed(alert: AlertState): void {
-    if (alert.fall && alert.stage !== 'called') this.awaiting.unshift({ key: alert.fall });
+  /** Asks again about a fall from before a relaunch. */
+  resume(key: FallKey): void {
+    this.awaiting.unshift({ key });
   }
 
   answer(outcome: FallOutcome): void {
@@ -65,21 +62,10 @@ export class FallLog {
     }
   }
 
-  alertChanged(alert: AlertState | null): void {
-    // Earlier falls that the skier skied away from stay unanswered.
-    if (!alert) this.awaiting = [];
-    else if (alert.stage === 'recovered') this.awaiting.splice(0, this.awaiting.length - 1);
-    const real = alert?.fall ? alert : null;
-    if (!differs(real, this.saved)) return;
-    this.saved = real;
-    this.options.writer.saveAlert(real);
+  /** Leaves the falls so far as they are stored. */
+  forget(): void {
+    this.awaiting = [];
   }
-}
-
-function differs(alert: AlertState | null, saved: AlertState | null): boolean {
-  if (!alert || !saved) return alert !== saved;
-  const movedMs = (alert.position?.t ?? 0) - (saved.position?.t ?? 0);
-  return alert.stage !== saved.stage || alert.fall !== saved.fall || movedMs >= POSITION_SAVE_MS;
 }
 
 /** The uncounted run that carries a fall from outside any run. */

@@ -50,7 +50,7 @@ export class OpenRun {
 
   /** Reads the span afresh, since its end may lie before what has been checkpointed. */
   close(span: ClosedSpan): RunRecord {
-    const endT = this.falls.reduce((end, fall) => Math.max(end, fall.t), span.endT);
+    const endT = Math.max(span.endT, this.falls.at(-1)?.t ?? -Infinity);
     const detail: Detail = { points: [], turns: [] };
     const tally = new Tally(this.context.engine, span.startT).readTo(endT, detail);
     return this.record({ ...span, endT }, tally, detail);

@@ -1,63 +1,7 @@
 import pLimit from 'p-limit';
 
-import { Engine, type Terrain } from '~/engine/engine';
-import { type Fall, FallDetector } from '~/engine/falls/fallDetector';
-import type { MeasuredTurn } from '~/engine/turns/measure';
-import type { FeedStatus, SensorFeed } from '~/lib/ports/sensorFeed';
-import type { Position } from '~/model/live';
-import { Guard } from './guard';
-
-export interface SensorEvents {
-  onFix(): void;
-  onTick(now: number): void;
-  onStatus(): void;
-  onFall(fall: Fall): void;
-  onTurn(turn: MeasuredTurn): void;
-  bpm(): number | null;
-}
-
-/** One spell of the feed being on: its samples go through the guard into the current engine. */
-export class Connection {
-  readonly falls: FallDetector;
-  readonly guard: Guard;
-  engine: Engine;
-  status: FeedStatus | null = null;
-  private earlierPosition: Position | null = null;
-
-  constructor(
-    feed: SensorFeed,
-    readonly indoor: boolean,
-    private readonly events: SensorEvents,
-  ) {
-    this.falls = new FallDetector(fall => this.status && events.onFall(fall));
-    this.engine = this.newEngine(feed.now(), WATCHING);
-    this.guard = new Guard(() => feed.now(), this.engine, {
-      onFix: () => this.status && events.onFix(),
-      onTick: now => this.status && events.onTick(now),
-      onStatus: status => {
-        this.status &&= status;
-        events.onStatus();
-      },
-    });
-  }
-
-  get position(): Position | null {
-    return this.indoor ? null : (this.engine.track.position ?? this.earlierPosition);
-  }
-
-  /** Lets go of all that the engine has gathered, but for the position. */
-  restart(startT: number, terrain: Terrain = WATCHING): Engine {
-    this.earlierPosition = this.position;
-    return (this.engine = this.guard.sink = this.newEngine(startT, terrain));
-  }
-
-  private newEngine(startT: number, terrain: Terrain): Engine {
-    const { bpm, onTurn } = this.events;
-    return new Engine({ ...terrain, startT: Math.round(startT), falls: this.falls, bpm, onTurn });
-  }
-}
-
-const WATCHING: Terrain = { dropM: null, splitAtLifts: false };
+import type { SensorFeed } from '~/lib/ports/sensorFeed';
+import { Connection, type SensorEvents } from './connection';
 
 /** Switches the feed on and off, one change at a time, to whatever is wanted by then. */
 export class Sensors {

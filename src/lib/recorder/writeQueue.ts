@@ -1,5 +1,9 @@
 import pLimit from 'p-limit';
 
+import { SECOND_MS } from '~/util/time';
+
+const RETRY_MS = 3 * SECOND_MS;
+
 type Write = () => Promise<void>;
 
 /** Writes in order, and keeps each that fails until it succeeds or a newer one takes its key. */
@@ -8,8 +12,9 @@ export class WriteQueue {
   private readonly waiting = new Map<string, Promise<void>>();
   private readonly failures = new Set<string>();
   private readonly inTurn = pLimit(1);
+  private retryT = -Infinity;
 
-  constructor(private readonly onTried: () => void) {}
+  constructor(private readonly onFailedChange: () => void) {}
 
   get failed(): boolean {
     return this.failures.size > 0;
@@ -21,7 +26,10 @@ export class WriteQueue {
     return this.schedule(key);
   }
 
-  retry(): void {
+  tick(now: number): void {
+    // Also when the clock has been set back since the last try.
+    if (!this.failed || Math.abs(now - this.retryT) < RETRY_MS) return;
+    this.retryT = now;
     for (const key of this.failures) void this.schedule(key);
   }
 
@@ -46,6 +54,7 @@ export class WriteQueue {
     this.waiting.delete(key);
     const write = this.unsaved.get(key);
     if (!write) return;
+    const hadFailed = this.failed;
     try {
       await write();
       this.failures.delete(key);
@@ -53,6 +62,6 @@ export class WriteQueue {
     } catch {
       if (this.unsaved.has(key)) this.failures.add(key);
     }
-    this.onTried();
+    if (this.failed !== hadFailed) this.onFailedChange();
   }
 }
