@@ -1,42 +1,107 @@
+import { greatest } from 'd3-array';
 import type { FallWatch } from '~/model/live';
+import { postureBefore } from './posture';
+import { BOUNCE_MS, type Rule, RULES, type Scene, SOFTEST_G } from './rules';
+import { sensorHealth } from './sensorHealth';
+import { between, type Slice, SLICE_MS } from './slice';
+import { Slicer } from './slicer';
+import { isSteady, isStill } from './stillness';
+import { STOWING_MS } from './stowing';
+import { meanOf } from './vector';
 
 export interface Fall {
+  /** The time of its strongest impact. */
   t: number;
   peakG: number;
 }
 
-/** A peak above 4 g, then 2 s of near stillness. */
+/** From an impact to its report. */
+const LONGEST_FALL_MS = Math.max(...RULES.map(rule => rule.settleMs + rule.stillMs));
+/** As far back as any rule looks. */
+const KEPT_SLICES = (LONGEST_FALL_MS + STOWING_MS) / SLICE_MS;
+
+/** Finds falls in the accelerometer's samples. A gyroscope helps, but is not needed. */
 export class FallDetector {
-  private impact: Fall | null = null;
-  private stillFromT = 0;
-  private lastT = -Infinity;
-  private vibratesToT = -Infinity;
+  private readonly slicer = new Slicer(slice => this.add(slice));
+  private slices: Slice[] = [];
+  /** The rules whose stillness holds now. Each is judged once, as its stillness is reached. */
+  private readonly holding = new Set<Rule>();
+  /** The end of the newest slice with an impact in it. */
+  private impactT = -Infinity;
+  private lastFall: Scene['lastFall'] = null;
+  private watchingFromT: number | null = null;
 
   constructor(private readonly onFall: (fall: Fall) => void) {}
 
   accel(t: number, x: number, y: number, z: number): void {
-    const g = Math.sqrt(x * x + y * y + z * z);
-    if (!(t > this.lastT && g < 100)) return;
-    if (g > 4) this.impact = { t, peakG: g };
-    const moving = Math.abs(g - 1) > 0.3 && t > this.vibratesToT;
-    if (moving || g > 4 || t - this.lastT > 500) this.stillFromT = t;
-    this.lastT = t;
-    const { impact } = this;
-    if (!impact || t - this.stillFromT < 2000) return;
-    this.impact = null;
-    if (this.stillFromT - impact.t <= 500) this.onFall(impact);
+    this.slicer.accel(t, x, y, z);
   }
 
-  gyro(_t: number, _x: number, _y: number, _z: number): void {}
-
-  tick(_now: number): void {}
-
-  ignoreVibration(_fromT: number, toT: number): void {
-    this.vibratesToT = toT;
+  /** Rotation joins the slice that is open: tumbles last far longer than the streams are apart. */
+  gyro(_t: number, x: number, y: number, z: number): void {
+    this.slicer.gyro(x, y, z);
   }
 
+  /** Time without samples is never stillness, so it only tells how long the sensor is silent. */
+  tick(now: number): void {
+    if (Number.isFinite(now)) this.watchingFromT ??= now;
+  }
+
+  /** The phone's own motor runs between these times. */
+  ignoreVibration(fromT: number, toT: number): void {
+    this.slicer.buzz(fromT, toT);
+  }
+
+  /** `accelRangeG` is the range of one axis, where the phone tells. */
   watch(now: number, accelRangeG: number | null): FallWatch {
-    if (accelRangeG !== null && accelRangeG < 3.9) return 'rangeTooSmall';
-    return now - this.lastT < 3000 ? 'on' : 'starting';
+    this.tick(now);
+    const silentMs = now - Math.max(this.slicer.lastT, this.watchingFromT ?? now);
+    return sensorHealth({ slices: this.slices, silentMs, accelRangeG });
+  }
+
+  private add(slice: Slice): void {
+    const count = this.slices.length;
+    if (count > 0 && slice.fromT < this.slices[count - 1]!.toT) this.startOver();
+    else if (count >= 2 * KEPT_SLICES) this.slices = this.slices.slice(-KEPT_SLICES);
+    this.slices.push(slice);
+    if (slice.peakG >= SOFTEST_G) this.impactT = slice.toT;
+
+    // Nearly every slice of a day fails one of these two, which keeps the watch cheap.
+    if (slice.toT - this.impactT <= LONGEST_FALL_MS && isSteady(slice)) {
+      for (const rule of RULES) this.judge(rule, slice.toT);
+    } else if (this.holding.size > 0) {
+      this.holding.clear();
+    }
+  }
+
+  /** The clock has been set back, so the past no longer lies before the present. */
+  private startOver(): void {
+    this.slices = [];
+    this.impactT = -Infinity;
+    this.lastFall = this.watchingFromT = null;
+  }
+
+  private judge(rule: Rule, now: number): void {
+    const { slices, lastFall } = this;
+    // A stillness begins part-way through a slice, so it fills one slice less than its length.
+    const rest = between(slices, now - rule.stillMs + SLICE_MS, now);
+    if (!isStill(rest, rule.swayG)) return void this.holding.delete(rule);
+    if (this.holding.has(rule)) return;
+    this.holding.add(rule);
+
+    const restFromT = rest[0]!.fromT;
+    const scene = { slices, posture: meanOf(rest), lastFall };
+    const impact = this.unreported(restFromT - rule.settleMs, restFromT).find(slice =>
+      rule.isFall(slice, scene),
+    );
+    if (!impact) return;
+    const peak = greatest(this.unreported(impact.toT - BOUNCE_MS, restFromT), s => s.peakG)!;
+    this.lastFall = { t: now, upright: postureBefore(slices, impact) };
+    this.onFall({ t: peak.peakT, peakG: peak.peakG });
+  }
+
+  /** What came before the last report belongs to that fall. */
+  private unreported(fromT: number, toT: number): Slice[] {
+    return between(this.slices, Math.max(fromT, this.lastFall?.t ?? -Infinity), toT);
   }
 }

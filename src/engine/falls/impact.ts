@@ -1,0 +1,29 @@
+// How much speed lies behind an impact, read from how much more or less than usual the phone weighs.
+import { GRAVITY_MS2 } from '~/util/math';
+import { SECOND_MS } from '~/util/time';
+import { FALLING_MS } from './posture';
+import { between, type Slice } from './slice';
+
+/** Hands, hip and shoulder land within this long of the strongest blow. */
+const LANDING_MS = 400;
+
+/** The speed at which the phone was falling before the impact. */
+export function dropSpeedMs(slices: readonly Slice[], impact: Slice): number {
+  return speedChangeMs(between(slices, impact.fromT - FALLING_MS, impact.toT), -1);
+}
+
+/** The speed that the impact took away. A knock on the phone is sharp, but stops no body. */
+export function stoppedSpeedMs(slices: readonly Slice[], impact: Slice): number {
+  return speedChangeMs(between(slices, impact.fromT - LANDING_MS, impact.toT + LANDING_MS), 1);
+}
+
+function speedChangeMs(slices: readonly Slice[], sign: 1 | -1): number {
+  let speedMs = 0;
+  let fastestMs = 0;
+  for (const { power, fromT, toT } of slices) {
+    const gainMs = ((Math.sqrt(power) - 1) * GRAVITY_MS2 * (toT - fromT)) / SECOND_MS;
+    speedMs = Math.max(0, speedMs + sign * gainMs);
+    fastestMs = Math.max(fastestMs, speedMs);
+  }
+  return fastestMs;
+}

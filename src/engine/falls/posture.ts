@@ -1,0 +1,68 @@
+// Posture is the direction of "up" in the phone's own axes, so it holds in any pocket.
+import { RAD_PER_DEG } from '~/util/math';
+import { SECOND_MS } from '~/util/time';
+import { between, type Slice, stretches } from './slice';
+import { isStill } from './stillness';
+import { angleDeg, dot, length, meanOf, minus, type Vector } from './vector';
+
+/** How long a body takes to go down. Its posture is read before that. */
+export const FALLING_MS = 1.5 * SECOND_MS;
+export const POSTURE_MS = SECOND_MS;
+
+/** Which way was up before the impact, or `undefined` when nothing was recorded then. */
+export function postureBefore(slices: readonly Slice[], impact: Slice): Vector | undefined {
+  const fallingFromT = impact.fromT - FALLING_MS;
+  const before = between(slices, fallingFromT - POSTURE_MS, fallingFromT);
+  return before.length > 0 ? meanOf(before) : between(slices, fallingFromT, impact.fromT)[0];
+}
+
+/** From a skier's crouch to standing. */
+const SAME_POSTURE_DEG = 30;
+
+export function samePosture(a: Vector, b: Vector): boolean {
+  return angleDeg(a, b) <= SAME_POSTURE_DEG;
+}
+
+/** Long enough to be no rebound, short enough to follow a roll. */
+const GLIMPSE_MS = 300;
+/** In the air the reading is too weak to have a direction. */
+const AIRBORNE_G = 0.5;
+
+function glimpses(slices: readonly Slice[]): Vector[] {
+  return stretches(slices, GLIMPSE_MS)
+    .map(meanOf)
+    .filter(up => length(up) > AIRBORNE_G);
+}
+
+const TOPPLE_MS = 3 * SECOND_MS;
+
+/** Whether the posture gave way with the impact, and not only some time later. */
+export function toppled(slices: readonly Slice[], impact: Slice, upright: Vector): boolean {
+  const soonAfter = between(slices, impact.toT, impact.toT + TOPPLE_MS);
+  return glimpses(soonAfter).some(up => !samePosture(up, upright));
+}
+
+const STANDING_SWAY_G = 0.15;
+
+/** Whether the skier has since stood calmly in the old posture, having ridden the impact out. */
+export function stoodAgain(after: readonly Slice[], upright: Vector): boolean {
+  return stretches(after, POSTURE_MS).some(
+    second => isStill(second, STANDING_SWAY_G) && samePosture(meanOf(second), upright),
+  );
+}
+
+/** Past level: further than a leg swings or a skier leans. */
+const OVERTURNED_DEG = 110;
+/** Half a roll within two seconds. */
+const ROLL = { deg: 180, slices: 20 };
+
+/** Whether the phone went head over heels, by either sensor. */
+export function tumbled(after: readonly Slice[], upright: Vector): boolean {
+  const rolled = after.some((slice, i) => {
+    const turned = minus(slice.turned, after[Math.max(0, i - ROLL.slices)]!.turned);
+    // A spin on skis, about the body's own axis, is no tumble.
+    const spun = dot(turned, upright) ** 2 / dot(upright, upright);
+    return dot(turned, turned) - spun > (ROLL.deg * RAD_PER_DEG) ** 2;
+  });
+  return rolled || glimpses(after).some(up => angleDeg(up, upright) > OVERTURNED_DEG);
+}
