@@ -1,4 +1,4 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_ONLY =
   'uuid|p-limit|yocto-queue|d3-array|internmap|@exodus/bytes|@shopify/flash-list|react-error-boundary';
@@ -14,7 +14,7 @@ module.exports = {
       testRegex: '\\.test\\.ts$',
       testPathIgnorePatterns: ['/node_modules/', PHONE_TESTS],
       moduleNameMapper: aliases,
-      transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY}))`],
       // Globals are slow to reach from Jest's sandbox, and the engine reads these for every sample.
       sandboxInjectedGlobals: ['Math', 'Number'],
@@ -27,6 +27,7 @@ module.exports = {
         '<rootDir>/src/{views,hooks,store,lib/device}/**/*.test.ts?(x)',
         '<rootDir>/src/services.test.ts',
       ],
+      transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
       resolver: 'react-native-worklets/jest/resolver',
       moduleNameMapper: aliases,
       transformIgnorePatterns: [allowed.replace('(?!(', `(?!(${ESM_ONLY}|`), ...rest],

@@ -1,0 +1,30 @@
+import { createFormat } from './format';
+
+const plain = text => text.replace(/\s/g, ' ');
+
+test('units follow the setting and digits the language', () => {
+  const figures = format =>
+    [format.speed(10), format.distance(640), format.distance(12345), format.height(1200)].map(
+      plain,
+    );
+  expect(figures(createFormat('de', 'metric'))).toEqual(['36 km/h', '640 m', '12,3 km', '1.200 m']);
+  expect(figures(createFormat('en', 'imperial'))).toEqual([
+    '22 mph',
+    '2,100 ft',
+    '7.7 mi',
+    '3,937 ft',
+  ]);
+});
+
+test.each([null, NaN, Infinity])('%s reads as unknown', value => {
+  const { number, speed, speedFigure, height, radius, signed } = createFormat('fr', 'metric');
+  for (const show of [number, speed, speedFigure, height, radius, signed])
+    expect(show(value)).toBe('—');
+});
+
+test('times are the run’s own wall clock, wherever the phone is now', () => {
+  const format = createFormat('it', 'metric');
+  expect(format.clock(Date.parse('2027-02-13T23:30Z'), 540)).toMatch(/^0?8:30$/);
+  expect([59.9, 61, 3600].map(format.duration)).toEqual(['0:59', '1:01', '1:00:00']);
+  expect([3, 0, -4].map(format.signed)).toEqual(['+3', '0', '−4']);
+});
