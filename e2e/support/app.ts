@@ -1,0 +1,130 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, test as base } from '@playwright/test';
+
+import { i18n } from '../../src/lib/i18n';
+
+/** Noon in the tests' time zone, so that no test meets midnight by chance. */
+export const NOON = Date.parse('2027-02-13T11:00:00Z');
+
+/** The app as a user sees it: controls are found by their role and their text. */
+export class App {
+  language = 'en';
+
+  constructor(page) {
+    this.page = page;
+  }
+
+  t = (key, values = {}) => i18n.t(key, { lng: this.language, ...values });
+  button = key => this.page.getByRole('button', { name: this.t(key) }).last();
+  text = text => this.page.getByText(text).filter({ visible: true });
+  byId = id => this.page.getByTestId(id).filter({ visible: true });
+  heading = key => this.page.getByRole('heading', { name: this.t(key), exact: true });
+  figure = key => this.page.getByRole('group', { name: `${this.t(key)}:` });
+  tap = key => this.button(key).click();
+  tab = name => this.page.getByRole('tab', { name: this.t(`tabs.${name}`) }).click();
+  pick = name => this.page.getByRole('radio', { name }).click();
+  storedKeys = () => this.page.evaluate(() => Object.keys(localStorage));
+
+  /** `stored` is what the app's storage holds at first launch. `settings: null` is a fresh install. */
+  async open({ settings = {}, stored = {}, time = NOON } = {}) {
+    this.language = settings?.language ?? 'en';
+    const state =
+      settings &&
+      JSON.stringify({ state: { onboarded: true, units: 'metric', ...settings }, version: 1 });
+    await this.page.clock.setSystemTime(time);
+    await this.page.addInitScript(
+      items => {
+        if (window !== window.top || sessionStorage.seeded) return;
+        sessionStorage.seeded = true;
+        Object.assign(localStorage, items);
+      },
+      { ...stored, ...(state && { 'ski/settings': state }) },
+    );
+    await this.page.goto('/');
+    await expect(this.byId('simulator')).toBeVisible();
+  }
+
+  /** Presses buttons of the simulator's panel, by their text. */
+  async simulate(...labels) {
+    const panel = this.byId('simulator');
+    await panel.getByRole('button', { expanded: false }).first().click();
+    for (const name of labels) await panel.getByRole('button', { name, exact: true }).click();
+    await panel.getByRole('button', { expanded: true }).click();
+  }
+
+  play = (scenario, rate = 20) =>
+    this.simulate(this.t(`simulator.scenario.${scenario}`), `${rate}×`);
+
+  async start() {
+    await this.tap('home.start');
+    await expect(this.heading('screens.Live')).toBeVisible();
+  }
+
+  async hold(key) {
+    await this.button(key).hover();
+    await this.page.mouse.down();
+    await expect(this.button(key)).toBeHidden();
+    await this.page.mouse.up();
+  }
+
+  stop = () => this.hold('live.stop');
+
+  async elapsed(seconds) {
+    const read = async () => {
+      const [m, s] = (await this.figure('run.time').innerText()).match(/\d+/g).map(Number);
+      return m * 60 + s;
+    };
+    await expect.poll(read, { timeout: 120_000, intervals: [100] }).toBeGreaterThanOrEqual(seconds);
+  }
+
+  /** From Home or a session, to the run's summary. */
+  async record(scenario = 'carver', seconds = 80) {
+    await this.play(scenario);
+    await this.start();
+    await this.elapsed(seconds);
+    await this.stop();
+    await expect(this.byId('stats')).toBeVisible();
+  }
+
+  /** Answers the action sheet, which ignores taps while it slides in. */
+  async choose(name) {
+    const option = this.page.getByRole('button', { name, exact: true }).last();
+    await expect(option).toBeVisible();
+    await expect(async () => {
+      await option.click({ timeout: 1000 });
+      await expect(option).toBeHidden({ timeout: 1500 });
+    }).toPass();
+  }
+
+  async download(action) {
+    const [file] = await Promise.all([this.page.waitForEvent('download'), action()]);
+    return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
+  }
+
+  async upload(action, name, content) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), action()]);
+    await chooser.setFiles({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    });
+  }
+
+  importFile = (name, content) => this.upload(() => this.tap('history.import'), name, content);
+}
+
+/** Every test fails on a request that leaves the app's origin, and on an uncaught error. */
+export const test = base.extend({
+  app: async ({ page, baseURL }, provide) => {
+    const trouble = [];
+    const own = url => url.startsWith(`${baseURL}/`) || /^(blob|data|tel):/.test(url);
+    page.context().on('request', request => own(request.url()) || trouble.push(request.url()));
+    page.on('websocket', socket => trouble.push(socket.url()));
+    page.on('pageerror', error => trouble.push(error.stack));
+    await provide(new App(page));
+    expect(trouble).toEqual([]);
+  },
+});
+
+export { expect };

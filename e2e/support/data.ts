@@ -1,0 +1,23 @@
+import { exportRun } from '../../src/formats/export';
+import { replay } from '../../src/lib/replay/replay';
+import { createArchive } from '../../src/lib/storage/archive';
+import { createMemoryStore } from '../../src/lib/storage/memoryStore';
+import { SCENARIOS } from '../../src/sim/scenarios';
+
+/** A scenario as the real recorder records it, started at `time`, with fields of the run changed. */
+export async function recorded(scenario, time, changes = {}) {
+  const [record] = await replay(SCENARIOS[scenario](time), {});
+  return { ...record, run: { ...record.run, utcOffsetMin: 60, ...changes } };
+}
+
+/** The items of a storage that holds these runs and sessions. */
+export async function storageWith(records, sessions = []) {
+  const store = createMemoryStore();
+  const archive = createArchive(store);
+  await archive.open();
+  for (const session of sessions) await archive.saveSession(session);
+  for (const record of records) await archive.save(record);
+  return Object.fromEntries(await store.multiGet(await store.getAllKeys()));
+}
+
+export const gpxOf = record => [...exportRun(record, null, 'gpx').chunks].join('');

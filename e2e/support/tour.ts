@@ -1,0 +1,106 @@
+import { DAY_MS, HOUR_MS } from '../../src/util/time';
+import { expect, NOON } from './app';
+import { recorded, storageWith } from './data';
+
+const SESSION = {
+  id: '5f0c3a52-7f0e-4a53-9d3e-0c6f1f1b7a10',
+  startedAt: NOON - 2 * DAY_MS,
+  pupilLabel: 'Group B, 10:00',
+};
+
+export async function skiWeek() {
+  const inLesson = { sessionId: SESSION.id };
+  const records = await Promise.all([
+    recorded('beginner', NOON - 24 * DAY_MS),
+    recorded('eightTurns', NOON - 15 * DAY_MS),
+    recorded('fall', NOON - 9 * DAY_MS),
+    recorded('carver', NOON - 5 * DAY_MS),
+    recorded('beginner', SESSION.startedAt, inLesson),
+    recorded('carver', SESSION.startedAt + HOUR_MS, inLesson),
+    recorded('liftDay', NOON - 2 * HOUR_MS),
+  ]);
+  return storageWith(records, [SESSION]);
+}
+
+/** Goes through every screen from first launch, and calls `visit` with a name at each. */
+export async function tour(app, visit) {
+  const { page } = app;
+  const at = async (name, landmark) => {
+    await expect(landmark).toBeVisible();
+    await visit(name);
+  };
+  const leave = key => app.tap(key ?? 'common.back');
+
+  await at('welcome', app.heading('screens.Welcome'));
+  await app.tap('common.continue');
+  await at('permissions', app.heading('screens.Permissions'));
+  await app.tap('common.continue');
+  await at('home', app.text('1/3'));
+
+  await app.tab('Progress');
+  await at('progress', page.getByRole('img').first());
+  await app.tab('History');
+  await at('history', app.byId('session-row'));
+  await app.byId('run-row').first().click();
+  await at('summary', app.byId('stats'));
+  await page.getByRole('img').last().scrollIntoViewIfNeeded();
+  await visit('summary-track');
+  await app
+    .byId('descent-row')
+    .last()
+    .evaluate(row => row.scrollIntoView());
+  await at('summary-turns', app.byId('turn-row').first());
+  await app.tap('summary.export');
+  await at('export', app.text(app.t('files.exportRun')));
+  await app.choose(app.t('files.proFormat', { name: 'JSON' }));
+  await at('paywall', app.button('pro.restore'));
+  await leave('common.close');
+  await leave();
+  await app.byId('session-row').click();
+  await at('session', app.button('session.compare'));
+  await app.tap('session.compare');
+  await at('comparison', app.byId('delta-score'));
+  await leave();
+  await leave();
+
+  await app.tab('Settings');
+  await at('settings', app.button('settings.language'));
+  await app.tap('settings.verbosity');
+  await at('picker', page.getByRole('radiogroup'));
+  await leave('common.close');
+  await app.tap('screens.EmergencyNumber');
+  await at('emergency-number', page.getByRole('textbox'));
+  await leave('common.close');
+  await page.getByRole('checkbox').click();
+  await at('tempo', app.button('tempo.tap'));
+  await leave('common.close');
+
+  await app.tab('Home');
+  await app.tap('screens.Session');
+  await at('new-session', app.button('session.begin'));
+  await leave();
+  await app.play('indoorLaps');
+  await app.pick(app.t('mode.indoor'));
+  await app.tap('home.start');
+  await app.pick('SNØ');
+  await at('indoor-setup', app.byId('hall'));
+  await app.start();
+  await app.elapsed(50);
+  await at('live-indoor', app.figure('live.runs'));
+  await app.stop();
+  await at('summary-indoor', app.byId('stats'));
+  await leave();
+
+  await app.pick(app.t('mode.outdoor'));
+  await app.play('liftDay');
+  await app.start();
+  await app.elapsed(45);
+  await app.simulate('1×');
+  await at('live', app.byId('tip'));
+  await app.tap('simulator.injectFall');
+  await at('alert', page.getByRole('timer'));
+  await expect(app.byId('position')).toBeVisible({ timeout: 45_000 });
+  await visit('alert-unanswered');
+  await app.tap('alert.call');
+  await at('alert-called', app.button('common.close'));
+}
