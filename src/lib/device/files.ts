@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
 import type { Files } from '~/lib/ports/files';
@@ -12,6 +12,16 @@ const PICKER_COPIES = 'DocumentPicker';
 /** Deleting what is not there throws. */
 const remove = (entry: File | Directory) => void attempt(() => entry.delete());
 
+/** Through a handle, because on a full iPhone `File.write` with `append` crashes and does not throw. */
+function append(file: File, chunk: string | Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(typeof chunk === 'string' ? new TextEncoder().encode(chunk) : chunk);
+  } finally {
+    handle.close();
+  }
+}
+
 let exportCount = 0;
 
 export const files: Files = {
@@ -23,7 +33,7 @@ export const files: Files = {
     const file = new File(folder, name);
     file.create({ overwrite: true });
     return {
-      append: chunk => file.write(chunk, { append: true }),
+      append: chunk => append(file, chunk),
       share: () => shareAsync(file.uri, { mimeType }),
       discard: () => remove(folder),
     };

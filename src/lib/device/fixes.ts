@@ -3,6 +3,9 @@ import type { LocationObject } from 'expo-location';
 import type { Fix, SampleSink } from '~/model/sample';
 import type { FeedClock } from './feedClock';
 
+/** How many fixes back a repeat is recognised. */
+const REMEMBERED_FIXES = 60;
+
 /** For what it does not know, iOS reports -1 and Android 0. */
 const positive = (value: number | null) => (value !== null && value > 0 ? value : null);
 
@@ -26,7 +29,7 @@ function toFix({ coords }: LocationObject, t: number): Fix {
  */
 export class FixReader {
   private readonly startT: number;
-  private lastStamp = NaN;
+  private readonly recentStamps: number[] = [];
 
   constructor(private readonly clock: FeedClock) {
     this.startT = clock.now();
@@ -38,8 +41,8 @@ export class FixReader {
       // A phone whose clock is behind the satellites' gets fixes from its future.
       const t = Math.min(now, this.clock.fromWall(location.timestamp));
       const usable = t >= this.startT && positive(location.coords.accuracy) !== null;
-      if (!usable || location.timestamp === this.lastStamp) continue;
-      this.lastStamp = location.timestamp;
+      if (!usable || this.recentStamps.includes(location.timestamp)) continue;
+      if (this.recentStamps.push(location.timestamp) > REMEMBERED_FIXES) this.recentStamps.shift();
       sink.fix(toFix(location, t));
     }
   }
