@@ -1,0 +1,130 @@
+import * as fc from 'fast-check';
+import { gzipSync } from 'node:zlib';
+
+import { simulate } from '~/sim/simulate';
+import { readTrace } from './trace';
+import { TraceError } from './traceBytes';
+
+const SAMPLES = JSON.parse(
+  JSON.stringify([
+    ...simulate({ segments: [{ kind: 'ski', seconds: 1 }], rates: { accel: 4, gyro: 4 } }),
+  ]),
+);
+const LINES = SAMPLES.map(sample => JSON.stringify(sample));
+const TEXT = `${LINES.join('\n')}\n`;
+const read = text => readTrace(Buffer.from(text));
+
+describe('a trace', () => {
+  test.each([
+    ['plain', Buffer.from(TEXT)],
+    ['without a last newline', Buffer.from(TEXT.trim())],
+    ['with a BOM and CRLF', Buffer.from(`\uFEFF${LINES.join('\r\n')}`)],
+    ['with blank lines and indents', Buffer.from(`\n \n${LINES.join(' \n\n\t')}\n\n`)],
+    ['in UTF-16', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
+    ['gzipped', gzipSync(TEXT)],
+    ['gzipped in parts', Buffer.concat([gzipSync(TEXT.slice(0, 99)), gzipSync(TEXT.slice(99))])],
+  ])('reads %s', (_, bytes) => {
+    expect(readTrace(bytes)).toEqual(SAMPLES);
+  });
+
+  test('reads a .gz of many slices', () => {
+    const long = [...simulate({ segments: [{ kind: 'ski', seconds: 60 }] })];
+    const packed = gzipSync(long.map(sample => JSON.stringify(sample)).join('\n'));
+    expect(packed.length).toBeGreaterThan(2 ** 18);
+    expect(readTrace(packed)).toHaveLength(long.length);
+  });
+
+  test('is put in time order, in whole milliseconds', () => {
+    expect(read('["baro",2000.4,900]\n["fix",1000,47,11,null,null,null,null]')).toEqual([
+      ['fix', 1000, 47, 11, null, null, null, null],
+      ['baro', 2000, 900],
+    ]);
+  });
+
+  test('loses only the samples whose reading is unknown', () => {
+    const unknown = '["baro",1,null]\n["accel",1,0,0,null]\n["fix",1,47,null,1,1,1,1]\n';
+    expect(read(unknown + TEXT)).toEqual(SAMPLES);
+  });
+});
+
+describe('a bad trace', () => {
+  test.each([
+    ['t,x,y,z', 'expected one JSON array, not "t,x,y,z"'],
+    ['["accel",1,0,0', 'expected one JSON array'],
+    ['{"accel":1}', 'expected one JSON array'],
+    ['["magnet",1,0,0,1]', 'the stream must be accel, gyro, baro or fix, not "magnet"'],
+    ['["constructor",1]', 'the stream must be'],
+    ['["gyro",1,0,0]', 'gyro takes t, x, y, z, but 3 values follow'],
+    ['["baro",null,900]', 't must be a time in epoch milliseconds, not null'],
+    ['["baro",1799487000000000,900]', 't must be a time in epoch milliseconds'],
+    ['["baro",1,"900"]', 'hPa must be a number or null, not "900"'],
+    ['["accel",1,0,1e999,0]', 'y must be a number or null, not Infinity'],
+  ])('names the line of %s', (line, cause) => {
+    expect(() => read(`${LINES[0]}\r\n\r\n${line}\n`)).toThrow(
+      `Unreadable trace: line 3: ${cause}`,
+    );
+  });
+
+  test('says when it is empty, or timed in seconds', () => {
+    expect(() => read(' \n')).toThrow('it has no samples');
+    const inSeconds = SAMPLES.map(([stream, t, ...rest]) => [stream, t / 1000, ...rest]);
+    expect(() => read(inSeconds.map(row => JSON.stringify(row)).join('\n'))).toThrow('in seconds');
+  });
+
+  test('is refused when its .gz is cut anywhere', () => {
+    const packed = gzipSync(TEXT);
+    for (let length = 2; length < packed.length; length++) {
+      expect(() => readTrace(packed.subarray(0, length))).toThrow('damaged or cut short');
+    }
+  });
+
+  test('is refused when it unpacks beyond the limit', () => {
+    const bomb = Buffer.concat(Array(17).fill(gzipSync(Buffer.alloc(2 ** 24, ' '))));
+    expect(() => readTrace(bomb)).toThrow('larger than 256 MB');
+  });
+});
+
+describe('10,000 mutations', () => {
+  const edit = fc.tuple(fc.nat(), fc.nat(3), fc.uint8Array({ maxLength: 3 }));
+  const token = fc.constantFrom('null', ',', '"', '[', ']', '-', 'e999', '\n', '.', '7', '{}');
+  const tokenEdit = fc.tuple(fc.nat(), fc.nat(20), token.map(Buffer.from));
+
+  /** Gives `check` the samples of each mutant that is not refused with a `TraceError`. */
+  function mutate(original, edits, check) {
+    let refused = 0;
+    fc.assert(
+      fc.property(fc.array(edits, { minLength: 1, maxLength: 3 }), changes => {
+        const bytes = changes.reduce((file, [place, removed, added]) => {
+          const at = place % file.length;
+          return Buffer.concat([file.subarray(0, at), added, file.subarray(at + removed)]);
+        }, original);
+        let samples;
+        try {
+          samples = readTrace(bytes);
+        } catch (error) {
+          refused++;
+          return error instanceof TraceError;
+        }
+        check(samples);
+      }),
+      { numRuns: 5000 },
+    );
+    expect(refused).toBeGreaterThan(0);
+    expect(refused).toBeLessThan(5000);
+  }
+
+  test('of the text give a clear error or well-formed samples', () => {
+    const lengths = { accel: 5, gyro: 5, baro: 3, fix: 8 };
+    const wellFormed = sample =>
+      sample.length === lengths[sample[0]] &&
+      Number.isInteger(sample[1]) &&
+      sample.slice(2).every(value => value === null || Number.isFinite(value));
+    mutate(Buffer.from(TEXT), fc.oneof(edit, tokenEdit), samples => {
+      expect(samples.every(wellFormed)).toBe(true);
+    });
+  });
+
+  test('of the .gz give a clear error or the very same samples', () => {
+    mutate(gzipSync(TEXT), edit, samples => expect(samples).toEqual(SAMPLES));
+  });
+});
