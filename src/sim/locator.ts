@@ -1,4 +1,5 @@
 import type { Sample } from '~/model/sample';
+import { METRES_PER_DEG } from '~/util/geo';
 import { RAD_PER_DEG } from '~/util/math';
 import type { Body } from './body';
 import { CHANNEL, type Noise } from './noise';
@@ -6,7 +7,6 @@ import { restingPose } from './pose';
 import type { Place, Script } from './script';
 
 const MOUNTAIN_TOP: Place = { lat: 46.95, lon: 10.98, altM: 2600 };
-const METRES_PER_DEGREE = 111195;
 const BARO_NOISE_HPA = 0.015;
 const GPS_NOISE_M = 1.5;
 /** A receiver's error wanders; it does not jump from fix to fix. */
@@ -59,8 +59,8 @@ export class Locator {
     return [
       'fix',
       t,
-      lat + (northM + errorM(0)) / METRES_PER_DEGREE,
-      lon + (eastM + errorM(1)) / (METRES_PER_DEGREE * Math.cos(lat * RAD_PER_DEG)),
+      lat + (northM + errorM(0)) / METRES_PER_DEG,
+      lon + (eastM + errorM(1)) / (METRES_PER_DEG * Math.cos(lat * RAD_PER_DEG)),
       altitude ? altM + upM + GPS_VERTICAL_FACTOR * errorM(2) : null,
       speed ? Math.abs(speedMs + speedErrorMs) : null,
       BEST_ACCURACY_M + noiseM,

@@ -41,7 +41,8 @@ export async function replay(
   let restarted = false;
   const recorder = new Recorder({
     feed,
-    archive: createArchive(createMemoryStore()),
+    // Nothing here outlives a kill, and checkpoints would take half the time of a long day.
+    archive: { ...createArchive(createMemoryStore()), async checkpoint() {} },
     alarm: SILENT,
     tempo: fixedTempo(bpm ?? null),
     isPro: () => true,

@@ -73,6 +73,8 @@ export function createSimulator(pick: () => Promise<TraceFile | undefined>) {
       store.setState({ locationDenied });
       feed.denyLocation(locationDenied);
     },
+    /** For a Start while watching: the feed is on already, so it cannot tell. */
+    playFromStart: () => feed.changeProgramme(),
     /** Does nothing while the feed is off. */
     injectFall: () => feed.injectFall(),
     holdRealTime: (held: boolean) => feed.holdRealTime(held),
