@@ -1,3 +1,4 @@
+// storageFormat1.json was made from these runs, so what they return has to stay as it is.
 import type { FallEvent, Run, RunRecord, TrackPoint, Turn } from '~/model/run';
 import { round } from '~/util/math';
 import { localDay } from '~/util/time';

@@ -1,14 +1,161 @@
-import { makeRecord } from '~test/storedRuns';
+import { DAY_MS, HOUR_MS } from '~/util/time';
+import { faultyStore } from '~test/faultyStore';
+import { FIRST_DAY, makeRecord, MORNING, withFall } from '~test/storedRuns';
+
 import { createArchive } from './archive';
-import { createMemoryStore } from './memoryStore';
-test('smoke', async () => {
-  const s = createMemoryStore();
-  const a = createArchive(s);
-  await a.open();
-  const r = makeRecord('a', 3000);
-  await a.checkpoint(r, { points: 2500, turns: 1000 });
-  const b = createArchive(s);
-  expect(await b.open()).toEqual([r.run]);
-  expect(await b.read('a')).toEqual(r);
-  expect((await b.newest(5)).runs).toEqual([r.run]);
+import { DamagedRecordError } from './errors';
+
+function setUp() {
+  const disk = faultyStore();
+  return { disk, archive: createArchive(disk.store), relaunch: () => createArchive(disk.store) };
+}
+const idsOf = runs => runs.map(run => run.id);
+const at = (id, hours, changes = {}) =>
+  makeRecord(id, 30, { startedAt: MORNING + hours * HOUR_MS, ...changes });
+
+describe('runs', () => {
+  test('looking into an empty store finds nothing and writes nothing', async () => {
+    const { archive, disk } = setUp();
+    expect(await archive.open()).toEqual([]);
+    expect(await archive.newest(5)).toEqual({ runs: [], more: false, damaged: 0, damagedIds: [] });
+    expect(await archive.lastScored()).toBeNull();
+    expect(await archive.days(0)).toEqual([]);
+    expect(await archive.countedOn(FIRST_DAY)).toBe(0);
+    expect(await archive.session('none')).toBeNull();
+    await expect(archive.read('none')).rejects.toThrow(DamagedRecordError);
+    expect(disk.values.size).toBe(0);
+  });
+
+  test('calls take effect in the order made', async () => {
+    const { archive } = setUp();
+    const calls = [
+      archive.save(at('a', 0)),
+      archive.has('a'),
+      archive.remove('a'),
+      archive.has('a'),
+    ];
+    expect(await Promise.all(calls)).toEqual([undefined, true, undefined, false]);
+  });
+
+  test('a discarded run is kept only with a fall, and then is neither counted nor charted', async () => {
+    const { archive } = setUp();
+    const discarded = { state: 'discarded', countsTowardLimit: false };
+    await archive.save(at('short', 0, discarded));
+    await archive.save(withFall(at('fell', 1, discarded)));
+    expect(idsOf((await archive.newest(5)).runs)).toEqual(['fell']);
+    expect(await archive.countedOn(FIRST_DAY)).toBe(0);
+    expect(await archive.days(0)).toEqual([]);
+    expect(await archive.lastScored()).toBeNull();
+  });
+
+  test('turns come a page at a time, across chunks', async () => {
+    const { archive } = setUp();
+    const record = makeRecord('a', 1300);
+    await archive.save(record);
+    for (const [from, count] of [
+      [0, 100],
+      [250, 300],
+      [600, 100],
+      [700, 5],
+      [3, Infinity],
+      [9, 0],
+    ]) {
+      expect(await archive.turns('a', from, count)).toEqual(record.turns.slice(from, from + count));
+    }
+  });
+
+  test("a fall's answer is stored, and one for a deleted run is dropped", async () => {
+    const { archive, relaunch } = setUp();
+    await archive.save(withFall(at('a', 0)));
+    await archive.setFallOutcome('a', 'a-fall', 'ok');
+    await archive.setFallOutcome('gone', 'a-fall', 'called');
+    expect((await relaunch().overview('a')).falls[0].outcome).toBe('ok');
+    expect(await archive.has('gone')).toBe(false);
+  });
+
+  test('a summary with NaN is refused by name', async () => {
+    const { archive } = setUp();
+    await expect(archive.save(at('a', 0, { distanceM: NaN }))).rejects.toThrow('distanceM is NaN');
+    expect((await archive.newest(5)).runs).toEqual([]);
+  });
+});
+
+describe('days', () => {
+  test('a run counts once on the local day it started, and deleting gives nothing back', async () => {
+    const { archive, relaunch } = setUp();
+    await archive.save(at('beforeMidnight', 14.9));
+    await archive.save(at('beforeMidnight', 14.9));
+    await archive.save(at('afterMidnight', 15.1));
+    await archive.save(at('inDenver', 15.1, { utcOffsetMin: -420 }));
+    await archive.save(at('import', 1, { mode: 'imported', countsTowardLimit: false }));
+    await archive.remove('beforeMidnight');
+    expect(await relaunch().countedOn(FIRST_DAY)).toBe(2);
+    expect(await relaunch().countedOn(FIRST_DAY + 1)).toBe(1);
+  });
+
+  test('totals leave out lessons, null scores and indoor speeds', async () => {
+    const { archive } = setUp();
+    await archive.save(at('a', 0, { score: 60, turnCount: 10, maxSpeedMs: 12 }));
+    await archive.save(at('b', 1, { score: 81, turnCount: 20, maxSpeedMs: 15 }));
+    await archive.save(at('c', 2, { score: null, turnCount: 0, maxSpeedMs: 14 }));
+    await archive.save(at('lesson', 3, { score: 5, sessionId: 's', maxSpeedMs: 30 }));
+    await archive.save(at('hall', 24, { mode: 'indoor', score: null, turnCount: 4 }));
+    const hallDay = { day: FIRST_DAY + 1, avgScore: null, turnsPerRun: 4, maxSpeedMs: null };
+    expect(await archive.days(FIRST_DAY)).toEqual([
+      { day: FIRST_DAY, avgScore: 70.5, turnsPerRun: 10, maxSpeedMs: 15 },
+      hallDay,
+    ]);
+    expect(await archive.days(FIRST_DAY + 1)).toEqual([hallDay]);
+    expect((await archive.lastScored()).id).toBe('b');
+  });
+});
+
+test('a session survives a restart with its finished runs, oldest first', async () => {
+  const { archive, relaunch } = setUp();
+  const session = { id: 's', startedAt: MORNING, pupilLabel: ' "Zoë" ⛷️\u2028\ud83d ' };
+  await archive.saveSession(session);
+  expect(await relaunch().session('s')).toEqual({ session: { ...session, runIds: [] }, runs: [] });
+  for (const [id, hours] of [
+    ['late', 30],
+    ['early', 0],
+    ['deleted', 1],
+  ]) {
+    await archive.save(at(id, hours, { sessionId: 's' }));
+  }
+  await archive.save(withFall(at('short', 2, { sessionId: 's', state: 'discarded' })));
+  await archive.remove('deleted');
+  await archive.saveSession(session);
+  const found = await relaunch().session('s');
+  expect(found.session).toEqual({ ...session, runIds: ['early', 'late'] });
+  expect(idsOf(found.runs)).toEqual(['early', 'late']);
+});
+
+test('the alert is kept until it is cleared', async () => {
+  const { archive, relaunch } = setUp();
+  const alert = {
+    stage: 'countdown',
+    raisedAt: 1,
+    now: 2,
+    position: null,
+    facilityId: null,
+    fall: null,
+  };
+  await archive.saveAlert(alert);
+  expect(await relaunch().alert()).toEqual(alert);
+  await archive.saveAlert(null);
+  expect(await relaunch().alert()).toBeNull();
+});
+
+test('clear leaves nothing, and the archive can be used again', async () => {
+  const { archive, disk } = setUp();
+  disk.values.set('ski/settings', '{}');
+  await archive.save(at('a', 0));
+  await archive.checkpoint(makeRecord('b', 2000), { points: 2000, turns: 1000 });
+  await archive.saveSession({ id: 's', startedAt: MORNING + DAY_MS, pupilLabel: null });
+  await archive.clear();
+  expect(await archive.countedOn(FIRST_DAY)).toBe(0);
+  expect(disk.values.size).toBe(0);
+  await archive.save(at('c', 0));
+  expect(idsOf((await archive.newest(5)).runs)).toEqual(['c']);
+  expect(disk.values.get('ski/format')).toBe('1');
 });

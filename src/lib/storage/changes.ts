@@ -3,7 +3,7 @@ import type { FallEvent, FallOutcome, Run, RunRecord } from '~/model/run';
 
 import type { Pages } from './catalog/pages';
 import { rebuild, withCatalog } from './catalog/rebuild';
-import { list, setRecording, unlist } from './catalog/update';
+import { flag, list, unlist } from './catalog/update';
 import { eraseCheckpoint, readCheckpoint, writeCheckpoint, type Snapshot } from './checkpoints';
 import { checkpointKey, headKey } from './keys';
 import { eraseDetail, findHead, writeRun } from './runs';
@@ -32,25 +32,24 @@ export async function checkpoint(pages: Pages, snapshot: Snapshot): Promise<void
   checkNumbers(snapshot.run);
   if (!(await rootOf(pages)).recording.includes(id)) {
     await beginChange(pages);
-    await setRecording(pages, id, true);
+    await flag(pages, 'recording', id, true);
   }
   await writeCheckpoint(pages.store, snapshot, await savedGeneration(pages, id));
 }
 
-/** Resolves to whether the run had a checkpoint. */
-async function endRecording(pages: Pages, id: string): Promise<boolean> {
-  if (!(await pages.root()).recording.includes(id)) return false;
+async function endRecording(pages: Pages, id: string): Promise<void> {
+  if (!(await pages.root()).recording.includes(id)) return;
   await eraseCheckpoint(pages.store, id);
-  await setRecording(pages, id, false);
-  return true;
+  await flag(pages, 'recording', id, false);
+  await flag(pages, 'damaged', id, false);
 }
 
 export async function save(pages: Pages, record: RunRecord): Promise<void> {
   const { run } = record;
-  if (!isKept(record)) return remove(pages, run.id);
-  checkNumbers(run);
-  await beginChange(pages);
   const found = await findHead(pages.store, run.id);
+  await beginChange(pages);
+  if (!isKept(record)) return found ? remove(pages, run.id) : endRecording(pages, run.id);
+  checkNumbers(run);
   const replaced = found === 'damaged' ? null : found;
   await writeRun(pages.store, record, replaced);
   // Only a rebuild can find the entry and the detail that a damaged head pointed to.
@@ -79,11 +78,13 @@ export async function recover(pages: Pages): Promise<Run[]> {
   for (const id of (await rootOf(pages)).recording) {
     const generation = await savedGeneration(pages, id);
     const record = await ifDamaged(readCheckpoint(pages.store, id, generation), 'damaged');
-    if (record && record !== 'damaged' && isKept(record)) {
+    await beginChange(pages);
+    if (record === 'damaged' && generation === 0) {
+      await flag(pages, 'damaged', id, true);
+    } else if (record && record !== 'damaged' && isKept(record)) {
       await save(pages, record);
       kept.push(record.run);
     } else {
-      await beginChange(pages);
       await endRecording(pages, id);
     }
   }

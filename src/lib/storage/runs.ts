@@ -30,10 +30,12 @@ interface StoredOverview {
   descents: Descent[];
 }
 
-/** The overview of a run up to this long would be little but a second copy of its points. */
-const MAX_POINTS_WITHOUT_OVERVIEW = 512;
+/**
+ * An overview with more than this share of the points is not stored. It would be much of a second
+ * copy, and so short a run is quick to go through.
+ */
+const MAX_OVERVIEW_SHARE = 1 / 3;
 
-const hasOverview = (head: Head) => head.points > MAX_POINTS_WITHOUT_OVERVIEW;
 const overviewKey = (head: Head) => detailKey(head.run.id, head.generation, 'overview');
 const pointsOf = (store: KeyValueStore, head: Head) =>
   new Chunks(store, POINTS, head.run.id, head.generation);
@@ -71,9 +73,7 @@ export async function readTurns(
 
 export async function readOverview(store: KeyValueStore, id: string): Promise<RunOverview> {
   const head = await need<Head>(store, headKey(id));
-  const stored = hasOverview(head)
-    ? await ifDamaged(read<StoredOverview>(store, overviewKey(head)), null)
-    : null;
+  const stored = await ifDamaged(read<StoredOverview>(store, overviewKey(head)), null);
   const track: TrackOverview = stored
     ? { points: POINTS.decode(stored.points), descents: stored.descents }
     : overviewOf(await pointsOf(store, head).read(0, head.points));
@@ -91,8 +91,8 @@ export async function writeRun(
   try {
     await pointsOf(store, head).write(points, 0, points.length);
     await turnsOf(store, head).write(turns, 0, turns.length);
-    if (hasOverview(head)) {
-      const track = overviewOf(points);
+    const track = overviewOf(points);
+    if (track.points.length < MAX_OVERVIEW_SHARE * points.length) {
       const stored: StoredOverview = {
         points: POINTS.encode(track.points),
         descents: track.descents,

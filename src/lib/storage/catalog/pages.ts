@@ -13,7 +13,7 @@ export interface Root {
   blocks: [block: number, hasScore: boolean][];
   /** Runs that may have a checkpoint. */
   recording: string[];
-  /** Runs whose head could not be read, so that their day is unknown. */
+  /** Runs whose head or checkpoint could not be read, so that their day is unknown. */
   damaged: string[];
 }
 
@@ -111,16 +111,17 @@ export class Pages {
   async flush(): Promise<void> {
     const root = this.unwritten.get(ROOT_KEY) as Root | undefined;
     if (!root) return;
+    // Looking into an empty store leaves it empty.
+    const lists = [root.blocks, root.recording, root.damaged];
+    if (this.unwritten.size === 1 && lists.every(list => list.length === 0)) return this.forget();
     try {
       for (const [key, page] of this.unwritten) {
         if (key === ROOT_KEY) continue;
         await write(this.store, key, page);
         this.unwritten.delete(key);
       }
-      // Looking into an empty store leaves it empty.
-      const empty = root.blocks.length + root.recording.length + root.damaged.length === 0;
-      if (!empty) await write(this.store, ROOT_KEY, root);
-      this.unwritten.delete(ROOT_KEY);
+      await write(this.store, ROOT_KEY, root);
+      this.forget();
     } catch {
       // No run is at risk: without its root, the next launch rebuilds the catalog.
     }

@@ -1,5 +1,7 @@
 import type { Run } from '~/model/run';
 
+import { DamagedRecordError } from '../errors';
+import { ROOT_KEY } from '../keys';
 import { readSummary } from '../runs';
 import type { DayTotals, RunPage } from '../types';
 import { readEach } from '../values';
@@ -21,10 +23,15 @@ async function newestIds(pages: Pages, count: number): Promise<string[]> {
 }
 
 export async function newest(pages: Pages, count: number): Promise<RunPage> {
+  const { damaged } = await pages.root();
+  // A read may have failed only once. A rebuild puts such a run back in its place.
+  const mended = await readEach(damaged, id => readSummary(pages.store, id));
+  if (mended.some(Boolean)) throw new DamagedRecordError(ROOT_KEY);
+
   const found = await newestIds(pages, count + 1);
   const ids = found.slice(0, count);
   const runs = await readEach(ids, id => readSummary(pages.store, id));
-  const damagedIds = [...(await pages.root()).damaged, ...ids.filter((_, i) => !runs[i])];
+  const damagedIds = [...damaged, ...ids.filter((_, i) => !runs[i])];
   return {
     runs: runs.filter(run => run !== null),
     more: found.length > count,

@@ -4,7 +4,7 @@ import type { Run } from '~/model/run';
 import { localDay } from '~/util/time';
 
 import { blockKey, dayKey, lessonKey, ROOT_KEY } from '../keys';
-import { blockOf, type Day, type DaySums, type Entry, type Pages, type Root } from './pages';
+import { blockOf, type Day, type DaySums, type Entry, type Pages } from './pages';
 
 export const dayOf = (run: Run) => localDay(run.startedAt, run.utcOffsetMin);
 export const isCounted = (run: Run) => run.state === 'finished' && run.countsTowardLimit;
@@ -63,8 +63,9 @@ async function change(pages: Pages, run: Run, edit: typeof without, counts: bool
 export const list = (pages: Pages, run: Run) => change(pages, run, including, isCounted(run));
 export const unlist = (pages: Pages, run: Run) => change(pages, run, without, false);
 
-export async function setRecording(pages: Pages, id: string, recording: boolean): Promise<void> {
-  const root: Root = await pages.root();
-  const others = root.recording.filter(other => other !== id);
-  pages.set(ROOT_KEY, { ...root, recording: recording ? [...others, id] : others });
+/** Puts a run on one of the root's lists, or takes it off. */
+export async function flag(pages: Pages, as: 'recording' | 'damaged', id: string, on: boolean) {
+  const root = await pages.root();
+  const others = root[as].filter(other => other !== id);
+  pages.set(ROOT_KEY, { ...root, [as]: on ? [...others, id] : others });
 }

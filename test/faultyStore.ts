@@ -1,0 +1,62 @@
+import { createMemoryStore } from '~/lib/storage/memoryStore';
+
+/** A store over `values` that can be killed, filled and watched. */
+export function faultyStore(values = new Map<string, string>()) {
+  const inner = createMemoryStore(values);
+  const state = {
+    values,
+    /** The app dies once this many more keys have been written or removed. */
+    changesLeft: Infinity,
+    /** Writes that would take the store past this many characters fail. */
+    capacity: Infinity,
+    unreadable: new Set<string>(),
+    changes: 0,
+    reads: [] as string[],
+    listings: 0,
+    charsWritten: 0,
+  };
+  const live = () => {
+    if (state.changesLeft <= 0) throw new Error('killed');
+  };
+  const change = () => {
+    live();
+    state.changesLeft--;
+    state.changes++;
+  };
+  const store: typeof inner = {
+    ...inner,
+    async getItem(key) {
+      live();
+      state.reads.push(key);
+      if (state.unreadable.has(key)) throw new Error('unreadable');
+      return inner.getItem(key);
+    },
+    async getAllKeys() {
+      live();
+      state.listings++;
+      // No platform promises an order.
+      return [...values.keys()].reverse();
+    },
+    async setItem(key, value) {
+      const growth = value.length - (values.get(key)?.length ?? 0);
+      if (state.capacity < Infinity && sizeOf(values) + growth > state.capacity) {
+        throw new Error('disk is full');
+      }
+      change();
+      state.charsWritten += value.length;
+      values.set(key, value);
+    },
+    // One key at a time, as on iOS and the web.
+    async multiRemove(keys) {
+      for (const key of keys) {
+        change();
+        values.delete(key);
+      }
+    },
+  };
+  return Object.assign(state, { store });
+}
+
+export function sizeOf(values: Map<string, string>): number {
+  return [...values.values()].reduce((chars, value) => chars + value.length, 0);
+}
