@@ -5,9 +5,9 @@ import { BOUNCE_MS, type Rule, RULES, type Scene, SOFTEST_G } from './rules';
 import { sensorHealth } from './sensorHealth';
 import { between, type Slice, SLICE_MS } from './slice';
 import { Slicer } from './slicer';
-import { isSteady, isStill } from './stillness';
+import { isSteady, keeps, stillPosture } from './stillness';
 import { STOWING_MS } from './stowing';
-import { meanOf } from './vector';
+import type { Vector } from './vector';
 
 export interface Fall {
   /** The time of its strongest impact. */
@@ -24,8 +24,9 @@ const KEPT_SLICES = (LONGEST_FALL_MS + STOWING_MS) / SLICE_MS;
 export class FallDetector {
   private readonly slicer = new Slicer(slice => this.add(slice));
   private slices: Slice[] = [];
-  /** The rules whose stillness holds now. Each is judged once, as its stillness is reached. */
-  private readonly holding = new Set<Rule>();
+  /** The posture of each rule's stillness, once that has been judged. */
+  private readonly held = new Map<Rule, Vector | null>();
+  private steadyFromT = -Infinity;
   /** The end of the newest slice with an impact in it. */
   private impactT = -Infinity;
   private lastFall: Scene['lastFall'] = null;
@@ -66,11 +67,12 @@ export class FallDetector {
     this.slices.push(slice);
     if (slice.peakG >= SOFTEST_G) this.impactT = slice.toT;
 
+    if (!isSteady(slice)) this.steadyFromT = slice.toT;
     // Nearly every slice of a day fails one of these two, which keeps the watch cheap.
-    if (slice.toT - this.impactT <= LONGEST_FALL_MS && isSteady(slice)) {
-      for (const rule of RULES) this.judge(rule, slice.toT);
-    } else if (this.holding.size > 0) {
-      this.holding.clear();
+    if (slice.toT > this.steadyFromT && slice.toT - this.impactT <= LONGEST_FALL_MS) {
+      for (const rule of RULES) this.follow(rule, slice);
+    } else if (this.held.size > 0) {
+      this.held.clear();
     }
   }
 
@@ -81,22 +83,29 @@ export class FallDetector {
     this.lastFall = this.watchingFromT = null;
   }
 
-  private judge(rule: Rule, now: number): void {
-    const { slices, lastFall } = this;
+  /** Judges a rule once for each stillness, as soon as that has lasted long enough. */
+  private follow(rule: Rule, slice: Slice): void {
     // A stillness begins part-way through a slice, so it fills one slice less than its length.
-    const rest = between(slices, now - rule.stillMs + SLICE_MS, now);
-    if (!isStill(rest, rule.swayG)) return void this.holding.delete(rule);
-    if (this.holding.has(rule)) return;
-    this.holding.add(rule);
+    const fromT = slice.toT - rule.stillMs + SLICE_MS;
+    if (fromT < this.steadyFromT || fromT - this.impactT > rule.settleMs + SLICE_MS) return;
+    const held = this.held.get(rule);
+    if (held && keeps(slice, held, rule.swayG)) return;
+    const rest = between(this.slices, fromT, slice.toT);
+    const posture = stillPosture(rest, rule.swayG);
+    this.held.set(rule, posture);
+    if (posture) this.judge(rule, rest[0]!.fromT, slice.toT, posture);
+  }
 
-    const restFromT = rest[0]!.fromT;
-    const scene = { slices, posture: meanOf(rest), lastFall };
+  private judge(rule: Rule, restFromT: number, now: number, posture: Vector): void {
+    const { slices, lastFall } = this;
+    const scene = { slices, posture, lastFall };
     const impact = this.unreported(restFromT - rule.settleMs, restFromT).find(slice =>
       rule.isFall(slice, scene),
     );
     if (!impact) return;
     const peak = greatest(this.unreported(impact.toT - BOUNCE_MS, restFromT), s => s.peakG)!;
     this.lastFall = { t: now, upright: postureBefore(slices, impact) };
+    this.impactT = -Infinity;
     this.onFall({ t: peak.peakT, peakG: peak.peakG });
   }
 

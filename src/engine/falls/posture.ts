@@ -2,17 +2,18 @@
 import { RAD_PER_DEG } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { between, type Slice, stretches } from './slice';
-import { isStill } from './stillness';
+import { stillPosture } from './stillness';
 import { angleDeg, dot, length, meanOf, minus, type Vector } from './vector';
 
 /** How long a body takes to go down. Its posture is read before that. */
 export const FALLING_MS = 1.5 * SECOND_MS;
-export const POSTURE_MS = SECOND_MS;
+/** A turn each way, so that their leans cancel. */
+const STANCE_MS = 4 * SECOND_MS;
 
 /** Which way was up before the impact, or `undefined` when nothing was recorded then. */
 export function postureBefore(slices: readonly Slice[], impact: Slice): Vector | undefined {
   const fallingFromT = impact.fromT - FALLING_MS;
-  const before = between(slices, fallingFromT - POSTURE_MS, fallingFromT);
+  const before = between(slices, fallingFromT - STANCE_MS, fallingFromT);
   return before.length > 0 ? meanOf(before) : between(slices, fallingFromT, impact.fromT)[0];
 }
 
@@ -46,13 +47,14 @@ const STANDING_SWAY_G = 0.15;
 
 /** Whether the skier has since stood calmly in the old posture, having ridden the impact out. */
 export function stoodAgain(after: readonly Slice[], upright: Vector): boolean {
-  return stretches(after, POSTURE_MS).some(
-    second => isStill(second, STANDING_SWAY_G) && samePosture(meanOf(second), upright),
-  );
+  return stretches(after, SECOND_MS).some(second => {
+    const posture = stillPosture(second, STANDING_SWAY_G);
+    return posture !== null && samePosture(posture, upright);
+  });
 }
 
-/** Past level: further than a leg swings or a skier leans. */
-const OVERTURNED_DEG = 110;
+/** Nearly upside down: further than a leg swings, a skier leans or a chattering ski can fake. */
+const OVERTURNED_DEG = 135;
 /** Half a roll within two seconds. */
 const ROLL = { deg: 180, slices: 20 };
 

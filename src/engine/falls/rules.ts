@@ -49,7 +49,7 @@ const KNOCKED_OUT: Rule = {
 const CRASH: Rule = {
   settleMs: SLIDE_MS,
   stillMs: 2 * SECOND_MS,
-  swayG: 0.12,
+  swayG: 0.1,
   isFall: (impact, scene) =>
     wentDown(impact, scene, { minG: FIRM_G, tiltDeg: 45, orTumbled: true }),
 };

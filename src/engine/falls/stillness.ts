@@ -1,5 +1,5 @@
 import { HARD_G, type Slice } from './slice';
-import { dot, length, meanOf, minus } from './vector';
+import { distance, dot, length, meanOf, type Vector } from './vector';
 
 /** The most vibration within a still slice: shivering passes, skis running over snow do not. */
 const SHAKE_G = 0.15;
@@ -16,13 +16,18 @@ export function isSteady(slice: Slice): boolean {
   return !slice.afterGap && slice.peakG <= HARD_G && slice.power - dot(slice, slice) <= shakeG ** 2;
 }
 
-/** Whether all slices are steady, and none lies further than `swayG` from their mean. */
-export function isStill(slices: readonly Slice[], swayG: number): boolean {
-  if (!slices.every(isSteady)) return false;
+/** Whether a steady slice lies within `swayG` of a posture. */
+export function keeps(slice: Slice, posture: Vector, swayG: number): boolean {
+  return distance(slice, posture) <= (slice.buzzing ? BUZZ_SWAY_G : swayG);
+}
+
+/** Which way is up if the phone is still throughout, or else `null`. */
+export function stillPosture(slices: readonly Slice[], swayG: number): Vector | null {
   const unshaken = slices.filter(slice => !slice.buzzing);
   const mean = meanOf(unshaken.length > 0 ? unshaken : slices);
-  return (
+  const still =
     Math.abs(length(mean) - 1) <= GRAVITY_TOLERANCE_G &&
-    slices.every(slice => length(minus(slice, mean)) <= (slice.buzzing ? BUZZ_SWAY_G : swayG))
-  );
+    slices.every(slice => keeps(slice, mean, swayG)) &&
+    slices.every(isSteady);
+  return still ? mean : null;
 }

@@ -29,6 +29,10 @@ export function length(v: Vector): number {
   return Math.sqrt(dot(v, v));
 }
 
+export function distance(a: Vector, b: Vector): number {
+  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2 + (a.z - b.z) ** 2);
+}
+
 /** Zero when either has no direction. */
 export function angleDeg(a: Vector, b: Vector): number {
   const lengths = length(a) * length(b);

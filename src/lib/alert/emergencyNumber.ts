@@ -12,8 +12,8 @@ export const USUAL_EMERGENCY_NUMBERS: readonly {
 
 /** Spaces, and the invisible direction marks around a number that is copied from Contacts. */
 const BLANKS = /[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
-/** The zero in `+43 (0) 512…` is not dialled from abroad. */
-const TRUNK_ZERO = /^((?:\+|00)\d{1,3}|\((?:\+|00)\d{1,3}\))\(0(\d*)\)/;
+/** The zero in `+43 (0) 512…` or `+43 (0512)…` is not dialled from abroad, except to Italy, +39. */
+const TRUNK_ZERO = /^(\(?(?:\+|00)(?!39)\d{1,3}\)?)\(0(\d*)\)/;
 const BRACKETED = /\((\+?\d+)\)/g;
 const SEPARATOR = /(\d)[-./\u2010-\u2015](?=\d)/g;
 /** From France's two digits to the fifteen that an international number can have. */

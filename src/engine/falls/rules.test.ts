@@ -1,0 +1,129 @@
+import * as fc from 'fast-check';
+import { FallTrace, LYING, START_T, tilted, UPRIGHT } from '~test/fallTrace';
+
+const moving = (hz?: number) => new FallTrace(hz).move(6);
+
+describe('a peak above 4 g and then 2 s of stillness', () => {
+  test('alerts with the time and size of the peak, after 2 s and no sooner', () => {
+    const trace = moving().hit(5).still(1.99);
+    expect(trace.falls).toEqual([]);
+    expect(trace.still(0.01).falls).toEqual([{ t: START_T + 6010, peakG: 5 }]);
+  });
+
+  test('alerts at any rate, in any postures, whenever after Start, if it settles in 0.5 s', () => {
+    const direction = fc
+      .tuple(fc.integer({ min: 0, max: 180 }), fc.integer({ min: 0, max: 359 }))
+      .map(degrees => degrees.map(deg => (deg * Math.PI) / 180))
+      .map(([a, b]) => [Math.sin(a) * Math.cos(b), Math.sin(a) * Math.sin(b), Math.cos(a)]);
+    const cases = fc.record({
+      hz: fc.constantFrom(10, 25, 50, 100, 119, 200),
+      before: direction,
+      after: direction,
+      leadMs: fc.integer({ min: 0, max: 3000 }),
+      settleMs: fc.integer({ min: 0, max: 480 }),
+      g: fc.double({ min: 4.01, max: 30, noNaN: true }),
+    });
+    fc.assert(
+      fc.property(cases, ({ hz, before, after, leadMs, settleMs, g }) => {
+        const trace = new FallTrace(hz).still(leadMs / 1000, before).hit(g);
+        trace.move(Math.floor((settleMs * hz) / 1000) / hz).still(2.1, after);
+        expect(trace.falls).toHaveLength(1);
+      }),
+      { numRuns: 300 },
+    );
+  });
+
+  test('allows breathing, shivering and a badly calibrated sensor', () => {
+    const breathing = s => [0.9 + 0.05 * Math.sin(2 * s), 0.1 * Math.sin(2 * Math.PI * 10 * s), 0];
+    expect(moving().hit(5).play(2.5, breathing).falls).toHaveLength(1);
+  });
+
+  test.each([4.5, 3.3])('counts the half second from a later bounce of %d g', bounceG => {
+    const { falls } = moving().hit(7).move(1).hit(bounceG).move(0.3).still(2.1);
+    expect(falls).toEqual([{ t: START_T + 6010, peakG: 7 }]);
+  });
+
+  test('alerts although the motion looks like stowing the phone', () => {
+    expect(new FallTrace().still(2, [0, 0, 1]).hit(4.5).still(2.1, [0, 1, 0]).falls).toHaveLength(
+      1,
+    );
+  });
+
+  test.each([
+    ['the peak is 3.9 g', () => moving().hit(3.9).still(20)],
+    ['the stillness starts after 0.6 s', () => moving().hit(5).move(0.6).still(20)],
+    ['the stillness lasts 1.7 s', () => moving().hit(5).still(1.7).move(20)],
+    ['the steady reading is weightlessness', () => moving().hit(5).weigh(3, 0).move(20)],
+  ])('in the same posture, is no fall when %s', (_, play) => {
+    expect(play().falls).toEqual([]);
+  });
+});
+
+describe('stillness up to 10 s after an impact', () => {
+  test.each([2.6, 3.2, 6])('of %d g alerts in another posture, and not after 11 s', g => {
+    expect(moving().hit(g).move(10, LYING).still(5).falls).toMatchObject([{ peakG: g }]);
+    expect(moving().hit(g).move(11, LYING).still(5).falls).toEqual([]);
+  });
+
+  test('alerts in the same posture after a tumble that only the accelerometer saw', () => {
+    const trace = moving().hit(5);
+    expect(trace.play(3, s => tilted(360 * s)).still(2.1).falls).toHaveLength(1);
+  });
+
+  test.each([
+    ['alerts after a tumble', [0, 6, 0], 1],
+    ['does not alert after a spin on skis', [6, 0, 0], 0],
+  ])('%s that only the gyroscope saw', (_, spin, count) => {
+    const trace = moving().hit(5);
+    trace.spin = spin;
+    trace.move(2).spin = [0, 0, 0];
+    expect(trace.still(5).falls).toHaveLength(count);
+  });
+
+  test('needs a clearer change of posture and a longer stillness after a softer impact', () => {
+    const falls = (g, deg, stillS) =>
+      moving().hit(g).still(stillS, tilted(deg)).move(5).falls.length;
+    expect([falls(3.2, 50, 2.2), falls(3.2, 40, 9)]).toEqual([1, 0]);
+    expect([falls(2.6, 70, 4.2), falls(2.6, 70, 3), falls(2.6, 55, 9)]).toEqual([1, 0, 0]);
+  });
+
+  test('alerts for the softest impact only when it stopped a body', () => {
+    expect(moving().weigh(0.15, 2.1).still(5, LYING).falls).toHaveLength(1);
+    expect(moving().hit(2.1).still(5, LYING).falls).toEqual([]);
+    expect(moving().weigh(0.3, 1.8).still(5, LYING).falls).toEqual([]);
+  });
+});
+
+describe('no alert', () => {
+  test('for a smooth glide after a hard landing', () => {
+    const glide = { g: 0.13, hz: 2 };
+    expect(moving().hit(6).move(15, UPRIGHT, glide).falls).toEqual([]);
+  });
+
+  test('for a skier who stops after a hard landing, stands, and then sits down', () => {
+    expect(moving().hit(6).move(3).still(2).move(1, LYING).still(9).falls).toEqual([]);
+  });
+
+  test('for a bump, and lying down well after it', () => {
+    expect(moving().hit(3.5).move(5).move(1, LYING).still(9).falls).toEqual([]);
+  });
+
+  const READ = [0, 0.6, 0.8];
+  test.each([
+    ['flat', 'head up', [0, 0, 1], [0, 1, 0]],
+    ['tipped', 'head down', READ, [0, -1, 0]],
+  ])('for stowing a phone held %s in a pocket, %s', (_, __, held, pocketed) => {
+    const trace = new FallTrace().still(3, held).weigh(0.1, 3.7).move(2, pocketed).hit(3.2);
+    expect(trace.move(0.7).still(10).falls).toEqual([]);
+  });
+
+  test('but an alert when a phone that lay like that came down with its owner', () => {
+    const trace = new FallTrace().still(3, READ).weigh(0.3, 0.4).weigh(0.1, 3.7);
+    expect(trace.still(3, [0, -1, 0]).falls).toHaveLength(1);
+  });
+
+  test('for getting up after a fall', () => {
+    const trace = moving().hit(5).still(15, LYING).move(1).hit(3.5).move(1, UPRIGHT).still(10);
+    expect(trace.falls).toHaveLength(1);
+  });
+});

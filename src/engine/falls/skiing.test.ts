@@ -1,0 +1,58 @@
+import * as fc from 'fast-check';
+import { simulatedFalls } from '~test/fallTrace';
+
+const angle = fc.integer({ min: -180, max: 180 });
+const anyPhone = fc.record({
+  seed: fc.integer({ min: 1, max: 1000 }),
+  phone: fc.record({ yawDeg: angle, pitchDeg: angle, rollDeg: angle }),
+  rates: fc.record({
+    accel: fc.constantFrom(50, 100),
+    gyro: fc.constantFrom(0, 50),
+    baro: fc.constant(0),
+    fix: fc.constant(0),
+  }),
+});
+
+function expectFalls(count, segments) {
+  fc.assert(
+    fc.property(anyPhone, setup => {
+      expect(simulatedFalls({ ...setup, segments })).toHaveLength(count);
+    }),
+    { numRuns: 12 },
+  );
+}
+
+const ski = { kind: 'ski', turns: 4 };
+const lie = { kind: 'lie', seconds: 12 };
+const stand = { kind: 'stand', seconds: 12 };
+const ride = { kind: 'lift', seconds: 30, riseM: 40 };
+
+describe('a simulated skier, in any pocket, with or without a gyroscope', () => {
+  test.each([
+    ['falls and slides to a halt', [ski, { kind: 'fall', peakG: 6 }, lie]],
+    ['slides for 9 s', [ski, { kind: 'fall', peakG: 5, slideS: 9 }, lie]],
+    ['tumbles and slides', [ski, { kind: 'fall', peakG: 5, tumbleS: 4, slideS: 4 }, lie]],
+    ['goes down at 3.3 g', [ski, { kind: 'fall', peakG: 3.3 }, lie]],
+    ['topples while standing', [stand, { kind: 'fall', peakG: 2.8 }, lie]],
+  ])('gets one alert who %s', (_, segments) => expectFalls(1, segments));
+
+  test('gets two alerts for two falls', () => {
+    const fall = [ski, { kind: 'fall' }, lie];
+    expectFalls(2, [...fall, stand, ...fall]);
+  });
+
+  test.each([
+    ['lands hard and skis away', [ski, { kind: 'jump', peakG: 7 }, ski, ski]],
+    ['lands hard, turns and stops', [ski, { kind: 'jump', peakG: 7 }, { ...ski, turns: 2 }, stand]],
+    [
+      'lands hard and glides',
+      [ski, { kind: 'jump' }, { kind: 'straight', seconds: 15, speedMs: 5 }],
+    ],
+    ['skis moguls and stops', [{ kind: 'ski', seconds: 20, moguls: true }, stand]],
+    ['sits down on a chairlift', [stand, { kind: 'sit', seconds: 1 }, ride, stand]],
+    [
+      'skis straight onto a chairlift',
+      [ski, { kind: 'stand', seconds: 3 }, { kind: 'sit', seconds: 1 }, ride],
+    ],
+  ])('gets no alert who %s', (_, segments) => expectFalls(0, segments));
+});

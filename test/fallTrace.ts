@@ -1,0 +1,84 @@
+// Feeds a fall detector plain signals whose every number a test chooses.
+import { type Fall, FallDetector } from '~/engine/falls/fallDetector';
+import { deliver } from '~/model/sample';
+import type { Script } from '~/sim/script';
+import { simulate } from '~/sim/simulate';
+
+export type Xyz = readonly [number, number, number];
+
+export const START_T = Date.UTC(2027, 0, 9, 10);
+/** A phone on its side in the pocket of someone upright. */
+export const UPRIGHT: Xyz = [1, 0, 0];
+export const tilted = (deg: number): Xyz => [
+  Math.cos((deg * Math.PI) / 180),
+  0,
+  -Math.sin((deg * Math.PI) / 180),
+];
+export const LYING = tilted(90);
+
+export class FallTrace {
+  falls: Fall[] = [];
+  detector = new FallDetector(fall => this.falls.push(fall));
+  t = START_T;
+  up = UPRIGHT;
+  /** In rad/s; `null` is a phone without a gyroscope. */
+  spin: Xyz | null = null;
+
+  constructor(private readonly hz = 100) {}
+
+  /** `reading` is given the seconds since this stretch began. */
+  play(seconds: number, reading: (s: number) => readonly number[]): this {
+    for (let i = 0; i < Math.round(seconds * this.hz); i++) {
+      this.t += 1000 / this.hz;
+      const [x, y, z] = reading(i / this.hz);
+      this.detector.accel(Math.round(this.t), x, y, z);
+      if (this.spin) this.detector.gyro(Math.round(this.t), ...this.spin);
+      this.detector.tick(Math.round(this.t));
+    }
+    return this;
+  }
+
+  /** Reads `g` along "up". */
+  weigh(seconds: number, g: number): this {
+    return this.play(seconds, () => this.up.map(v => v * g));
+  }
+
+  still(seconds: number, up = this.up): this {
+    this.up = up;
+    return this.weigh(seconds, 1);
+  }
+
+  /** A blow of a single sample. */
+  hit(g: number): this {
+    return this.weigh(1 / this.hz, g);
+  }
+
+  move(seconds: number, up = this.up, { g = 0.45, hz = 3.1 } = {}): this {
+    this.up = up;
+    return this.play(seconds, s => up.map(v => v * (1 + g * Math.cos(2 * Math.PI * hz * s))));
+  }
+
+  /** The alarm's motor, too fast for the sensor to follow. */
+  buzz(seconds: number, g = 0.6): this {
+    this.detector.ignoreVibration(this.t, this.t + seconds * 1000);
+    return this.move(seconds, this.up, { g, hz: 173 });
+  }
+
+  gap(seconds: number): this {
+    this.t += seconds * 1000;
+    this.detector.tick(this.t);
+    return this;
+  }
+}
+
+export function simulatedFalls(script: Script): Fall[] {
+  const { detector, falls } = new FallTrace();
+  const sink = {
+    accel: detector.accel.bind(detector),
+    gyro: detector.gyro.bind(detector),
+    baro() {},
+    fix() {},
+  };
+  for (const sample of simulate(script)) deliver(sample, sink);
+  return falls;
+}
