@@ -1,10 +1,5 @@
-/** Hands the number to the computer's phone app, if it has one. The browser does not say. */
+/** Hands the number to the computer's phone app. The browser does not say whether there is one. */
 export async function dial(number: string): Promise<boolean> {
-  // In a frame, because following the link in the page itself would unload the alert.
-  const frame = document.getElementById('dialer') ?? document.createElement('iframe');
-  frame.id = 'dialer';
-  frame.hidden = true;
-  frame.setAttribute('src', `tel:${number}`);
-  document.body.append(frame);
-  return true;
+  // In a tab of its own, since the browser's question would block the alert in this one.
+  return window.open(`tel:${number}`, '_blank') !== null;
 }
