@@ -1,9 +1,17 @@
 import type { TrackPoint } from '~/model/run';
 import type { Fix } from '~/model/sample';
-import { Track } from './track';
+import { PointMaker } from './pointMaker';
+import { hasPlace, isAccurate } from './validFix';
 
+/** The points of an imported track: one a fix. The fixes are in time order, each time once. */
 export function pointsFromFixes(fixes: readonly Fix[]): TrackPoint[] {
-  const track = new Track(fixes[0]?.t ?? 0);
-  for (const fix of fixes) track.fix(fix);
-  return track.points;
+  const points: TrackPoint[] = [];
+  const maker = new PointMaker(points);
+  for (let i = 0; i < fixes.length; i++) {
+    const fix = fixes[i]!;
+    if (hasPlace(fix) && isAccurate(fix)) maker.fix(fix, null);
+    else maker.blank(fix.t, null);
+  }
+  maker.finish();
+  return points;
 }
