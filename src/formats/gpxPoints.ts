@@ -12,8 +12,12 @@ const MAX_ELEVATION_M = 100_000;
 
 /** `NaN` for anything but a number within the limit, the empty text included. */
 function numberWithin(limit: number, text: string | undefined): number {
-  const value = text?.trim() ? Number(text) : NaN;
-  return Math.abs(value) <= limit ? value : NaN;
+  const value = text ? +text : NaN;
+  return value >= -limit && value <= limit ? value : NaN;
+}
+
+function isNamed(tag: string, name: string): boolean {
+  return tag === name || tag.endsWith(`:${name}`);
 }
 
 /**
@@ -33,39 +37,33 @@ export class GpxPoints {
 
   parse(xml: string): void {
     new XMLParser({
-      ignoreAttributes: false,
-      attributeNamePrefix: '',
-      removeNSPrefix: true,
+      // Callbacks get the parser's live path, in place of a string built for each.
+      jPath: false,
+      // The path then still holds the attributes, but no node is given a copy.
+      ignoreAttributes: () => true,
       ignorePiTags: true,
       processEntities: false,
-      parseTagValue: false,
+      strictReservedNames: false,
       preserveOrder: true,
-      // Callbacks get the parser's live path in place of a string built for each.
-      jPath: false,
-      updateTag: (name, path, attributes) => {
-        this.element(name, path as MatcherView, attributes);
-        return false;
-      },
-      tagValueProcessor: (name, text) => {
-        this.text(name, text);
-        return '';
-      },
+      updateTag: (tag, path) => this.element(tag, path as MatcherView),
+      tagValueProcessor: (tag, text) => this.text(tag, text),
     }).parse(xml);
   }
 
-  private element(name: string, path: MatcherView, attributes: Record<string, string>): void {
-    if (!this.path && name !== 'gpx') throw new FileError('gpx', 'notGpx');
+  /** Always `false`, which tells the parser to drop the element. */
+  private element(tag: string, path: MatcherView): false {
+    if (!this.path && !isNamed(tag, 'gpx')) throw new FileError('gpx', 'notGpx');
     this.path = path;
     const depth = path.getDepth();
     if (depth > MAX_DEPTH) throw new FileError('gpx', 'runaway');
+    if (this.point && depth > this.pointDepth) return false;
 
-    if (name === 'trkpt') {
-      const lat = numberWithin(90, attributes.lat);
-      const lon = numberWithin(180, attributes.lon);
+    this.point = null;
+    if (isNamed(tag, 'trkpt')) {
       this.point = {
         t: NaN,
-        lat,
-        lon,
+        lat: numberWithin(90, path.getAttrValue('lat')),
+        lon: numberWithin(180, path.getAttrValue('lon')),
         altM: null,
         speedMs: null,
         accuracyM: null,
@@ -73,21 +71,22 @@ export class GpxPoints {
       };
       this.pointDepth = depth;
       this.points.push(this.point);
-    } else if (depth <= this.pointDepth) {
-      this.point = null;
+    } else if (isNamed(tag, 'rtept')) {
+      this.hasRoute = true;
     }
-    if (name === 'rtept') this.hasRoute = true;
+    return false;
   }
 
-  /** Of repeated elements, the first that can be read counts. */
-  private text(name: string, text: string): void {
+  /** Of repeated elements, the first that can be read counts. No text is left to the parser. */
+  private text(tag: string, text: string): '' {
     const { point } = this;
-    if (!point || this.path?.getDepth() !== this.pointDepth + 1) return;
-    if (name === 'time' && Number.isNaN(point.t)) {
-      point.t = this.times.read(text);
-    } else if (name === 'ele' && point.altM === null) {
-      const altM = numberWithin(MAX_ELEVATION_M, text);
+    if (!point || this.path!.getDepth() !== this.pointDepth + 1) return '';
+    if (point.altM === null && isNamed(tag, 'ele')) {
+      const altM = numberWithin(MAX_ELEVATION_M, text.trim());
       if (!Number.isNaN(altM)) point.altM = altM;
+    } else if (Number.isNaN(point.t) && isNamed(tag, 'time')) {
+      point.t = this.times.read(text);
     }
+    return '';
   }
 }

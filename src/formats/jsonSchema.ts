@@ -1,27 +1,18 @@
 // The JSON export, as restoring checks it. docs/run.schema.json is made from this.
 import * as v from 'valibot';
 
-import { DECIMALS, FALL_OUTCOMES, NO_SCORE_REASONS, PHASES, RUN_MODES, SIDES } from '~/model/run';
-import { round } from '~/util/math';
+import { FALL_OUTCOMES, NO_SCORE_REASONS, PHASES, RUN_MODES, SIDES } from '~/model/run';
 
 import { JSON_FORMAT, JSON_VERSION } from './json';
 
 /** Far above any measurement, and below where numbers are written with an exponent. */
-const MAX_MAGNITUDE = 1e12;
+const MAX_MAGNITUDE = 1e15;
 const MAX_OFFSET_MIN = 15 * 60;
 
 const between = (low: number, high: number) =>
   v.pipe(v.number(), v.minValue(low), v.maxValue(high));
 const whole = (low: number, high: number) =>
   v.pipe(v.number(), v.integer(), v.minValue(low), v.maxValue(high));
-/** A number of a point or turn, brought to the decimals that are stored. */
-const measured = (name: keyof typeof DECIMALS, limit = MAX_MAGNITUDE) =>
-  v.pipe(
-    v.number(),
-    v.minValue(-limit),
-    v.maxValue(limit),
-    v.transform(value => round(value, DECIMALS[name])),
-  );
 
 const Id = v.pipe(v.string(), v.uuid());
 const Time = v.pipe(
@@ -30,6 +21,9 @@ const Time = v.pipe(
   v.transform(Date.parse),
   v.number(),
 );
+const Latitude = between(-90, 90);
+const Longitude = between(-180, 180);
+const Measure = between(-MAX_MAGNITUDE, MAX_MAGNITUDE);
 const Amount = between(0, MAX_MAGNITUDE);
 const Count = whole(0, MAX_MAGNITUDE);
 const Score = whole(0, 100);
@@ -37,11 +31,11 @@ const Score = whole(0, 100);
 const PointSchema = v.object({
   runId: Id,
   t: Time,
-  lat: v.nullable(measured('lat', 90)),
-  lon: v.nullable(measured('lon', 180)),
-  altM: v.nullable(measured('altM')),
-  speedMs: v.nullable(measured('speedMs')),
-  pressureHpa: v.nullable(measured('pressureHpa')),
+  lat: v.nullable(Latitude),
+  lon: v.nullable(Longitude),
+  altM: v.nullable(Measure),
+  speedMs: v.nullable(Measure),
+  pressureHpa: v.nullable(Measure),
   phase: v.picklist(PHASES),
   afterGap: v.boolean(),
 });
@@ -53,8 +47,8 @@ const TurnSchema = v.object({
   side: v.picklist(SIDES),
   startT: Time,
   endT: Time,
-  edgeAngleDeg: measured('edgeAngleDeg'),
-  radiusM: v.nullable(measured('radiusM')),
+  edgeAngleDeg: Measure,
+  radiusM: v.nullable(Measure),
   quality: Score,
 });
 
@@ -64,8 +58,8 @@ const FallSchema = v.object({
   t: Time,
   peakG: Amount,
   outcome: v.picklist(FALL_OUTCOMES),
-  lat: v.nullable(between(-90, 90)),
-  lon: v.nullable(between(-180, 180)),
+  lat: v.nullable(Latitude),
+  lon: v.nullable(Longitude),
 });
 
 const RunSchema = v.object({
@@ -120,3 +114,6 @@ export const RunFileSchema = v.pipe(
   v.title('Offline Ski Coach run'),
   v.description('One run with its points, turns, falls and session. See formats.md.'),
 );
+
+/** The parts that the published schema names, in place of spelling each out where it is used. */
+export const SHARED_SCHEMAS = { Id, Time, Latitude, Longitude, Measure, Amount, Count, Score };

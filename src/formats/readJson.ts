@@ -70,5 +70,9 @@ export function readRunJson(bytes: Uint8Array): RunFile | null {
   const checked = parse(text);
   const field = contradiction(checked);
   if (field) throw new FileError('backup', 'damaged', field);
+  // The command line can export a recording that was too short to keep.
+  if (checked.run.state === 'discarded' && checked.run.fallCount === 0) {
+    throw new FileError('backup', 'noRuns');
+  }
   return { record: toRecord(checked.run), session: checked.session };
 }

@@ -29,7 +29,7 @@ export function isoTimes(): (t: number) => string {
       minute = Math.floor(t / MINUTE_MS) * MINUTE_MS;
       prefix = isoTime(minute).slice(0, 17);
     }
-    const ms = t - minute;
+    const ms = (t - minute) | 0;
     return `${prefix}${SECONDS[(ms / SECOND_MS) | 0]}.${MILLISECONDS[ms % SECOND_MS]}Z`;
   };
 }

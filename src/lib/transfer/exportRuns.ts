@@ -6,8 +6,8 @@ import { summaryChunks, type SummaryRow } from '~/formats/summaryCsv';
 import { fileStamp } from '~/formats/timeText';
 import { ZipWriter } from '~/formats/zipWriter';
 import type { Files } from '~/lib/ports/files';
-import { DamagedRecordError } from '~/lib/storage/errors';
 import type { Archive } from '~/lib/storage/types';
+import { ifDamaged } from '~/lib/storage/values';
 import type { Run, RunRecord } from '~/model/run';
 import type { Session } from '~/model/session';
 
@@ -21,13 +21,8 @@ export interface TransferParts {
 }
 
 /** `null` in place of a record that is damaged. Any other failure ends the export. */
-async function unlessDamaged<T>(read: Promise<T>): Promise<T | null> {
-  try {
-    return await read;
-  } catch (error) {
-    if (error instanceof DamagedRecordError) return null;
-    throw new FileError('export', 'damagedRun');
-  }
+function unlessDamaged<T>(reading: Promise<T>): Promise<T | null> {
+  return orFail('export', 'damagedRun', () => ifDamaged(reading, null));
 }
 
 /** Reads each session once, however many runs it has. */

@@ -24,6 +24,7 @@ async function store(
   readEach: (take: (file: RunFile) => Promise<void>) => Promise<void>,
 ): Promise<Imported> {
   const added: Run[] = [];
+  const sessionIds = new Set<string>();
   let duplicates = 0;
 
   async function take({ record, session }: RunFile): Promise<void> {
@@ -32,13 +33,14 @@ async function store(
       return;
     }
     // The session first, so that a kill never leaves a run without it.
-    if (session && !(await archive.session(session.id))) {
-      const { id, startedAt, pupilLabel } = session;
-      await archive.saveSession({ id, startedAt, pupilLabel });
+    if (session && !sessionIds.has(session.id)) {
+      if (!(await archive.session(session.id))) await archive.saveSession(session);
+      sessionIds.add(session.id);
     }
     const run = { ...record.run, countsTowardLimit: false };
-    await archive.save({ ...record, run });
+    // Before the save, since one that fails late has stored the run.
     added.push(run);
+    await archive.save({ ...record, run });
   }
 
   try {

@@ -33,7 +33,7 @@ export function part(step: Step, index: number, count: number): Step {
   return fraction => step((index + fraction) / count);
 }
 
-/** Runs a call to the device or the archive, and names its failure. */
+/** Runs a call to the device or the archive, and names its failure by the likely cause. */
 export async function orFail<T>(
   kind: FileErrorKind,
   reason: FileErrorReason,
@@ -41,7 +41,7 @@ export async function orFail<T>(
 ): Promise<T> {
   try {
     return await call();
-  } catch {
-    throw new FileError(kind, reason);
+  } catch (error) {
+    throw new FileError(kind, reason, (error as Error).message);
   }
 }

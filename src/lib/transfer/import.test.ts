@@ -1,0 +1,206 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
+import { MAX_ZIP_BYTES } from '~/formats/limits';
+import { replay } from '~/lib/replay/replay';
+import { SCENARIOS } from '~/sim/scenarios';
+import { sizeOf } from '~test/faultyStore';
+import { bytesOf, idOf, lesson, sampleRun, textOf } from '~test/runFiles';
+import { FIRST_DAY, MORNING } from '~test/storedRuns';
+import { cancelledAt, quietJob, transferRig } from '~test/transferRig';
+
+const SESSION = lesson('<b>& =1+1');
+const RECORDS = [
+  sampleRun(0, 300),
+  sampleRun(1, 30, { sessionId: SESSION.id }),
+  sampleRun(2, 30, { sessionId: SESSION.id, mode: 'indoor', facilityId: 'HALL' }),
+  sampleRun(3, 4, { state: 'discarded', score: null, subscores: null }),
+];
+const GPX = bytesOf(RECORDS[0], 'gpx');
+const uncounted = record => ({ ...record, run: { ...record.run, countsTowardLimit: false } });
+
+async function backupOf(records, format = 'json') {
+  const rig = transferRig();
+  await rig.archive.saveSession(SESSION);
+  for (const record of records) await rig.archive.save(record);
+  return rig.zipOfAll(format);
+}
+
+let backup;
+beforeAll(async () => (backup = await backupOf(RECORDS)));
+
+describe('a GPX file', () => {
+  test('becomes one unscored run that does not count toward the limit', async () => {
+    const rig = transferRig();
+    const { status, added } = await rig.importBytes(GPX);
+    const [{ run, points }, ...others] = await rig.records();
+    expect([status, added, others]).toEqual(['imported', [run], []]);
+    expect(run).toMatchObject({ mode: 'imported', score: null, utcOffsetMin: 60 });
+    expect(points.map(point => point.t)).toEqual(RECORDS[0].points.map(point => point.t));
+    expect(await rig.archive.countedOn(FIRST_DAY)).toBe(0);
+    expect(rig.device.picked.discarded).toBe(true);
+  });
+
+  test('makes one run however often, and in whatever encoding, it is imported', async () => {
+    const rig = transferRig();
+    await rig.importBytes(GPX);
+    const again = Buffer.from(`\uFEFF${textOf(RECORDS[0], 'gpx')}`, 'utf16le');
+    expect(await rig.importBytes(again)).toEqual({ status: 'imported', added: [], duplicates: 1 });
+  });
+
+  test("is not taken for a friend's track of the same seconds", async () => {
+    const rig = transferRig();
+    const points = RECORDS[0].points.map(point => ({ ...point, lon: 10.3 }));
+    await rig.importBytes(GPX);
+    await rig.importBytes(bytesOf({ ...RECORDS[0], points }, 'gpx'));
+    expect(await rig.records()).toHaveLength(2);
+  });
+});
+
+describe('a backup', () => {
+  test('restores every run whole, with its session, on a new phone', async () => {
+    const rig = transferRig();
+    const progress = [];
+    await rig.importBytes(backup, { ...quietJob(), onProgress: done => progress.push(done) });
+    expect(await rig.records()).toEqual(RECORDS.map(uncounted));
+    const { session } = await rig.archive.session(SESSION.id);
+    expect(session).toEqual({ ...SESSION, runIds: [idOf(1), idOf(2)] });
+    expect(await rig.archive.countedOn(FIRST_DAY)).toBe(0);
+    expect(progress).toEqual(progress.toSorted((a, b) => a - b));
+    expect(progress.at(-1)).toBe(1);
+  });
+
+  test.each(['carver', 'fall', 'indoorDescent'])('restores the recorded run %s', async name => {
+    const options = name === 'indoorDescent' ? { indoorDropM: 80 } : {};
+    const [record] = await replay(SCENARIOS[name](MORNING), options);
+    const rig = transferRig();
+    await rig.importBytes(bytesOf(record, 'json'));
+    expect(await rig.records()).toEqual([uncounted(record)]);
+  });
+
+  test('never overwrites a stored run or session', async () => {
+    const rig = transferRig();
+    const stored = sampleRun(1, 50, { score: 12 });
+    await rig.archive.save(stored);
+    await rig.archive.saveSession(lesson('Renamed'));
+    expect(await rig.importBytes(backup)).toMatchObject({ added: { length: 3 }, duplicates: 1 });
+    expect(await rig.archive.read(idOf(1))).toEqual(stored);
+    expect((await rig.archive.session(SESSION.id)).session.pupilLabel).toBe('Renamed');
+  });
+
+  test.each([0, 9])('restores after it was unpacked and zipped again at level %i', async level => {
+    const folder = { ...unzipSync(backup), 'notes.json': strToU8('{}') };
+    const shadows = { '._run-20260110-0900.json': strToU8('"offline-ski-coach"') };
+    const rig = transferRig();
+    await rig.importBytes(zipSync({ Läufe: folder, __MACOSX: shadows }, { level }));
+    expect(await rig.records()).toEqual(RECORDS.map(uncounted));
+  });
+
+  test('is no bomb, even of a run whose rows hold nothing but the time', async () => {
+    const blank = { lat: null, lon: null, altM: null, speedMs: null, pressureHpa: null };
+    const row = i => ({ ...blank, t: MORNING + i * 1000, phase: 'stopped', afterGap: false });
+    const record = { ...sampleRun(0, 0), points: Array.from({ length: 10_000 }, (_, i) => row(i)) };
+    const zip = zipSync({ 'run.json': bytesOf(record, 'json') }, { level: 9 });
+    expect((await transferRig().importBytes(zip)).added).toHaveLength(1);
+  });
+});
+
+/** A zip whose only entry claims a size of `statedSize`. */
+function understated(zip, statedSize) {
+  const bytes = Buffer.from(zip);
+  bytes.writeUInt32LE(statedSize, bytes.lastIndexOf('PK\x01\x02') + 24);
+  return bytes;
+}
+const bomb = () => zipSync({ 'run.json': new Uint8Array(4_000_000) });
+const withFile = (name, bytes) => zipSync({ ...unzipSync(backup), [name]: bytes });
+/** Still valid JSON and a valid run: only the CRC can tell. */
+const withAlteredScore = () => {
+  const zip = Buffer.from(zipSync(unzipSync(backup), { level: 0 }));
+  zip.write('"score":71', zip.indexOf('"score":70'));
+  return zip;
+};
+
+test.each([
+  ['Unreadable GPX: the file is cut short', () => GPX.subarray(0, 9000)],
+  ['Unreadable GPX: this is not a GPX file', () => strToU8('{"type":"FeatureCollection"}')],
+  ['Unreadable GPX: this zip holds no JSON export', () => backupOf(RECORDS, 'gpx')],
+  ['Restore failed: the file is cut short', () => backup.subarray(0, -100)],
+  [
+    'the file is cut short (last.json)',
+    () => withFile('last.json', bytesOf(RECORDS[1], 'json').slice(0, -9)),
+  ],
+  ['the file is damaged (run-20260110-0900.json)', withAlteredScore],
+  ['runaway nesting, entities or compression', bomb],
+  ['the file is damaged (run.json)', () => understated(bomb(), 1000)],
+])('%s, and nothing is stored', async (message, make) => {
+  const rig = transferRig();
+  await expect(rig.importBytes(await make())).rejects.toThrow(message);
+  expect(rig.disk.changes).toBe(0);
+  expect(rig.device.picked.discarded).toBe(true);
+});
+
+test('a huge file is refused unread, and one that cannot be read says so', async () => {
+  const { device, transfer } = transferRig();
+  const bytes = jest.fn(() => Promise.reject(new Error('gone')));
+  device.picked = { size: MAX_ZIP_BYTES + 1, bytes, discard() {} };
+  await expect(transfer.importPicked(quietJob())).rejects.toMatchObject({ reason: 'tooLarge' });
+  expect(bytes).not.toHaveBeenCalled();
+  device.picked.size = 1;
+  await expect(transfer.importPicked(quietJob())).rejects.toMatchObject({ reason: 'cannotOpen' });
+});
+
+test('closing the picker does nothing', async () => {
+  const result = await transferRig().transfer.importPicked(quietJob());
+  expect(result).toEqual({ status: 'cancelled', added: [], duplicates: 0 });
+});
+
+test.each([0, 0.3, 0.8])('a restore cancelled at %f stores no run', async fraction => {
+  const rig = transferRig();
+  expect((await rig.importBytes(backup, cancelledAt(fraction))).status).toBe('cancelled');
+  expect(await rig.records()).toEqual([]);
+});
+
+describe.each([
+  ['a GPX import', () => GPX],
+  ['a restore', () => backup],
+])('%s', (_, file) => {
+  const OWN = sampleRun(77);
+  let before;
+  let whole;
+  beforeAll(async () => {
+    const rig = transferRig();
+    await rig.archive.save(OWN);
+    before = new Map(rig.disk.values);
+    rig.disk.changes = 0;
+    await rig.importBytes(file());
+    whole = { ...rig.disk, records: await rig.records() };
+  });
+
+  test('that fills the disk says so, and leaves History as it was', async () => {
+    for (const share of [0, 0.2, 0.4, 0.6, 0.7]) {
+      const rig = transferRig(new Map(before));
+      rig.disk.capacity = sizeOf(before) + share * (sizeOf(whole.values) - sizeOf(before));
+      await expect(rig.importBytes(file())).rejects.toMatchObject({ reason: 'diskFull' });
+      expect(await rig.records()).toEqual([OWN]);
+    }
+  });
+
+  test('killed at any write leaves only whole runs, and a second try completes it', async () => {
+    for (let changes = 0; changes < whole.changes; changes++) {
+      const killed = transferRig(new Map(before));
+      killed.disk.changesLeft = changes;
+      await killed.importBytes(file()).catch(() => {});
+
+      const rig = transferRig(killed.disk.values);
+      await rig.archive.open();
+      const left = await rig.records();
+      expect(left).toContainEqual(OWN);
+      expect(whole.records).toEqual(expect.arrayContaining(left));
+      for (const { run } of left.filter(record => record.run.sessionId)) {
+        const { session } = await rig.archive.session(run.sessionId);
+        expect(session.pupilLabel).toBe(SESSION.pupilLabel);
+      }
+      await rig.importBytes(file());
+      expect(await rig.records()).toEqual(whole.records);
+    }
+  });
+});

@@ -1,0 +1,152 @@
+// Runs and files for the tests of export and import.
+import * as fc from 'fast-check';
+import { strToU8 } from 'fflate';
+
+import { FileError } from '~/formats/errors';
+import { exportRun } from '~/formats/export';
+import { FALL_OUTCOMES, NO_SCORE_REASONS, PHASES, RUN_MODES, SIDES } from '~/model/run';
+
+import { makeRecord, MORNING } from './storedRuns';
+
+export const idOf = n => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
+
+export const lesson = (pupilLabel, n = 900) => ({
+  id: idOf(n),
+  startedAt: MORNING,
+  pupilLabel,
+  runIds: [],
+});
+
+/** Run number `n`, which starts `n` minutes into the morning and has one fall. */
+export function sampleRun(n = 0, seconds = 30, changes = {}) {
+  const startedAt = MORNING + n * 60_000;
+  const record = makeRecord(idOf(n), seconds, { startedAt, fallCount: 1, ...changes });
+  const t = record.run.startedAt + 5000;
+  const fall = { id: idOf(n + 5000), t, peakG: 5.1, outcome: 'ok', lat: 47.1, lon: 10.2 };
+  return { ...record, falls: [fall] };
+}
+
+export function withoutPositions(record) {
+  return { ...record, points: record.points.map(point => ({ ...point, lat: null, lon: null })) };
+}
+
+export const textOf = (record, format, session = null) =>
+  [...exportRun(record, session, format).chunks].join('');
+export const bytesOf = (record, format, session = null) => strToU8(textOf(record, format, session));
+
+/** The reason for which `read` refuses its file. Any other outcome fails the test. */
+export function refusal(read) {
+  try {
+    read();
+  } catch (error) {
+    if (error instanceof FileError) return error.reason;
+    throw error;
+  }
+  throw new Error('The file was accepted.');
+}
+
+const decimal = (low, high, places) =>
+  fc.integer({ min: low * 10 ** places, max: high * 10 ** places }).map(n => n / 10 ** places);
+const maybe = arbitrary => fc.option(arbitrary, { nil: null });
+const score = fc.integer({ min: 0, max: 100 });
+const amount = fc.double({ min: 0, max: 1e6, noNaN: true });
+const place = maybe(fc.tuple(decimal(-90, 90, 6), decimal(-180, 180, 6))).map(at => ({
+  lat: at?.[0] ?? null,
+  lon: at?.[1] ?? null,
+}));
+
+export const anyLabel = fc.oneof(
+  fc.string({ unit: 'binary' }),
+  fc.string({ unit: fc.constantFrom(...'=+-@<>&"\';,\t\r\n\0 1b', '\ud800') }),
+);
+
+const anyPoint = fc.record({
+  stepMs: fc.integer({ min: 1, max: 90_000 }),
+  place,
+  altM: maybe(decimal(-400, 8000, 1)),
+  speedMs: maybe(decimal(0, 55, 2)),
+  pressureHpa: maybe(decimal(300, 1100, 2)),
+  phase: fc.constantFrom(...PHASES),
+  afterGap: fc.boolean(),
+});
+const anyTurn = fc.record({
+  pauseMs: fc.nat(60_000),
+  lengthMs: fc.integer({ min: 600, max: 90_000 }),
+  side: fc.constantFrom(...SIDES),
+  edgeAngleDeg: decimal(0, 80, 1),
+  radiusM: maybe(decimal(0, 200, 1)),
+  quality: score,
+});
+const anyFall = fc.record({
+  id: fc.uuid({ version: 4 }),
+  afterMs: fc.nat(900_000),
+  place,
+  peakG: amount,
+  outcome: fc.constantFrom(...FALL_OUTCOMES),
+});
+const anySummary = fc.record({
+  id: fc.uuid({ version: [4, 5] }),
+  startedAt: fc.integer({ min: Date.UTC(1901, 0), max: Date.UTC(2100, 0) }),
+  utcOffsetMin: fc.integer({ min: -720, max: 840 }),
+  mode: fc.constantFrom(...RUN_MODES),
+  facilityId: maybe(fc.string()),
+  distanceM: amount,
+  verticalM: amount,
+  maxSpeedMs: amount,
+  avgSpeedMs: amount,
+  movingS: amount,
+  sensorGapS: amount,
+  score: maybe(score),
+  subscores: maybe(
+    fc.record({
+      edgeControl: maybe(score),
+      turnQuality: maybe(score),
+      rhythm: maybe(score),
+      balance: maybe(score),
+      speedControl: maybe(score),
+    }),
+  ),
+  noScoreReason: maybe(fc.constantFrom(...NO_SCORE_REASONS)),
+  workOn: fc.array(fc.string(), { maxLength: 3 }),
+  countsTowardLimit: fc.boolean(),
+});
+
+/** Any run that the app could hold, with its session if it has one. */
+export const anyRunFile = fc
+  .tuple(
+    anySummary,
+    fc.array(anyPoint, { maxLength: 60, size: 'max' }),
+    fc.array(anyTurn, { maxLength: 12 }),
+    fc.array(anyFall, { maxLength: 3 }),
+    maybe(fc.record({ id: fc.uuid({ version: 4 }), pupilLabel: maybe(anyLabel) })),
+  )
+  .map(([summary, somePoints, someTurns, someFalls, someSession]) => {
+    const { id, startedAt } = summary;
+    let t = startedAt;
+    const points = somePoints.map(({ stepMs, place, ...p }) => ({
+      t: (t += stepMs),
+      ...place,
+      ...p,
+    }));
+    let turnT = startedAt;
+    const turns = someTurns.map(({ pauseMs, lengthMs, ...turn }) => ({
+      startT: (turnT += pauseMs),
+      endT: (turnT += lengthMs),
+      ...turn,
+    }));
+    const falls = someFalls.map(({ afterMs, place, ...f }) => ({
+      t: startedAt + afterMs,
+      ...place,
+      ...f,
+    }));
+    const session = someSession && { ...someSession, startedAt, runIds: [id] };
+    const run = {
+      ...summary,
+      endedAt: t,
+      state: 'finished',
+      sessionId: session?.id ?? null,
+      turnCount: turns.length,
+      fallCount: falls.length,
+    };
+    return { record: { run, points, turns, falls }, session };
+  });

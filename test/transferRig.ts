@@ -1,0 +1,63 @@
+import { Buffer } from 'node:buffer';
+
+import { createArchive } from '~/lib/storage/archive';
+import { createTransfer } from '~/lib/transfer/transfer';
+
+import { faultyStore } from './faultyStore';
+
+export const quietJob = () => ({ onProgress() {}, signal: new AbortController().signal });
+
+/** A job that is cancelled when its progress reaches `fraction`. */
+export function cancelledAt(fraction) {
+  const controller = new AbortController();
+  const onProgress = done => done >= fraction && controller.abort();
+  return { onProgress, signal: controller.signal };
+}
+
+/** The transfer service over the real archive, with a disk, a share sheet and a picker to watch. */
+export function transferRig(values = new Map()) {
+  const disk = faultyStore(values);
+  const archive = createArchive(disk.store);
+  const device = { canShare: true, freeBytes: Infinity, picked: null, created: [] };
+  const files = {
+    canShare: async () => device.canShare,
+    create(name, mimeType) {
+      const parts = [];
+      const file = { name, mimeType, state: 'open', bytes: () => Buffer.concat(parts) };
+      device.created.push(file);
+      return {
+        append(chunk) {
+          if ((device.freeBytes -= chunk.length) < 0) throw new Error('No space left on device');
+          parts.push(Buffer.from(chunk));
+        },
+        share: async () => void (file.state = 'shared'),
+        discard: () => void (file.state = 'discarded'),
+      };
+    },
+    pick: async () => device.picked,
+    clearTemporary() {},
+  };
+  const transfer = createTransfer({ archive, files, utcOffsetMin: () => 60 });
+
+  return {
+    disk,
+    archive,
+    device,
+    files,
+    transfer,
+    importBytes(bytes, job = quietJob()) {
+      const picked = { size: bytes.length, bytes: async () => bytes, discarded: false };
+      device.picked = Object.assign(picked, { discard: () => void (picked.discarded = true) });
+      return transfer.importPicked(job);
+    },
+    async zipOfAll(format) {
+      await transfer.shareAll(format, quietJob());
+      return device.created.at(-1).bytes();
+    },
+    /** Every stored run, whole, oldest first. */
+    async records() {
+      const { runs } = await archive.newest(Infinity);
+      return Promise.all(runs.toReversed().map(run => archive.read(run.id)));
+    },
+  };
+}
