@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { COUNTDOWN_S } from './state';
 
 /** One tone of the alarm, due `atMs` after its pattern began. */
-export interface Pulse {
+interface Pulse {
   atMs: number;
   urgency: Urgency;
 }
