@@ -3,10 +3,10 @@ import { Coverage } from './coverage';
 
 /** Whether the phone moves shows in a few samples a second, so the rest cost nothing here. */
 export const GLANCE_MS = 300;
-/** Above any gyroscope's bias, and below the slowest snowplough turn. */
-const MOVING_RAD_S = 0.15;
-/** A change between two glances that breathing and sensor noise stay under. */
-const MOVING_G = 0.15;
+// Walking passes both, and the sway of someone who stands or sits passes neither.
+const MOVING_RAD_S = 0.3;
+/** The change from one glance to the next. */
+const MOVING_G = 0.35;
 const MOTION_PAUSE_MS = 2 * SECOND_MS;
 /** Receivers that save power may report only this often. */
 const DATA_PAUSE_MS = 30 * SECOND_MS;

@@ -20,80 +20,75 @@ export interface Trail {
   readonly swings: readonly Swing[];
 }
 
-/** A turn is measured on the points up to this long after it. */
-const TURN_REACH_MS = 10 * SECOND_MS;
+/** Collects the points and turns that a tally reads. */
+export interface Detail {
+  points: TrackPoint[];
+  turns: Turn[];
+}
 
 /** The index of the first point at or after a time. */
 export const firstFrom = bisector((point: TrackPoint) => point.t).left;
-const byMiddle = bisector(middleOf);
 
+/** A turn belongs to the run in which its middle lies. */
 function middleOf({ shape }: Swing): number {
   return (shape.startT + shape.endT) / 2;
 }
+
+const firstSwingFrom = bisector(middleOf).left;
 
 /** The figures and score of a trail from some time on, added up as far as it has been read. */
 export class Tally {
   totals = new Totals();
   card = new ScoreCard();
+  pointCount = 0;
   turnCount = 0;
-  private nextPoint = 0;
-  private nextSwing = 0;
+  lastPoint: TrackPoint | null = null;
+  /** Indices into the trail; 0 until something has been read. */
+  nextPoint = 0;
+  nextSwing = 0;
 
   constructor(
     private readonly trail: Trail,
-    readonly startT: number,
+    private readonly startT: number,
   ) {}
 
-  /** Reads on over what can no longer change. */
-  readSettled(into?: Detail): this {
-    const { points, settled } = this.trail.track;
-    const settledT = points[settled - 1]?.t ?? -Infinity;
-    this.readPoints(settledT, into);
-    this.readSwings(swing => swing.shape.endT + TURN_REACH_MS <= settledT, into);
+  /** The track replaces a point that it revises, and with it every later one. */
+  get outdated(): boolean {
+    return (
+      this.lastPoint !== null && this.lastPoint !== this.trail.track.points[this.nextPoint - 1]
+    );
+  }
+
+  /** Reads on up to `endT`, but no more than `limit` points. */
+  readPoints(endT: number, into: Detail, limit = Infinity): this {
+    const { points } = this.trail.track;
+    let i = this.nextPoint || firstFrom(points, this.startT);
+    const end = Math.min(points.length, i + limit);
+    for (; i < end && points[i]!.t <= endT; this.nextPoint = ++i) {
+      this.lastPoint = points[i]!;
+      this.totals.add(this.lastPoint);
+      into.points[this.pointCount++] = this.lastPoint;
+    }
     return this;
   }
 
-  /** Reads on to `endT` as things stand. A turn belongs where its middle is. */
-  readTo(endT: number, into?: Detail): this {
-    this.readPoints(endT, into);
-    this.readSwings(swing => middleOf(swing) <= endT, into);
+  /** Reads on over the turns whose middle, or whose end, has come by `endT`. */
+  readTurns(by: 'middle' | 'end', endT: number, into: Detail): this {
+    const { swings, track } = this.trail;
+    let i = this.nextSwing || firstSwingFrom(swings, this.startT);
+    for (; i < swings.length; this.nextSwing = ++i) {
+      const swing = swings[i]!;
+      if ((by === 'end' ? swing.shape.endT : middleOf(swing)) > endT) break;
+      const measured = measureTurn(swing.shape, track.points, swing.bpm);
+      if (!measured) continue;
+      this.card.add(measured);
+      into.turns[this.turnCount++] = measured.turn;
+    }
     return this;
   }
 
   clone(): Tally {
-    const copy = new Tally(this.trail, this.startT);
-    copy.totals = this.totals.clone();
-    copy.card = this.card.clone();
-    copy.turnCount = this.turnCount;
-    copy.nextPoint = this.nextPoint;
-    copy.nextSwing = this.nextSwing;
-    return copy;
+    const parts = { totals: this.totals.clone(), card: this.card.clone() };
+    return Object.assign(Object.create(Tally.prototype) as Tally, this, parts);
   }
-
-  private readPoints(endT: number, into?: Detail): void {
-    const { points } = this.trail.track;
-    let i = this.nextPoint || firstFrom(points, this.startT);
-    for (; i < points.length && points[i]!.t <= endT; this.nextPoint = ++i) {
-      this.totals.add(points[i]!);
-      into?.points.push({ ...points[i]! });
-    }
-  }
-
-  private readSwings(wanted: (swing: Swing) => boolean, into?: Detail): void {
-    const { swings, track } = this.trail;
-    let i = this.nextSwing || byMiddle.left(swings, this.startT);
-    for (; i < swings.length && wanted(swings[i]!); this.nextSwing = ++i) {
-      const measured = measureTurn(swings[i]!.shape, track.points, swings[i]!.bpm);
-      if (!measured) continue;
-      this.card.add(measured);
-      this.turnCount++;
-      into?.turns.push(measured.turn);
-    }
-  }
-}
-
-/** Collects the points and turns that a tally reads. */
-export interface Detail {
-  points: TrackPoint[];
-  turns: Turn[];
 }

@@ -2,12 +2,14 @@ import { Engine, type Terrain } from '~/engine/engine';
 import { type Fall, FallDetector } from '~/engine/falls/fallDetector';
 import type { MeasuredTurn } from '~/engine/turns/measure';
 import type { FeedStatus, SensorFeed } from '~/lib/ports/sensorFeed';
-import type { Position } from '~/model/live';
-import { MINUTE_MS } from '~/util/time';
+import type { GpsState, Position } from '~/model/live';
+import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { Guard } from './guard';
 
 const WATCHING: Terrain = { dropM: null, splitAtLifts: false };
 const WATCH_MEMORY_MS = 10 * MINUTE_MS;
+/** How long a new engine may take to get its first fix before that shows. */
+const HANDOVER_MS = 3 * SECOND_MS;
 
 export interface SensorEvents {
   onFix(): void;
@@ -26,6 +28,7 @@ export class Connection {
   /** `null` before the feed has started and after it has stopped, when nothing is reported. */
   status: FeedStatus | null = null;
   private earlierPosition: Position | null = null;
+  private earlierGps: GpsState = 'searching';
 
   constructor(
     feed: SensorFeed,
@@ -48,6 +51,11 @@ export class Connection {
     return this.indoor ? null : (this.engine.track.position ?? this.earlierPosition);
   }
 
+  gps(now: number): GpsState {
+    const gps = this.engine.track.gps(now);
+    return gps === 'searching' && now - this.engine.startT < HANDOVER_MS ? this.earlierGps : gps;
+  }
+
   /** The phone has an accelerometer or a gyroscope. */
   get expectsMotion(): boolean {
     return !!(this.status?.accelerometer || this.status?.gyroscope);
@@ -61,6 +69,7 @@ export class Connection {
   /** Lets go of all that the engine has gathered, but for the position. */
   restart(startT: number, terrain: Terrain = WATCHING): Engine {
     this.earlierPosition = this.position;
+    this.earlierGps = this.gps(startT);
     return (this.engine = this.guard.sink = this.newEngine(startT, terrain));
   }
 

@@ -17,15 +17,16 @@ export class Display {
   show(overall: Overall, live: Connection | null, recording: Recording | null, now: number): void {
     const next: LiveState = { ...IDLE, ...overall };
     if (live?.status && overall.status !== 'idle') {
-      const { status, falls, engine } = live;
+      const { status, falls } = live;
       next.feed = status;
       next.fallWatch = status.accelerometer ? falls.watch(now, status.accelRangeG) : 'noSensor';
-      next.gps = engine.track.gps(now);
+      next.gps = live.gps(now);
     }
     if (recording) {
       const { engine, plan } = recording.context;
       const before = recording === this.shown ? this.state : IDLE;
       Object.assign(next, recording.figures());
+      next.runCount = recording.runCount;
       next.elapsedS = Math.max(before.elapsedS, Math.floor((now - engine.startT) / SECOND_MS));
       if (!plan.facility) {
         next.speedMs = engine.track.speedMs(now);

@@ -2,6 +2,7 @@ import { v4 as uuid } from 'uuid';
 
 import type { ClosedSpan, Span } from '~/engine/dividers';
 import type { Engine } from '~/engine/engine';
+import { LiveTally } from '~/engine/liveTally';
 import { type Detail, Tally } from '~/engine/tally';
 import { type FallEvent, type Figures, MIN_RUN_S, type Run, type RunRecord } from '~/model/run';
 import { round } from '~/util/math';
@@ -24,35 +25,27 @@ export interface RunContext {
 export class OpenRun {
   readonly id = uuid();
   readonly falls: FallEvent[] = [];
-  private settledTally: Tally | null = null;
-  private settled = { points: 0, turns: 0 };
-  private detail: Detail = { points: [], turns: [] };
 
-  constructor(private readonly context: RunContext) {}
+  constructor(
+    private readonly context: RunContext,
+    /** That of the whole recording, which serves until the run is seen to start later. */
+    private tally: LiveTally,
+  ) {}
 
-  /**
-   * The run as if it ended at `now`. It rewrites only the unsettled tail of the arrays that the
-   * last snapshot gave, so that one must be done with.
-   */
-  snapshot(span: Span, now: number): { record: RunRecord; settled: OpenRun['settled'] } {
-    if (this.settledTally?.startT !== span.startT) {
-      this.settledTally = new Tally(this.context.engine, span.startT);
-      this.settled = { points: 0, turns: 0 };
-    }
-    const { detail } = this;
-    detail.points.length = this.settled.points;
-    detail.turns.length = this.settled.turns;
-    this.settledTally.readSettled(detail);
-    this.settled = { points: detail.points.length, turns: detail.turns.length };
-    const tally = this.settledTally.clone().readTo(Infinity, detail);
-    return { record: this.record({ ...span, endT: now }, tally, detail), settled: this.settled };
+  /** The run as if it ended at `now`. Its unsettled points and turns go on changing in place. */
+  snapshot(span: Span, now: number): { record: RunRecord; settled: LiveTally['settled'] } {
+    if (this.tally.startT !== span.startT)
+      this.tally = new LiveTally(this.context.engine, span.startT);
+    const record = this.record({ ...span, endT: now }, this.tally.current(), this.tally.detail);
+    return { record, settled: this.tally.settled };
   }
 
   /** Reads the span afresh, since its end may lie before what has been checkpointed. */
   close(span: ClosedSpan): RunRecord {
     const endT = Math.max(span.endT, this.falls.at(-1)?.t ?? -Infinity);
     const detail: Detail = { points: [], turns: [] };
-    const tally = new Tally(this.context.engine, span.startT).readTo(endT, detail);
+    const tally = new Tally(this.context.engine, span.startT);
+    tally.readPoints(endT, detail).readTurns('middle', endT, detail);
     return this.record({ ...span, endT }, tally, detail);
   }
 

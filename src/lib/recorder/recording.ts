@@ -1,5 +1,6 @@
 import type { ClosedSpan } from '~/engine/dividers';
-import { Tally } from '~/engine/tally';
+import { LiveTally } from '~/engine/liveTally';
+import type { Tally } from '~/engine/tally';
 import type { FallEvent, RunRecord } from '~/model/run';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import type { Allowance } from './allowance';
@@ -13,7 +14,7 @@ const AUTO_STOP_MS = 10 * MINUTE_MS;
 
 type LiveFigures = Pick<
   LiveState,
-  'maxSpeedMs' | 'avgSpeedMs' | 'distanceM' | 'verticalM' | 'turnCount' | 'score' | 'runCount'
+  'maxSpeedMs' | 'avgSpeedMs' | 'distanceM' | 'verticalM' | 'turnCount' | 'score'
 >;
 
 /** One Start: it turns the engine's spans into runs, and hands them to the writer. */
@@ -26,7 +27,8 @@ export class Recording {
   private heldT: number;
   private closedRuns = 0;
   private closedVerticalM = 0;
-  private readonly settledTally: Tally;
+  private readonly tally: LiveTally;
+  private shown: { tally: Tally; figures: LiveFigures } | null = null;
 
   constructor(
     readonly context: RunContext,
@@ -35,8 +37,8 @@ export class Recording {
   ) {
     const { engine } = context;
     this.now = this.heldT = engine.startT;
-    this.settledTally = new Tally(engine, engine.startT);
-    if (engine.divider.open) this.open = new OpenRun(context);
+    this.tally = new LiveTally(engine, engine.startT);
+    if (engine.divider.open) this.open = this.newRun();
   }
 
   tick(now: number): void {
@@ -44,7 +46,7 @@ export class Recording {
     const { divider } = this.context.engine;
     this.close(divider.advance(now));
     if (this.limitReached || !divider.open) return;
-    this.open ??= new OpenRun(this.context);
+    this.open ??= this.newRun();
     if (now - this.checkpointT >= CHECKPOINT_MS) this.checkpoint();
   }
 
@@ -82,27 +84,36 @@ export class Recording {
     this.writer.checkpoint(open.id, () => open.snapshot(span, this.now));
   }
 
-  /** For the whole Start. The unsettled tail is read anew each time, so the figures correct themselves. */
+  /** For the whole Start. They correct themselves as the track does. */
   figures(): LiveFigures {
     const { engine, plan } = this.context;
-    const tally = this.settledTally.readSettled().clone().readTo(Infinity);
-    const { turnCount } = tally;
-    const { score } = tally.card.result(plan.facility !== null);
-    const lapM = engine.divider.open?.lapM ?? null;
-    const runCount = this.closedRuns + (lapM === null ? 0 : 1);
-    if (plan.facility) {
-      const verticalM = this.closedVerticalM + (lapM ?? 0);
-      return { maxSpeedMs: 0, avgSpeedMs: 0, distanceM: 0, verticalM, turnCount, score, runCount };
+    const tally = this.tally.current();
+    if (this.shown?.tally !== tally) {
+      const { maxSpeedMs, avgSpeedMs, distanceM, verticalM } = tally.totals.figures();
+      const { score } = tally.card.result(plan.facility !== null);
+      const { turnCount } = tally;
+      const figures = { maxSpeedMs, avgSpeedMs, distanceM, verticalM, turnCount, score };
+      this.shown = { tally, figures };
     }
-    const { maxSpeedMs, avgSpeedMs, distanceM, verticalM } = tally.totals.figures();
-    return { maxSpeedMs, avgSpeedMs, distanceM, verticalM, turnCount, score, runCount };
+    if (!plan.facility) return this.shown.figures;
+    const verticalM = this.closedVerticalM + (engine.divider.open?.lapM ?? 0);
+    return { ...this.shown.figures, verticalM };
+  }
+
+  /** A lap counts while it is still under way. */
+  get runCount(): number {
+    return this.closedRuns + (this.context.engine.divider.open?.lapM ? 1 : 0);
+  }
+
+  private newRun(): OpenRun {
+    return new OpenRun(this.context, this.tally);
   }
 
   private close(spans: ClosedSpan[]): RunRecord[] {
     const records: RunRecord[] = [];
     for (const span of spans) {
       if (this.limitReached) break;
-      const record = (this.open ?? new OpenRun(this.context)).close(span);
+      const record = (this.open ?? this.newRun()).close(span);
       const { run } = record;
       this.open = null;
       this.checkpointT = -Infinity;

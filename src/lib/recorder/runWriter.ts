@@ -39,8 +39,7 @@ export class RunWriter {
     void this.queue.put(fallId, async () => {
       try {
         // A run whose save is still to be retried carries the outcome itself.
-        if (await this.archive.has(runId))
-          await this.archive.setFallOutcome(runId, fallId, outcome);
+        await this.archive.setFallOutcome(runId, fallId, outcome);
       } catch (error) {
         // No retry mends a damaged record, and History reports it.
         if (!(error instanceof DamagedRecordError)) throw error;
