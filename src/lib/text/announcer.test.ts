@@ -29,6 +29,7 @@ test('a fall silences tips and posts once a stage, with both actions and the coo
     ],
   ]);
 
+  announcer.alert({ ...alert, stage: 'unanswered' });
   announcer.alert({ ...alert, stage: 'recovered' });
   expect(notifier.showFall).toHaveBeenCalledTimes(2);
   expect(notifier.dismissFall).not.toHaveBeenCalled();

@@ -23,6 +23,8 @@ export function createAnnouncer(notifier: Notifier, narrator: Narrator) {
       if (key === posted) return;
       posted = key;
       if (!alert || alert.stage === 'called') return notifier.dismissFall();
+      // The last notification stays. A new one would sound just as the alarm should stop.
+      if (alert.stage === 'recovered') return;
       narrator.silence();
       notifier.showFall(
         i18n.t(alert.fall ? 'alert.title' : 'alert.testTitle'),
