@@ -4,7 +4,7 @@ import { SUBSCORES, type Run, type SubscoreName } from '~/model/run';
 
 const MIN_RUNS = 2;
 
-export interface ComparisonRow {
+interface ComparisonRow {
   name: 'score' | SubscoreName;
   /** The rounded mean of that side's runs that have this figure; `null` when none has. */
   before: number | null;
@@ -13,7 +13,7 @@ export interface ComparisonRow {
   delta: number | null;
 }
 
-export interface Comparison {
+interface Comparison {
   runsEachSide: number;
   rows: ComparisonRow[];
 }

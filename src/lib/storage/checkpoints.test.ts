@@ -2,6 +2,7 @@ import { faultyStore } from '~test/faultyStore';
 import { FIRST_DAY, makeRecord, withFall } from '~test/storedRuns';
 
 import { createArchive } from './archive';
+import { checkpointKey, ROOT_KEY } from './keys';
 
 const settledOf = record => ({ points: record.points.length, turns: record.turns.length });
 const NOTHING = { points: 0, turns: 0 };
@@ -90,3 +91,14 @@ test.each([
     expect(await costAt(28 * 1024 + 400)).toBeLessThan(1.05 * early);
   },
 );
+
+test('a checkpoint that a kill left behind does not undo the save', async () => {
+  await archive.checkpoint(makeRecord('a', 30), NOTHING);
+  const left = disk.values.get(checkpointKey('a'));
+  await archive.save(makeRecord('a', 35));
+  disk.values.set(checkpointKey('a'), left);
+  disk.values.delete(ROOT_KEY);
+  expect(await relaunch().open()).toEqual([]);
+  expect(await archive.read('a')).toEqual(makeRecord('a', 35));
+  expect(recordingKeys()).toEqual([]);
+});

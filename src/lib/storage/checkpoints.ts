@@ -13,7 +13,7 @@ interface Progress<Row> {
   tail: Chunk<Row>;
 }
 
-export interface Checkpoint {
+interface Checkpoint {
   run: Run;
   falls: FallEvent[];
   /** The run's saved generation at the time. A later save has made the checkpoint obsolete. */

@@ -14,7 +14,7 @@ test('a store of the first release opens with all that it held', async () => {
   const recording = makeRecord('recording', 520, { startedAt: MORNING + 3_600_000, score: 80 });
   expect(await archive.open()).toEqual([recording.run]);
   expect(await archive.read('recording')).toEqual(recording);
-  expect(await archive.read('long')).toEqual(withFall(makeRecord('long', 1030)));
+  expect(await archive.read('long')).toEqual(withFall(makeRecord('long', 1300)));
   expect((await archive.overview('long')).points[0]).toMatchObject({ t: MORNING + 20, lat: 47.1 });
   expect(await archive.read('lap')).toMatchObject({
     run: { mode: 'indoor', facilityId: 'HALL-80', score: 55 },

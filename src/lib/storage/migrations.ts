@@ -4,7 +4,7 @@ import { NewerFormatError } from './errors';
 import { FORMAT_KEY } from './keys';
 
 /** Takes the store one format on. It runs again after a kill, so it must accept its own output. */
-export type Migration = (store: KeyValueStore) => Promise<void>;
+type Migration = (store: KeyValueStore) => Promise<void>;
 
 /** The first entry takes format 1 to 2, and so on. */
 export const MIGRATIONS: readonly Migration[] = [];

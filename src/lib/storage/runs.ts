@@ -17,7 +17,7 @@ import { POINTS, TURNS, type Chunk } from './series';
 import type { RunOverview } from './types';
 import { erase, ifDamaged, need, read, write } from './values';
 
-export interface Head {
+interface Head {
   run: Run;
   falls: FallEvent[];
   generation: number;

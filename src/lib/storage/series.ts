@@ -53,7 +53,7 @@ export const POINTS: Series<TrackPoint> = {
 
 export const TURNS: Series<Turn> = {
   name: 'turns',
-  chunkRows: 256,
+  chunkRows: 128,
   encode(turns) {
     const column = (pick: (turn: Turn) => number | null, decimals = 0) =>
       encodeColumn(turns.map(pick), decimals);

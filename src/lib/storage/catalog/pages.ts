@@ -8,7 +8,7 @@ import { erase, read, write } from '../values';
 
 const BLOCK_DAYS = 32;
 
-export interface Root {
+interface Root {
   /** The blocks that have runs, oldest first. */
   blocks: [block: number, hasScore: boolean][];
   /** Runs that may have a checkpoint. */
