@@ -30,7 +30,7 @@ test('History groups by day, newest first; a swipe deletes after asking, and giv
   await app.open({ stored: await storageWith(await threeRuns()) });
   await app.tab('History');
   await expect(app.byId('run-row')).toHaveText([/11:00/, /10:00/, /12:00/]);
-  await expect(app.text(/Wed,? 3 February 2027/)).toBeVisible();
+  await expect(app.text(/Wed,? 3 Feb 2027/)).toBeVisible();
   await swipeLeft(page, app.byId('run-row').first());
   await app.choose('Delete run');
   await expect(app.byId('run-row')).toHaveCount(2);

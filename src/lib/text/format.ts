@@ -30,7 +30,7 @@ export function createFormat(language: Language, units: Units) {
   const dates = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
   const clock = dates({ hour: 'numeric', minute: '2-digit' });
-  const longDate = dates({ weekday: 'short', day: 'numeric', month: 'long', year: 'numeric' });
+  const longDate = dates({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' });
   const shortDate = dates({ day: 'numeric', month: 'short' });
 
   const number = (value: Maybe, digits: 0 | 1 = 0) =>

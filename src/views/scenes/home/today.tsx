@@ -9,6 +9,7 @@ import type { Archive } from '~/lib/storage/types';
 import { FREE_RUNS_PER_DAY } from '~/lib/tiers';
 import { Card } from '~/views/components/card';
 import { Figure, FigureRow } from '~/views/components/figure';
+import { Focus } from '~/views/components/run/focus';
 
 const readLastScored = (archive: Archive) => archive.lastScored();
 
@@ -31,6 +32,7 @@ export function Today() {
           value={pro ? used : `${used}/${FREE_RUNS_PER_DAY}`}
         />
       </FigureRow>
+      {last && <Focus run={last} />}
     </Card>
   );
 }

@@ -3,25 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/hooks/useFormat';
 import { facilityName } from '~/lib/text/place';
 import type { Facility } from '~/model/facility';
-import { Card } from '~/views/components/card';
+import { useLiveStore } from '~/store/live';
 import { FigureRow } from '~/views/components/figure';
+import { AppText } from '~/views/components/text';
 
+import { Hero, HeroCard } from './hero';
 import { LiveFigure } from './liveFigure';
 
 export function LapCard({ facility }: { facility: Facility }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const runCount = useLiveStore(state => state.runCount);
 
   return (
-    <Card title={facilityName(facility, t, format)}>
+    <HeroCard>
+      <AppText weight="bold" centered>
+        {facilityName(facility, t, format)}
+      </AppText>
+      <Hero label={t('live.runs')} value={format.number(runCount)} />
       <FigureRow>
-        <LiveFigure large label={t('live.runs')} read={state => format.number(state.runCount)} />
         <LiveFigure
           large
           label={t('run.vertical')}
           read={state => format.height(state.verticalM)}
         />
       </FigureRow>
-    </Card>
+    </HeroCard>
   );
 }

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/hooks/useFormat';
 import type { LiveState } from '~/lib/recorder/types';
 import { useLiveStore } from '~/store/live';
-import { Card } from '~/views/components/card';
 import { Figure, FigureRow } from '~/views/components/figure';
-import { Column } from '~/views/components/stack';
-import { AppText } from '~/views/components/text';
 
+import { Hero, HeroCard } from './hero';
 import { Sparkline } from './sparkline';
 
 /** A max stays marked as new for this many seconds. */
@@ -23,14 +21,14 @@ function isNewMax({ maxSpeedMs, recentSpeeds }: LiveState): boolean {
 // Each figure selects its own text, so a fix renders only those whose digits changed.
 export function SpeedCard() {
   return (
-    <Card style={{ flexGrow: 1, justifyContent: 'space-evenly', gap: 0 }}>
+    <HeroCard>
       <CurrentSpeed />
       <Sparkline />
       <FigureRow>
         <MaxSpeed />
         <AverageSpeed />
       </FigureRow>
-    </Card>
+    </HeroCard>
   );
 }
 
@@ -39,16 +37,7 @@ function CurrentSpeed() {
   const format = useFormat();
   const value = useLiveStore(state => format.speedFigure(state.speedMs));
 
-  return (
-    <Column accessible role="group" aria-label={`${t('live.speed')}: ${value} ${format.speedUnit}`}>
-      <AppText size="hero" weight="heavy" centered tabular>
-        {value}
-      </AppText>
-      <AppText size="title" maxScale={1.2} weight="bold" color="muted" centered>
-        {format.speedUnit}
-      </AppText>
-    </Column>
-  );
+  return <Hero label={t('live.speed')} value={value} unit={format.speedUnit} />;
 }
 
 function MaxSpeed() {

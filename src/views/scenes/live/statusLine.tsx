@@ -26,13 +26,18 @@ function gpsWord({ feed, gps, plan, status }: LiveState): keyof typeof GPS_LOOKS
 export function StatusLine() {
   const { t } = useTranslation();
   const gps = useLiveStore(gpsWord);
+  const recording = useLiveStore(state => state.status === 'recording');
   const watchingFalls = useLiveStore(state => state.fallWatch === 'on');
 
   return (
     <Line style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
       <Line>
         <LiveDot />
-        {gps && <Status look={GPS_LOOKS[gps]} label={t(`live.gps.${gps}`)} />}
+        {gps ? (
+          <Status look={GPS_LOOKS[gps]} label={t(`live.gps.${gps}`)} />
+        ) : (
+          recording && <Status label={t('live.status.recording')} />
+        )}
       </Line>
       {watchingFalls && (
         <Status look={['shield-checkmark', 'good']} label={t('live.fallWatch.on')} />
@@ -41,10 +46,11 @@ export function StatusLine() {
   );
 }
 
-function Status({ look: [icon, color], label }: { look: [IconName, ColorName]; label: string }) {
+function Status({ look, label }: { look?: [IconName, ColorName]; label: string }) {
+  const [icon, color] = look ?? [];
   return (
     <Line gap="xs" style={{ flexShrink: 1 }}>
-      <Icon name={icon} color={color} />
+      {icon && <Icon name={icon} color={color} />}
       <AppText size="small" maxScale={1.3} weight="bold" color={color}>
         {label}
       </AppText>

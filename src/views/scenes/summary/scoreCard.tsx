@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
-import { usePro } from '~/hooks/usePro';
-import { nextFocus } from '~/lib/coaching/tips';
 import { findFacility } from '~/lib/indoor/facilities';
 import { facilityName } from '~/lib/text/place';
 import type { Run } from '~/model/run';
-import { useSettingsStore } from '~/store/settings';
 import { localDay } from '~/util/time';
 import { Badge } from '~/views/components/badge';
-import { Banner } from '~/views/components/banner';
 import { Card } from '~/views/components/card';
+import { Focus } from '~/views/components/run/focus';
 import { Column, Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
@@ -19,8 +16,6 @@ import { SubscoreList } from './subscoreList';
 export function ScoreCard({ run }: { run: Run }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const language = useSettingsStore(state => state.language);
-  const focus = nextFocus(run, usePro());
   const facility = run.facilityId === null ? null : findFacility(run.facilityId);
   const score = format.number(run.score);
   const whyNone = run.state === 'discarded' ? 'uncounted' : run.noScoreReason;
@@ -41,9 +36,7 @@ export function ScoreCard({ run }: { run: Run }) {
         </Column>
       </Line>
       {whyNone && <AppText color="muted">{t(`summary.noScore.${whyNone}`)}</AppText>}
-      {focus && (
-        <Banner icon="flag-outline" text={t('summary.workOn')} detail={focus.text[language]} />
-      )}
+      <Focus run={run} />
       {run.subscores && <SubscoreList subscores={run.subscores} indoor={run.mode === 'indoor'} />}
     </Card>
   );

@@ -8,16 +8,18 @@ import { ListItem } from '~/views/components/list/item';
 export function TurnRow({ turn, index }: { turn: Turn; index: number }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const edge = t('turn.edge', { degrees: format.number(turn.edgeAngleDeg) });
 
   return (
     <ListItem
       testID="turn-row"
       lead={<Badge value={String(index + 1)} />}
       title={t(`turn.${turn.side}`)}
-      detail={t('turn.detail', {
-        radius: format.radius(turn.radiusM),
-        edge: format.number(turn.edgeAngleDeg),
-      })}
+      detail={
+        turn.radiusM === null
+          ? edge
+          : `${edge} · ${t('turn.radius', { radius: format.radius(turn.radiusM) })}`
+      }
       value={format.number(turn.quality)}
       subvalue={t('turn.quality')}
     />
