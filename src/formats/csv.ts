@@ -24,8 +24,8 @@ function turnCells(turns: readonly Turn[], dialect: CsvDialect): (t: number) => 
   return t => {
     while (next < turns.length && turns[next]!.startT <= t) {
       const turn = turns[next]!;
-      const measures = `${turn.edgeAngleDeg}${s}${turn.radiusM ?? ''}${s}${turn.quality}`;
-      cells = `${next}${s}${turn.side}${s}${dialect.decimals(measures)}`;
+      const measures = [turn.edgeAngleDeg, turn.radiusM, turn.quality].join(s);
+      cells = [next, turn.side, dialect.decimals(measures)].join(s);
       endT = turn.endT;
       next++;
     }
@@ -43,14 +43,18 @@ export function* csvChunks(
   const utc = isoTimes();
   const local = localTimes(run.utcOffsetMin);
   const turnAt = turnCells(turns, dialect);
-  const rowEnd = s + textCell(session?.pupilLabel ?? null) + LINE_END;
+  const rowEnd = textCell(session?.pupilLabel ?? null) + LINE_END;
+  let last = { phase: '', turn: '', text: '' };
 
   yield headerLine(COLUMNS, dialect);
   yield* inChunks(points, ({ t, lat, lon, altM, speedMs, pressureHpa, phase }) => {
     const elapsedS = (t - run.startedAt) / SECOND_MS;
-    const numbers = decimals(
-      `${elapsedS}${s}${lat ?? ''}${s}${lon ?? ''}${s}${altM ?? ''}${s}${speedMs ?? ''}${s}${pressureHpa ?? ''}`,
-    );
-    return `${utc(t)}${s}${local(t)}${s}${numbers}${s}${phase}${s}${turnAt(t)}${rowEnd}`;
+    const numbers = `${elapsedS}${s}${lat ?? ''}${s}${lon ?? ''}${s}${altM ?? ''}${s}${speedMs ?? ''}${s}${pressureHpa ?? ''}`;
+    const turn = turnAt(t);
+    // These cells change every few rows at most.
+    if (phase !== last.phase || turn !== last.turn) {
+      last = { phase, turn, text: ['', phase, turn, rowEnd].join(s) };
+    }
+    return `${utc(t)}${s}${local(t)}${s}${decimals(numbers)}${last.text}`;
   });
 }

@@ -70,8 +70,9 @@ test('a turn has a valid uuid of its own, the same in every export', () => {
   );
 });
 
-test('a file that was reformatted, saved as UTF-16 or given new fields still restores', () => {
+test('a file that a script reformatted, respelt and gave new fields still restores', () => {
   const json = edited(({ run }) => (run.points[0].heartRate = run.weather = 1));
+  json.run.startedAt = '2026-01-10T13:30:00+05:30';
   const bytes = Buffer.from(`\uFEFF${JSON.stringify(json, null, '\t')}`, 'utf16le');
   expect(readRunJson(bytes)).toEqual(read(edited(() => {})));
 });
@@ -103,6 +104,12 @@ test.each([
 test('other causes are told apart', () => {
   expect(refusal(() => read(edited(json => (json.version = 2))))).toBe('newerVersion');
   expect(refusal(() => readRunJson(bytesOf(sampleRun(), 'json').slice(0, 900)))).toBe('cutShort');
+  const trailingComma = JSON.stringify(
+    edited(() => {}),
+    null,
+    2,
+  ).replace(']', ',]');
+  expect(refusal(() => readRunJson(strToU8(trailingComma)))).toBe('damaged');
   const tooShort = ({ run }) => Object.assign(run, { state: 'discarded', falls: [], fallCount: 0 });
   expect(refusal(() => read(edited(tooShort)))).toBe('noRuns');
   expect(read({ type: 'FeatureCollection' })).toBeNull();

@@ -15,9 +15,10 @@ const whole = (low: number, high: number) =>
   v.pipe(v.number(), v.integer(), v.minValue(low), v.maxValue(high));
 
 const Id = v.pipe(v.string(), v.uuid());
+/** Written in UTC with milliseconds, but a script that edits the file may spell it otherwise. */
 const Time = v.pipe(
   v.string(),
-  v.regex(/^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/),
+  v.regex(/^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/),
   v.transform(Date.parse),
   v.number(),
 );

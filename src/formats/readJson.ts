@@ -18,12 +18,16 @@ type Checked = v.InferOutput<typeof RunFileSchema>;
 
 const NewerFileSchema = v.object({ version: v.pipe(v.number(), v.gtValue(JSON_VERSION)) });
 
+/** Enough to see whether the outermost brackets close. */
+const TAIL_CHARS = 64;
+
 function parse(text: string): Checked {
   let json: unknown;
   try {
     json = JSON.parse(text);
   } catch {
-    throw new FileError('backup', text.trimEnd().endsWith('}}') ? 'damaged' : 'cutShort');
+    const closed = /[\]}]\s*}\s*$/.test(text.slice(-TAIL_CHARS));
+    throw new FileError('backup', closed ? 'damaged' : 'cutShort');
   }
   if (v.is(NewerFileSchema, json)) throw new FileError('backup', 'newerVersion');
   const result = v.safeParse(RunFileSchema, json, { abortEarly: true });
