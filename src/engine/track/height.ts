@@ -2,20 +2,19 @@ import type { TrackPoint } from '~/model/run';
 import { GAP_MS } from './limits';
 
 /** Height in the standard atmosphere, where a hPa is 8.3 m at sea level and 11.3 m at 3,000 m. */
-export function pressureHeightM(hPa: number): number {
+function pressureHeightM(hPa: number): number {
   return 44330.8 * (1 - (hPa / 1013.25) ** 0.190263);
 }
 
 /** A change in height below this is noise, by its source. */
-export const NOISE_M = { barometer: 3, satellites: 15 };
+const NOISE_M = { barometer: 3, satellites: 15 };
 /** Heights that scatter need a wider margin: this many times their mean scatter. */
-const SCATTER = { factor: 8, meanOfPoints: 20 };
+const SCATTER = { factor: 12, meanOfPoints: 20 };
 
 /** One height from points: by pressure where there is any, else by altitude, with spikes cut. */
 export class Height {
   /** Only its changes mean anything. */
   m = 0;
-  known = false;
   fromBarometer = false;
   noiseM = NOISE_M.satellites;
   private t = -Infinity;
@@ -32,7 +31,7 @@ export class Height {
     if (raw === null) return false;
 
     // The two sources can be 100 m apart, which is no climb.
-    if (fromBarometer !== this.fromBarometer && this.known) this.offsetM = this.old - raw;
+    if (fromBarometer !== this.fromBarometer && this.t > -Infinity) this.offsetM = this.old - raw;
     const now = raw + this.offsetM;
     if (p.t - this.t > GAP_MS) this.older = this.old = now;
     const { older, old } = this;
@@ -45,7 +44,6 @@ export class Height {
     const floorM = fromBarometer ? NOISE_M.barometer : NOISE_M.satellites;
     this.noiseM = floorM + SCATTER.factor * this.scatterM;
     this.m = median;
-    this.known = true;
     this.fromBarometer = fromBarometer;
     this.t = p.t;
     this.older = old;

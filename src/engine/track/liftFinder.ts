@@ -11,7 +11,8 @@ import { Ride, STATION_MS } from './ride';
 const CLIMB = { minRiseM: 12, minMs: 25 * SECOND_MS };
 /** The rise must come within this time, which leaves out weather and drifting altitudes. */
 const CLIMB_WINDOW = { ms: 3 * MINUTE_MS, points: 400 };
-/** In m/s: the fastest cable cars. */
+/** In m/s: from a ride with its halts and queue, to the fastest cable cars. */
+const MIN_LIFT_SPEED = 0.5;
 const MAX_LIFT_SPEED = 12.5;
 /** Level ground before a lift lies within this height of the lowest point. */
 const LEVEL_M = 2;
@@ -23,6 +24,7 @@ export class LiftFinder {
   /** Where the climb in question began, and its heights from there on. */
   private from = 0;
   private heights: number[] = [];
+  private lastMeasured: TrackPoint | null = null;
 
   constructor(private readonly points: TrackPoint[]) {}
 
@@ -33,28 +35,13 @@ export class LiftFinder {
 
   /** Judges the point that was added last. */
   add(p: TrackPoint): void {
-    const { points, ride, height, heights } = this;
-    const index = points.length - 1;
-    height.add(p);
-    if (ride) {
-      if (ride.goesOn(p, index, height)) p.phase = 'lift';
-      else this.alight(ride);
-      return;
-    }
-    const { m } = height;
-    if (!heights.length || m <= heights[0]! || (p.speedMs ?? 0) > MAX_LIFT_SPEED) {
-      this.from = index;
-      this.heights = height.known ? [m] : [];
-      return;
-    }
-    heights.push(m);
-    // Counted from the point before, so that a ride with no fixes on the way is still seen.
-    const oldestT = points[index - 1]!.t - CLIMB_WINDOW.ms;
-    while (points[this.from]!.t < oldestT || heights.length > CLIMB_WINDOW.points) {
-      heights.shift();
-      this.from++;
-    }
-    if (m - heights[0]! >= CLIMB.minRiseM + height.noiseM) this.tryBoarding(p, index);
+    const { ride, height } = this;
+    const index = this.points.length - 1;
+    const measured = height.add(p);
+    if (!ride) this.watchClimb(p, index, measured);
+    else if (ride.goesOn(p, index, height)) p.phase = 'lift';
+    else this.alight(ride);
+    if (measured) this.lastMeasured = p;
   }
 
   finish(): void {
@@ -69,15 +56,38 @@ export class LiftFinder {
     });
   }
 
-  private tryBoarding(p: TrackPoint, index: number): void {
+  private watchClimb(p: TrackPoint, index: number, measured: boolean): void {
+    const { points, height, heights, lastMeasured } = this;
+    const { m } = height;
+    const tooFast = p.speedMs !== null && p.speedMs > MAX_LIFT_SPEED;
+    if (!lastMeasured || !heights.length || tooFast || (measured && m <= heights[0]!)) {
+      this.from = index;
+      this.heights = [m];
+      return;
+    }
+    heights.push(m);
+    // Counted from the last height, so that a ride with no fixes on the way is still seen.
+    const oldestT = lastMeasured.t - CLIMB_WINDOW.ms;
+    while (points[this.from]!.t < oldestT || heights.length > CLIMB_WINDOW.points) {
+      heights.shift();
+      this.from++;
+    }
+    const risen = m - heights[0]! >= CLIMB.minRiseM + height.noiseM;
+    if (risen && measured) this.tryBoarding(p, index, lastMeasured);
+  }
+
+  private tryBoarding(p: TrackPoint, index: number, lastMeasured: TrackPoint): void {
     const { points, height, heights, from } = this;
+    const isBlank = (at: number) => !height.fromBarometer && points[from + at]!.lat === null;
     let foot = heights.length - 1;
     while (heights[foot]! > heights[0]! + LEVEL_M) foot--;
-    while (foot > 0 && heights[foot - 1]! < heights[foot]!) foot--;
-    const start = points[from + foot]!;
-    if (p.t - start.t < CLIMB.minMs) return;
+    while (foot > 0 && (heights[foot - 1]! < heights[foot]! || isBlank(foot))) foot--;
+    const start = isBlank(foot) ? lastMeasured : points[from + foot]!;
+    const crest = heights.findIndex((m, at) => at > foot && m >= height.m - LEVEL_M);
+    if (points[from + crest]!.t - start.t < CLIMB.minMs) return;
     // An altitude that rises on the spot is the receiver finding its satellites.
-    if (!height.fromBarometer && groundM(start, p) < height.m - heights[0]!) return;
+    const leastM = Math.max(height.m - heights[0]!, (MIN_LIFT_SPEED * (p.t - start.t)) / SECOND_MS);
+    if (!height.fromBarometer && groundM(start, p) < leastM) return;
 
     const cableMs = median(points.slice(from + foot), point => point.speedMs || null) ?? 0;
     const ride = new Ride(start, heights[foot]!, cableMs);

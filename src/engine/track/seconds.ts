@@ -4,7 +4,7 @@ import { round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { GAP_MS } from './limits';
 
-export interface Second {
+interface Second {
   t: number;
   hPa: number | null;
 }

@@ -11,6 +11,8 @@ const FIXES_TO_AGREE = { receiver: 2, positions: 3 };
 const READING_SLACK = 1;
 /** A reading may be well above what the positions show, since they cut corners and lag. */
 const READING_OVER_STEP = { factor: 2, slackMs: 5 };
+/** A reading that drops to 0 is a stop, and no dropout, if the positions slow to this share. */
+const BRAKED_SHARE = 0.7;
 /** A phone smooths a jump away over this time, and its speed overshoots meanwhile. */
 const SETTLING_MS = 15 * SECOND_MS;
 
@@ -47,7 +49,7 @@ export class SpeedFilter {
     this.fixesWithoutReading = reading === null ? this.fixesWithoutReading + 1 : 0;
 
     this.jumped = chain.spots.length === 1;
-    if (this.jumped && standstill.standing) standstill.standAt(chain.spot);
+    if (this.jumped && standstill.standing) standstill.jumpTo(chain.spot);
     else if (this.jumped) this.settledT = fix.t + SETTLING_MS;
     const needed = reading === null ? FIXES_TO_AGREE.positions : FIXES_TO_AGREE.receiver;
     if (chain.spots.length < needed) return null;
@@ -83,11 +85,14 @@ export class SpeedFilter {
   }
 
   private fromPositions(fix: Fix): number {
-    const speedMs = this.chain.speedMs();
-    if (fix.speedMs === 0 && speedMs < CLEARLY_MOVING_SPEED) return 0;
-    // A receiver that has just lost its speed is losing its position too.
+    const { lastMs } = this;
+    // A receiver that has just lost its speed may be losing its position too.
     const justLost = this.fixesWithoutReading < FIXES_TO_AGREE.positions;
-    return justLost && speedMs > this.lastMs ? this.lastMs : speedMs;
+    const derivedMs = this.chain.speedMs();
+    const speedMs = justLost && derivedMs > lastMs ? lastMs : derivedMs;
+    if (fix.speedMs !== 0) return speedMs;
+    const braked = justLost && speedMs < BRAKED_SHARE * lastMs;
+    return braked || speedMs < CLEARLY_MOVING_SPEED ? 0 : speedMs;
   }
 
   /** After a jump, a new top speed needs the receiver and the positions to agree on it. */

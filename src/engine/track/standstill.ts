@@ -21,14 +21,22 @@ export class Standstill {
   private slowFixes = 0;
   private x = 0;
   private y = 0;
-  private t = 0;
+  private t = -Infinity;
 
-  standAt(spot: Spot): void {
+  private standAt(spot: Spot): void {
     this.standing = true;
     this.departures = 0;
+    this.awayM = 0;
     this.x = spot.x;
     this.y = spot.y;
     this.t = spot.t;
+  }
+
+  /** A jump well beyond the jitter moves the spot, so that it does not pass for setting off. */
+  jumpTo(spot: Spot): void {
+    const far = Math.hypot(spot.x - this.x, spot.y - this.y) > 2 * JITTER.minM;
+    if (far || this.t === -Infinity) this.standAt(spot);
+    this.departures = 0;
   }
 
   /** `measured` says that the speed is the receiver's own, and not derived from the jitter. */
@@ -45,9 +53,11 @@ export class Standstill {
     this.x += share * x;
     this.y += share * y;
     this.t = spot.t;
-    this.awayM = Math.sqrt(x * x + y * y);
-    const outside = this.awayM > JITTER.minM && this.awayM > JITTER.perAccuracy * (accuracyM ?? 0);
-    const leaving = !slow && (outside || (measured && speedMs > CLEARLY_MOVING_SPEED));
+    const awayM = Math.sqrt(x * x + y * y);
+    const outside = awayM > JITTER.minM && awayM > JITTER.perAccuracy * (accuracyM ?? 0);
+    const receding = outside && awayM > this.awayM;
+    const leaving = !slow && (receding || (measured && speedMs > CLEARLY_MOVING_SPEED));
+    this.awayM = awayM;
     this.departures = leaving ? this.departures + 1 : 0;
   }
 

@@ -40,7 +40,7 @@ export class Track {
 
   fix(fix: Fix): void {
     const { t } = fix;
-    if (!Number.isFinite(t) || !hasPlace(fix)) return;
+    if (!isTime(t) || !hasPlace(fix)) return;
     if (isAccurate(fix)) this.timeline.insert(fix);
     // A fix from the future waits for the clock, so that a wrong time cannot block the true ones.
     if (t > Math.max(this.now, this.fixT) + GAP_MS) return;
@@ -55,14 +55,14 @@ export class Track {
   }
 
   baro(t: number, hPa: number): void {
-    if (!Number.isFinite(t) || !isAirPressure(hPa)) return;
+    if (!isTime(t) || !isAirPressure(hPa)) return;
     if (t > this.now) this.now = t;
     this.timeline.seconds.baro(t, hPa);
     if (this.pressureMotion.moved(t, hPa) && t > this.lastMotionT) this.lastMotionT = t;
   }
 
   tick(now: number): void {
-    if (Number.isFinite(now) && now > this.now) this.now = now;
+    if (isTime(now) && now > this.now) this.now = now;
     this.timeline.advance(this.now);
     this.noteMotion();
   }
@@ -91,4 +91,9 @@ export class Track {
     const last = this.points[this.points.length - 1];
     if (last?.speedMs && last.t > this.lastMotionT) this.lastMotionT = last.t;
   }
+}
+
+/** Beyond the safe integers, adding a second changes nothing. */
+function isTime(t: number): boolean {
+  return Math.abs(t) < Number.MAX_SAFE_INTEGER;
 }

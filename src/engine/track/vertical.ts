@@ -1,6 +1,9 @@
 import type { TrackPoint } from '~/model/run';
 import { Height } from './height';
 
+/** The filtered pressure reaches the foot of a descent this many points after the skier. */
+const LAG_POINTS = 2;
+
 /** The height skied. A descent begins and ends only with a change beyond the noise. */
 export class Vertical {
   m = 0;
@@ -8,6 +11,7 @@ export class Vertical {
   /** The lowest height of the descent under way, or else the highest since the last one. */
   private extremeM: number | null = null;
   private descending = false;
+  private idlePoints = Infinity;
 
   /** `skied` says whether the way to the point was skied. */
   add(p: TrackPoint, skied: boolean): void {
@@ -18,7 +22,8 @@ export class Vertical {
       this.descending = false;
       return;
     }
-    if (!skied) return;
+    this.idlePoints = skied ? 0 : this.idlePoints + 1;
+    if (this.idlePoints > (height.fromBarometer ? LAG_POINTS : 0)) return;
     const dropM = this.extremeM - height.m;
     const reversalM = this.descending ? -dropM : dropM;
     if (reversalM > 0) {
