@@ -1,8 +1,8 @@
 import { SECOND_MS } from '~/util/time';
 import { type Detail, Tally, type Trail } from './tally';
 
-/** A turn is measured on the points up to this long after it. */
-const TURN_REACH_MS = 3 * SECOND_MS;
+/** A turn is measured on points no later than this after it. */
+const TURN_REACH_MS = SECOND_MS;
 const POINTS_PER_MARK = 10;
 
 /**
