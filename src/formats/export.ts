@@ -11,7 +11,7 @@ import { fileStamp } from './timeText';
 export const EXPORT_FORMATS = ['csv', 'csv-excel', 'gpx', 'json'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-export interface ExportedFile {
+interface ExportedFile {
   name: string;
   mimeType: string;
   /** Made as they are read, and readable once. */

@@ -1,4 +1,4 @@
-import { type MatcherView, XMLParser } from 'fast-xml-parser';
+import { type MatcherView, type X2jOptions, XMLParser } from 'fast-xml-parser';
 
 import type { Fix } from '~/model/sample';
 
@@ -45,8 +45,8 @@ export class GpxPoints {
       processEntities: false,
       strictReservedNames: false,
       preserveOrder: true,
-      updateTag: (tag, path) => this.element(tag, path as MatcherView),
-      tagValueProcessor: (tag, text) => this.text(tag, text),
+      updateTag: this.element.bind(this) as X2jOptions['updateTag'],
+      tagValueProcessor: this.text.bind(this),
     }).parse(xml);
   }
 

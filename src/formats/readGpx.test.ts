@@ -55,6 +55,11 @@ test.each(
       `<extensions>${stray}</extensions><x:a>${stray}</x:a>`,
     ),
     'in several tracks, out of order': gpx(track(points(6, 10)) + track('') + track(points(0, 6))),
+    'out of order, with untimed and repeated points': gpx(
+      track(
+        `${points(5, 10)}<trkpt lat="1" lon="1"/>${points(0, 5)}${point(7).replace('11.5', '12')}`,
+      ),
+    ),
     'with repeated times': gpx(track(points(0, 10) + points(0, 10).replaceAll('11.5', '12'))),
     'with untimed points': gpx(
       track(`${points(0, 10)}<trkpt lat="1" lon="1"/><extensions>${stray}</extensions>`),

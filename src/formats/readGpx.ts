@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import type { Fix } from '~/model/sample';
 
 import { FileError } from './errors';
@@ -7,7 +9,7 @@ import { decodeText, firstCharacter } from './text';
 
 const MIN_POINTS = 10;
 
-export interface GpxTrack {
+interface GpxTrack {
   /** In time order, one a distinct time. Other apps' speeds are left out: their units vary. */
   fixes: Fix[];
   /** The time zone that the file's times name, if they name one. */
@@ -30,16 +32,27 @@ function parse(xml: string): GpxPoints {
   throw new FileError('gpx', xml.trimEnd().endsWith('gpx>') ? 'damaged' : 'cutShort');
 }
 
+/** The points that have a time and a place, and of those with one time the first. */
+function inTimeOrder(points: readonly Fix[]): Fix[] {
+  const fixes: Fix[] = [];
+  let lastT = -Infinity;
+  for (const point of points) {
+    if (point.t === lastT || Number.isNaN(point.t + point.lat + point.lon)) continue;
+    // Few files need the sort.
+    if (point.t < lastT) return inTimeOrder(sort(points, ({ t }) => t));
+    fixes.push(point);
+    lastT = point.t;
+  }
+  return fixes;
+}
+
 /** Every track and segment of a GPX 1.0 or 1.1 file, as one track. */
 export function readGpx(bytes: Uint8Array): GpxTrack {
   refuseOver(MAX_GPX_BYTES, bytes.length, 'gpx');
   if (firstCharacter(bytes) !== '<') throw new FileError('gpx', 'notGpx');
   const { points, times, hasRoute } = parse(decodeText(bytes));
 
-  const fixes = points
-    .filter(({ t, lat, lon }) => !Number.isNaN(t + lat + lon))
-    .sort((a, b) => a.t - b.t)
-    .filter((fix, i, sorted) => i === 0 || fix.t !== sorted[i - 1]!.t);
+  const fixes = inTimeOrder(points);
   if (fixes.length < MIN_POINTS) {
     const planned = (hasRoute || points.length > 0) && points.every(({ t }) => Number.isNaN(t));
     throw new FileError('gpx', planned ? 'noTimes' : 'tooFewPoints');

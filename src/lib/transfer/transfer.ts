@@ -5,20 +5,18 @@ import { exportAll, exportOne, type TransferParts } from './exportRuns';
 import { type Imported, importFile } from './importFile';
 import { Cancelled, type Job, orFail, type Step, stepsOf } from './job';
 
-export type { Job };
-
-export interface ShareResult {
+interface ShareResult {
   status: 'shared' | 'cancelled' | 'busy';
   /** Stored runs that could not be read, and are missing from the zip. */
   skipped: number;
 }
 
-export interface ImportResult extends Imported {
+interface ImportResult extends Imported {
   status: 'imported' | 'cancelled' | 'busy';
 }
 
 /** Moves runs in and out as files, one job at a time. A failure rejects with `FileError`. */
-export interface Transfer {
+interface Transfer {
   shareRun(id: string, format: ExportFormat, job: Job): Promise<ShareResult>;
   shareAll(format: ExportFormat, job: Job): Promise<ShareResult>;
   importPicked(job: Job): Promise<ImportResult>;
