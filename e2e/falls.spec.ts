@@ -2,6 +2,15 @@ import { expect, test } from './support/app';
 
 const POSITION = /\d+\.\d{4,}°\s?N[^]*\d+°\s?\d+\.\d+[′']\s?N/;
 
+const dialled = page => page.evaluate(() => window.opened);
+
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    window.opened = [];
+    window.open = link => void window.opened.push(link);
+  }),
+);
+
 async function fall(app, settings = {}) {
   await app.open({ settings });
   await app.play('fall');
@@ -21,9 +30,9 @@ test('Call opens the dialler with the saved number and keeps the position on scr
   page,
 }) => {
   await fall(app, { emergencyNumber: '140' });
-  await expect(page.locator('#dialer')).toHaveCount(0);
+  expect(await dialled(page)).toEqual([]);
   await app.tap('alert.call');
-  await expect(page.locator('#dialer')).toHaveAttribute('src', 'tel:140');
+  expect(await dialled(page)).toEqual(['tel:140']);
   await expect(app.text(/^140$/)).toBeVisible();
   await expect(app.byId('position')).toContainText(POSITION);
   await app.tap('common.close');
@@ -40,7 +49,7 @@ test('unanswered, it shows the position to a passer-by, dials nothing, and outli
   for (const lng of ['en', 'de', 'fr', 'it']) {
     await expect(app.text(app.t('alert.passerBy', { lng, number: '112' }))).toBeVisible();
   }
-  await expect(page.locator('#dialer')).toHaveCount(0);
+  expect(await dialled(page)).toEqual([]);
 
   await page.reload();
   await expect(app.byId('position')).toContainText(POSITION);
@@ -57,7 +66,7 @@ test('the test alert cannot dial and stores nothing', async ({ app, page }) => {
   await expect(page.getByRole('alertdialog', { name: 'Test alert' })).toBeVisible();
   await app.tap('alert.call');
   await expect(app.text('A test never dials')).toBeVisible();
-  await expect(page.locator('#dialer')).toHaveCount(0);
+  expect(await dialled(page)).toEqual([]);
   await app.tap('common.close');
   await expect(app.heading('tabs.Settings')).toBeVisible();
   await expect(app.button('live.status.watching')).toBeHidden();

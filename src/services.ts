@@ -20,6 +20,7 @@ import type { LiveState, RecorderEvent } from '~/lib/recorder/types';
 import { playingTempo } from '~/lib/rhythm/tempoSources';
 import { Narrator } from '~/lib/speech/narrator';
 import { createArchive } from '~/lib/storage/archive';
+import { finishClearing } from '~/lib/storage/clear';
 import { createAnnouncer } from '~/lib/text/announcer';
 import { createTransfer } from '~/lib/transfer/transfer';
 import { useCoachingStore } from '~/store/coaching';
@@ -117,19 +118,21 @@ function catchUp(): void {
   if (settings().purchaseAttempted) void purchases.refresh();
 }
 
+function reportUnreadable(error: unknown): undefined {
+  showNotice({ tone: 'error', text: i18n.t('errors.read'), detail: String(error) });
+}
+
 export async function launch(): Promise<void> {
+  // A "Delete all data" that a kill cut short must end before the settings are read.
+  await finishClearing(keyValueStore).catch(reportUnreadable);
   await useSettingsStore.persist.rehydrate();
   catchUp();
   AppState.addEventListener('change', state => state === 'active' && catchUp());
   useSettingsStore.subscribe((now, before) => now.language !== before.language && applyLanguage());
   useCoachingStore.subscribe((now, before) => now.muted && !before.muted && narrator.silence());
-  try {
-    const recovered = await recorder.launch();
-    if (recovered.some(run => run.state === 'finished'))
-      showNotice({ tone: 'info', text: i18n.t('home.recovered') });
-  } catch (error) {
-    showNotice({ tone: 'error', text: i18n.t('errors.read'), detail: String(error) });
-  }
+  const recovered = await recorder.launch().catch(reportUnreadable);
+  if (recovered?.some(run => run.state === 'finished'))
+    showNotice({ tone: 'info', text: i18n.t('home.recovered') });
   notifier.onFallAction(action => (action === 'ok' ? recorder.answerAlert('ok') : callEmergency()));
   useLaunchStore.setState({ ready: true });
   files.clearTemporary();

@@ -17,7 +17,8 @@ export async function storageWith(records, sessions = []) {
   await archive.open();
   for (const session of sessions) await archive.saveSession(session);
   for (const record of records) await archive.save(record);
-  return Object.fromEntries(await store.multiGet(await store.getAllKeys()));
+  const items = (await store.getAllKeys()).map(async key => [key, await store.getItem(key)]);
+  return Object.fromEntries(await Promise.all(items));
 }
 
 export const gpxOf = record => [...exportRun(record, null, 'gpx').chunks].join('');

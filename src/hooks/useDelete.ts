@@ -20,12 +20,17 @@ export function useDelete() {
   };
 
   return {
-    deleteRun: (id: string, onDeleted?: () => void) =>
-      confirm(t('delete.runTitle'), t('delete.runBody'), t('delete.confirm'), async () => {
-        await archive.remove(id);
-        onDeleted?.();
-        runsChanged();
-      }),
+    deleteRuns: (ids: string[], onDeleted?: () => void) =>
+      confirm(
+        t('delete.runTitle', { count: ids.length }),
+        t('delete.runBody'),
+        t('delete.confirm', { count: ids.length }),
+        async () => {
+          for (const id of ids) await archive.remove(id);
+          onDeleted?.();
+          runsChanged();
+        },
+      ),
     deleteAll: () =>
       confirm(t('delete.allTitle'), t('delete.allBody'), t('delete.confirmAll'), deleteAllData),
   };

@@ -17,7 +17,7 @@ describe('runs', () => {
   test('looking into an empty store finds nothing and writes nothing', async () => {
     const { archive, disk } = setUp();
     expect(await archive.open()).toEqual([]);
-    expect(await archive.newest(5)).toEqual({ runs: [], more: false, damaged: 0, damagedIds: [] });
+    expect(await archive.newest(5)).toEqual({ runs: [], more: false, damagedIds: [] });
     expect(await archive.lastScored()).toBeNull();
     expect(await archive.days(0)).toEqual([]);
     expect(await archive.countedOn(FIRST_DAY)).toBe(0);

@@ -75,7 +75,7 @@ test.each(Object.keys(HARMS))('any one value %s costs at most its own run', asyn
       await expect(archive.read(id)).rejects.toThrow(DamagedRecordError);
     }
     await archive.remove(id);
-    expect(await archive.newest(Infinity)).toMatchObject({ runs: { length: 3 }, damaged: 0 });
+    expect(await archive.newest(Infinity)).toMatchObject({ runs: { length: 3 }, damagedIds: [] });
     expect([...disk.values.keys()].filter(left => left.endsWith(id))).toEqual([]);
   }
 });
@@ -109,7 +109,7 @@ test('a backup replaces a run whose head is damaged, also after a rebuild', asyn
   expect((await archive.newest(1)).damagedIds).toEqual(['#b']);
   expect(await archive.has('#b')).toBe(false);
   await archive.save(RECORDS[2]);
-  expect(await archive.newest(9)).toMatchObject({ runs: { length: 4 }, damaged: 0 });
+  expect(await archive.newest(9)).toMatchObject({ runs: { length: 4 }, damagedIds: [] });
   expect(await archive.read('#b')).toEqual(RECORDS[2]);
 });
 
@@ -126,7 +126,7 @@ test('a run that could not be read once is not lost', async () => {
   disk.unreadable.clear();
   const second = createArchive(disk.store);
   expect(await second.open()).toEqual([recording.run]);
-  expect(await second.newest(9)).toMatchObject({ runs: { length: 5 }, damaged: 0 });
+  expect(await second.newest(9)).toMatchObject({ runs: { length: 5 }, damagedIds: [] });
   expect(await second.read('#b')).toEqual(RECORDS[2]);
 });
 
@@ -140,6 +140,6 @@ test('a damaged checkpoint is reported, hides no other, and can be deleted', asy
   expect(await archive.open()).toMatchObject([{ id: '#b' }]);
   expect((await archive.newest(9)).damagedIds).toEqual(['#a']);
   await archive.remove('#a');
-  expect((await archive.newest(9)).damaged).toBe(0);
+  expect((await archive.newest(9)).damagedIds).toEqual([]);
   expect([...disk.values.keys()].filter(key => key.endsWith('#a'))).toEqual([]);
 });

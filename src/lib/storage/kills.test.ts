@@ -72,14 +72,14 @@ async function killed(values, changesLeft, act) {
 async function expectWhole(values, { before, after, step }) {
   const archive = createArchive(faultyStore(values).store);
   await archive.open();
-  const { runs, damaged } = await archive.newest(Infinity);
+  const { runs, damagedIds } = await archive.newest(Infinity);
   const found = {};
   for (const { id } of runs) found[id] = await archive.read(id);
   // Through JSON, because what Jest's sandbox parses has other prototypes.
   const same = expected =>
     isDeepStrictEqual(...[found, expected].map(x => JSON.parse(JSON.stringify(x))));
   if (!same(before) && !same(after)) expect(found).toEqual(after);
-  expect(damaged).toBe(0);
+  expect(damagedIds).toEqual([]);
   expect(await archive.countedOn(FIRST_DAY)).toBeGreaterThanOrEqual(runs.length);
   expect((await archive.session('s'))?.runs ?? []).toEqual(
     runs.filter(run => run.sessionId).reverse(),
@@ -137,8 +137,8 @@ test('a kill while clearing a full store leaves each run whole or gone', async (
       .catch(() => {});
     const archive = createArchive(faultyStore(disk.values).store);
     await archive.open();
-    const { runs, damaged } = await archive.newest(Infinity);
-    expect(damaged).toBe(0);
+    const { runs, damagedIds } = await archive.newest(Infinity);
+    expect(damagedIds).toEqual([]);
     for (const { id } of runs) expect(await archive.read(id)).toEqual(scene.before[id]);
   }
 });

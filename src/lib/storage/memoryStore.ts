@@ -6,7 +6,6 @@ export function createMemoryStore(values = new Map<string, string>()): KeyValueS
     getItem: async key => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async key => void values.delete(key),
-    multiGet: async keys => keys.map(key => [key, values.get(key) ?? null]),
     multiRemove: async keys => keys.forEach(key => values.delete(key)),
     getAllKeys: async () => [...values.keys()],
   };

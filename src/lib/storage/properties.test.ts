@@ -130,7 +130,7 @@ test('after any saves, deletions and rebuilds, every list agrees with a plain ar
         expect(await archive.newest(count)).toMatchObject({
           runs: newest.slice(0, count),
           more: newest.length > count,
-          damaged: 0,
+          damagedIds: [],
         });
         expect(await archive.lastScored()).toEqual(own.find(run => run.score !== null) ?? null);
         expect(await archive.days(FIRST_DAY)).toEqual(

@@ -23,9 +23,7 @@ export interface RunPage {
   runs: Run[];
   /** Whether older runs exist. */
   more: boolean;
-  /** How many stored summaries could not be read. */
-  damaged: number;
-  /** Their ids, which `remove` accepts. */
+  /** Stored runs whose summary could not be read. `remove` accepts them. */
   damagedIds: string[];
 }
 

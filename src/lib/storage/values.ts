@@ -63,7 +63,7 @@ export function ifDamaged<T, const F>(reading: Promise<T>, fallback: F): Promise
   });
 }
 
-/** In place of `multiGet`, which takes quadratic time and fails as a whole on one bad value. */
+/** In place of AsyncStorage's `multiGet`, which takes quadratic time and fails as a whole on one bad value. */
 export function readEach<T, R>(items: readonly T[], reader: (item: T) => Promise<R>): Promise<R[]> {
   return pLimit(PARALLEL_READS).map(items, reader);
 }

@@ -87,7 +87,8 @@ export async function exportAll(
   format: ExportFormat,
   step: Step,
 ): Promise<number> {
-  const { runs, damaged } = await orFail('export', 'damagedRun', () => archive.newest(Infinity));
+  const { runs, damagedIds } = await orFail('export', 'damagedRun', () => archive.newest(Infinity));
+  const damaged = damagedIds.length;
   if (runs.length === 0) throw new FileError('export', damaged > 0 ? 'damagedRun' : 'noRuns');
   const now = Date.now();
   const name = `ski-runs-${fileStamp(now, utcOffsetMin(now))}.zip`;

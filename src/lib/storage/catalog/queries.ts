@@ -35,7 +35,6 @@ export async function newest(pages: Pages, count: number): Promise<RunPage> {
   return {
     runs: runs.filter(run => run !== null),
     more: found.length > count,
-    damaged: damagedIds.length,
     damagedIds,
   };
 }

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDelete } from '~/hooks/useDelete';
 import { useRouter } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { Banner } from '~/views/components/banner';
@@ -27,6 +28,7 @@ function renderEntry({ item }: { item: Entry }) {
 export function HistoryScene() {
   const { t } = useTranslation();
   const router = useRouter();
+  const { deleteRuns } = useDelete();
   const [wanted, setWanted] = useState(FIRST_PAGE);
   const { data: page, failed } = useStored(
     useCallback(archive => archive.newest(wanted), [wanted]),
@@ -41,8 +43,12 @@ export function HistoryScene() {
   return (
     <Column grow>
       <Toolbar hasRuns={entries.length > 0} />
-      {page.damaged > 0 && (
-        <Banner icon="warning-outline" text={t('history.damaged', { count: page.damaged })} />
+      {page.damagedIds.length > 0 && (
+        <Banner
+          icon="warning-outline"
+          text={t('history.damaged', { count: page.damagedIds.length })}
+          action={{ label: t('delete.action'), onPress: () => deleteRuns(page.damagedIds) }}
+        />
       )}
       {entries.length ? (
         <Column grow style={{ overflow: 'hidden' }}>

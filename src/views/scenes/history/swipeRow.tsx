@@ -14,9 +14,9 @@ import { RunRow } from '~/views/components/run/row';
 export function SwipeRow({ run }: { run: Run }) {
   const { t } = useTranslation();
   const colors = useTheme();
-  const { deleteRun } = useDelete();
+  const { deleteRuns } = useDelete();
   const row = useRef<SwipeableMethods>(null);
-  const askToDelete = () => deleteRun(run.id);
+  const askToDelete = () => deleteRuns([run.id]);
 
   // The list reuses rows for other runs.
   useEffect(() => row.current?.reset(), [run.id]);

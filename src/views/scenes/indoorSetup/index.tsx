@@ -6,7 +6,7 @@ import { useBarometer } from '~/hooks/useBarometer';
 import { useFormat } from '~/hooks/useFormat';
 import { useRecording } from '~/hooks/useRecording';
 import type { SceneProps } from '~/hooks/useRouter';
-import { FACILITIES, findFacility } from '~/lib/indoor/facilities';
+import { beginsCode, FACILITIES, findFacility } from '~/lib/indoor/facilities';
 import { facilityName } from '~/lib/text/place';
 import { changeSettings, useSettingsStore } from '~/store/settings';
 import { Banner } from '~/views/components/banner';
@@ -26,7 +26,7 @@ export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
   const [code, setCode] = useState(useSettingsStore(state => state.facilityCode));
   const [tried, setTried] = useState(false);
   const facility = findFacility(code);
-  const unknown = !facility && tried;
+  const unknown = !facility && (tried || !beginsCode(code));
 
   const begin = () => {
     if (!facility) return setTried(true);
@@ -54,7 +54,10 @@ export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
           autoCapitalize="characters"
           value={code}
           error={unknown ? t('indoor.unknownCode') : undefined}
-          onChangeText={setCode}
+          onChangeText={typed => {
+            setCode(typed);
+            setTried(false);
+          }}
           onSubmitEditing={() => setTried(true)}
         />
       </Inset>

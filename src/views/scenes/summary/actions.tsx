@@ -26,14 +26,14 @@ export function Actions({ runId, hasPositions }: { runId: string; hasPositions: 
 export function DeleteButton({ runId }: { runId: string }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { deleteRun } = useDelete();
+  const { deleteRuns } = useDelete();
 
   return (
     <Button
       kind="danger"
       icon="trash-outline"
       label={t('delete.action')}
-      onPress={() => deleteRun(runId, router.goBack)}
+      onPress={() => deleteRuns([runId], router.goBack)}
       style={{ flexGrow: 1 }}
     />
   );

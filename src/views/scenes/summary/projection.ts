@@ -1,6 +1,6 @@
 import { extent } from 'd3-array';
 
-import { RAD_PER_DEG } from '~/util/math';
+import { eastM, northM } from '~/util/geo';
 import type { Spot } from '~/views/components/chart/path';
 
 interface Place {
@@ -8,8 +8,8 @@ interface Place {
   lon: number;
 }
 
-/** About 30 m, so that standing still is not blown up to fill the box. */
-const LEAST_SPAN_DEG = 0.0003;
+/** So that standing still is not blown up to fill the box. */
+const LEAST_SPAN_M = 30;
 
 export function isPlaced<T extends { lat: number | null; lon: number | null }>(
   item: T,
@@ -25,16 +25,16 @@ export function fitPlaces(
   margin: number,
 ): (place: Place) => Spot {
   const origin = places[0]!;
-  const east = ({ lon }: Place) =>
-    (((lon - origin.lon + 540) % 360) - 180) * Math.cos(origin.lat * RAD_PER_DEG);
+  const east = ({ lon }: Place) => eastM(origin.lat, origin.lon, lon);
+  const north = ({ lat }: Place) => northM(origin.lat, lat);
   const [left = 0, right = 0] = extent(places, east);
-  const [south = 0, north = 0] = extent(places, place => place.lat);
+  const [bottom = 0, top = 0] = extent(places, north);
   const scale = Math.min(
-    (width - 2 * margin) / Math.max(right - left, LEAST_SPAN_DEG),
-    (height - 2 * margin) / Math.max(north - south, LEAST_SPAN_DEG),
+    (width - 2 * margin) / Math.max(right - left, LEAST_SPAN_M),
+    (height - 2 * margin) / Math.max(top - bottom, LEAST_SPAN_M),
   );
   return place => [
     width / 2 + (east(place) - (left + right) / 2) * scale,
-    height / 2 - (place.lat - (south + north) / 2) * scale,
+    height / 2 - (north(place) - (bottom + top) / 2) * scale,
   ];
 }
