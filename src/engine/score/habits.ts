@@ -1,0 +1,109 @@
+import type { MeasuredTurn } from '~/engine/turns/measure';
+import { along, octavesLate, type Scale } from './marks';
+import { Means } from './means';
+
+/**
+ * The mean of each sign at which an instructor would speak of it, and at which it is severe.
+ * The names are the triggers of the coaching tips.
+ */
+const FAULTS = {
+  lowEdge: [18, 0],
+  weakLeft: [0.78, 0.4],
+  weakRight: [0.78, 0.4],
+  lateEdging: [0.59, 0.68],
+  unsteadyEdge: [0.25, 1.5],
+  skidding: [0.5, -0.5],
+  zShaped: [0.52, 0.7],
+  unfinished: [40, 15],
+  traverses: [0.38, 0.6],
+  unevenCadence: [0.28, 0.7],
+  noisyBody: [0.18, 0.5],
+  runaway: [0.19, 0.3],
+  behindBeat: [0.15, 1],
+  aheadOfBeat: [-0.15, -1],
+} as const satisfies Record<string, Scale>;
+
+export type Fault = keyof typeof FAULTS;
+export const FAULT_NAMES = Object.keys(FAULTS) as Fault[];
+const OUTDOORS_ONLY: readonly Fault[] = ['runaway', 'behindBeat', 'aheadOfBeat'];
+
+/** One or two odd turns are no habit. */
+const FEWEST_TURNS = 3;
+/** With less lean there is no edge to be late or unsteady on, and no ratio to trust. */
+const EDGED_DEG = 8;
+/** Until a skier leans this much, more edge comes before a cleaner carve. */
+const CARVABLE_DEG = FAULTS.lowEdge[0];
+/** Short turns stay near the fall line by design. */
+const SHORT_TURN_S = 1.6;
+/** Capped, so that a push-off is no runaway: most turns have to gain speed. */
+const MOST_GAIN_MS2 = FAULTS.runaway[1];
+/** Turns further apart are not one rhythm. */
+const LINKED_MS = 1000;
+
+type Sign = Exclude<Fault, 'weakLeft' | 'weakRight'> | 'leftEdge' | 'rightEdge';
+
+/** What a series of turns shows a skier to do wrong. */
+export class Habits {
+  private signs = new Means<Sign>();
+  private last: MeasuredTurn | null = null;
+
+  add(measured: MeasuredTurn): void {
+    const { shape, arcDeg, gainMs2, beats } = measured;
+    const { edgeDeg, seconds } = shape;
+    const before = this.last && shape.startT - this.last.shape.endT < LINKED_MS ? this.last : null;
+    const late = beats === null ? null : octavesLate(beats);
+    this.signs.add({
+      lowEdge: edgeDeg,
+      leftEdge: shape.side === 'left' ? edgeDeg : null,
+      rightEdge: shape.side === 'right' ? edgeDeg : null,
+      lateEdging: edgeDeg >= EDGED_DEG ? shape.centre : null,
+      unsteadyEdge: edgeDeg >= CARVABLE_DEG ? shape.waver : null,
+      skidding: edgeDeg >= CARVABLE_DEG ? shape.leanPerYawS : null,
+      zShaped: shape.pivot,
+      unfinished: seconds > SHORT_TURN_S ? arcDeg : null,
+      traverses: shape.straightS / seconds,
+      unevenCadence: before && Math.abs(Math.log(seconds / before.shape.seconds)),
+      noisyBody: edgeDeg >= EDGED_DEG ? shape.jolt : null,
+      runaway: gainMs2 === null ? null : Math.min(gainMs2, MOST_GAIN_MS2),
+      behindBeat: late,
+      aheadOfBeat: late,
+    });
+    this.last = measured;
+  }
+
+  /** The mean edge angle of left turns over that of right turns; `null` without enough of each. */
+  leftOverRight(): number | null {
+    const left = this.signs.of('leftEdge', FEWEST_TURNS);
+    const right = this.signs.of('rightEdge', FEWEST_TURNS);
+    if (left === null || right === null) return null;
+    return Math.max(EDGED_DEG / 2, left) / Math.max(EDGED_DEG / 2, right);
+  }
+
+  /** From 0 (absent) to 1 (severe); `null` where these turns cannot tell. */
+  severity(fault: Fault): number | null {
+    const sign = this.signOf(fault);
+    return sign === null ? null : along(sign, FAULTS[fault]);
+  }
+
+  /** Worst first. */
+  faults(indoor: boolean): Fault[] {
+    return FAULT_NAMES.filter(fault => !(indoor && OUTDOORS_ONLY.includes(fault)))
+      .map(fault => ({ fault, severity: this.severity(fault) ?? 0 }))
+      .filter(({ severity }) => severity > 0)
+      .sort((a, b) => b.severity - a.severity)
+      .map(({ fault }) => fault);
+  }
+
+  clone(): Habits {
+    const copy = new Habits();
+    copy.signs = this.signs.clone();
+    copy.last = this.last;
+    return copy;
+  }
+
+  private signOf(fault: Fault): number | null {
+    if (fault !== 'weakLeft' && fault !== 'weakRight') return this.signs.of(fault, FEWEST_TURNS);
+    const ratio = this.leftOverRight();
+    return ratio && (fault === 'weakLeft' ? ratio : 1 / ratio);
+  }
+}

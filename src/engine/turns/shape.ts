@@ -1,0 +1,53 @@
+import type { Side } from '~/model/run';
+import { type Lean, leanOf } from './lean';
+import { type Ride, rideOf } from './ride';
+import type { Swing } from './swings';
+
+/** A turn as the motion sensors saw it. */
+export interface TurnShape extends Lean, Ride {
+  side: Side;
+  startT: number;
+  endT: number;
+  /** Finer than `endT - startT`. */
+  seconds: number;
+  /** How far the phone turned about the vertical. */
+  sweptDeg: number;
+  /** The share of the turning that was done in the first third: a quarter in a round turn. */
+  pivot: number;
+  /** Time spent running straight, before and after the turning. */
+  straightS: number;
+  /** Degrees of lean for each °/s of yaw, up to this turn: high when carving, low when skidding. */
+  leanPerYawS: number;
+}
+
+/** Steering at less than this share of the turn's strongest is running straight. */
+const STRAIGHT_SHARE = 0.25;
+
+export function shapeOf(swing: Swing): TurnShape {
+  const { sign, startT, endT, seconds, moments } = swing;
+  const third = (moments.length - 1) / 3;
+  let [sweptDeg, turned, turnedEarly, strongest, straightS] = [0, 0, 0, 0, 0];
+  for (let i = 1; i < moments.length; i++) {
+    const moment = moments[i]!;
+    const deg = Math.max(0, sign * moment.turnRate) * moment.seconds;
+    sweptDeg += sign * moment.yawRate * moment.seconds;
+    turned += deg;
+    if (i < third + 1) turnedEarly += deg * Math.min(1, third + 1 - i);
+    strongest = Math.max(strongest, sign * moment.steerRate);
+  }
+  for (const moment of moments) {
+    if (Math.abs(moment.steerRate) < STRAIGHT_SHARE * strongest) straightS += moment.seconds;
+  }
+  return {
+    side: sign > 0 ? 'left' : 'right',
+    startT,
+    endT,
+    seconds,
+    sweptDeg: Math.max(0, sweptDeg),
+    pivot: turned > 0 ? turnedEarly / turned : 0,
+    straightS,
+    leanPerYawS: moments.at(-1)!.leanPerYawS,
+    ...leanOf(moments),
+    ...rideOf(swing, sweptDeg),
+  };
+}
