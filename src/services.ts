@@ -79,6 +79,7 @@ function onState(state: LiveState): void {
     useRunsStore.setState({ lastRecordedId: null });
   }
   useLiveStore.setState(state);
+  if (state.status === 'recording' && before.status === 'watching') simulator?.playFromStart();
 }
 
 function onEvent(event: RecorderEvent): void {

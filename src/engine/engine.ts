@@ -83,10 +83,11 @@ export class Engine implements SampleSink, Trail {
     this.track.fix(fix);
   }
 
-  tick(now: number): void {
+  /** Once a played-back feed has `ended`, time closes what is open but adds no points. */
+  tick(now: number, ended = false): void {
     this.falls.tick(now);
     this.turnFinder.tick(now);
-    this.track.tick(now);
+    if (!ended) this.track.tick(now);
     if (this.motionSampleT > this.activity.motion.lastT)
       this.activity.delivered(this.motionSampleT);
   }

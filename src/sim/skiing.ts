@@ -28,19 +28,23 @@ const UNFINISHED_SWING = 0.35;
 const TRAVERSE_SHARE = 0.9;
 const UNEVEN_SHARE = 0.45;
 const RUNAWAY = { gainMs2: 0.35, topMs: 33 };
-const NOISY = { shake: 2, hz: 3.1, pitch: 9 * RAD_PER_DEG };
+const NOISY = { shake: 2, hz: 7, pitch: 10 * RAD_PER_DEG };
 
 /** How much of a round turn is done at phase `u`. */
 const turned = (u: number) => (u >= 1 ? 1 : (1 - Math.cos(Math.PI * u)) / 2);
 /** The lean at phase `u`, as a share of the greatest: on early, and held. */
 const edging = (u: number) => (Math.sin(Math.PI * u) + 0.1 * Math.sin(3 * Math.PI * u)) / 0.9;
 
+/** Short, usual and long turns come in threes, so that neither side gets more of them. */
+const unevenness = (turn: number, noise: Noise) =>
+  (turn % 3) - 1 + 0.2 * Math.tanh(noise.white(CHANNEL.cadence, turn));
+
 /** When each turn starts, and when the last one ends. */
 function turnStarts(ski: Ski, cycleS: number, uneven: boolean, noise: Noise): number[] {
   const count = 'turns' in ski ? ski.turns : Math.max(1, Math.round(ski.seconds / cycleS));
   const starts = [0];
   for (let i = 0; i < count; i++) {
-    const stretch = uneven ? Math.tanh(2 * noise.white(CHANNEL.cadence, i)) * UNEVEN_SHARE : 0;
+    const stretch = uneven ? unevenness(i, noise) * UNEVEN_SHARE : 0;
     starts.push(starts[i]! + cycleS * (1 + stretch));
   }
   return 'turns' in ski ? starts : starts.map(s => (s * ski.seconds) / starts[count]!);

@@ -16,8 +16,8 @@ const FAULTS = {
   zShaped: [0.52, 0.7],
   unfinished: [40, 15],
   traverses: [0.38, 0.6],
-  unevenCadence: [0.28, 0.7],
-  noisyBody: [0.18, 0.5],
+  unevenCadence: [0.35, 0.7],
+  noisyBody: [0.11, 0.3],
   runaway: [0.19, 0.3],
   behindBeat: [0.15, 1],
   aheadOfBeat: [-0.15, -1],
@@ -27,6 +27,8 @@ export type Fault = keyof typeof FAULTS;
 export const FAULT_NAMES = Object.keys(FAULTS) as Fault[];
 const OUTDOORS_ONLY: readonly Fault[] = ['runaway', 'behindBeat', 'aheadOfBeat'];
 
+/** As a share of the way from named to severe. */
+const CLEAR_MARGIN = 0.12;
 /** One or two odd turns are no habit. */
 const FEWEST_TURNS = 3;
 /** With less lean there is no edge to be late or unsteady on, and no ratio to trust. */
@@ -79,16 +81,17 @@ export class Habits {
     return Math.max(EDGED_DEG / 2, left) / Math.max(EDGED_DEG / 2, right);
   }
 
-  /** From 0 (absent) to 1 (severe); `null` where these turns cannot tell. */
-  severity(fault: Fault): number | null {
+  /** Clearly absent, and not just under the mark at which it would be named. */
+  isRidOf(fault: Fault): boolean {
     const sign = this.signOf(fault);
-    return sign === null ? null : along(sign, FAULTS[fault]);
+    const [named, severe] = FAULTS[fault];
+    return sign !== null && (sign - named) / (severe - named) <= -CLEAR_MARGIN;
   }
 
   /** Worst first. */
   faults(indoor: boolean): Fault[] {
     return FAULT_NAMES.filter(fault => !(indoor && OUTDOORS_ONLY.includes(fault)))
-      .map(fault => ({ fault, severity: this.severity(fault) ?? 0 }))
+      .map(fault => ({ fault, severity: this.severity(fault) }))
       .filter(({ severity }) => severity > 0)
       .sort((a, b) => b.severity - a.severity)
       .map(({ fault }) => fault);
@@ -99,6 +102,12 @@ export class Habits {
     copy.signs = this.signs.clone();
     copy.last = this.last;
     return copy;
+  }
+
+  /** From 0 (absent, or these turns cannot tell) to 1 (severe). */
+  private severity(fault: Fault): number {
+    const sign = this.signOf(fault);
+    return sign === null ? 0 : along(sign, FAULTS[fault]);
   }
 
   private signOf(fault: Fault): number | null {

@@ -33,24 +33,26 @@ const EARLY_DEG: Scale = [0, 25];
 const WAVER: Scale = [0.1, 1];
 
 function markEdging({ edgeDeg, earlyDeg, waver }: TurnShape): number {
-  const edging = 0.4 * along(edgeDeg, EDGE_DEG) + 0.6 * along(earlyDeg, EARLY_DEG);
+  const edging = 0.3 * along(edgeDeg, EDGE_DEG) + 0.7 * along(earlyDeg, EARLY_DEG);
   return edging * (1 - 0.2 * along(waver, WAVER));
 }
 
 const CROSSOVER_RATE: Scale = [10, 80];
+const STRAIGHT_SHARE: Scale = [0.5, 0.15];
 const LEAN_PER_YAW_S: Scale = [0.2, 0.7];
 const PIVOT: Scale = [0.5, 0.7];
 const SHORT_ARC_DEG: Scale = [40, 15];
 
 function markShape(shape: TurnShape, arcDeg: number): number {
-  const linked = along(shape.crossoverRate, CROSSOVER_RATE);
+  const crossed = along(shape.crossoverRate, CROSSOVER_RATE);
+  const linked = along(shape.straightS / shape.seconds, STRAIGHT_SHARE);
   const carved = along(shape.leanPerYawS, LEAN_PER_YAW_S);
   const round = 1 - 0.4 * along(shape.pivot, PIVOT);
   const finished = 1 - 0.5 * along(arcDeg, SHORT_ARC_DEG);
-  return (0.25 + 0.45 * linked + 0.3 * carved) * round * finished;
+  return (0.1 + 0.45 * crossed + 0.15 * linked + 0.3 * carved) * round * finished;
 }
 
-const JOLT: Scale = [0.4, 0.05];
+const JOLT: Scale = [0.25, 0.05];
 /** In m/s², never as a share of the speed: that would forgive more at a higher speed. */
 const GAIN_MS2: Scale = [0.8, 0.05];
 /** Slowing down is half the fault that running away is. */

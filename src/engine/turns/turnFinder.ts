@@ -91,7 +91,9 @@ export class TurnFinder {
 
   private found(swing: Swing): void {
     const { startT, endT, seconds, moments } = swing;
-    if (endT - startT < MIN_TURN_MS || seconds <= 0 || moments.length < 2) return;
+    // The skis' lag can stretch a flick of the leg past the minimum, so the yaw's own time counts too.
+    const ms = Math.min(endT - startT, seconds * SECOND_MS + MOMENT_MS / 4);
+    if (ms < MIN_TURN_MS || moments.length < 2) return;
     if (startT < this.lastEndT) return;
     const shape = shapeOf(swing);
     const leans = shape.edgeDeg >= LEAST.edgeDeg && shape.sideG >= LEAST.sideG;

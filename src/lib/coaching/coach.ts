@@ -70,7 +70,7 @@ export class Coach {
     for (const turn of this.recent) habits.add(turn);
     const faults = habits.faults(indoor);
     for (const fault of this.namedT.keys()) {
-      if (habits.severity(fault) !== 0 || faults.includes(OPPOSITE[fault] ?? fault)) continue;
+      if (!habits.isRidOf(fault) || faults.includes(OPPOSITE[fault] ?? fault)) continue;
       this.namedT.delete(fault);
       const praise = this.say(PRAISE[fault], pro, now);
       if (praise) return praise;

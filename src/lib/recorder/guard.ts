@@ -1,12 +1,11 @@
 import type { FeedListener, FeedStatus } from '~/lib/ports/sensorFeed';
 import type { Fix, SampleSink } from '~/model/sample';
+import { isAirPressure } from '~/util/pressure';
 import { SECOND_MS } from '~/util/time';
 
 // Beyond what any phone's sensor can report.
 const MAX_ACCEL_G = 100;
 const MAX_GYRO_RAD_S = 100;
-const MIN_HPA = 250;
-const MAX_HPA = 1150;
 const MAX_ALTITUDE_M = 10_000;
 const MAX_SPEED_MS = 1000;
 const MAX_ACCURACY_M = 100_000;
@@ -57,7 +56,7 @@ export class Guard implements FeedListener {
   }
 
   baro(t: number, hPa: number): void {
-    if (!(t > this.baroT && this.isNow(t) && hPa >= MIN_HPA && hPa <= MAX_HPA)) return;
+    if (!(t > this.baroT && this.isNow(t) && isAirPressure(hPa))) return;
     this.baroT = t;
     this.sink.baro(Math.round(t), hPa);
   }

@@ -199,16 +199,18 @@ export class Recorder {
     const { recording } = this;
     if (!recording) return null;
     const { engine } = recording.context;
-    engine.tick(now);
+    engine.tick(now, this.options.feed.ended);
     this.recording = null;
     this.sensors.connection?.restart(now);
-    const endT = at === 'now' ? Math.max(now, engine.activity.data.lastT) : engine.lastMotionT;
-    return recording.finish(endT);
+    const { lastT } = engine.activity.data;
+    // A trace gives the same run however long after its end that run is stopped.
+    if (this.options.feed.ended) return recording.finish(lastT);
+    return recording.finish(at === 'now' ? Math.max(now, lastT) : engine.lastMotionT);
   }
 
   private onTick(now: number): void {
     const { connection } = this.sensors;
-    connection?.engine.tick(now);
+    connection?.engine.tick(now, this.options.feed.ended);
     this.alerts.tick(now);
     // The rest is done on the engine's whole seconds, so that the elapsed time steps evenly.
     const second = Math.floor((now - (connection?.engine.startT ?? 0)) / SECOND_MS);

@@ -1,0 +1,182 @@
+import { Recorder } from '~/lib/recorder/recorder';
+import { fixedTempo } from '~/lib/rhythm/tempoSources';
+import { createArchive } from '~/lib/storage/archive';
+import { createMemoryStore } from '~/lib/storage/memoryStore';
+import { SCENARIOS } from '~/sim/scenarios';
+import { deviceOffsetMin, SECOND_MS } from '~/util/time';
+import { replay } from './replay';
+import { createSimulator } from './simulatorControl';
+
+const PRESENT = Date.UTC(2027, 1, 2, 10);
+const PAST = Date.UTC(2024, 0, 15, 9);
+const OUTDOORS = { facility: null, sessionId: null };
+const HALL = { code: 'HALL-80', name: null, dropM: 80, country: null };
+
+const wait = seconds => jest.advanceTimersByTimeAsync(seconds * SECOND_MS);
+const asTrace = samples => samples.map(sample => JSON.stringify(sample)).join('\n');
+const withoutIds = records => JSON.parse(JSON.stringify(records).replace(/"id":"[^"]+",/g, ''));
+
+/** The browser's wiring, with a picker that gives `text`. */
+function browser(text = '', bpm = null) {
+  const { simulator, feed } = createSimulator(async () => new File([text], 'day.trace.jsonl'));
+  const recorder = new Recorder({
+    feed,
+    archive: createArchive(createMemoryStore()),
+    alarm: { begin() {}, pulse() {}, end() {} },
+    tempo: fixedTempo(bpm),
+    isPro: () => true,
+    utcOffsetMin: deviceOffsetMin,
+    onState: state => simulator.holdRealTime(state.alert !== null),
+    onEvent() {},
+    onTurn() {},
+  });
+  return { simulator, feed, recorder, shown: simulator.store.getState };
+}
+
+beforeEach(() => jest.useFakeTimers({ now: PRESENT, doNotFake: ['nextTick', 'setImmediate'] }));
+afterEach(() => jest.useRealTimers());
+
+describe('a scenario', () => {
+  test('starts at the present and follows wall time at its rate', async () => {
+    const { simulator, feed, recorder } = browser();
+    simulator.choose('steadySpeed');
+    await recorder.start(OUTDOORS);
+    await wait(5);
+    expect(feed.now()).toBe(PRESENT + 5 * SECOND_MS);
+    simulator.setRate(20);
+    await wait(3);
+    expect(recorder.state.elapsedS).toBe(65);
+    expect(recorder.state.speedMs).toBeCloseTo(10, 1);
+  });
+
+  test('never starts before the last one stopped', async () => {
+    const { simulator, recorder, shown } = browser();
+    simulator.setRate(100);
+    await recorder.start(OUTDOORS);
+    await wait(1);
+    expect(shown().ended).toBe(true);
+    const [first] = await recorder.stop();
+    await recorder.start(OUTDOORS);
+    expect(shown().ended).toBe(false);
+    await wait(1);
+    const [second] = await recorder.stop();
+    expect(second.run.startedAt).toBeGreaterThanOrEqual(first.run.endedAt);
+    expect(second.run.turnCount).toBe(30);
+  });
+
+  test('is of laps indoors, until one is chosen', async () => {
+    const { simulator, recorder, shown } = browser();
+    await recorder.start({ facility: HALL, sessionId: null });
+    expect(shown().scenario).toBe('indoorLaps');
+    await recorder.stop();
+    simulator.choose('indoorDescent');
+    await recorder.start({ facility: HALL, sessionId: null });
+    expect(shown().scenario).toBe('indoorDescent');
+  });
+
+  test('chosen while watching is what the next Start records', async () => {
+    const { simulator, recorder } = browser();
+    await recorder.watch();
+    await wait(1);
+    simulator.choose('eightTurns');
+    await recorder.start(OUTDOORS);
+    await wait(30);
+    expect(recorder.state.turnCount).toBe(8);
+  });
+
+  test('has no fixes while location is denied', async () => {
+    const { simulator, recorder } = browser();
+    simulator.setLocationDenied(true);
+    await recorder.start(OUTDOORS);
+    await wait(15);
+    expect(recorder.state).toMatchObject({ feed: { location: 'denied' }, speedMs: null });
+    simulator.setLocationDenied(false);
+    await wait(10);
+    expect(recorder.state.feed.location).toBe('precise');
+    expect(recorder.state.speedMs).toBeGreaterThan(5);
+  });
+});
+
+describe('a loaded trace', () => {
+  const carver = [...SCENARIOS.carver(PAST)].filter(([, t]) => t < PAST + 50_130);
+  const fallen = [...SCENARIOS.fall(PAST)].filter(([, t]) => t < PAST + 25_000);
+
+  test.each([
+    ['just after its end', carver, 1, 51],
+    ['two minutes late', carver, 100, 1.7],
+    ['after its alert has run out', fallen, 100, 60],
+  ])('gives the run of the command line when stopped %s', async (_, samples, rate, seconds) => {
+    const { simulator, recorder, shown } = browser(asTrace(samples), 104);
+    await simulator.loadFile();
+    simulator.setRate(rate);
+    await recorder.start(OUTDOORS);
+    await wait(seconds);
+    expect(shown()).toMatchObject({ scenario: 'file', fileName: 'day.trace.jsonl', ended: true });
+    const records = await recorder.stop();
+    expect(records[0].run.startedAt).toBe(PAST);
+    expect(withoutIds(records)).toEqual(withoutIds(await replay(samples, { bpm: 104 })));
+  });
+
+  test('leaves the clock at the present, and sets the status by its streams', async () => {
+    const { simulator, feed, recorder } = browser(asTrace([['baro', PAST, 900]]));
+    await simulator.loadFile();
+    await recorder.start(OUTDOORS);
+    expect(recorder.state.feed).toMatchObject({ location: 'off', gyroscope: false });
+    await recorder.stop();
+    expect(feed.now()).toBe(PRESENT);
+  });
+
+  test('that cannot be read changes nothing', async () => {
+    const { simulator, shown } = browser('<gpx/>');
+    await expect(simulator.loadFile()).rejects.toThrow('Unreadable trace: line 1');
+    expect(shown().scenario).toBe('carver');
+  });
+});
+
+describe('an injected fall', () => {
+  test('counts down in real time, and the skier goes on once it is answered', async () => {
+    const { simulator, recorder } = browser();
+    await recorder.start(OUTDOORS);
+    await wait(1);
+    simulator.setRate(1000);
+    simulator.injectFall();
+    await wait(28);
+    expect(recorder.state).toMatchObject({ alert: { stage: 'countdown' }, turnCount: 0 });
+    await wait(30);
+    expect(recorder.state).toMatchObject({ alert: { stage: 'unanswered' }, turnCount: 0 });
+    recorder.answerAlert('ok');
+    await wait(0.2);
+    const [{ run, falls }] = await recorder.stop();
+    expect(falls).toMatchObject([{ outcome: 'ok' }]);
+    expect(run.turnCount).toBe(30);
+  });
+
+  test('alerts after a trace without motion sensors has ended, at its last position', async () => {
+    const { simulator, recorder } = browser(asTrace([['fix', PAST, 45.5, 6.5, null, 0, 5, null]]));
+    await simulator.loadFile();
+    await recorder.start(OUTDOORS);
+    await wait(20);
+    simulator.injectFall();
+    await wait(8);
+    expect(recorder.state.alert.position).toMatchObject({ lat: 45.5, lon: 6.5, altM: null });
+  });
+
+  test('alerts while only watching, and again after an answer', async () => {
+    const { simulator, recorder } = browser();
+    await recorder.watch();
+    for (let i = 0; i < 2; i++) {
+      await wait(12);
+      simulator.injectFall();
+      await wait(8);
+      expect(recorder.state.alert.stage).toBe('countdown');
+      recorder.answerAlert('ok');
+    }
+  });
+
+  test('is not needed to keep the skier still during a test of the alert', async () => {
+    const { recorder } = browser();
+    await recorder.testAlert();
+    await wait(45);
+    expect(recorder.state.alert.stage).toBe('unanswered');
+  });
+});
