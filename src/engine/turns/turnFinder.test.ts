@@ -25,7 +25,7 @@ function* bareYaw({ halfS, radS, hz, accel, square = false, speedMs = null }) {
 
 test('eight half-waves of yaw are eight turns, whatever else the trace has or lacks', () => {
   const trace = fc.record({
-    halfS: fc.constantFrom(0.8, 1, 1.5, 2, 3),
+    halfS: fc.constantFrom(0.7, 0.8, 1, 1.5, 2, 3),
     radS: fc.constantFrom(0.5, 0.8, 1, 2),
     hz: fc.constantFrom(10, 20, 50, 100, 200),
     accel: fc.boolean(),
