@@ -115,13 +115,12 @@ test('a screen that fails to render leaves the recording and the alert running',
   await app.open();
   await app.play('steadySpeed', 4);
   await app.start();
-  // Only the live screen's sparkline calls it from here on.
+  // Every figure on screen goes through it, and nothing in the recorder does.
   await page.evaluate(() => {
-    const { toFixed } = Number.prototype;
-    Reflect.set(Number.prototype, 'toFixed', () => {
-      throw new Error('planted');
-    });
-    window.mend = () => Reflect.set(Number.prototype, 'toFixed', toFixed);
+    const { prototype } = Intl.NumberFormat;
+    const format = Object.getOwnPropertyDescriptor(prototype, 'format');
+    Object.defineProperty(prototype, 'format', { get: () => null });
+    window.mend = () => void Object.defineProperty(prototype, 'format', format);
   });
   await expect(app.text('This screen ran into a problem')).toBeVisible();
   await page.evaluate(() => window.mend());

@@ -70,8 +70,7 @@ test('with location denied there is no speed, but turns and a score', async ({ a
   await expect(app.figure('run.score')).toHaveAccessibleName(/Score: \d+/);
   await app.stop();
   await app.tap('summary.export');
-  await app.choose('GPX');
-  await expect(app.text('This run has no GPX')).toBeVisible();
+  await expect(app.text('GPX needs positions')).toBeVisible();
   expect((await app.download(() => app.choose('CSV'))).name).toMatch(/\.csv$/);
 });
 

@@ -25,17 +25,16 @@ export function useExport() {
       if (!allowsExport(pro, { json: format === 'json', allRuns: !run })) {
         return { label: t('files.proFormat', { name }), onPress: () => offerPro('export', go) };
       }
-      if (format === 'gpx' && run && !run.hasPositions) return { label: name, onPress: offerCsv };
       return { label: name, onPress: go };
     };
-    const offerCsv = (): void =>
-      choose({ title: t('files.noGpxTitle'), message: t('files.noGpx') }, csv.map(choice));
+    const noGpx = run?.hasPositions === false;
+    const formats: ExportFormat[] = noGpx ? [...csv, 'json'] : [...csv, 'gpx', 'json'];
 
     choose(
       run
-        ? { title: t('files.exportRun') }
+        ? { title: t('files.exportRun'), message: noGpx ? t('files.noGpx') : undefined }
         : { title: t('files.exportAll'), message: t('files.exportAllHint') },
-      [...csv, 'gpx' as const, 'json' as const].map(choice),
+      formats.map(choice),
     );
   };
 }
