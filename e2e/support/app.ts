@@ -8,7 +8,7 @@ import { i18n } from '../../src/lib/i18n';
 export const NOON = Date.parse('2027-02-13T11:00:00Z');
 
 /** The app as a user sees it: controls are found by their role and their text. */
-export class App {
+class App {
   language = 'en';
 
   constructor(page) {

@@ -1,7 +1,6 @@
 import { bisector } from 'd3-array';
 
 import type { TrackPoint, Turn } from '~/model/run';
-import { SECOND_MS } from '~/util/time';
 import { ScoreCard } from './score/scoreCard';
 import { Totals } from './track/totals';
 import { measureTurn } from './turns/measure';

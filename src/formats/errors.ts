@@ -21,8 +21,6 @@ const TITLES = { gpx: 'Unreadable GPX', backup: 'Restore failed', export: 'Expor
 export type FileErrorKind = keyof typeof TITLES;
 export type FileErrorReason = keyof typeof CAUSES;
 
-export const FILE_ERROR_REASONS = Object.keys(CAUSES) as FileErrorReason[];
-
 /** Why a file could not be read or written. Screens translate `kind` and `reason`. */
 export class FileError extends Error {
   constructor(

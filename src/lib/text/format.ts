@@ -1,7 +1,7 @@
 import type { Language, Units } from '~/model/settings';
 import { DAY_MS, wallClock } from '~/util/time';
 
-export const UNKNOWN = '—';
+const UNKNOWN = '—';
 
 const FOOT_M = 0.3048;
 const MILE_M = 1609.344;

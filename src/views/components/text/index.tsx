@@ -1,12 +1,16 @@
 import { Text, type TextProps } from 'react-native';
-import { moderateScale } from 'react-native-size-matters';
+import { scale, verticalScale } from 'react-native-size-matters';
 
 import { useTheme } from '~/hooks/useTheme';
 import { useSettingsStore } from '~/store/settings';
+import { clamp } from '~/util/math';
 import { FONTS, TEXT_SIZES, type ColorName } from '~/util/theme';
 
-/** Figures that fill the screen's width shrink with a narrow phone. */
-const WIDTH_SCALE = Math.min(1, moderateScale(1, 1));
+/** Figures that fill the screen follow the phone's size, not the text size. */
+const PHONE_SCALES: Partial<Record<keyof typeof TEXT_SIZES, number>> = {
+  display: Math.min(1, scale(1)),
+  hero: clamp(Math.min(verticalScale(1) ** 2, 1.25 * scale(1)), 0.75, 1.4),
+};
 
 export interface AppTextProps extends TextProps {
   size?: keyof typeof TEXT_SIZES;
@@ -31,13 +35,12 @@ export function AppText({
 }: AppTextProps) {
   const colors = useTheme();
   const textScale = useSettingsStore(state => state.textScale);
-  const fillsWidth = size === 'hero' || size === 'display';
-  const fontSize =
-    TEXT_SIZES[size] * (fillsWidth ? WIDTH_SCALE : Math.min(textScale, maxScale ?? Infinity));
+  const phoneScale = PHONE_SCALES[size];
+  const fontSize = TEXT_SIZES[size] * (phoneScale ?? Math.min(textScale, maxScale ?? Infinity));
 
   return (
     <Text
-      maxFontSizeMultiplier={fillsWidth ? 1 : maxScale}
+      maxFontSizeMultiplier={phoneScale ? 1 : maxScale}
       style={[
         { color: colors[color], fontFamily: FONTS[weight], fontSize, flexShrink: 1 },
         centered && { textAlign: 'center' },

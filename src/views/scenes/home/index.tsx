@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRecording } from '~/hooks/useRecording';
 import { useRouter } from '~/hooks/useRouter';
-import { useLiveStore } from '~/store/live';
 import { useSettingsStore } from '~/store/settings';
 import { Button } from '~/views/components/button';
 import { Page } from '~/views/components/page';
 import { Starter } from '~/views/components/run/starter';
+import { WatchButton } from '~/views/components/run/watchButton';
 import { VoiceBanner } from '~/views/components/voiceBanner';
 
 import { Today } from './today';
@@ -14,8 +13,6 @@ import { Today } from './today';
 export function HomeScene() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { watch } = useRecording();
-  const idle = useLiveStore(state => state.status === 'idle');
   const sessionId = useSettingsStore(state => state.openSessionId);
 
   return (
@@ -30,14 +27,7 @@ export function HomeScene() {
           sessionId ? router.navigate('Session', { sessionId }) : router.navigate('NewSession')
         }
       />
-      {idle && (
-        <Button
-          kind="outline"
-          icon="shield-checkmark-outline"
-          label={t('home.watchOnly')}
-          onPress={watch}
-        />
-      )}
+      <WatchButton />
       <VoiceBanner />
     </Page>
   );

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { usePro } from '~/hooks/usePro';
 import { usePrice, usePurchase } from '~/hooks/usePurchase';
-import { useRecording } from '~/hooks/useRecording';
 import type { SceneProps } from '~/hooks/useRouter';
 import { FREE_RUNS_PER_DAY } from '~/lib/tiers';
-import { useLiveStore } from '~/store/live';
 import { usePaywallStore } from '~/store/paywall';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { Page } from '~/views/components/page';
 import { PurchaseProgress } from '~/views/components/purchaseProgress';
+import { WatchButton } from '~/views/components/run/watchButton';
 import { Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
@@ -23,8 +22,6 @@ export function PaywallScene({ route, navigation }: SceneProps<'Paywall'>) {
   const pro = usePro();
   const price = usePrice();
   const { status, buy, restore } = usePurchase();
-  const { watch } = useRecording();
-  const idle = useLiveStore(state => state.status === 'idle');
   const busy = status === 'busy';
 
   // Follows the setting and not the button, as a purchase can succeed after its timeout.
@@ -54,14 +51,7 @@ export function PaywallScene({ route, navigation }: SceneProps<'Paywall'>) {
       </Card>
       <Card>
         <AppText>{t('pro.fallsFree')}</AppText>
-        {idle && (
-          <Button
-            kind="outline"
-            icon="shield-checkmark-outline"
-            label={t('home.watchOnly')}
-            onPress={watch}
-          />
-        )}
+        <WatchButton />
       </Card>
     </Page>
   );
