@@ -15,7 +15,7 @@ const AHEAD_MS = 5 * SECOND_MS;
 /** How long before the feed started a buffered sample may have been taken. */
 const BEFORE_START_MS = 5 * SECOND_MS;
 
-export interface FeedEvents {
+interface FeedEvents {
   /** After the sink has had it. */
   onFix(): void;
   onTick(now: number): void;

@@ -20,7 +20,7 @@ import { WriteQueue } from './writeQueue';
 
 const MAX_WATCH_MS = 8 * HOUR_MS;
 
-export interface RecorderOptions {
+interface RecorderOptions {
   feed: SensorFeed;
   archive: Archive;
   alarm: Alarm;
