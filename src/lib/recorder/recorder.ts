@@ -122,7 +122,7 @@ export class Recorder {
       this.watchEndT = null;
       throw error;
     } finally {
-      this.publish();
+      await this.settleFeed();
     }
   }
 
