@@ -9,6 +9,8 @@ export interface Ride {
   sideG: number;
   /** Whether the motion sensors alone take it for skiing. */
   onSkis: boolean;
+  /** It needs no other turns to bear that out. */
+  beyondDoubt: boolean;
 }
 
 /** A step lasts at least this many moments. */
@@ -17,8 +19,8 @@ const SHORTEST_STEP = 3;
 const WALKING = { longest: 14, repetition: 0.55 };
 /** Short turns bounce evenly too, but not this fast. */
 const RUNNING = { longest: 5, repetition: 0.65 };
-/** No one on foot holds the first through a turn; few hold the second. */
-const SIDE_G = { carving: 0.25, skiing: 0.12 };
+/** No one on foot holds the first through a turn; runners can hold the second, and few walkers the third. */
+const SIDE_G = { certain: 0.45, carving: 0.25, skiing: 0.12 };
 /** Snow changes the load by at least this from one moment to the next. */
 const GLIDING_SHAKE_G = 0.11;
 /**
@@ -84,5 +86,10 @@ export function rideOf({ moments, lately, seconds }: Swing, sweptDeg: number): R
     const rides = sideG >= SIDE_G.skiing || shakeG >= GLIDING_SHAKE_G;
     return rides && !swivels && sweptDeg >= LEAST_SWEEP_DEG && !shows(WALKING, lately);
   };
-  return { sideG, onSkis: isSkiing() };
+  const onSkis = isSkiing();
+  return {
+    sideG,
+    onSkis,
+    beyondDoubt: onSkis && (spreadG < DEAD_SPREAD_G || sideG >= SIDE_G.certain),
+  };
 }

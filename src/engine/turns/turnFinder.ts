@@ -1,4 +1,5 @@
 import { SECOND_MS } from '~/util/time';
+import { Series } from './series';
 import { shapeOf, type TurnShape } from './shape';
 import { Steering } from './steering';
 import { type Swing, Swings } from './swings';
@@ -33,7 +34,11 @@ export class TurnFinder {
   /** `null` while the gyroscope is silent. */
   private reading: { steering: Steering; swings: Swings } | null = null;
 
-  constructor(private readonly onTurn: (shape: TurnShape) => void) {}
+  private readonly series: Series;
+
+  constructor(onTurn: (shape: TurnShape) => void) {
+    this.series = new Series(onTurn);
+  }
 
   accel(_t: number, x: number, y: number, z: number): void {
     const sum = this.accelSum;
@@ -54,6 +59,7 @@ export class TurnFinder {
   }
 
   tick(now: number): void {
+    this.series.tick(now);
     if (now - this.momentT <= SILENCE_MS) return;
     this.finish();
     this.takeMeans();
@@ -62,6 +68,7 @@ export class TurnFinder {
   finish(): void {
     this.reading?.swings.close();
     this.reading = null;
+    this.series.end();
   }
 
   private endMoment(t: number, ms: number): void {
@@ -99,6 +106,6 @@ export class TurnFinder {
     const leans = shape.edgeDeg >= LEAST.edgeDeg && shape.sideG >= LEAST.sideG;
     if (shape.sweptDeg < LEAST.sweptDeg && !leans) return;
     this.lastEndT = endT;
-    this.onTurn(shape);
+    this.series.add(shape);
   }
 }
