@@ -6,7 +6,7 @@ export function decodeText(bytes: Uint8Array): string {
 }
 
 /** Enough for a byte order mark and any blank lines that an editor left at the top. */
-const HEAD_BYTES = 1024;
+export const HEAD_BYTES = 1024;
 
 /** A file's first visible character, which tells XML from JSON without decoding all of it. */
 export function firstCharacter(bytes: Uint8Array): string {

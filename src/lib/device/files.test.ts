@@ -35,6 +35,7 @@ test('a picked file is read, and its copy removed', async () => {
   const picked = await files.pick();
   expect(picked.size).toBe(6);
   expect(new TextDecoder().decode(await picked.bytes())).toBe('<gpx/>');
+  expect(new TextDecoder().decode(await picked.bytes(4))).toBe('<gpx');
   picked.discard();
   expect(copy.exists).toBe(false);
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });

@@ -22,6 +22,15 @@ function append(file: File, chunk: string | Uint8Array): void {
   }
 }
 
+function head(file: File, count: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(count);
+  } finally {
+    handle.close();
+  }
+}
+
 let exportCount = 0;
 
 export const files: Files = {
@@ -43,7 +52,11 @@ export const files: Files = {
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
     if (!assets?.[0]) return null;
     const file = new File(assets[0].uri);
-    return { size: file.size, bytes: () => file.bytes(), discard: () => remove(file) };
+    return {
+      size: file.size,
+      bytes: async count => (count ? head(file, count) : file.bytes()),
+      discard: () => remove(file),
+    };
   },
   clearTemporary() {
     for (const name of [EXPORTS, PICKER_COPIES]) remove(new Directory(Paths.cache, name));

@@ -14,7 +14,7 @@ function download(name: string, blob: Blob): void {
 function picked(file: File): PickedFile {
   return {
     size: file.size,
-    bytes: async () => new Uint8Array(await file.arrayBuffer()),
+    bytes: async count => new Uint8Array(await file.slice(0, count).arrayBuffer()),
     discard() {},
   };
 }

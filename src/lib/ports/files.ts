@@ -8,7 +8,8 @@ export interface OutgoingFile {
 
 export interface PickedFile {
   size: number;
-  bytes(): Promise<Uint8Array>;
+  /** The first `count` bytes, or all. */
+  bytes(count?: number): Promise<Uint8Array>;
   /** Removes the picker's copy. */
   discard(): void;
 }

@@ -1,6 +1,6 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { MAX_ZIP_BYTES } from '~/formats/limits';
+import { MAX_GPX_BYTES, MAX_JSON_BYTES, MAX_ZIP_BYTES } from '~/formats/limits';
 import { replay } from '~/lib/replay/replay';
 import { SCENARIOS } from '~/sim/scenarios';
 import { sizeOf } from '~test/faultyStore';
@@ -138,13 +138,17 @@ test.each([
   expect(rig.device.picked.discarded).toBe(true);
 });
 
-test('a huge file is refused unread, and one that cannot be read says so', async () => {
+test.each([
+  ['GPX', () => GPX, MAX_GPX_BYTES],
+  ['JSON', () => bytesOf(RECORDS[0], 'json'), MAX_JSON_BYTES],
+  ['zip', () => backup, MAX_ZIP_BYTES],
+])('a %s file over its limit is refused by its first bytes', async (_, content, limit) => {
   const { device, transfer } = transferRig();
-  const bytes = jest.fn(() => Promise.reject(new Error('gone')));
-  device.picked = { size: MAX_ZIP_BYTES + 1, bytes, discard() {} };
+  const bytes = async count =>
+    count ? content().subarray(0, count) : Promise.reject(new Error('gone'));
+  device.picked = { size: limit + 1, bytes, discard() {} };
   await expect(transfer.importPicked(quietJob())).rejects.toMatchObject({ reason: 'tooLarge' });
-  expect(bytes).not.toHaveBeenCalled();
-  device.picked.size = 1;
+  device.picked.size = limit;
   await expect(transfer.importPicked(quietJob())).rejects.toMatchObject({ reason: 'cannotOpen' });
 });
 

@@ -1,8 +1,8 @@
 import { FileError, type FileErrorKind } from '~/formats/errors';
-import { MAX_GPX_BYTES, MAX_ZIP_BYTES, refuseOver } from '~/formats/limits';
+import { MAX_GPX_BYTES, MAX_JSON_BYTES, MAX_ZIP_BYTES, refuseOver } from '~/formats/limits';
 import { backupEntries, readBackupEntry } from '~/formats/readBackup';
 import { readRunJson, type RunFile } from '~/formats/readJson';
-import { firstCharacter } from '~/formats/text';
+import { firstCharacter, HEAD_BYTES } from '~/formats/text';
 import { isZip } from '~/formats/zipReader';
 import type { PickedFile } from '~/lib/ports/files';
 import type { Archive } from '~/lib/storage/types';
@@ -68,6 +68,13 @@ async function restoreZip(archive: Archive, zip: Uint8Array, step: Step): Promis
   return store(archive, 'backup', take => readEach(take, part(step, 1, 2)));
 }
 
+/** Goes by how a file begins, so that one over its kind's limit is never loaded. */
+function refuseLarge(head: Uint8Array, size: number): void {
+  if (isZip(head)) refuseOver(MAX_ZIP_BYTES, size, 'backup');
+  else if (firstCharacter(head) === '{') refuseOver(MAX_JSON_BYTES, size, 'backup');
+  else refuseOver(MAX_GPX_BYTES, size, 'gpx');
+}
+
 /** Imports a GPX file, or restores a JSON export, single or zipped. Content decides, not the name. */
 export async function importFile(
   archive: Archive,
@@ -75,9 +82,10 @@ export async function importFile(
   utcOffsetMin: (t: number) => number,
   step: Step,
 ): Promise<Imported> {
-  if (picked.size > MAX_ZIP_BYTES) refuseOver(MAX_GPX_BYTES, picked.size, 'gpx');
+  const read = (count?: number) => orFail('gpx', 'cannotOpen', () => picked.bytes(count));
+  if (picked.size > MAX_GPX_BYTES) refuseLarge(await read(HEAD_BYTES), picked.size);
   await step(0);
-  const bytes = await orFail('gpx', 'cannotOpen', () => picked.bytes());
+  const bytes = await read();
   if (isZip(bytes)) return restoreZip(archive, bytes, step);
 
   const backup = firstCharacter(bytes) === '{' ? readRunJson(bytes) : null;
