@@ -2,7 +2,7 @@ const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_ONLY =
   'uuid|p-limit|yocto-queue|d3-array|internmap|@exodus/bytes|@shopify/flash-list|react-error-boundary';
-const PHONE_TESTS = '<rootDir>/src/(views|hooks|store|lib/device|services)';
+const PHONE_TESTS = '<rootDir>/src/(views|hooks|store|lib/device)';
 const [allowed, ...rest] = transformIgnorePatterns;
 const aliases = { '^~/(.*)$': '<rootDir>/src/$1', '^~test/(.*)$': '<rootDir>/test/$1' };
 
@@ -23,10 +23,7 @@ module.exports = {
     {
       displayName: 'phone',
       preset: 'jest-expo',
-      testMatch: [
-        '<rootDir>/src/{views,hooks,store,lib/device}/**/*.test.ts?(x)',
-        '<rootDir>/src/services.test.ts',
-      ],
+      testMatch: ['<rootDir>/src/{views,hooks,store,lib/device}/**/*.test.ts?(x)'],
       transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
       resolver: 'react-native-worklets/jest/resolver',
       moduleNameMapper: aliases,

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
+import { useLiveStore } from '~/store/live';
 import { Page } from '~/views/components/page';
 import { Pending } from '~/views/components/page/pending';
 
@@ -16,14 +17,17 @@ const TURNS_PER_PAGE = 100;
 export function SummaryScene({ route: { params } }: SceneProps<'Summary'>) {
   const { runId } = params;
   const { bottom } = useSafeAreaInsets();
+  const saveFailed = useLiveStore(state => state.saveFailed);
   const [wanted, setWanted] = useState(TURNS_PER_PAGE);
   const overview = useStored(useCallback(archive => archive.overview(runId), [runId]));
   const turns = useStored(useCallback(archive => archive.turns(runId, 0, wanted), [runId, wanted]));
 
   if (!overview.data) {
+    // A run that waits for room to be saved is not damaged, and the header says so.
+    const failed = overview.failed && !saveFailed;
     return (
-      <Page rows footer={overview.failed && <DeleteButton runId={runId} />}>
-        <Pending failed={overview.failed} />
+      <Page rows footer={failed && <DeleteButton runId={runId} />}>
+        <Pending failed={failed} />
       </Page>
     );
   }
