@@ -1,6 +1,7 @@
 import { bisector } from 'd3-array';
 
 import type { TrackPoint, Turn } from '~/model/run';
+import { byTime } from '~/util/byTime';
 import { ScoreCard } from './score/scoreCard';
 import { Totals } from './track/totals';
 import { measureTurn } from './turns/measure';
@@ -26,7 +27,7 @@ export interface Detail {
 }
 
 /** The index of the first point at or after a time. */
-export const firstFrom = bisector((point: TrackPoint) => point.t).left;
+export const firstFrom = byTime.left;
 
 /** A turn belongs to the run in which its middle lies. */
 function middleOf({ shape }: Swing): number {

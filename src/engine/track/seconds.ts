@@ -1,4 +1,4 @@
-import { bisector } from 'd3-array';
+import { byTime } from '~/util/byTime';
 import { DECIMALS } from '~/model/run';
 import { round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
@@ -8,8 +8,6 @@ interface Second {
   t: number;
   hPa: number | null;
 }
-
-const byTime = bisector((second: Second) => second.t);
 
 /**
  * The recent seconds of a recording with the pressure at each. They do not depend on when fixes

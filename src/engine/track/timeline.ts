@@ -1,4 +1,4 @@
-import { bisector } from 'd3-array';
+import { byTime } from '~/util/byTime';
 import type { TrackPoint } from '~/model/run';
 import type { Fix } from '~/model/sample';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
@@ -20,8 +20,6 @@ interface Snapshot {
   from: number;
   points: TrackPoint[];
 }
-
-const byTime = bisector((item: { t: number }) => item.t);
 
 /**
  * Makes points at once, as if nothing came late. When a fix does, it goes back to a snapshot from

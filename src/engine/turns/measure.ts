@@ -1,6 +1,7 @@
-import { bisector, mean } from 'd3-array';
+import { mean } from 'd3-array';
 import { type Marks, markTurn, type Setting } from '~/engine/score/marks';
 import { DECIMALS, type TrackPoint, type Turn } from '~/model/run';
+import { byTime } from '~/util/byTime';
 import { GRAVITY_MS2, RAD_PER_DEG, round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import type { TurnShape } from './shape';
@@ -31,8 +32,6 @@ const FIRM_SIDE_G = 0.15;
 const USUAL_MS = 8;
 /** A curve wider than this is a straight run. */
 const WIDEST_RADIUS_M = 150;
-
-const byTime = bisector((point: TrackPoint) => point.t);
 
 function between(points: readonly TrackPoint[], fromT: number, toT: number): TrackPoint[] {
   return points.slice(byTime.left(points, fromT), byTime.right(points, toT));

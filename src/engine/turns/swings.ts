@@ -1,4 +1,4 @@
-import { bisector } from 'd3-array';
+import { byTime } from '~/util/byTime';
 import { clamp } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import type { Moment } from './moment';
@@ -40,8 +40,6 @@ const EXTREME_WIDTH_DEG = 2;
 const MOST_EXPONENT = 50;
 /** Tipping a leg on edge twists it ahead of the ski, so the more lean, the later the skis follow. */
 const SKI_LAG = { msPerLeanPerYawS: 400, mostMs: 400 };
-
-const byTime = bisector((moment: Moment) => moment.t);
 
 /** Cuts the stream of moments into swings to the left and right. */
 export class Swings {
@@ -98,7 +96,9 @@ export class Swings {
       if (i < fall) this.emit(moments[i]!.t, this.skisFollowAt(moments[i]!.t));
     }
     this.open = this.leftmost = this.rightmost = null;
-    this.forgetBefore(moments.at(-1)?.t ?? 0);
+    // At rest this runs for every moment, so the past is let go in larger pieces.
+    const now = moments[moments.length - 1]?.t ?? 0;
+    if (open || now - (moments[0]?.t ?? 0) > 2 * GAIT_MS) this.forgetBefore(now);
   }
 
   private begin(sign: number, extreme: Moment, now: Moment): void {
