@@ -56,8 +56,11 @@ export function snapshotOf(
   };
 }
 
+/** Small, because each checkpoint writes again whatever is not in a chunk yet. */
+const RECORDED_POINTS = { ...POINTS, chunkRows: 64 };
+
 const chunksOf = (store: KeyValueStore, id: string) => ({
-  points: new Chunks(store, POINTS, id, RECORDING),
+  points: new Chunks(store, RECORDED_POINTS, id, RECORDING),
   turns: new Chunks(store, TURNS, id, RECORDING),
 });
 
