@@ -1,5 +1,5 @@
 import type { MeasuredTurn } from '~/engine/turns/measure';
-import { SUBSCORES, type Subscores } from '~/model/run';
+import { type Run, SUBSCORES, type Subscores } from '~/model/run';
 import { Habits } from './habits';
 import { along, type Marks, type Scale } from './marks';
 import { Means } from './means';
@@ -25,12 +25,16 @@ function total(subscores: Subscores): number {
   return Math.round(sum / weights);
 }
 
+type Result = Pick<Run, 'score' | 'subscores' | 'workOn'>;
+
 /** Adds turns up to a run's score. Its size does not grow with the run. */
 export class ScoreCard {
   private marks = new Means<keyof Marks>();
   private habits = new Habits();
+  private known: { indoor: boolean; result: Result } | null = null;
 
   add(measured: MeasuredTurn): void {
+    this.known = null;
     this.marks.add(measured.marks);
     this.habits.add(measured);
   }
@@ -39,10 +43,17 @@ export class ScoreCard {
     const copy = new ScoreCard();
     copy.marks = this.marks.clone();
     copy.habits = this.habits.clone();
+    copy.known = this.known;
     return copy;
   }
 
-  result(indoor: boolean): { score: number | null; subscores: Subscores | null; workOn: string[] } {
+  /** The live screen asks every second, and most seconds bring no turn. */
+  result(indoor: boolean): Result {
+    if (this.known?.indoor !== indoor) this.known = { indoor, result: this.addUp(indoor) };
+    return this.known.result;
+  }
+
+  private addUp(indoor: boolean): Result {
     const { marks } = this;
     const quietness = marks.of('quietness');
     if (quietness === null) return { score: null, subscores: null, workOn: [] };
