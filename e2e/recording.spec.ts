@@ -67,6 +67,7 @@ test('with location denied there is no speed, but turns and a score', async ({ a
   await app.elapsed(40);
   await expect(app.figure('live.speed')).toHaveAccessibleName('Speed: — km/h');
   await expect(app.button('live.openSettings')).toBeVisible();
+  await expect(app.figure('run.turnCount')).toBeInViewport();
   await expect(app.figure('run.score')).toHaveAccessibleName(/Score: \d+/);
   await app.stop();
   await app.tap('summary.export');

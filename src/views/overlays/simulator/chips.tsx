@@ -6,7 +6,14 @@ import { Column, Line } from '~/views/components/stack';
 import { Tappable } from '~/views/components/tappable';
 import { AppText } from '~/views/components/text';
 
-export function Chip({ label, on, onPress }: { label: string; on?: boolean; onPress(): void }) {
+interface Props {
+  label: string;
+  on?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export function Chip({ label, on, ...rest }: Props) {
   const colors = useTheme();
   const look = {
     backgroundColor: on ? colors.brand : colors.alertCall,
@@ -15,7 +22,7 @@ export function Chip({ label, on, onPress }: { label: string; on?: boolean; onPr
   };
 
   return (
-    <Tappable aria-pressed={on} onPress={onPress} style={[look, { justifyContent: 'center' }]}>
+    <Tappable aria-pressed={on} {...rest} style={[look, { justifyContent: 'center' }]}>
       <AppText size="small" maxScale={1} weight="bold" color="onBrand" centered>
         {label}
       </AppText>

@@ -7,6 +7,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { simulatedBilling } from '~/lib/device/billing';
 import { simulator } from '~/lib/device/simulator';
 import { SCENARIO_NAMES } from '~/sim/scenarios';
+import { useLiveStore } from '~/store/live';
 import { showNotice } from '~/store/notice';
 import { SIZES, SPACE } from '~/util/theme';
 import { Icon } from '~/views/components/icon';
@@ -26,6 +27,7 @@ const store = simulatedBilling!;
 /** Marks the browser's sensors and store as simulated, and steers them. */
 export function SimulatorPanel() {
   const { t } = useTranslation();
+  const idle = useLiveStore(state => state.status === 'idle');
   const [open, setOpen] = useState(false);
   const [storeAnswer, setStoreAnswer] = useState(store.behaviour);
   const { scenario, fileName, rate, locationDenied } = useStore(sensors.store);
@@ -54,7 +56,11 @@ export function SimulatorPanel() {
             </AppText>
           </Line>
         </Tappable>
-        <Chip label={t('simulator.injectFall')} onPress={() => sensors.injectFall()} />
+        <Chip
+          label={t('simulator.injectFall')}
+          disabled={idle}
+          onPress={() => sensors.injectFall()}
+        />
       </Line>
       {open && (
         <ScrollView contentContainerStyle={{ padding: SPACE.m, gap: SPACE.s }}>

@@ -20,6 +20,7 @@ export function LiveScene() {
   const { stop } = useRecording();
   const status = useLiveStore(state => state.status);
   const facility = useLiveStore(state => state.plan?.facility);
+  const located = useLiveStore(state => state.feed?.location === 'precise');
   const recording = status === 'recording';
 
   const controls = (
@@ -40,9 +41,11 @@ export function LiveScene() {
       <SensorBanners />
       {recording ? (
         <>
-          {facility ? <LapCard facility={facility} /> : <SpeedCard />}
+          {facility ? <LapCard facility={facility} /> : located && <SpeedCard />}
           <TechniqueCard />
           <TipCard />
+          {/* With no speed to show, the figures that do work come first. */}
+          {!facility && !located && <SpeedCard />}
         </>
       ) : (
         <NotRecording />

@@ -20,7 +20,11 @@ export function SensorBanners() {
         <Banner icon="warning-outline" text={t(`live.fallWatch.${fallWatch}`)} />
       )}
       {!indoor && feed.location !== 'precise' && (
-        <Banner icon="location-outline" text={t(`live.location.${feed.location}`)} action={fix} />
+        <Banner
+          icon="location-outline"
+          text={t(`live.location.${status === 'watching' ? status : feed.location}`)}
+          action={fix}
+        />
       )}
       {!feed.gyroscope && status === 'recording' && <Banner text={t('live.noGyroscope')} />}
       {!feed.survivesLock && <Banner icon="lock-open-outline" text={t('live.keepUnlocked')} />}

@@ -11,6 +11,7 @@ export function TechniqueCard() {
   const { t } = useTranslation();
   const format = useFormat();
   const outdoor = useLiveStore(state => !state.plan?.facility);
+  const located = useLiveStore(state => state.feed?.location === 'precise');
   const lesson = useLiveStore(state => Boolean(state.plan?.sessionId));
 
   return (
@@ -22,7 +23,10 @@ export function TechniqueCard() {
       </FigureRow>
       {outdoor && (
         <FigureRow>
-          <LiveFigure label={t('run.distance')} read={state => format.distance(state.distanceM)} />
+          <LiveFigure
+            label={t('run.distance')}
+            read={state => (located ? format.distance(state.distanceM) : format.number(null))}
+          />
           <LiveFigure label={t('run.vertical')} read={state => format.height(state.verticalM)} />
           {lesson && (
             <LiveFigure label={t('live.runs')} read={state => format.number(state.runCount)} />
