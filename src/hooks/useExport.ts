@@ -15,8 +15,6 @@ export function useExport() {
   const pro = usePro();
   const offerPro = useOfferPro();
   const { share } = useTransfer();
-  // Where decimals take a comma, Excel cannot read standard CSV.
-  const csv: ExportFormat[] = deviceLocale().decimalComma ? ['csv-excel', 'csv'] : ['csv'];
 
   return (run?: { id: string; hasPositions: boolean }) => {
     const choice = (format: ExportFormat) => {
@@ -27,6 +25,8 @@ export function useExport() {
       }
       return { label: name, onPress: go };
     };
+    // Where decimals take a comma, Excel cannot read standard CSV.
+    const csv: ExportFormat[] = deviceLocale().decimalComma ? ['csv-excel', 'csv'] : ['csv'];
     const noGpx = run?.hasPositions === false;
     const formats: ExportFormat[] = noGpx ? [...csv, 'json'] : [...csv, 'gpx', 'json'];
 

@@ -9,8 +9,8 @@ import { changeSettings } from '~/store/settings';
 import { useRouter } from './useRouter';
 import { useStored } from './useStored';
 
-export function useSession(id: string | null) {
-  return useStored(useCallback(async stored => (id ? stored.session(id) : null), [id]));
+export function useSession(id: string) {
+  return useStored(useCallback(stored => stored.session(id), [id]));
 }
 
 export function useBeginSession() {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { FileError } from '~/formats/errors';
+import type { ExportFormat } from '~/formats/export';
+import type { Job } from '~/lib/transfer/job';
 import { transfer } from '~/services';
 import { useJobStore } from '~/store/job';
 import { showNotice } from '~/store/notice';
 import { runsChanged } from '~/store/runs';
-
-type Job = Parameters<typeof transfer.importPicked>[0];
 
 /** Runs exports and imports under the header's progress bar, and reports how they ended. */
 export function useTransfer() {
@@ -37,7 +37,7 @@ export function useTransfer() {
 
   return {
     /** Without a run's id, all runs. */
-    share: (format: Parameters<typeof transfer.shareAll>[0], runId?: string) =>
+    share: (format: ExportFormat, runId?: string) =>
       run('export', async job => {
         const { skipped } = await (runId
           ? transfer.shareRun(runId, format, job)

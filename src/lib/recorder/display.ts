@@ -1,9 +1,7 @@
 import { SECOND_MS } from '~/util/time';
 import type { Connection } from './connection';
 import type { Recording } from './recording';
-import { IDLE, type LiveState } from './types';
-
-const RECENT_S = 60;
+import { IDLE, type LiveState, RECENT_S } from './types';
 
 type Overall = Pick<LiveState, 'status' | 'plan' | 'saveFailed' | 'alert'>;
 

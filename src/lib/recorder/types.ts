@@ -11,6 +11,9 @@ export interface RunPlan {
   sessionId: string | null;
 }
 
+/** How far back `recentSpeeds` goes. */
+export const RECENT_S = 60;
+
 /** All that the screen shows of the recorder. */
 export interface LiveState {
   /** `watching` looks for falls and records nothing. */

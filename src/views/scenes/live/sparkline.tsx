@@ -3,11 +3,11 @@ import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
 import { useWidth } from '~/hooks/useWidth';
+import { RECENT_S } from '~/lib/recorder/types';
 import { useLiveStore } from '~/store/live';
 import { SIZES, SPACE } from '~/util/theme';
 import { Stroke } from '~/views/components/chart/stroke';
 
-const WINDOW_S = 60;
 /** Keeps a shuffle in a queue from filling the height. */
 const LEAST_TOP_MS = 5;
 
@@ -18,7 +18,7 @@ export function Sparkline() {
   const speeds = useLiveStore(state => state.recentSpeeds);
   const top = Math.max(LEAST_TOP_MS, ...speeds.map(speed => speed ?? 0));
   const floor = SIZES.sparkline - SPACE.xs;
-  const x = (i: number) => (width - SPACE.xs) * (1 - (speeds.length - 1 - i) / WINDOW_S);
+  const x = (i: number) => (width - SPACE.xs) * (1 - (speeds.length - 1 - i) / RECENT_S);
   const y = (speed: number) => floor - ((floor - SPACE.xs) * speed) / top;
 
   return (

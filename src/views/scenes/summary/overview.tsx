@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasPositions } from '~/formats/export';
 import type { RunOverview } from '~/lib/storage/types';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Inset } from '~/views/components/page/inset';
@@ -15,15 +16,15 @@ import { TrackCard } from './trackCard';
 export function Overview({ overview }: { overview: RunOverview }) {
   const { t } = useTranslation();
   const { run, points, descents, falls } = overview;
-  const hasPositions = points.some(point => point.lat !== null);
+  const placed = hasPositions(points);
 
   return (
     <>
       <Inset>
         <ScoreCard run={run} />
-        <StatsCard run={run} hasPositions={hasPositions} />
-        {hasPositions && <TrackCard overview={overview} />}
-        <Actions runId={run.id} hasPositions={hasPositions} />
+        <StatsCard run={run} hasPositions={placed} />
+        {placed && <TrackCard overview={overview} />}
+        <Actions runId={run.id} hasPositions={placed} />
       </Inset>
       <Falls falls={falls} utcOffsetMin={run.utcOffsetMin} />
       <Descents descents={descents} />

@@ -23,14 +23,15 @@ export function Trace({
   const { t } = useTranslation();
   const colors = useTheme();
   const [width, onLayout] = useWidth();
-  const project = fitPlaces(points.filter(isPlaced), width, SIZES.trace, SPACE.l);
+  const placed = points.filter(isPlaced);
+  const project = fitPlaces(placed, width, SIZES.trace, SPACE.l);
   const fastest = colors.speedBands.length - 1;
 
   const bandOf = ({ phase, speedMs }: TrackPoint) =>
     phase === 'lift'
       ? phase
       : Math.min(fastest, Math.floor(((speedMs ?? 0) / (run.maxSpeedMs || 1)) * (fastest + 1)));
-  const legs = pairs(points.filter(isPlaced));
+  const legs = pairs(placed);
   /** The legs of one band. Those that follow each other join up, so that dashes run on. */
   const spotsOf = (band: number | 'lift') => {
     const drawn = legs.map(([, to]) => !to.afterGap && bandOf(to) === band);
