@@ -136,9 +136,9 @@ export function rig({
       }
       await tick(feed.t);
     },
-    /** Simulates segments from now on, at rates that keep tests quick. */
-    act: (segments, script = {}) =>
-      self.play(samplesOf(segments, { startT: feed.t + 1, ...script })),
+    /** Simulates acts from now on, at rates that keep tests quick. */
+    act: (acts, script = {}) =>
+      self.play(samplesOf(acts, { startT: feed.t + 1, ...script })),
     /** Ticks without samples. */
     async wait(seconds, stepS = 1) {
       for (let s = 0; s < seconds; s += stepS) await tick(feed.t + stepS * 1000);
@@ -158,9 +158,9 @@ export function rig({
   return self;
 }
 
-export function samplesOf(segments, { rates, ...script } = {}) {
+export function samplesOf(acts, { rates, ...script } = {}) {
   return [
-    ...simulate({ segments, startT: T0, rates: { accel: 50, gyro: 25, ...rates }, ...script }),
+    ...simulate({ acts, startT: T0, rates: { accel: 50, gyro: 25, ...rates }, ...script }),
   ];
 }
 

@@ -28,8 +28,8 @@ export function turnsIn(samples, bpm = null) {
 /** The turns of a simulated skier who stands, skis like this, and stands again. */
 export function turnsOf(ski, script = {}, bpm = null) {
   const stand = { kind: 'stand', seconds: 4 };
-  const segments = [stand, { kind: 'ski', turns: 24, ...ski }, stand];
-  return turnsIn(simulate({ segments, ...script }), bpm);
+  const acts = [stand, { kind: 'ski', turns: 24, ...ski }, stand];
+  return turnsIn(simulate({ acts, ...script }), bpm);
 }
 
 export function resultOf(turns, indoor = false) {

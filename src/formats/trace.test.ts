@@ -7,7 +7,7 @@ import { TraceError } from './traceBytes';
 
 const SAMPLES = JSON.parse(
   JSON.stringify([
-    ...simulate({ segments: [{ kind: 'ski', seconds: 1 }], rates: { accel: 4, gyro: 4 } }),
+    ...simulate({ acts: [{ kind: 'ski', seconds: 1 }], rates: { accel: 4, gyro: 4 } }),
   ]),
 );
 const LINES = SAMPLES.map(sample => JSON.stringify(sample));
@@ -28,7 +28,7 @@ describe('a trace', () => {
   });
 
   test('reads a .gz of many slices', () => {
-    const long = [...simulate({ segments: [{ kind: 'ski', seconds: 60 }] })];
+    const long = [...simulate({ acts: [{ kind: 'ski', seconds: 60 }] })];
     const packed = gzipSync(long.map(sample => JSON.stringify(sample)).join('\n'));
     expect(packed.length).toBeGreaterThan(2 ** 18);
     expect(readTrace(packed)).toHaveLength(long.length);

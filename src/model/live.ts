@@ -1,5 +1,5 @@
 /** How the receiver is doing, judged from its fixes. */
-export type GpsState = 'searching' | 'weak' | 'good' | 'lift';
+export type GpsState = 'searching' | 'weak' | 'good';
 
 /** Whether the accelerometer can see a fall. */
 export type FallWatch = 'starting' | 'on' | 'tooSlow' | 'rangeTooSmall' | 'noSensor';

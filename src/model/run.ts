@@ -2,7 +2,8 @@
 
 export const RUN_MODES = ['outdoor', 'indoor', 'imported'] as const;
 export const RUN_STATES = ['recording', 'finished', 'discarded'] as const;
-export const PHASES = ['skiing', 'lift', 'stopped'] as const;
+export const SEGMENT_KINDS = ['descent', 'lift', 'walk', 'vehicle', 'stop'] as const;
+export const PHASES = ['skiing', 'lift', 'stopped', 'walk', 'vehicle'] as const;
 export const SIDES = ['left', 'right'] as const;
 export const FALL_OUTCOMES = ['ok', 'called', 'noResponse'] as const;
 export const SUBSCORES = [
@@ -16,6 +17,7 @@ export const INDOOR_SUBSCORES = ['edgeControl', 'turnQuality'] as const;
 export const NO_SCORE_REASONS = ['noTurns', 'noGyroscope', 'imported'] as const;
 
 export type RunMode = (typeof RUN_MODES)[number];
+export type SegmentKind = (typeof SEGMENT_KINDS)[number];
 export type Phase = (typeof PHASES)[number];
 export type Side = (typeof SIDES)[number];
 export type FallOutcome = (typeof FALL_OUTCOMES)[number];
@@ -24,17 +26,53 @@ export type SubscoreName = (typeof SUBSCORES)[number];
 /** Whole numbers from 0 to 100; `null` where a subscore could not be measured. */
 export type Subscores = Record<SubscoreName, number | null>;
 
-/** What a stretch of skiing adds up to, lifts left out. */
+/** Which figures a sensor stood behind. The others read 0, and are shown as unknown. */
+export interface Measured {
+  /** Distance, speeds and moving time. */
+  speed: boolean;
+  vertical: boolean;
+  turns: boolean;
+}
+
+/** What skiing adds up to: one descent's, or the sum of several. Lengths are whole metres. */
 export interface Figures {
   distanceM: number;
   verticalM: number;
   maxSpeedMs: number;
   avgSpeedMs: number;
   movingS: number;
+  turnCount: number;
+  measured: Measured;
 }
 
-/** A run's summary: all that History and Progress need. */
-export interface Run extends Figures {
+export interface Scoring {
+  score: number | null;
+  subscores: Subscores | null;
+  /** The version of the scales that gave the score; `null` without one. */
+  scoreVersion: number | null;
+}
+
+/** The skiing from one lift, walk or ride to the next, with its halts and flat stretches. */
+export interface Descent extends Figures, Scoring {
+  kind: 'descent';
+  startT: number;
+  endT: number;
+}
+
+/** What lies between descents. It adds nothing to its run. */
+export interface Interlude extends Pick<Figures, 'distanceM' | 'measured'> {
+  kind: Exclude<SegmentKind, 'descent'>;
+  startT: number;
+  endT: number;
+  /** The difference in height between its ends, up or down. */
+  verticalM: number;
+}
+
+/** A stretch of a run of one kind. Each starts where the one before ends. */
+export type Segment = Descent | Interlude;
+
+/** A run's summary: all that History and Progress need. Its figures are its descents' sums. */
+export interface Run extends Figures, Scoring {
   id: string;
   startedAt: number;
   endedAt: number | null;
@@ -45,9 +83,7 @@ export interface Run extends Figures {
   facilityId: string | null;
   sessionId: string | null;
   state: (typeof RUN_STATES)[number];
-  turnCount: number;
-  score: number | null;
-  subscores: Subscores | null;
+  descentCount: number;
   noScoreReason: (typeof NO_SCORE_REASONS)[number] | null;
   /** What the run's turns show most need of, worst first, as `CoachTip` triggers. */
   workOn: string[];
@@ -66,6 +102,18 @@ export const DECIMALS = {
   pressureHpa: 2,
   edgeAngleDeg: 1,
   radiusM: 1,
+  seconds: 3,
+  arcDeg: 1,
+  earlyDeg: 2,
+  crossoverRate: 1,
+  centre: 3,
+  waver: 3,
+  jolt: 3,
+  pivot: 3,
+  straightS: 3,
+  leanPerYawS: 3,
+  gainMps2: 3,
+  beats: 3,
 } as const;
 
 export interface TrackPoint {
@@ -75,12 +123,41 @@ export interface TrackPoint {
   altM: number | null;
   speedMs: number | null;
   pressureHpa: number | null;
+  /** Its segment's kind, but `skiing` or `stopped` within a descent. */
   phase: Phase;
   /** Nothing is known of the way from the point before to this one. */
   afterGap: boolean;
 }
 
-/** A turn's index is its place in the run's list. */
+/** What the sensors measured of a turn. With its edge angle, it is all that a score needs. */
+export interface TurnMeasures {
+  /** Finer than `endT - startT`. */
+  seconds: number;
+  /** How far the direction of travel changed. */
+  arcDeg: number;
+  /** The lean that had been built half a second in. */
+  earlyDeg: number;
+  /** How fast the body rolled through the change of edges, in °/s. */
+  crossoverRate: number;
+  /** Where the lean's weight lies, from 0 (the start of the turn) to 1 (the end). */
+  centre: number;
+  /** Lean given up and taken again in mid-turn, as a share of the edge angle. */
+  waver: number;
+  /** The mean jolt forward or back from one moment to the next, as a share of the edge angle. */
+  jolt: number;
+  /** The share of the turning that was done in the first third: a quarter in a round turn. */
+  pivot: number;
+  /** Time spent running straight, before and after the turning. */
+  straightS: number;
+  /** Degrees of lean for each °/s of yaw, up to this turn: high when carving, low when skidding. */
+  leanPerYawS: number;
+  /** Speed gained each second around the turn; `null` without a speed. */
+  gainMps2: number | null;
+  /** Beats of the music in the turn; `null` without a tempo. */
+  beats: number | null;
+}
+
+/** A turn's index is its place in the run's list. It belongs to the descent that holds its middle. */
 export interface Turn {
   side: Side;
   startT: number;
@@ -88,7 +165,11 @@ export interface Turn {
   edgeAngleDeg: number;
   radiusM: number | null;
   quality: number;
+  /** `null` for a turn read from positions, or recorded by release 1.0. */
+  measures: TurnMeasures | null;
 }
+
+export type MeasuredTurn = Turn & { measures: TurnMeasures };
 
 export interface FallEvent {
   id: string;
@@ -100,27 +181,36 @@ export interface FallEvent {
   lon: number | null;
 }
 
-/** A whole run. Points and turns are in time order. */
+/** A whole run. Each list is in time order, and the segments cover it from start to end. */
 export interface RunRecord {
   run: Run;
+  segments: Segment[];
   points: TrackPoint[];
   turns: Turn[];
   falls: FallEvent[];
 }
 
-/** The skiing between two lift rides. */
-export interface Descent extends Figures {
-  startT: number;
-  endT: number;
-}
-
-/** A track at the size that a screen can draw, however long the run was. */
-export interface TrackOverview {
-  /** A few hundred points that keep the peaks, phase changes and gaps. */
-  points: TrackPoint[];
-  /** Empty unless the run has a lift ride. */
-  descents: Descent[];
-}
-
 /** A recording with less data than this is discarded. */
 export const MIN_RUN_S = 20;
+
+export function isDescent(segment: Segment): segment is Descent {
+  return segment.kind === 'descent';
+}
+
+/** A run that does not count is stored only for a fall, or for skiing on a hall's lower slope. */
+export function isKept({ state, fallCount, mode, turnCount }: Run): boolean {
+  return state !== 'discarded' || fallCount > 0 || (mode === 'indoor' && turnCount > 0);
+}
+
+/** The figures as screens and CSV give them: `null` for each that was not measured. */
+export function known(figures: Figures) {
+  const { speed, vertical, turns } = figures.measured;
+  return {
+    distanceM: speed ? figures.distanceM : null,
+    maxSpeedMs: speed ? figures.maxSpeedMs : null,
+    avgSpeedMs: speed ? figures.avgSpeedMs : null,
+    movingS: speed ? figures.movingS : null,
+    verticalM: vertical ? figures.verticalM : null,
+    turnCount: turns ? figures.turnCount : null,
+  };
+}

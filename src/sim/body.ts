@@ -1,7 +1,7 @@
 import { moveOf } from './moves';
 import { ease, type Noise } from './noise';
 import { type Move, type Pose, restingPose } from './pose';
-import type { Segment } from './script';
+import type { Act } from './script';
 
 const SOUTH = -Math.PI / 2;
 const SPEED_CHANGE_MS2 = 3;
@@ -13,7 +13,7 @@ const shortWay = (angle: number) => Math.atan2(Math.sin(angle), Math.cos(angle))
 
 /** The one motion from which every sensor reads. Times are seconds from the start. */
 export class Body {
-  private readonly segments: Iterator<Segment>;
+  private readonly acts: Iterator<Act>;
   private move: Move = { seconds: 0, shape() {} };
   private moveStartS = 0;
   private course = SOUTH;
@@ -26,12 +26,12 @@ export class Body {
   readonly position = { ...this.stepped };
 
   constructor(
-    segments: Iterable<Segment>,
+    acts: Iterable<Act>,
     private readonly noise: Noise,
   ) {
-    this.segments = segments[Symbol.iterator]();
+    this.acts = acts[Symbol.iterator]();
     this.nextMove();
-    // The first segment is under way from the first moment.
+    // The first act is under way from the first moment.
     Object.assign(this.carried, restingPose(0));
   }
 
@@ -85,7 +85,7 @@ export class Body {
   }
 
   private nextMove(): boolean {
-    const next = this.segments.next();
+    const next = this.acts.next();
     if (next.done) return false;
     const endS = this.moveStartS + this.move.seconds;
     const from = this.pose(endS, restingPose(0));

@@ -11,7 +11,7 @@ import {
   STANDING_SHAKE_G,
   steepness,
 } from './pose';
-import type { Lift, Segment } from './script';
+import type { Lift, Act } from './script';
 import { skiing } from './skiing';
 
 const WALK = { speedMs: 1.1, strideHz: 0.9, heaveMs: 0.25, shakeG: 0.1 };
@@ -51,37 +51,37 @@ function riding({ seconds, riseM, speedMs = LIFT.speedMs, seated = true, halts =
   };
 }
 
-/** The motion that a segment asks for, after one that ended in `from`. */
-export function moveOf(segment: Segment, from: Pose, noise: Noise): Move {
+/** The motion that an act asks for, after one that ended in `from`. */
+export function moveOf(act: Act, from: Pose, noise: Noise): Move {
   const holding = (seconds: number, held: Partial<Pose>): Move => ({
     seconds,
     shape: (_, pose) => void Object.assign(pose, held),
   });
-  switch (segment.kind) {
+  switch (act.kind) {
     case 'ski':
-      return skiing(segment, noise);
+      return skiing(act, noise);
     case 'straight': {
-      const { seconds, speedMs } = segment;
-      const climbMs = -speedMs * steepness(segment, speedMs * seconds);
+      const { seconds, speedMs } = act;
+      const climbMs = -speedMs * steepness(act, speedMs * seconds);
       return holding(seconds, { speedMs, climbMs, shakeG: SHAKE_G_PER_MS * speedMs });
     }
     case 'stand':
-      return holding(segment.seconds, { shakeG: STANDING_SHAKE_G });
+      return holding(act.seconds, { shakeG: STANDING_SHAKE_G });
     case 'lie':
-      return holding(segment.seconds, {
+      return holding(act.seconds, {
         roll: LYING_ROLL,
         pitch: from.pitch,
         shakeG: RESTING_SHAKE_G,
       });
     case 'walk':
-      return { seconds: segment.seconds, shape: walking };
+      return { seconds: act.seconds, shape: walking };
     case 'lift':
-      return riding(segment);
+      return riding(act);
     case 'sit':
-      return sitting(segment.seconds, segment.peakG);
+      return sitting(act.seconds, act.peakG);
     case 'jump':
-      return jumping(from, segment.airS, segment.peakG);
+      return jumping(from, act.airS, act.peakG);
     case 'fall':
-      return falling(segment, from);
+      return falling(act, from);
   }
 }

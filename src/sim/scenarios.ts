@@ -1,5 +1,5 @@
 import type { Sample } from '~/model/sample';
-import type { Script, Segment } from './script';
+import type { Script, Act } from './script';
 import { simulate } from './simulate';
 import { TECHNIQUES } from './skiing';
 
@@ -15,17 +15,17 @@ export const SCENARIO_NAMES = [
 ] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
-const stand = (seconds: number): Segment => ({ kind: 'stand', seconds });
+const stand = (seconds: number): Act => ({ kind: 'stand', seconds });
 
 /** Near sea level, where 80 m are 9.6 hPa. */
 const HALL = { origin: { lat: 51.2, lon: 6.6, altM: 50 }, rates: { fix: 0 } };
 const HALL_DROP_M = 80;
-const HALL_DESCENT: Segment[] = [
+const HALL_DESCENT: Act[] = [
   stand(5),
   { kind: 'ski', ...TECHNIQUES.skidded, turns: 20, dropM: HALL_DROP_M },
   stand(10),
 ];
-const HALL_LIFT: Segment = {
+const HALL_LIFT: Act = {
   kind: 'lift',
   seconds: 110,
   riseM: HALL_DROP_M,
@@ -33,7 +33,7 @@ const HALL_LIFT: Segment = {
   seated: false,
 };
 
-const chairlift = (riseM: number, halts: { atS: number; seconds: number }[] = []): Segment[] => [
+const chairlift = (riseM: number, halts: { atS: number; seconds: number }[] = []): Act[] => [
   stand(8),
   { kind: 'walk', seconds: 12 },
   stand(15),
@@ -44,7 +44,7 @@ const chairlift = (riseM: number, halts: { atS: number; seconds: number }[] = []
 
 const SCRIPTS: Record<ScenarioName, Script> = {
   beginner: {
-    segments: [
+    acts: [
       stand(3),
       {
         kind: 'ski',
@@ -59,7 +59,7 @@ const SCRIPTS: Record<ScenarioName, Script> = {
     ],
   },
   carver: {
-    segments: [
+    acts: [
       stand(2),
       { kind: 'straight', seconds: 4, speedMs: 9 },
       { kind: 'ski', turns: 16 },
@@ -68,7 +68,7 @@ const SCRIPTS: Record<ScenarioName, Script> = {
     ],
   },
   liftDay: {
-    segments: [
+    acts: [
       stand(5),
       { kind: 'ski', ...TECHNIQUES.skidded, turns: 56, faults: ['lateEdging'] },
       ...chairlift(225),
@@ -83,23 +83,23 @@ const SCRIPTS: Record<ScenarioName, Script> = {
   },
   indoorLaps: {
     ...HALL,
-    segments: [...HALL_DESCENT, HALL_LIFT, ...HALL_DESCENT, HALL_LIFT, ...HALL_DESCENT],
+    acts: [...HALL_DESCENT, HALL_LIFT, ...HALL_DESCENT, HALL_LIFT, ...HALL_DESCENT],
   },
   steadySpeed: {
     gps: { noiseM: 0 },
-    segments: [{ kind: 'straight', seconds: Infinity, speedMs: 10, slopeDeg: 0 }],
+    acts: [{ kind: 'straight', seconds: Infinity, speedMs: 10, slopeDeg: 0 }],
   },
   // Long enough for the run to count.
-  eightTurns: { segments: [stand(2), { kind: 'ski', turns: 8, turnS: 2.6 }, stand(5)] },
+  eightTurns: { acts: [stand(2), { kind: 'ski', turns: 8, turnS: 2.6 }, stand(5)] },
   fall: {
-    segments: [
+    acts: [
       { kind: 'ski', ...TECHNIQUES.skidded, turns: 4 },
       { kind: 'straight', seconds: 3, speedMs: 1.5 },
       { kind: 'fall', peakG: 5 },
       { kind: 'lie', seconds: 120 },
     ],
   },
-  indoorDescent: { ...HALL, segments: HALL_DESCENT },
+  indoorDescent: { ...HALL, acts: HALL_DESCENT },
 };
 
 export const SCENARIOS = Object.fromEntries(

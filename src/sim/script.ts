@@ -1,7 +1,7 @@
 // What a simulation is told to do.
 
 /** Mistakes that a coach would name. Each changes one thing about otherwise clean turns. */
-export type Fault =
+export type Mistake =
   | 'weakLeft'
   | 'weakRight'
   | 'lateEdging'
@@ -23,7 +23,7 @@ export interface Technique {
   skidDeg: number;
 }
 
-/** How steeply the path descends: `dropM` over the whole segment, or else `slopeDeg`. */
+/** How steeply the path descends: `dropM` over the whole act, or else `slopeDeg`. */
 export interface Gradient {
   slopeDeg?: number;
   dropM?: number;
@@ -31,7 +31,7 @@ export interface Gradient {
 
 /** Linked turns, the first to the left. What is not given is a carver's. */
 export type Ski = Partial<Technique> &
-  Gradient & { kind: 'ski'; faults?: readonly Fault[]; moguls?: boolean } & (
+  Gradient & { kind: 'ski'; faults?: readonly Mistake[]; moguls?: boolean } & (
     { turns: number } | { seconds: number }
   );
 
@@ -55,8 +55,8 @@ export interface Fall {
   slideS?: number;
 }
 
-/** A segment takes its first moments to reach its speed and posture. `seconds` may be infinite. */
-export type Segment =
+/** An act takes its first moments to reach its speed and posture. `seconds` may be infinite. */
+export type Act =
   | Ski
   | Lift
   | Fall
@@ -80,7 +80,7 @@ export interface Place {
 }
 
 export interface Script {
-  segments: Iterable<Segment>;
+  acts: Iterable<Act>;
   startT?: number;
   seed?: number;
   origin?: Place;

@@ -71,11 +71,11 @@ describe('one motion behind every sensor', () => {
         { kind: 'lift', seconds: 10, riseM: 9 },
       ],
     ],
-  ])('the motion sensors lead to where the fixes are: %s', (_, segments) => {
+  ])('the motion sensors lead to where the fixes are: %s', (_, acts) => {
     fc.assert(
       fc.property(orientation, orientation, (phone, to) => {
         const samples = run({
-          segments: [stand(0.5), ...segments],
+          acts: [stand(0.5), ...acts],
           phone,
           shift: { atS: 3, to },
           rates: { accel: 1000, gyro: 1000 },
@@ -98,7 +98,7 @@ describe('one motion behind every sensor', () => {
 
   test('a fix points where the next one is', () => {
     const fixes = run({
-      segments: [ski],
+      acts: [ski],
       rates: { accel: 0, gyro: 0, baro: 0, fix: 10 },
       noise: 0,
     });
@@ -112,7 +112,7 @@ describe('one motion behind every sensor', () => {
 
   test('a lift gains its height despite a halt, by barometer and by satellite', () => {
     const lift = { kind: 'lift', seconds: 120, riseM: 100, halts: [{ atS: 40, seconds: 20 }] };
-    const samples = run({ segments: [lift, stand(1)], rates: { accel: 0, gyro: 0 }, noise: 0 });
+    const samples = run({ acts: [lift, stand(1)], rates: { accel: 0, gyro: 0 }, noise: 0 });
     const [fixes, pressures] = [only('fix', samples), only('baro', samples)];
     expect(fixes.at(-1)[4] - fixes[0][4]).toBeCloseTo(100, 0);
     expect(fixes[50][5]).toBe(0);
@@ -121,7 +121,7 @@ describe('one motion behind every sensor', () => {
   });
 
   test('a flat phone reads +1 g upward, and a left turn is positive and leans left', () => {
-    const samples = run({ segments: [stand(1), ski], phone: FLAT, noise: 0 });
+    const samples = run({ acts: [stand(1), ski], phone: FLAT, noise: 0 });
     expect(samples[0]).toEqual(['accel', 0, 0, 0, 1]);
     const gyroAt = t => samples.find(sample => sample[0] === 'gyro' && sample[1] === t);
     expect(gyroAt(1200)[2]).toBeLessThan(0);
@@ -130,7 +130,7 @@ describe('one motion behind every sensor', () => {
   });
 
   test('the skiing is the same at any rate', () => {
-    const at = hz => run({ segments: [ski], rates: { accel: hz, gyro: hz, baro: 0, fix: 0 } });
+    const at = hz => run({ acts: [ski], rates: { accel: hz, gyro: hz, baro: 0, fix: 0 } });
     const fast = at(200).filter(([, t]) => t % 100 === 0);
     const slow = at(10);
     expect(fast).toHaveLength(slow.length);
@@ -140,7 +140,7 @@ describe('one motion behind every sensor', () => {
 
 describe('magnitudes', () => {
   test('skiing shakes the phone about ten times as much as standing, and lying hardly at all', () => {
-    const spread = segment => deviation(only('accel', run({ segments: [segment] })), size);
+    const spread = act => deviation(only('accel', run({ acts: [act] })), size);
     expect(Math.abs(spread({ kind: 'ski', turns: 10 }) - 0.45)).toBeLessThan(0.1);
     expect(Math.abs(spread(stand(20)) - 0.05)).toBeLessThan(0.02);
     expect(spread({ kind: 'lie', seconds: 20 })).toBeLessThan(0.01);
@@ -151,24 +151,24 @@ describe('magnitudes', () => {
     { kind: 'fall', peakG: 3 },
     { kind: 'jump', peakG: 6 },
     { kind: 'sit', seconds: 2, peakG: 2.5 },
-  ])('a $kind peaks at $peakG g', segment => {
-    const samples = run({ segments: [stand(1), segment], rates: { accel: 500 }, noise: 0 });
-    expect(peakG(samples)).toBeCloseTo(segment.peakG, 1);
+  ])('a $kind peaks at $peakG g', act => {
+    const samples = run({ acts: [stand(1), act], rates: { accel: 500 }, noise: 0 });
+    expect(peakG(samples)).toBeCloseTo(act.peakG, 1);
   });
 });
 
 describe('the stream', () => {
-  const segments = [{ kind: 'ski', seconds: 10, faults: ['unevenCadence'] }];
+  const acts = [{ kind: 'ski', seconds: 10, faults: ['unevenCadence'] }];
 
   test('follows from the seed', () => {
-    const samples = simulate({ segments, seed: 7 });
+    const samples = simulate({ acts, seed: 7 });
     expect([...samples]).toEqual([...samples]);
-    expect(run({ segments, seed: 7 })).not.toEqual(run({ segments, seed: 8 }));
+    expect(run({ acts, seed: 7 })).not.toEqual(run({ acts, seed: 8 }));
   });
 
   test('has the streams and fields that were asked for', () => {
     const samples = run({
-      segments,
+      acts,
       rates: { accel: 30, gyro: 0, baro: 0 },
       gps: { speed: false },
     });

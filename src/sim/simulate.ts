@@ -14,7 +14,7 @@ function* samplesOf(script: Script): Generator<Sample> {
   const { startT = DEFAULT_START_T, seed = 1 } = script;
   const rates = { ...DEFAULT_RATES_HZ, ...script.rates };
   const noise = new Noise(seed);
-  const body = new Body(script.segments, noise);
+  const body = new Body(script.acts, noise);
   const inertial = new Inertial(body, noise, script);
   const locator = new Locator(body, noise, script);
   const streams = [

@@ -1,7 +1,7 @@
 import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
 import { CHANNEL, type Noise } from './noise';
 import { type Move, SHAKE_G_PER_MS, steepness } from './pose';
-import type { Fault, Ski, Technique } from './script';
+import type { Mistake, Ski, Technique } from './script';
 
 /** Leans and turn times are those measured on real legs. */
 export const TECHNIQUES = {
@@ -52,7 +52,7 @@ function turnStarts(ski: Ski, cycleS: number, uneven: boolean, noise: Noise): nu
 
 export function skiing(ski: Ski, noise: Noise): Move {
   const { leanDeg, turnS, speedMs, skidDeg } = { ...TECHNIQUES.carved, ...ski };
-  const has = (fault: Fault) => ski.faults?.includes(fault) ?? false;
+  const has = (fault: Mistake) => ski.faults?.includes(fault) ?? false;
   const [late, unsteady, zShaped] = [has('lateEdging'), has('unsteadyEdge'), has('zShaped')];
   const [runaway, noisy] = [has('runaway'), has('noisyBody')];
   const cycle = has('traverses') ? 1 + TRAVERSE_SHARE : 1;

@@ -18,7 +18,7 @@ export async function expectWholeLockedDay(os: PhoneOptions['os']): Promise<void
   const laps = count => Array.from({ length: count }, () => lap).flat();
   const day = simulate({
     startT: START_T,
-    segments: [...laps(30), ...fall, ...laps(LAPS - 30)],
+    acts: [...laps(30), ...fall, ...laps(LAPS - 30)],
     // Slower than a phone's, which keeps the test quick.
     rates: { accel: 25, gyro: 12.5 },
   });

@@ -44,7 +44,7 @@ describe.each(PLATFORMS)('on a locked %s phone', os => {
 test('an iPhone locked without location says how long it recorded nothing', async () => {
   const { phone, recorder } = await recorderOn({ os: 'ios' });
   const ski = seconds =>
-    phone.play(simulate({ startT: phone.t, segments: [{ kind: 'ski', seconds }] }));
+    phone.play(simulate({ startT: phone.t, acts: [{ kind: 'ski', seconds }] }));
   phone.permission = 'denied';
   await phone.setLocked(false);
   await ski(30);

@@ -13,10 +13,10 @@ const anyPhone = fc.record({
   }),
 });
 
-function expectFalls(count, segments) {
+function expectFalls(count, acts) {
   fc.assert(
     fc.property(anyPhone, setup => {
-      expect(simulatedFalls({ ...setup, segments })).toHaveLength(count);
+      expect(simulatedFalls({ ...setup, acts })).toHaveLength(count);
     }),
     { numRuns: 12 },
   );
@@ -34,7 +34,7 @@ describe('a simulated skier, in any pocket, with or without a gyroscope', () => 
     ['tumbles and slides', [ski, { kind: 'fall', peakG: 5, tumbleS: 4, slideS: 4 }, lie]],
     ['goes down at 3.3 g', [ski, { kind: 'fall', peakG: 3.3 }, lie]],
     ['topples while standing', [stand, { kind: 'fall', peakG: 2.8 }, lie]],
-  ])('gets one alert who %s', (_, segments) => expectFalls(1, segments));
+  ])('gets one alert who %s', (_, acts) => expectFalls(1, acts));
 
   test('gets two alerts for two falls', () => {
     const fall = [ski, { kind: 'fall' }, lie];
@@ -54,5 +54,5 @@ describe('a simulated skier, in any pocket, with or without a gyroscope', () => 
       'skis straight onto a chairlift',
       [ski, { kind: 'stand', seconds: 3 }, { kind: 'sit', seconds: 1 }, ride],
     ],
-  ])('gets no alert who %s', (_, segments) => expectFalls(0, segments));
+  ])('gets no alert who %s', (_, acts) => expectFalls(0, acts));
 });

@@ -3,9 +3,9 @@ import { simulate } from '~/sim/simulate';
 
 import { turnsFromPoints } from './fromTrack';
 
-function turnsAlong(...segments) {
+function turnsAlong(...acts) {
   const samples = simulate({
-    segments,
+    acts,
     rates: { accel: 0, gyro: 0, baro: 0 },
     gps: { noiseM: 0.5 },
   });
@@ -29,11 +29,11 @@ test('long turns show in positions alone, on alternate sides', () => {
 });
 
 test('standing, a straight run and a lift show none', () => {
-  const segments = [
+  const acts = [
     { kind: 'stand', seconds: 60 },
     { kind: 'straight', seconds: 60, speedMs: 12 },
     { kind: 'stand', seconds: 20 },
     { kind: 'lift', seconds: 200, riseM: 250 },
   ];
-  expect(turnsAlong(...segments)).toEqual([]);
+  expect(turnsAlong(...acts)).toEqual([]);
 });

@@ -84,12 +84,12 @@ test.each([
     { kind: 'fall', tumbleS: 2 },
     { kind: 'lie', seconds: 9 },
   ],
-])('%j holds no turn', (...segments) => {
-  expect(turnsIn(simulate({ segments }))).toEqual([]);
+])('%j holds no turn', (...acts) => {
+  expect(turnsIn(simulate({ acts }))).toEqual([]);
 });
 
 test('a receiver frozen at 0 takes no turn away', () => {
-  const frozen = [...simulate({ segments: [{ kind: 'ski', turns: 12 }] })].map(sample =>
+  const frozen = [...simulate({ acts: [{ kind: 'ski', turns: 12 }] })].map(sample =>
     sample[0] === 'fix' ? ['fix', sample[1], 47, 11, 2000, 0, 5, null] : sample,
   );
   expect(turnsIn(frozen)).toHaveLength(12);
@@ -98,7 +98,7 @@ test('a receiver frozen at 0 takes no turn away', () => {
 test('wild readings among good ones give only finite turns, in order', () => {
   const good = [
     ...simulate({
-      segments: [{ kind: 'ski', turns: 6 }],
+      acts: [{ kind: 'ski', turns: 6 }],
       rates: { accel: 20, gyro: 20, baro: 0, fix: 0 },
     }),
   ];

@@ -31,11 +31,11 @@ test.each([1, 2, 3])('a clean skier hears nothing (seed %d)', seed => {
 });
 
 test('praise comes when the fault goes', () => {
-  const segments = [
+  const acts = [
     { kind: 'ski', turns: 10, faults: ['weakLeft'] },
     { kind: 'ski', turns: 20 },
   ];
-  expect(triggers(turnsIn(simulate({ segments })))).toEqual(['weakLeft', 'betterSymmetry']);
+  expect(triggers(turnsIn(simulate({ acts })))).toEqual(['weakLeft', 'betterSymmetry']);
 });
 
 test('verbosity sets how often, and no tip comes twice running', () => {

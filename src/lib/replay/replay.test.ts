@@ -18,7 +18,7 @@ test('a run lasts from the first sample to the last', async () => {
 });
 
 test('a discarded run is given too', async () => {
-  const samples = simulate({ segments: [{ kind: 'ski', turns: 4 }] });
+  const samples = simulate({ acts: [{ kind: 'ski', turns: 4 }] });
   expect(await runsOf(samples)).toMatchObject([{ state: 'discarded', turnCount: 4 }]);
 });
 
@@ -35,22 +35,22 @@ test('indoors each lap is a run', async () => {
 });
 
 test('rhythm is scored only against a tempo', async () => {
-  const samples = simulate({ segments: [{ kind: 'ski', turns: 24, turnS: 1 }] });
+  const samples = simulate({ acts: [{ kind: 'ski', turns: 24, turnS: 1 }] });
   expect((await runsOf(samples))[0].subscores.rhythm).toBeNull();
   expect((await runsOf(samples, { bpm: 120 }))[0].subscores.rhythm).toBeGreaterThan(80);
 });
 
 describe('after an auto-stop', () => {
   test.each([605, 1190, 1202, 2500])('a break of %d s leaves two whole runs', async seconds => {
-    const segments = [...descent, rest(seconds), ...descent, rest(1300)];
-    const runs = await runsOf(simulate({ segments, rates }));
+    const acts = [...descent, rest(seconds), ...descent, rest(1300)];
+    const runs = await runsOf(simulate({ acts, rates }));
     expect(runs).toMatchObject(Array(2).fill({ state: 'finished', turnCount: 12 }));
     expect(runs[1].startedAt).toBeLessThanOrEqual(START_T + (32.6 + seconds) * SECOND_MS);
   });
 
   test('there is no daily limit, and a long silence parts the runs', async () => {
     const starts = [0, 0.1, 0.2, 0.3, 400].map(days => START_T + days * DAY_MS);
-    const samples = starts.flatMap(startT => [...simulate({ segments: descent, rates, startT })]);
+    const samples = starts.flatMap(startT => [...simulate({ acts: descent, rates, startT })]);
     const runs = await runsOf(samples);
     expect(runs).toMatchObject(Array(5).fill({ state: 'finished', turnCount: 12 }));
     runs.forEach((run, i) => expect(starts[i] - run.startedAt).toBeLessThan(600 * SECOND_MS));

@@ -1,0 +1,46 @@
+import type { Facility } from '~/model/facility';
+import type { Position } from '~/model/live';
+import type { Descent, FallEvent, MeasuredTurn, RunRecord } from '~/model/run';
+
+/** What a press of Start asks for. */
+export interface RunPlan {
+  /** The hall, indoors; `null` outdoors. */
+  facility: Facility | null;
+  sessionId: string | null;
+}
+
+/** `watching` looks for falls alone. `waiting` does too, and starts the next run by itself. */
+export type RecorderStatus = 'idle' | 'watching' | 'waiting' | 'recording';
+
+/** What the recorder has done by itself, which the skier must be told. */
+export type Notice =
+  /** Ten minutes without motion have finished the run: now waiting. */
+  | 'autoStopped'
+  /** A lift or a descent has started the next run. */
+  | 'resumed'
+  /** A run has closed and the free tier allows no other today: now watching. */
+  | 'limitReached'
+  /** Eight hours of watching or waiting: now idle. */
+  | 'watchEnded'
+  /** A long ride in a vehicle while waiting: now idle. */
+  | 'droveAway';
+
+/** All that the recorder announces. Listeners must not throw. */
+export interface RecorderEvents {
+  /** The status, the sensors' state or the figures may have changed. At least once a second. */
+  changed(now: number): void;
+  /** After each batch of samples. Deadlines go by this, as timers freeze on a locked phone. */
+  tick(now: number, position: Position | null): void;
+  /** As soon as it ends, by what is known then. The run's own list is revised in hindsight. */
+  turn(turn: MeasuredTurn): void;
+  descentClosed(descent: Descent): void;
+  liftBoarded(t: number): void;
+  fall(fall: FallEvent, where: { runId: string; position: Position | null }): void;
+  /** The open run is worth keeping safe. `read` gives it as it would be if it ended then. */
+  checkpoint(runId: string, read: () => RunRecord): void;
+  /** Finished or discarded. It comes again for a run that late fixes have since completed. */
+  runClosed(record: RunRecord): void;
+  /** What seemed to be a run's descent has turned out to be something else. */
+  runDropped(runId: string): void;
+  notice(notice: Notice): void;
+}
