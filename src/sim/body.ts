@@ -4,7 +4,7 @@ import { type Move, type Pose, restingPose } from './pose';
 import type { Act } from './script';
 
 const SOUTH = -Math.PI / 2;
-const SPEED_CHANGE_MS2 = 3;
+const SPEED_CHANGE_MPS2 = 3;
 const POSTURE_CHANGE_S = 1;
 /** Position is summed in steps that do not depend on any sensor's rate. */
 const STEP_S = 0.1;
@@ -47,14 +47,14 @@ export class Body {
   /** Writes the pose at `s`, a moment at or just after the one advanced to. */
   pose(s: number, pose: Pose): Pose {
     const inS = s - this.moveStartS;
-    pose.speedMs = pose.climbMs = pose.pitch = pose.roll = pose.shakeG = 0;
+    pose.speedMs = pose.climbMps = pose.pitch = pose.roll = pose.shakeG = 0;
     pose.yaw = pose.course = this.course;
     this.move.shape(inS, pose);
     if (inS < this.speedChangeS) {
       const slow = 1 - ease(inS / this.speedChangeS);
       const quick = 1 - ease(inS / POSTURE_CHANGE_S);
       pose.speedMs += this.carried.speedMs * slow;
-      pose.climbMs += this.carried.climbMs * slow;
+      pose.climbMps += this.carried.climbMps * slow;
       pose.shakeG += this.carried.shakeG * slow;
       pose.yaw += this.carried.yaw * quick;
       pose.pitch += this.carried.pitch * quick;
@@ -78,10 +78,10 @@ export class Body {
   }
 
   private travel(position: Body['position'], s: number, seconds: number): void {
-    const { speedMs, climbMs, course } = this.pose(s, this.scratch);
+    const { speedMs, climbMps, course } = this.pose(s, this.scratch);
     position.eastM += speedMs * Math.cos(course) * seconds;
     position.northM += speedMs * Math.sin(course) * seconds;
-    position.upM += climbMs * seconds;
+    position.upM += climbMps * seconds;
   }
 
   private nextMove(): boolean {
@@ -97,7 +97,7 @@ export class Body {
     const to = restingPose(from.course);
     this.move.shape(0, to);
     for (const key of Object.keys(to) as (keyof Pose)[]) this.carried[key] = from[key] - to[key];
-    const speedChangeS = Math.abs(this.carried.speedMs) / SPEED_CHANGE_MS2;
+    const speedChangeS = Math.abs(this.carried.speedMs) / SPEED_CHANGE_MPS2;
     this.speedChangeS = Math.max(POSTURE_CHANGE_S, speedChangeS);
     return true;
   }

@@ -1,10 +1,5 @@
+import { Vector } from '~/util/vector';
 import type { Angles } from './pose';
-
-export interface Vector {
-  x: number;
-  y: number;
-  z: number;
-}
 
 /** A frame that turns within another: the body in the world, or the phone on the body. */
 export class Frame {
@@ -14,7 +9,7 @@ export class Frame {
   private cosPitch = 1;
   private sinRoll = 0;
   private cosRoll = 1;
-  private readonly spin: Vector = { x: 0, y: 0, z: 0 };
+  private readonly spin = new Vector();
 
   /** Sets the frame from its angles at two moments, `seconds` apart. */
   set(now: Angles, next: Angles, seconds: number): void {
@@ -43,8 +38,6 @@ export class Frame {
 
   /** Adds this frame's own rate of turn to one that is in its axes. */
   addSpin(v: Vector): void {
-    v.x += this.spin.x;
-    v.y += this.spin.y;
-    v.z += this.spin.z;
+    v.add(this.spin, 1);
   }
 }

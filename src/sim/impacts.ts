@@ -2,43 +2,43 @@
 import { GRAVITY_MS2 } from '~/util/math';
 import { ease, EASE_PEAK_SLOPE } from './noise';
 import { LYING_ROLL, type Move, type Pose, RESTING_SHAKE_G, SEATED_PITCH } from './pose';
-import type { Fall } from './script';
+import type { Wipeout } from './script';
 
 const IMPACT_S = 0.1;
 /** A body that topples or sits down never quite falls freely. */
 const DROP_G = 0.8;
-const SLIDE_BRAKING_MS2 = 0.7 * GRAVITY_MS2;
+const SLIDE_BRAKING_MPS2 = 0.7 * GRAVITY_MS2;
 const SHORTEST_STOP_S = 0.3;
 const SLIDE_SHAKE_G = 0.3;
-const TUMBLE = { rollsPerS: 1, heaveMs: 1.2 };
+const TUMBLE = { rollsPerS: 1, heaveMps: 1.2 };
 const TAKE_OFF_S = 0.3;
 
 /** A drop, ended by a blow that reads `peakG`. */
 function drop(peakG: number) {
-  const hitMs = ((peakG - 1) * GRAVITY_MS2 * IMPACT_S) / EASE_PEAK_SLOPE;
-  const dropS = (EASE_PEAK_SLOPE * hitMs) / (DROP_G * GRAVITY_MS2);
+  const hitMps = ((peakG - 1) * GRAVITY_MS2 * IMPACT_S) / EASE_PEAK_SLOPE;
+  const dropS = (EASE_PEAK_SLOPE * hitMps) / (DROP_G * GRAVITY_MS2);
   return {
     dropS,
-    climbMs: (s: number) => hitMs * (ease((s - dropS) / IMPACT_S) - ease(s / dropS)),
+    climbMps: (s: number) => hitMps * (ease((s - dropS) / IMPACT_S) - ease(s / dropS)),
   };
 }
 
 export function sitting(seconds: number, peakG = 2.2): Move {
-  const { dropS, climbMs } = drop(peakG);
+  const { dropS, climbMps } = drop(peakG);
   return {
     seconds,
     shape(s, pose) {
-      pose.climbMs = climbMs(s);
+      pose.climbMps = climbMps(s);
       pose.pitch = SEATED_PITCH * ease(s / (2 * dropS));
       pose.shakeG = RESTING_SHAKE_G;
     },
   };
 }
 
-export function falling(fall: Fall, from: Pose): Move {
+export function falling(fall: Wipeout, from: Pose): Move {
   const { peakG = 5, tumbleS = 0 } = fall;
-  const { slideS = Math.max(0, from.speedMs / SLIDE_BRAKING_MS2 - tumbleS) } = fall;
-  const { dropS, climbMs } = drop(peakG);
+  const { slideS = Math.max(0, from.speedMs / SLIDE_BRAKING_MPS2 - tumbleS) } = fall;
+  const { dropS, climbMps } = drop(peakG);
   const downS = dropS + IMPACT_S;
   const stopS = Math.max(SHORTEST_STOP_S, tumbleS + slideS);
   const rolls = Math.ceil(tumbleS * TUMBLE.rollsPerS);
@@ -50,7 +50,7 @@ export function falling(fall: Fall, from: Pose): Move {
       const rolled = rolls && 2 * Math.PI * rolls * ease((s - downS) / tumbleS);
       pose.speedMs = from.speedMs * moving;
       // The body bounces twice in each roll.
-      pose.climbMs = from.climbMs * moving + climbMs(s) + TUMBLE.heaveMs * Math.sin(2 * rolled);
+      pose.climbMps = from.climbMps * moving + climbMps(s) + TUMBLE.heaveMps * Math.sin(2 * rolled);
       pose.roll = from.roll + (LYING_ROLL - from.roll) * ease(s / downS) + rolled;
       pose.pitch = from.pitch;
       pose.shakeG = (from.shakeG + (shakeG - from.shakeG) * ease(s / dropS)) * Math.sqrt(moving);
@@ -59,8 +59,8 @@ export function falling(fall: Fall, from: Pose): Move {
 }
 
 export function jumping(from: Pose, airS = 0.7, peakG = 5): Move {
-  const upMs = (GRAVITY_MS2 * airS) / 2;
-  const landS = (EASE_PEAK_SLOPE * upMs) / ((peakG - 1) * GRAVITY_MS2);
+  const upMps = (GRAVITY_MS2 * airS) / 2;
+  const landS = (EASE_PEAK_SLOPE * upMps) / ((peakG - 1) * GRAVITY_MS2);
   return {
     seconds: TAKE_OFF_S + airS + landS,
     shape(s, pose) {
@@ -68,7 +68,7 @@ export function jumping(from: Pose, airS = 0.7, peakG = 5): Move {
       const landed = ease((s - TAKE_OFF_S - airS) / landS);
       const pushes = ease(s / TAKE_OFF_S) + landed;
       pose.speedMs = from.speedMs;
-      pose.climbMs = from.climbMs + upMs * pushes - GRAVITY_MS2 * flownS;
+      pose.climbMps = from.climbMps + upMps * pushes - GRAVITY_MS2 * flownS;
       pose.shakeG = from.shakeG * Math.abs(1 - pushes);
     },
   };

@@ -1,7 +1,8 @@
 import type { Sample } from '~/model/sample';
 import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
+import { Vector } from '~/util/vector';
 import type { Body } from './body';
-import { Frame, type Vector } from './frame';
+import { Frame } from './frame';
 import { CHANNEL, ease, type Noise } from './noise';
 import { type Angles, type Pose, restingPose } from './pose';
 import type { Orientation, Script } from './script';
@@ -26,7 +27,7 @@ export class Inertial {
   private readonly phoneFrame = new Frame();
   private readonly now = restingPose(0);
   private readonly next = restingPose(0);
-  private readonly v: Vector = { x: 0, y: 0, z: 0 };
+  private readonly v = new Vector();
   private readonly scale: number;
   private movedToS = NaN;
   private shifted = false;
@@ -46,7 +47,7 @@ export class Inertial {
     const perG = 1 / (INSTANT_S * GRAVITY_MS2);
     v.x = (next.speedMs * Math.cos(next.course) - now.speedMs * Math.cos(now.course)) * perG;
     v.y = (next.speedMs * Math.sin(next.course) - now.speedMs * Math.sin(now.course)) * perG;
-    v.z = (next.climbMs - now.climbMs) * perG + 1;
+    v.z = (next.climbMps - now.climbMps) * perG + 1;
     v.x += this.chatterG(0, s);
     v.y += this.chatterG(1, s);
     v.z += this.chatterG(2, s);
@@ -57,8 +58,7 @@ export class Inertial {
 
   gyro(t: number, s: number, index: number): Sample {
     this.moveTo(s);
-    const { v } = this;
-    v.x = v.y = v.z = 0;
+    const v = this.v.set(0, 0, 0);
     this.bodyFrame.addSpin(v);
     this.phoneFrame.express(v);
     this.phoneFrame.addSpin(v);

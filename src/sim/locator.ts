@@ -12,7 +12,7 @@ const GPS_NOISE_M = 1.5;
 /** A receiver's error wanders; it does not jump from fix to fix. */
 const GPS_WANDER_S = 11.3;
 const GPS_VERTICAL_FACTOR = 1.6;
-const GPS_SPEED_NOISE_MS_PER_M = 0.07;
+const GPS_SPEED_NOISE_MPS_PER_M = 0.07;
 const BEST_ACCURACY_M = 3;
 
 /** The standard atmosphere. */
@@ -41,15 +41,18 @@ export class Locator {
     return ['baro', t, hPa + this.scale * BARO_NOISE_HPA * this.noise.white(CHANNEL.baro, index)];
   }
 
-  fix(t: number, s: number, index: number): Sample {
+  fix(t: number, s: number, index: number): Sample | null {
     const {
       noiseM = GPS_NOISE_M * this.scale,
       speed = true,
       altitude = true,
+      outages,
     } = this.script.gps ?? {};
+    if (outages?.some(({ atS, seconds }) => s >= atS && s < atS + seconds)) return null;
     const errorM = (axis: number) =>
       noiseM * this.noise.smooth(CHANNEL.position + axis, s / GPS_WANDER_S);
-    const speedErrorMs = noiseM * GPS_SPEED_NOISE_MS_PER_M * this.noise.white(CHANNEL.speed, index);
+    const speedErrorMps =
+      noiseM * GPS_SPEED_NOISE_MPS_PER_M * this.noise.white(CHANNEL.speed, index);
 
     this.body.locate(s);
     const { eastM, northM, upM } = this.body.position;
@@ -62,7 +65,7 @@ export class Locator {
       lat + (northM + errorM(0)) / METRES_PER_DEG,
       lon + (eastM + errorM(1)) / (METRES_PER_DEG * Math.cos(lat * RAD_PER_DEG)),
       altitude ? altM + upM + GPS_VERTICAL_FACTOR * errorM(2) : null,
-      speed ? Math.abs(speedMs + speedErrorMs) : null,
+      speed ? Math.abs(speedMs + speedErrorMps) : null,
       BEST_ACCURACY_M + noiseM,
       speed && speedMs > 0 ? bearingDeg : null,
     ];

@@ -1,52 +1,81 @@
 import { RAD_PER_DEG } from '~/util/math';
+import { driving } from './driving';
 import { falling, jumping, sitting } from './impacts';
-import { ease, type Noise } from './noise';
+import { CHANNEL, ease, type Noise } from './noise';
 import {
   LYING_ROLL,
   type Move,
   type Pose,
   RESTING_SHAKE_G,
   SEATED_PITCH,
-  SHAKE_G_PER_MS,
+  SHAKE_G_PER_MPS,
   STANDING_SHAKE_G,
   steepness,
 } from './pose';
-import type { Lift, Act } from './script';
+import type { Act, Lift, Walk } from './script';
 import { skiing } from './skiing';
 
-const WALK = { speedMs: 1.1, strideHz: 0.9, heaveMs: 0.25, shakeG: 0.1 };
+const WALK = { speedMs: 1.1, strideHz: 0.9, heaveMps: 0.25, shakeG: 0.1 };
 /** How far the thigh swings in a stride. */
 const STRIDE = { pitch: 20 * RAD_PER_DEG, yaw: 5 * RAD_PER_DEG, roll: 3 * RAD_PER_DEG };
-const LIFT = { speedMs: 4, rampS: 4, swayHz: 0.25, sway: 2 * RAD_PER_DEG, shakeG: 0.02 };
+const LIFT = { speedMs: 4, swayHz: 0.25, sway: 2 * RAD_PER_DEG, shakeG: 0.02 };
+/** A fast lift takes longer than the turn at its station to reach its speed. */
+const LIFT_GAIN_MPS2 = 1;
+const TURN_ROUND_S = 4;
+const REST = { settleS: 8, swayHz: 0.2, sway: 1 * RAD_PER_DEG, shakeG: 0.008 };
 
-function walking(s: number, pose: Pose): void {
-  const stride = 2 * Math.PI * WALK.strideHz * s;
-  const swing = Math.sin(stride);
-  pose.speedMs = WALK.speedMs;
-  pose.climbMs = WALK.heaveMs * Math.sin(2 * stride);
-  pose.yaw += STRIDE.yaw * swing;
-  pose.pitch = STRIDE.pitch * swing;
-  pose.roll = STRIDE.roll * swing;
-  pose.shakeG = WALK.shakeG;
-}
+/** From 0 to 1 over the first `rampS` of an act, and back over the last. */
+const underWay = (s: number, seconds: number, rampS: number) =>
+  ease(s / rampS) - ease((s - seconds + rampS) / rampS);
 
-/** Turns round to face uphill, rides, and turns downhill again at the top. */
-function riding({ seconds, riseM, speedMs = LIFT.speedMs, seated = true, halts = [] }: Lift): Move {
-  const movingS = halts.reduce((left, halt) => left - halt.seconds, seconds - LIFT.rampS);
-  const since = (s: number, atS: number) => ease((s - atS) / LIFT.rampS);
+/** A climb turns round to face uphill, and downhill again at the top. */
+function walking({ seconds, speedMs = WALK.speedMs, riseM = 0 }: Walk): Move {
+  // A faster walker takes both longer and quicker steps.
+  const vigour = Math.sqrt(speedMs / WALK.speedMs);
   return {
     seconds,
     shape(s, pose) {
-      const boarded = since(s, 0);
-      const left = since(s, seconds - LIFT.rampS);
-      let pace = boarded - left;
+      const stride = 2 * Math.PI * WALK.strideHz * vigour * s;
+      const swing = Math.sin(stride);
+      if (riseM > 0) pose.yaw = pose.course += Math.PI * underWay(s, seconds, TURN_ROUND_S);
+      pose.speedMs = speedMs;
+      pose.climbMps = riseM / seconds + WALK.heaveMps * vigour * Math.sin(2 * stride);
+      pose.yaw += STRIDE.yaw * swing;
+      pose.pitch = STRIDE.pitch * vigour * swing;
+      pose.roll = STRIDE.roll * swing;
+      pose.shakeG = WALK.shakeG;
+    },
+  };
+}
+
+/** A lift that climbs turns round to face uphill, and downhill again at the top. */
+function riding({ seconds, riseM, speedMs = LIFT.speedMs, seated = true, halts = [] }: Lift): Move {
+  const rampS = Math.max(TURN_ROUND_S, speedMs / LIFT_GAIN_MPS2);
+  const movingS = halts.reduce((left, halt) => left - halt.seconds, seconds - rampS);
+  const since = (s: number, atS: number) => ease((s - atS) / rampS);
+  return {
+    seconds,
+    shape(s, pose) {
+      let pace = underWay(s, seconds, rampS);
       for (const halt of halts) pace -= since(s, halt.atS) - since(s, halt.atS + halt.seconds);
       pose.speedMs = speedMs * pace;
-      pose.climbMs = (riseM / movingS) * pace;
-      pose.yaw = pose.course += Math.PI * (boarded - left);
-      pose.pitch = seated ? SEATED_PITCH * (1 - left) : 0;
+      pose.climbMps = (riseM / movingS) * pace;
+      if (riseM > 0) pose.yaw = pose.course += Math.PI * underWay(s, seconds, TURN_ROUND_S);
+      pose.pitch = seated ? SEATED_PITCH * ease((seconds - s) / TURN_ROUND_S) : 0;
       pose.roll = LIFT.sway * Math.sin(2 * Math.PI * LIFT.swayHz * s);
       pose.shakeG = RESTING_SHAKE_G + LIFT.shakeG * pace;
+    },
+  };
+}
+
+function resting(seconds: number, from: Pose, noise: Noise): Move {
+  return {
+    seconds,
+    shape(s, pose) {
+      const settled = ease(s / REST.settleS);
+      pose.pitch = from.pitch + (SEATED_PITCH - from.pitch) * settled;
+      pose.roll = REST.sway * settled * noise.smooth(CHANNEL.sway, s * REST.swayHz);
+      pose.shakeG = REST.shakeG;
     },
   };
 }
@@ -62,8 +91,8 @@ export function moveOf(act: Act, from: Pose, noise: Noise): Move {
       return skiing(act, noise);
     case 'straight': {
       const { seconds, speedMs } = act;
-      const climbMs = -speedMs * steepness(act, speedMs * seconds);
-      return holding(seconds, { speedMs, climbMs, shakeG: SHAKE_G_PER_MS * speedMs });
+      const climbMps = -speedMs * steepness(act, speedMs * seconds);
+      return holding(seconds, { speedMs, climbMps, shakeG: SHAKE_G_PER_MPS * speedMs });
     }
     case 'stand':
       return holding(act.seconds, { shakeG: STANDING_SHAKE_G });
@@ -74,7 +103,11 @@ export function moveOf(act: Act, from: Pose, noise: Noise): Move {
         shakeG: RESTING_SHAKE_G,
       });
     case 'walk':
-      return { seconds: act.seconds, shape: walking };
+      return walking(act);
+    case 'rest':
+      return resting(act.seconds, from, noise);
+    case 'drive':
+      return driving(act, noise);
     case 'lift':
       return riding(act);
     case 'sit':

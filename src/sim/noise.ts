@@ -55,4 +55,6 @@ export const CHANNEL = {
   cadence: 17,
   edge: 18,
   sway: 19,
+  road: 20,
+  traffic: 21,
 } as const;

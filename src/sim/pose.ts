@@ -12,7 +12,7 @@ export interface Angles {
 export interface Pose extends Angles {
   /** Over the ground. */
   speedMs: number;
-  climbMs: number;
+  climbMps: number;
   /** The direction of travel, which differs from yaw in a skid. */
   course: number;
   /** The spread of the vibration on each axis. */
@@ -27,11 +27,11 @@ export interface Move {
 }
 
 export function restingPose(course: number): Pose {
-  return { speedMs: 0, climbMs: 0, course, yaw: course, pitch: 0, roll: 0, shakeG: 0 };
+  return { speedMs: 0, climbMps: 0, course, yaw: course, pitch: 0, roll: 0, shakeG: 0 };
 }
 
 /** Snow shakes a pocket by about 0.4 g at a carver's speed. */
-export const SHAKE_G_PER_MS = 0.04;
+export const SHAKE_G_PER_MPS = 0.04;
 export const STANDING_SHAKE_G = 0.04;
 export const RESTING_SHAKE_G = 0.003;
 export const SEATED_PITCH = -65 * RAD_PER_DEG;

@@ -1,5 +1,5 @@
 import type { Sample } from '~/model/sample';
-import type { Script, Act } from './script';
+import type { Act, Pause, Script } from './script';
 import { simulate } from './simulate';
 import { TECHNIQUES } from './skiing';
 
@@ -7,6 +7,7 @@ export const SCENARIO_NAMES = [
   'beginner',
   'carver',
   'liftDay',
+  'wholeDay',
   'indoorLaps',
   'steadySpeed',
   'eightTurns',
@@ -16,6 +17,7 @@ export const SCENARIO_NAMES = [
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
 const stand = (seconds: number): Act => ({ kind: 'stand', seconds });
+const walk = (seconds: number): Act => ({ kind: 'walk', seconds });
 
 /** Near sea level, where 80 m are 9.6 hPa. */
 const HALL = { origin: { lat: 51.2, lon: 6.6, altM: 50 }, rates: { fix: 0 } };
@@ -33,13 +35,70 @@ const HALL_LIFT: Act = {
   seated: false,
 };
 
-const chairlift = (riseM: number, halts: { atS: number; seconds: number }[] = []): Act[] => [
+const chairlift = (riseM: number, halts: Pause[] = []): Act[] => [
   stand(8),
-  { kind: 'walk', seconds: 12 },
+  walk(12),
   stand(15),
   { kind: 'sit', seconds: 1 },
   { kind: 'lift', seconds: 240, riseM, halts },
   stand(12),
+];
+
+const gondola = (riseM: number): Act[] => [
+  walk(30),
+  stand(15),
+  { kind: 'lift', seconds: 180, riseM, speedMs: 6, seated: false },
+  stand(5),
+];
+const NURSERY_LAP: Act[] = [
+  stand(8),
+  { kind: 'lift', seconds: 65, riseM: 6, speedMs: 0.8, seated: false },
+  stand(8),
+  { kind: 'ski', ...TECHNIQUES.snowplough, speedMs: 2.5, turnS: 4, turns: 6, dropM: 6 },
+];
+const CAT_TRACK_DESCENT: Act[] = [
+  { kind: 'ski', ...TECHNIQUES.skidded, turns: 20, faults: ['weakLeft'] },
+  { kind: 'straight', seconds: 45, speedMs: 5, slopeDeg: 2 },
+  stand(30),
+  { kind: 'ski', ...TECHNIQUES.skidded, turns: 20, faults: ['weakLeft'] },
+];
+/** Longer than auto-stop takes. */
+const BREAK_S = 11 * 60;
+
+/** Four descents, a lunch that ends the run, two more descents, and the way home. */
+export const WHOLE_DAY: Act[] = [
+  walk(60),
+  ...NURSERY_LAP,
+  ...NURSERY_LAP,
+  stand(5),
+  ...gondola(450),
+  { kind: 'ski', ...TECHNIQUES.skidded, turns: 40, faults: ['lateEdging', 'zShaped'] },
+  ...chairlift(190),
+  ...CAT_TRACK_DESCENT,
+  stand(10),
+  walk(45),
+  { kind: 'rest', seconds: BREAK_S },
+  walk(45),
+  ...chairlift(200),
+  { kind: 'ski', turns: 36 },
+  ...chairlift(220, [{ atS: 100, seconds: 25 }]),
+  { kind: 'ski', turns: 36, leanDeg: 42, speedMs: 12 },
+  stand(10),
+  ...gondola(-300),
+  walk(60),
+  stand(BREAK_S),
+  {
+    kind: 'drive',
+    seconds: 35 * 60,
+    speedMs: 15,
+    riseM: -900,
+    bends: 'mountain',
+    halts: [
+      { atS: 420, seconds: 25 },
+      { atS: 1100, seconds: 40 },
+    ],
+  },
+  stand(10),
 ];
 
 const SCRIPTS: Record<ScenarioName, Script> = {
@@ -81,6 +140,7 @@ const SCRIPTS: Record<ScenarioName, Script> = {
       stand(10),
     ],
   },
+  wholeDay: { origin: { lat: 46.96, lon: 11.01, altM: 1700 }, acts: WHOLE_DAY },
   indoorLaps: {
     ...HALL,
     acts: [...HALL_DESCENT, HALL_LIFT, ...HALL_DESCENT, HALL_LIFT, ...HALL_DESCENT],

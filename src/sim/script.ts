@@ -35,19 +35,49 @@ export type Ski = Partial<Technique> &
     { turns: number } | { seconds: number }
   );
 
+/** A pause, timed from the start of the act or script that has it. */
+export interface Pause {
+  atS: number;
+  seconds: number;
+}
+
+/** Any ride on a cable or a belt: a chair, a gondola, a carpet or a funicular. */
 export interface Lift {
   kind: 'lift';
   /** The whole ride, halts included. */
   seconds: number;
+  /** Negative on the way down. */
   riseM: number;
   speedMs?: number;
-  /** False for a drag lift or a gondola. */
+  /** False for a drag lift, a carpet or a gondola. */
   seated?: boolean;
-  halts?: readonly { atS: number; seconds: number }[];
+  halts?: readonly Pause[];
+}
+
+/** A car or a bus, from rest to rest, with the skier seated. */
+export interface Drive {
+  kind: 'drive';
+  /** The whole ride, halts included. It must be finite. */
+  seconds: number;
+  /** On the open road. Bends and traffic slow it. */
+  speedMs: number;
+  riseM?: number;
+  /** By default `straight`: a main road's long, slight bends. */
+  bends?: 'straight' | 'town' | 'mountain';
+  halts?: readonly Pause[];
+  /** Scales the road's vibration. */
+  rough?: number;
+}
+
+export interface Walk {
+  kind: 'walk';
+  seconds: number;
+  speedMs?: number;
+  riseM?: number;
 }
 
 /** Ends on the ground and at rest. Follow it with `lie` to stay down. */
-export interface Fall {
+export interface Wipeout {
   kind: 'fall';
   peakG?: number;
   tumbleS?: number;
@@ -59,9 +89,13 @@ export interface Fall {
 export type Act =
   | Ski
   | Lift
-  | Fall
+  | Drive
+  | Walk
+  | Wipeout
   | ({ kind: 'straight'; seconds: number; speedMs: number } & Gradient)
-  | { kind: 'stand' | 'walk' | 'lie'; seconds: number }
+  | { kind: 'stand' | 'lie'; seconds: number }
+  /** Sits down gently, and stays nearly still. */
+  | { kind: 'rest'; seconds: number }
   /** Drops onto a seat with a bump, and stays. */
   | { kind: 'sit'; seconds: number; peakG?: number }
   | { kind: 'jump'; airS?: number; peakG?: number };
@@ -91,8 +125,8 @@ export interface Script {
   shift?: { atS: number; to: Orientation };
   /** In Hz; 0 leaves a stream out. */
   rates?: { accel?: number; gyro?: number; baro?: number; fix?: number };
-  /** With `speed` or `altitude` false, the fixes leave that out. */
-  gps?: { noiseM?: number; speed?: boolean; altitude?: boolean };
+  /** With `speed` or `altitude` false, the fixes leave that out. In an outage there are none. */
+  gps?: { noiseM?: number; speed?: boolean; altitude?: boolean; outages?: readonly Pause[] };
   /** Scales the body's shaking and the sensors' noise; 0 gives ideal readings. */
   noise?: number;
 }

@@ -1,4 +1,4 @@
-import { deviation, max, mean } from 'd3-array';
+import { deviation, max, maxIndex, mean } from 'd3-array';
 import * as fc from 'fast-check';
 
 import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
@@ -63,6 +63,18 @@ describe('one motion behind every sensor', () => {
     ['restless turns', [{ ...ski, faults: ['unsteadyEdge', 'noisyBody', 'runaway'] }]],
     ['moguls and a jump', [{ ...ski, moguls: true }, { kind: 'jump' }, stand(2)]],
     ['a tumble', [ski, { kind: 'fall', tumbleS: 1.5 }, { kind: 'lie', seconds: 1 }, stand(1)]],
+    ['a drive through a town', [{ kind: 'drive', seconds: 24, speedMs: 9, bends: 'town' }]],
+    [
+      'a drive up a pass',
+      [{ kind: 'drive', seconds: 24, speedMs: 9, bends: 'mountain', riseM: 9 }],
+    ],
+    [
+      'a climb on foot to a bench',
+      [
+        { kind: 'walk', seconds: 9, speedMs: 0.7, riseM: 2 },
+        { kind: 'rest', seconds: 3 },
+      ],
+    ],
     [
       'a walk to a lift',
       [
@@ -157,6 +169,64 @@ describe('magnitudes', () => {
   });
 });
 
+describe('getting about', () => {
+  const fixesOf = act =>
+    run({ acts: [stand(1), act, stand(2)], rates: { accel: 0, gyro: 0, baro: 0 }, noise: 0 });
+  const speeds = fixes => fixes.map(fix => fix[5]);
+  const pass = { kind: 'drive', seconds: 200, speedMs: 15, bends: 'mountain' };
+
+  test.each([
+    ['a gondola down', { kind: 'lift', seconds: 120, riseM: -250, speedMs: 6 }],
+    ['a level lift', { kind: 'lift', seconds: 60, riseM: 0, speedMs: 3 }],
+    ['a carpet', { kind: 'lift', seconds: 60, riseM: 6, speedMs: 0.8, seated: false }],
+    ['a funicular', { kind: 'lift', seconds: 150, riseM: 600, speedMs: 10, seated: false }],
+    ['a climb on foot', { kind: 'walk', seconds: 60, riseM: 8, speedMs: 0.6 }],
+  ])('%s keeps its speed, makes its height, and throws nobody about', (_, act) => {
+    const fixes = fixesOf(act);
+    expect(fixes.at(-1)[4] - fixes[0][4]).toBeCloseTo(act.riseM, 0);
+    expect(max(speeds(fixes))).toBeCloseTo(act.speedMs, 2);
+    expect(peakG(run({ acts: [stand(1), act], noise: 0 }))).toBeLessThan(1.3);
+  });
+
+  test('a drive goes from rest to rest, halts, varies its speed and makes its height', () => {
+    const fixes = fixesOf({ ...pass, riseM: -120, halts: [{ atS: 100, seconds: 10 }] });
+    const speed = speeds(fixes);
+    expect(fixes.at(-1)[4] - fixes[0][4]).toBeCloseTo(-120, 0);
+    expect([speed[1], ...speed.slice(101, 112), speed[201]]).toEqual(Array(13).fill(0));
+    expect(max(speed)).toBeGreaterThan(12);
+    expect(max(speed)).toBeLessThanOrEqual(15);
+    expect(deviation(speed.slice(20, 80))).toBeGreaterThan(1);
+  });
+
+  test('a bend pushes a passenger outward, where a skier leans in', () => {
+    // The phone lies flat on the lap, so its y axis stays across the road.
+    const samples = run({ acts: [pass], phone: FLAT, rates: { accel: 50 }, noise: 0 });
+    const [accel, gyro] = [only('accel', samples), only('gyro', samples)];
+    const [leftG, i] = [max(accel, sample => sample[3]), maxIndex(accel, sample => sample[3])];
+    const yawRadS = dot(gyro[i].slice(2), accel[i].slice(2));
+    const speedMs = only('fix', samples)[Math.round(i / 50)][5];
+    const sideG = (speedMs * yawRadS) / GRAVITY_MS2;
+    expect(sideG).toBeGreaterThan(0.15);
+    expect(leftG / sideG).toBeGreaterThan(1);
+    expect(leftG / sideG).toBeLessThan(1.2);
+  });
+
+  test('a road shakes the phone by a few hundredths of a g, and a rough one by more', () => {
+    const spread = rough => {
+      const acts = [{ kind: 'drive', seconds: 90, speedMs: 20, rough }];
+      return deviation(only('accel', run({ acts })).slice(2000, 7000), size);
+    };
+    expect(Math.abs(spread(1) - 0.045)).toBeLessThan(0.015);
+    expect(spread(2) / spread(1)).toBeCloseTo(2, 1);
+  });
+
+  test('a rest is too still to count as motion, from its first moment', () => {
+    const samples = run({ acts: [stand(1), { kind: 'rest', seconds: 120 }] });
+    expect(max(only('gyro', samples), size)).toBeLessThan(0.3);
+    expect(max(only('accel', samples), sample => Math.abs(size(sample) - 1))).toBeLessThan(0.17);
+  });
+});
+
 describe('the stream', () => {
   const acts = [{ kind: 'ski', seconds: 10, faults: ['unevenCadence'] }];
 
@@ -177,6 +247,12 @@ describe('the stream', () => {
     expect(samples).toHaveLength(312);
   });
 
+  test('has no fixes in an outage, and all else', () => {
+    const samples = run({ acts, gps: { outages: [{ atS: 2, seconds: 6 }] } });
+    expect(only('fix', samples).map(fix => fix[1])).toEqual([0, 1000, 8000, 9000, 10000]);
+    expect(only('baro', samples)).toHaveLength(11);
+  });
+
   test.each(SCENARIO_NAMES)('%s is finite and in time order', name => {
     let lastT = 5000;
     for (const [, t, ...values] of SCENARIOS[name](5000)) {
@@ -186,7 +262,7 @@ describe('the stream', () => {
       lastT = t;
       if (t > 1e6) break;
     }
-    expect(lastT > 1e6).toBe(name === 'steadySpeed');
+    expect(lastT > 1e6).toBe(name === 'steadySpeed' || name === 'wholeDay');
   });
 
   test('the indoor descent is a rise of 9.6 hPa', () => {

@@ -31,7 +31,8 @@ function* samplesOf(script: Script): Generator<Sample> {
     for (let i = 1; i < streams.length; i++) if (streams[i]!.dueMs < due.dueMs) due = streams[i]!;
     const s = due.dueMs / SECOND_MS;
     if (!body.advance(s)) return;
-    yield due.read(startT + due.dueMs, s, due.index);
+    const sample = due.read(startT + due.dueMs, s, due.index);
+    if (sample) yield sample;
     due.dueMs = Math.round((++due.index * SECOND_MS) / due.hz);
   }
 }

@@ -1,6 +1,6 @@
 import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
 import { CHANNEL, type Noise } from './noise';
-import { type Move, SHAKE_G_PER_MS, steepness } from './pose';
+import { type Move, SHAKE_G_PER_MPS, steepness } from './pose';
 import type { Mistake, Ski, Technique } from './script';
 
 /** Leans and turn times are those measured on real legs. */
@@ -15,7 +15,7 @@ const MEAN_EDGING = 0.74;
 const MAX_SWING = 150 * RAD_PER_DEG;
 /** Speed ebbs and flows by this share within a turn. */
 const SURGE = 0.04;
-const MOGUL = { hz: 1.3, heaveMs: 0.8, pitch: 8 * RAD_PER_DEG, shake: 1.5 };
+const MOGUL = { hz: 1.3, heaveMps: 0.8, pitch: 8 * RAD_PER_DEG, shake: 1.5 };
 
 const WEAK_LEAN = 0.55;
 /** Raising the phase to this power moves the greatest lean to the last quarter. */
@@ -27,7 +27,7 @@ const UNFINISHED_SWING = 0.35;
 /** The straight after each turn, as a share of the turn's time. */
 const TRAVERSE_SHARE = 0.9;
 const UNEVEN_SHARE = 0.45;
-const RUNAWAY = { gainMs2: 0.35, topMs: 33 };
+const RUNAWAY = { gainMps2: 0.35, topMps: 33 };
 const NOISY = { shake: 2, hz: 7, pitch: 10 * RAD_PER_DEG };
 
 /** How much of a round turn is done at phase `u`. */
@@ -69,7 +69,7 @@ export function skiing(ski: Ski, noise: Noise): Move {
   const swing = Math.min(MAX_SWING, balancedSwing) * finish;
   const skid = skidDeg * RAD_PER_DEG * finish;
   const descent = steepness(ski, speedMs * seconds);
-  const shake = SHAKE_G_PER_MS * (noisy ? NOISY.shake : 1) * (ski.moguls ? MOGUL.shake : 1);
+  const shake = SHAKE_G_PER_MPS * (noisy ? NOISY.shake : 1) * (ski.moguls ? MOGUL.shake : 1);
 
   let turn = 0;
   return {
@@ -93,13 +93,13 @@ export function skiing(ski: Ski, noise: Noise): Move {
       if (unsteady) pose.roll *= 1 + UNSTEADY.share * noise.smooth(CHANNEL.edge, s * UNSTEADY.hz);
       if (noisy) pose.pitch = NOISY.pitch * noise.smooth(CHANNEL.sway, s * NOISY.hz);
 
-      const held = runaway ? Math.min(RUNAWAY.topMs, speedMs + RUNAWAY.gainMs2 * s) : speedMs;
+      const held = runaway ? Math.min(RUNAWAY.topMps, speedMs + RUNAWAY.gainMps2 * s) : speedMs;
       pose.speedMs = held * (1 + SURGE * Math.sin(2 * Math.PI * u));
-      pose.climbMs = -descent * pose.speedMs;
+      pose.climbMps = -descent * pose.speedMs;
       pose.shakeG = shake * held;
       if (ski.moguls) {
         const bump = Math.sin(2 * Math.PI * MOGUL.hz * s);
-        pose.climbMs += MOGUL.heaveMs * bump;
+        pose.climbMps += MOGUL.heaveMps * bump;
         pose.pitch -= MOGUL.pitch * bump;
       }
     },
