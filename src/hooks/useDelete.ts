@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { archive, deleteAllData } from '~/services';
 import { showNotice } from '~/store/notice';
-import { runsChanged } from '~/store/runs';
+import { runsChanged, useRunsStore } from '~/store/runs';
 
 import { useChoice } from './useChoice';
 
@@ -27,6 +27,9 @@ export function useDelete() {
         t('delete.confirm', { count: ids.length }),
         async () => {
           for (const id of ids) await archive.remove(id);
+          if (ids.some(id => id === useRunsStore.getState().lastRecordedId)) {
+            useRunsStore.setState({ lastRecordedId: null });
+          }
           onDeleted?.();
           runsChanged();
         },

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { tapFeedback } from '~/lib/device/haptics';
 import { requestPermission } from '~/lib/device/permissions';
-import type { RunPlan } from '~/lib/recorder/types';
+import type { RunPlan } from '~/lib/recorder/events';
 import { MIN_RUN_S } from '~/model/run';
-import { recorder } from '~/services';
+import { alerts, recorder } from '~/services';
+import { useLiveStore } from '~/store/live';
 import { showNotice } from '~/store/notice';
 import { useRunsStore } from '~/store/runs';
 
@@ -51,13 +52,14 @@ export function useRecording() {
     });
 
   const stop = async () => {
-    const { plan, status } = recorder.state;
+    const { plan, status } = useLiveStore.getState();
     tapFeedback();
     const closed = await recorder.stop();
     backTo(plan?.sessionId ?? null);
-    if (status !== 'recording') return;
+    if (status === 'watching') return;
     const runId = useRunsStore.getState().lastRecordedId;
     if (runId) return router.navigate('Summary', { runId });
+    if (status !== 'recording') return;
     const count = closed.reduce((turns, { run }) => turns + run.turnCount, 0);
     const text = plan?.facility
       ? t('live.noLap')
@@ -65,5 +67,5 @@ export function useRecording() {
     showNotice({ tone: 'info', text });
   };
 
-  return { start, watch, stop, testAlert: () => arm(() => recorder.testAlert()) };
+  return { start, watch, stop, testAlert: () => arm(() => alerts.test()) };
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 interface RunsState {
   /** Goes up whenever stored runs or sessions change, so that screens read them again. */
   revision: number;
-  /** The newest run that the current or last recording has finished. */
+  /** The newest run that was kept since Start was last pressed. */
   lastRecordedId: string | null;
 }
 

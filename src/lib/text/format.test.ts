@@ -17,8 +17,11 @@ test('units follow the setting and digits the language', () => {
 });
 
 test.each([null, NaN, Infinity])('%s reads as unknown', value => {
-  const { number, speed, speedFigure, height, radius, signed } = createFormat('fr', 'metric');
-  for (const show of [number, speed, speedFigure, height, radius, signed])
+  const { number, speed, speedFigure, height, drop, distance, radius, signed } = createFormat(
+    'fr',
+    'metric',
+  );
+  for (const show of [number, speed, speedFigure, height, drop, distance, radius, signed])
     expect(show(value)).toBe('—');
 });
 

@@ -12,8 +12,11 @@ const SYSTEMS = {
 const NO_BREAK = '\u00a0';
 
 type Maybe = number | null;
-const known = (value: Maybe): value is number => Number.isFinite(value);
+const isKnown = (value: Maybe): value is number => Number.isFinite(value);
 const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** Facts in one line, without those that are `false`. */
+export const dotted = (facts: (string | false)[]) => facts.filter(Boolean).join(' · ');
 
 /** Numbers, units and dates as the screen shows them. An unknown value reads "—". */
 export function createFormat(language: Language, units: Units) {
@@ -34,23 +37,24 @@ export function createFormat(language: Language, units: Units) {
   const shortDate = dates({ day: 'numeric', month: 'short' });
 
   const number = (value: Maybe, digits: 0 | 1 = 0) =>
-    known(value) ? numbers[digits]!.format(value) : UNKNOWN;
+    isKnown(value) ? numbers[digits]!.format(value) : UNKNOWN;
   const measure = (value: Maybe, perUnit: number, unit: string, digits: 0 | 1 = 0) =>
-    known(value) ? `${number(value / perUnit, digits)}${NO_BREAK}${unit}` : UNKNOWN;
-  const speedUnitMs = longM / 3600;
+    isKnown(value) ? `${number(value / perUnit, digits)}${NO_BREAK}${unit}` : UNKNOWN;
+  const speedUnitMps = longM / 3600;
 
   return {
     number,
     speedUnit,
-    inSpeedUnit: (ms: number) => ms / speedUnitMs,
-    speedFigure: (ms: Maybe) => number(known(ms) ? ms / speedUnitMs : null),
-    speed: (ms: Maybe) => measure(ms, speedUnitMs, speedUnit),
+    inSpeedUnit: (mps: number) => mps / speedUnitMps,
+    speedFigure: (mps: Maybe) => number(isKnown(mps) ? mps / speedUnitMps : null),
+    speed: (mps: Maybe) => measure(mps, speedUnitMps, speedUnit),
     height: (m: Maybe) => measure(m, shortM, shortUnit),
+    drop: (m: Maybe) => (isKnown(m) ? `↓${NO_BREAK}${measure(m, shortM, shortUnit)}` : UNKNOWN),
     radius: (m: Maybe) => measure(m, shortM, shortUnit, 1),
-    distance: (m: number) =>
-      m < longM ? measure(m, shortM, shortUnit) : measure(m, longM, longUnit, 1),
+    distance: (m: Maybe) =>
+      isKnown(m) && m < longM ? measure(m, shortM, shortUnit) : measure(m, longM, longUnit, 1),
     signed: (value: Maybe) =>
-      known(value) && value > 0 ? `+${number(value)}` : number(value).replace('-', '−'),
+      isKnown(value) && value > 0 ? `+${number(value)}` : number(value).replace('-', '−'),
     duration(seconds: number) {
       const s = Math.max(0, Math.floor(seconds));
       const [hours, minutes] = [Math.floor(s / 3600), Math.floor(s / 60) % 60];

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Text } from 'react-native';
 
-import { IDLE } from '~/lib/recorder/types';
+import { IDLE } from '~/lib/live/state';
 import { useLiveStore } from '~/store/live';
 import { renderView } from '~test/render';
 
@@ -58,7 +58,7 @@ test('the touch guard comes only where the screen must stay on, and comes back a
   show({ status: 'recording', feed: { survivesLock: true } });
   wait();
   expect(guard()).toBeNull();
-  show({ feed: { survivesLock: false } });
+  show({ status: 'waiting', feed: { survivesLock: false } });
   wait();
   fireEvent.press(guard());
   fireEvent(guard(), 'longPress');

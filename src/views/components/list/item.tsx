@@ -30,7 +30,7 @@ export function ListItem({ title, detail, lead, value, subvalue, trail, color, .
       {typeof lead === 'string' ? <Icon name={lead} color={color} /> : lead}
       <Column grow>
         <AppText color={color}>{title}</AppText>
-        {detail && (
+        {Boolean(detail) && (
           <AppText size="small" color="muted">
             {detail}
           </AppText>

@@ -3,7 +3,8 @@ import type { PressableProps } from 'react-native';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
-import type { Run } from '~/model/run';
+import { dotted } from '~/lib/text/format';
+import { known, type Run } from '~/model/run';
 
 import { Badge } from '../badge';
 import { ListItem } from '../list/item';
@@ -18,21 +19,31 @@ export function RunRow({ run, ...rest }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const router = useRouter();
-  const indoor = run.mode === 'indoor';
+  const { distanceM, verticalM, turnCount } = known(run);
   const counted = run.state === 'finished';
+  const skied = run.descentCount > 0;
   const details = [
-    counted ? t('run.turns', { count: run.turnCount }) : t('run.uncounted'),
+    !counted && t('run.uncounted'),
+    counted && !skied && t('descent.none'),
+    run.descentCount > 1 && t('descent.count', { count: run.descentCount }),
+    turnCount !== null &&
+      (turnCount > 0 || (counted && skied)) &&
+      t('run.turns', { count: turnCount }),
     run.fallCount > 0 && t('run.falls', { count: run.fallCount }),
   ];
+  const [value = format.number(null), subvalue] = [
+    distanceM !== null && format.distance(distanceM),
+    verticalM !== null && format.drop(verticalM),
+  ].filter(figure => figure !== false);
 
   return (
     <ListItem
       testID="run-row"
       lead={<Badge value={format.number(run.score)} />}
       title={`${format.clock(run.startedAt, run.utcOffsetMin)} · ${t(`mode.${run.mode}`)}`}
-      detail={details.filter(Boolean).join(' · ')}
-      value={indoor ? `↓ ${format.height(run.verticalM)}` : format.distance(run.distanceM)}
-      subvalue={indoor ? undefined : `↓ ${format.height(run.verticalM)}`}
+      detail={dotted(details)}
+      value={value}
+      subvalue={subvalue}
       onPress={() => router.push('Summary', { runId: run.id })}
       {...rest}
     />

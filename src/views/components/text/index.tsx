@@ -43,6 +43,8 @@ export function AppText({
       maxFontSizeMultiplier={phoneScale ? 1 : maxScale}
       style={[
         { color: colors[color], fontFamily: FONTS[weight], fontSize, flexShrink: 1 },
+        // Digits have no descenders, so the room kept for those can go to other figures.
+        size === 'hero' && { lineHeight: fontSize },
         centered && { textAlign: 'center' },
         tabular && { fontVariant: ['tabular-nums'] },
         style,

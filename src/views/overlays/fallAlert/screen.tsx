@@ -4,7 +4,7 @@ import { AccessibilityInfo, BackHandler, Keyboard, ScrollView, StyleSheet } from
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '~/hooks/useTheme';
-import { callEmergency, recorder } from '~/services';
+import { alerts, callEmergency } from '~/services';
 import { useLiveStore } from '~/store/live';
 import { SIZES, SPACE } from '~/util/theme';
 import { Button } from '~/views/components/button';
@@ -54,7 +54,7 @@ export function AlertScreen() {
         kind="ok"
         icon="checkmark-circle"
         label={t(called ? 'common.close' : 'alert.ok')}
-        onPress={() => (called ? recorder.dismissAlert() : recorder.answerAlert('ok'))}
+        onPress={() => (called ? alerts.dismiss() : alerts.answer('ok'))}
       />
       <ScrollView tabIndex={0} contentContainerStyle={styles.middle}>
         <AppText role="heading" size="figure" maxScale={1} weight="heavy" color="onBrand" centered>

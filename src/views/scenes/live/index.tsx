@@ -6,14 +6,16 @@ import { HoldButton } from '~/views/components/button/holdButton';
 import { Page } from '~/views/components/page';
 import { Line } from '~/views/components/stack';
 
+import { FiguresCard } from './figuresCard';
 import { LapCard } from './lapCard';
 import { MuteButton } from './muteButton';
 import { NotRecording } from './notRecording';
+import { NowBand } from './nowBand';
 import { SensorBanners } from './sensorBanners';
 import { SpeedCard } from './speedCard';
 import { StatusLine } from './statusLine';
-import { TechniqueCard } from './techniqueCard';
 import { TipCard } from './tipCard';
+import { Waiting } from './waiting';
 
 export function LiveScene() {
   const { t } = useTranslation();
@@ -28,7 +30,7 @@ export function LiveScene() {
       {recording && <MuteButton />}
       <HoldButton
         icon="stop"
-        label={t(recording ? 'live.stop' : 'live.switchOff')}
+        label={t(status === 'watching' ? 'live.switchOff' : 'live.stop')}
         onHeld={stop}
         style={{ flex: 1 }}
       />
@@ -38,15 +40,18 @@ export function LiveScene() {
   return (
     <Page footer={status !== 'idle' && controls}>
       {status !== 'idle' && <StatusLine />}
+      {(recording || status === 'waiting') && <NowBand />}
       <SensorBanners />
       {recording ? (
         <>
           {facility ? <LapCard facility={facility} /> : located && <SpeedCard />}
-          <TechniqueCard />
+          <FiguresCard />
           <TipCard />
           {/* With no speed to show, the figures that do work come first. */}
           {!facility && !located && <SpeedCard />}
         </>
+      ) : status === 'waiting' ? (
+        <Waiting />
       ) : (
         <NotRecording />
       )}

@@ -4,11 +4,9 @@ import { useFormat } from '~/hooks/useFormat';
 import { facilityName } from '~/lib/text/place';
 import type { Facility } from '~/model/facility';
 import { useLiveStore } from '~/store/live';
-import { FigureRow } from '~/views/components/figure';
 import { AppText } from '~/views/components/text';
 
 import { Hero, HeroCard } from './hero';
-import { LiveFigure } from './liveFigure';
 
 export function LapCard({ facility }: { facility: Facility }) {
   const { t } = useTranslation();
@@ -21,13 +19,6 @@ export function LapCard({ facility }: { facility: Facility }) {
         {facilityName(facility, t, format)}
       </AppText>
       <Hero label={t('live.runs')} value={format.number(runCount)} />
-      <FigureRow>
-        <LiveFigure
-          large
-          label={t('run.vertical')}
-          read={state => format.height(state.verticalM)}
-        />
-      </FigureRow>
     </HeroCard>
   );
 }

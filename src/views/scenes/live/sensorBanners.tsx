@@ -22,7 +22,7 @@ export function SensorBanners() {
       {!indoor && feed.location !== 'precise' && (
         <Banner
           icon="location-outline"
-          text={t(`live.location.${status === 'watching' ? status : feed.location}`)}
+          text={t(`live.location.${status === 'recording' ? feed.location : 'watching'}`)}
           action={fix}
         />
       )}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
-import type { LiveState } from '~/lib/recorder/types';
+import type { LiveState } from '~/lib/live/state';
+import { known } from '~/model/run';
 import { useLiveStore } from '~/store/live';
 import { Figure, FigureRow } from '~/views/components/figure';
 
@@ -11,9 +12,9 @@ import { Sparkline } from './sparkline';
 /** A max stays marked as new for this many seconds. */
 const NEW_MAX_S = 5;
 
-const hasSpeed = (state: LiveState) => state.speedMs !== null || state.maxSpeedMs > 0;
-
-function isNewMax({ maxSpeedMs, recentSpeeds }: LiveState): boolean {
+function isNewMax({ totals: { maxSpeedMs }, recentSpeeds, doing }: LiveState): boolean {
+  // A lift or a bus may be faster than any skiing.
+  if (doing !== 'descent') return false;
   const setAt = recentSpeeds.findIndex(speed => speed !== null && speed >= maxSpeedMs);
   return maxSpeedMs > 0 && setAt >= recentSpeeds.length - NEW_MAX_S && setAt >= 0;
 }
@@ -43,9 +44,7 @@ function CurrentSpeed() {
 function MaxSpeed() {
   const { t } = useTranslation();
   const format = useFormat();
-  const value = useLiveStore(state =>
-    format.speedFigure(hasSpeed(state) ? state.maxSpeedMs : null),
-  );
+  const value = useLiveStore(state => format.speedFigure(known(state.totals).maxSpeedMs));
   const isNew = useLiveStore(isNewMax);
 
   return (
@@ -62,9 +61,7 @@ function MaxSpeed() {
 function AverageSpeed() {
   const { t } = useTranslation();
   const format = useFormat();
-  const value = useLiveStore(state =>
-    format.speedFigure(hasSpeed(state) ? state.avgSpeedMs : null),
-  );
+  const value = useLiveStore(state => format.speedFigure(known(state.totals).avgSpeedMs));
 
   return <Figure large label={t('live.average')} value={value} unit={format.speedUnit} />;
 }

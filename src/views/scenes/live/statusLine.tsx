@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { LiveState } from '~/lib/recorder/types';
+import type { LiveState } from '~/lib/live/state';
 import { useLiveStore } from '~/store/live';
 import type { ColorName } from '~/util/theme';
 import { Icon, type IconName } from '~/views/components/icon';
@@ -12,7 +12,6 @@ const GPS_LOOKS = {
   searching: ['navigate-outline', 'muted'],
   weak: ['navigate-outline', 'accent'],
   good: ['navigate', 'good'],
-  lift: ['trending-up', 'lift'],
   approximate: ['navigate-outline', 'accent'],
   off: ['close-circle-outline', 'accent'],
 } satisfies Record<string, [IconName, ColorName]>;

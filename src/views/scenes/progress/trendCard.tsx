@@ -17,7 +17,7 @@ interface Props {
   days: DayTotals[];
   firstDay: number;
   lastDay: number;
-  /** A day that gives `null` is left out. */
+  /** A day that gives `null` is a gap in the line. */
   read(day: DayTotals): number | null;
   yMax?: number;
 }
@@ -26,32 +26,32 @@ export function TrendCard({ title, unit, days, firstDay, lastDay, read, yMax }: 
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useTheme();
-  const values = days.flatMap(totals => {
-    const value = read(totals);
-    return value === null ? [] : [{ day: totals.day, value }];
-  });
+  const readings = days.map(read);
+  const values = readings.filter(value => value !== null);
 
   return (
     <Card title={title}>
       {values.length < LEAST_DAYS ? (
-        <AppText color="muted">{t('progress.hint')}</AppText>
+        <AppText color="muted">{t('progress.unmeasured')}</AppText>
       ) : (
         <Plot
           label={t('progress.chart', {
             title,
-            first: format.number(values[0]!.value),
-            last: format.number(values.at(-1)!.value),
+            first: format.number(values[0]!),
+            last: format.number(values.at(-1)!),
           })}
           xRange={[firstDay, lastDay]}
           xTicks={[0, 1, 2, 3].map(third =>
             Math.round(firstDay + ((lastDay - firstDay) * third) / 3),
           )}
           xLabel={format.shortDay}
-          yMax={yMax ?? max(values, ({ value }) => value)!}
+          yMax={yMax ?? max(values)!}
           yUnit={unit}
         >
           {({ x, y }) => {
-            const spots = values.map(({ day, value }) => [x(day), y(value)] as const);
+            const spots = readings.map((value, i) =>
+              value === null ? null : ([x(days[i]!.day), y(value)] as const),
+            );
             return (
               <>
                 <Stroke stroke={colors.accent} spots={spots} />

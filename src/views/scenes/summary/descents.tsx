@@ -1,33 +1,32 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '~/hooks/useFormat';
-import type { Descent } from '~/model/run';
-import { Badge } from '~/views/components/badge';
+import type { Descent, Run } from '~/model/run';
 import { ListItem } from '~/views/components/list/item';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 
-/** More would push the turn list out of reach, and slow the opening of a long day. */
+import { DescentRow } from './descentRow';
+
+/** More would push the chart out of reach, and slow the opening of a long day. */
 const FIRST_SHOWN = 8;
 
-export function Descents({ descents }: { descents: Descent[] }) {
+export function Descents({ run, descents }: { run: Run; descents: Descent[] }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const [shown, setShown] = useState(FIRST_SHOWN);
   if (!descents.length) return null;
 
+  const scoredAsWhole = run.score !== null && descents.every(({ score }) => score === null);
+  const whyNoScore = scoredAsWhole ? 'olderRun' : (run.noScoreReason ?? 'noTurns');
   return (
     <>
       <SectionTitle title={t('summary.descents')} />
       {descents.slice(0, shown).map((descent, i) => (
-        <ListItem
+        <DescentRow
           key={descent.startT}
-          testID="descent-row"
-          lead={<Badge value={format.number(i + 1)} />}
-          title={`${t('live.max')} ${format.speed(descent.maxSpeedMs)}`}
-          detail={`${t('live.average')} ${format.speed(descent.avgSpeedMs)}`}
-          value={format.distance(descent.distanceM)}
-          subvalue={`↓ ${format.height(descent.verticalM)}`}
+          run={run}
+          descent={descent}
+          number={i + 1}
+          noScoreText={t(`summary.noScore.${whyNoScore}`)}
         />
       ))}
       {descents.length > shown && (

@@ -7,10 +7,17 @@ import { Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
 import { FallMark } from './fallMark';
+import { PASSAGE_LOOKS, type Passage } from './passages';
 
 const KEY = { width: 28, height: 18 };
 
-export function Legend({ lifts, falls }: { lifts: boolean; falls: boolean }) {
+interface Props {
+  skied: boolean;
+  passages: Passage[];
+  falls: boolean;
+}
+
+export function Legend({ skied, passages, falls }: Props) {
   const { t } = useTranslation();
   const colors = useTheme();
   const rule = { x2: KEY.width, y1: KEY.height / 2, y2: KEY.height / 2 };
@@ -18,20 +25,24 @@ export function Legend({ lifts, falls }: { lifts: boolean; falls: boolean }) {
 
   return (
     <Line aria-hidden gap="m" style={{ flexWrap: 'wrap' }}>
-      <Key label={t('summary.slowToFast')}>
-        {colors.speedBands.map((color, i) => (
-          <Rule key={color} {...rule} x1={i * band} stroke={color} strokeWidth={5} />
-        ))}
-      </Key>
-      <Key label={t('live.average')}>
-        <Rule {...rule} stroke={colors.text} strokeDasharray="2 3" />
-      </Key>
-      {lifts && (
-        <Key label={t('summary.lift')}>
-          <Rule {...rule} stroke={colors.liftSoft} strokeWidth={KEY.height} />
-          <Rule {...rule} stroke={colors.lift} strokeWidth={2} strokeDasharray="5 4" />
-        </Key>
+      {skied && (
+        <>
+          <Key label={t('summary.slowToFast')}>
+            {colors.speedBands.map((color, i) => (
+              <Rule key={color} {...rule} x1={i * band} stroke={color} strokeWidth={5} />
+            ))}
+          </Key>
+          <Key label={t('live.average')}>
+            <Rule {...rule} stroke={colors.text} strokeDasharray="2 3" />
+          </Key>
+        </>
       )}
+      {passages.map(kind => (
+        <Key key={kind} label={t(`segment.${kind}`)}>
+          <Rule {...rule} stroke={colors[`${kind}Soft`]} strokeWidth={KEY.height} />
+          <Rule {...rule} {...PASSAGE_LOOKS[kind]} stroke={colors[kind]} strokeLinecap="round" />
+        </Key>
+      ))}
       {falls && (
         <Key label={t('summary.fall')}>
           <FallMark at={[KEY.width / 2, KEY.height / 2]} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasPositions } from '~/formats/export';
 import type { RunOverview } from '~/lib/storage/types';
+import { isDescent } from '~/model/run';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Inset } from '~/views/components/page/inset';
 
@@ -15,19 +16,21 @@ import { TrackCard } from './trackCard';
 /** Everything above the turn list. */
 export function Overview({ overview }: { overview: RunOverview }) {
   const { t } = useTranslation();
-  const { run, points, descents, falls } = overview;
+  const { run, points, segments, falls } = overview;
   const placed = hasPositions(points);
 
   return (
     <>
       <Inset>
         <ScoreCard run={run} />
-        <StatsCard run={run} hasPositions={placed} />
+        <StatsCard run={run} />
+      </Inset>
+      <Descents run={run} descents={segments.filter(isDescent)} />
+      <Inset>
         {placed && <TrackCard overview={overview} />}
         <Actions runId={run.id} hasPositions={placed} />
       </Inset>
       <Falls falls={falls} utcOffsetMin={run.utcOffsetMin} />
-      <Descents descents={descents} />
       {run.turnCount > 0 && <SectionTitle title={t('run.turnCount')} />}
     </>
   );

@@ -13,12 +13,18 @@ import { AppText } from '~/views/components/text';
 
 import { SubscoreList } from './subscoreList';
 
+/** Why the run has no score, or does not count. */
+function caveatOf({ state, mode, turnCount, descentCount, noScoreReason }: Run) {
+  if (state === 'discarded') return mode === 'indoor' && turnCount > 0 ? 'lowerSlope' : 'uncounted';
+  return descentCount === 0 ? 'noDescent' : noScoreReason;
+}
+
 export function ScoreCard({ run }: { run: Run }) {
   const { t } = useTranslation();
   const format = useFormat();
   const facility = run.facilityId === null ? null : findFacility(run.facilityId);
   const score = format.number(run.score);
-  const whyNone = run.state === 'discarded' ? 'uncounted' : run.noScoreReason;
+  const caveat = caveatOf(run);
 
   return (
     <Card>
@@ -35,7 +41,7 @@ export function ScoreCard({ run }: { run: Run }) {
           </AppText>
         </Column>
       </Line>
-      {whyNone && <AppText color="muted">{t(`summary.noScore.${whyNone}`)}</AppText>}
+      {caveat && <AppText color="muted">{t(`summary.noScore.${caveat}`)}</AppText>}
       <Focus run={run} />
       {run.subscores && <SubscoreList subscores={run.subscores} indoor={run.mode === 'indoor'} />}
     </Card>

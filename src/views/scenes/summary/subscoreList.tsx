@@ -9,7 +9,14 @@ import { Meter } from '~/views/components/meter';
 import { Column, Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
-export function SubscoreList({ subscores, indoor }: { subscores: Subscores; indoor: boolean }) {
+interface Props {
+  subscores: Subscores;
+  indoor: boolean;
+  /** Leaves out what each subscore means. */
+  brief?: boolean;
+}
+
+export function SubscoreList({ subscores, indoor, brief }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const pro = usePro();
@@ -28,9 +35,11 @@ export function SubscoreList({ subscores, indoor }: { subscores: Subscores; indo
             </AppText>
           </Line>
           <Meter fraction={(subscores[name] ?? 0) / 100} />
-          <AppText size="small" color="muted">
-            {t(`subscore.${name}.${subscores[name] === null ? 'missing' : 'what'}`)}
-          </AppText>
+          {!brief && (
+            <AppText size="small" color="muted">
+              {t(`subscore.${name}.${subscores[name] === null ? 'missing' : 'what'}`)}
+            </AppText>
+          )}
         </Column>
       ))}
       {shown.length < names.length && (

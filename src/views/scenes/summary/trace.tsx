@@ -11,6 +11,8 @@ import { SIZES, SPACE } from '~/util/theme';
 import { Stroke } from '~/views/components/chart/stroke';
 
 import { FallMark } from './fallMark';
+import { framedPlaces } from './framing';
+import { isPassage, PASSAGE_LOOKS, PASSAGES, type Passage } from './passages';
 import { fitPlaces, isPlaced } from './projection';
 
 export function Trace({
@@ -24,16 +26,16 @@ export function Trace({
   const colors = useTheme();
   const [width, onLayout] = useWidth();
   const placed = points.filter(isPlaced);
-  const project = fitPlaces(placed, width, SIZES.trace, SPACE.l);
+  const project = fitPlaces(framedPlaces(placed), width, SIZES.trace, SPACE.l);
   const fastest = colors.speedBands.length - 1;
 
   const bandOf = ({ phase, speedMs }: TrackPoint) =>
-    phase === 'lift'
+    isPassage(phase)
       ? phase
       : Math.min(fastest, Math.floor(((speedMs ?? 0) / (run.maxSpeedMs || 1)) * (fastest + 1)));
   const legs = pairs(placed);
   /** The legs of one band. Those that follow each other join up, so that dashes run on. */
-  const spotsOf = (band: number | 'lift') => {
+  const spotsOf = (band: number | Passage) => {
     const drawn = legs.map(([, to]) => !to.afterGap && bandOf(to) === band);
     return legs.flatMap(([from, to], i) =>
       drawn[i] ? [...(drawn[i - 1] ? [] : [null, project(from)]), project(to)] : [],
@@ -51,7 +53,14 @@ export function Trace({
     >
       {width > 0 && (
         <Svg width={width} height={SIZES.trace}>
-          <Stroke stroke={colors.lift} strokeDasharray="4 6" spots={spotsOf('lift')} />
+          {PASSAGES.map(kind => (
+            <Stroke
+              key={kind}
+              {...PASSAGE_LOOKS[kind]}
+              stroke={colors[kind]}
+              spots={spotsOf(kind)}
+            />
+          ))}
           {colors.speedBands.map((color, band) => (
             <Stroke key={color} stroke={color} strokeWidth={3} spots={spotsOf(band)} />
           ))}

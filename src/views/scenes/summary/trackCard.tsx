@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import type { RunOverview } from '~/lib/storage/types';
+import { dotted } from '~/lib/text/format';
 import type { TrackPoint } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import { Card } from '~/views/components/card';
 import { AppText } from '~/views/components/text';
 
 import { Legend } from './legend';
+import { isPassage, PASSAGES } from './passages';
 import { SpeedChart } from './speedChart';
 import { Trace } from './trace';
 
@@ -18,14 +20,15 @@ export function TrackCard({ overview }: { overview: RunOverview }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [picked, setPicked] = useState<TrackPoint>();
-  const { run, points } = overview;
+  const { run, points, segments } = overview;
 
   const reading = (point: TrackPoint) =>
-    [
+    dotted([
       format.duration((point.t - run.startedAt) / SECOND_MS),
       format.speed(point.speedMs),
       format.height(point.altM),
-    ].join(' · ');
+      isPassage(point.phase) && t(`segment.${point.phase}`),
+    ]);
 
   return (
     <Card title={t('live.speed')}>
@@ -44,7 +47,11 @@ export function TrackCard({ overview }: { overview: RunOverview }) {
         onPick={time => setPicked(least(points, point => Math.abs(point.t - time)))}
       />
       <Trace overview={overview} picked={picked} />
-      <Legend lifts={points.some(point => point.phase === 'lift')} falls={run.fallCount > 0} />
+      <Legend
+        skied={run.descentCount > 0}
+        passages={PASSAGES.filter(kind => segments.some(segment => segment.kind === kind))}
+        falls={run.fallCount > 0}
+      />
     </Card>
   );
 }

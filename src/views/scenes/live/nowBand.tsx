@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '~/hooks/useFormat';
+import { useTheme } from '~/hooks/useTheme';
+import type { SegmentKind } from '~/model/run';
+import { useLiveStore } from '~/store/live';
+import { SIZES, SPACE, type ColorName } from '~/util/theme';
+import { Icon, type IconName } from '~/views/components/icon';
+import { Column, Line } from '~/views/components/stack';
+import { AppText } from '~/views/components/text';
+
+const LOOKS: Record<SegmentKind | 'waiting', [IconName, ColorName]> = {
+  descent: ['trending-down', 'accent'],
+  lift: ['trending-up', 'lift'],
+  walk: ['walk', 'walk'],
+  vehicle: ['bus', 'vehicle'],
+  stop: ['pause', 'muted'],
+  waiting: ['hourglass', 'muted'],
+};
+const TEXT = { size: 'figure', maxScale: 1, weight: 'heavy', color: 'surface' } as const;
+
+/** What is happening now, by colour, icon and word. */
+export function NowBand() {
+  const { t } = useTranslation();
+  const now = useLiveStore(state => (state.status === 'waiting' ? state.status : state.doing));
+  const number = useLiveStore(state => state.descentCount || 1);
+  const [icon, color] = LOOKS[now];
+  const look = {
+    backgroundColor: useTheme()[color],
+    borderRadius: SIZES.corner,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+  };
+
+  return (
+    <Line style={look}>
+      <Icon name={icon} color="surface" size={SIZES.icon * 1.2} />
+      <AppText {...TEXT} testID="now" style={{ flex: 1 }}>
+        {now === 'descent'
+          ? t('descent.numbered', { number })
+          : t(now === 'waiting' ? 'live.waiting.title' : `segment.${now}`)}
+      </AppText>
+      {now !== 'waiting' && <Elapsed />}
+    </Line>
+  );
+}
+
+function Elapsed() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const time = useLiveStore(state => format.duration(state.elapsedS));
+
+  return (
+    <Column accessible role="group" aria-label={`${t('run.time')}: ${time}`}>
+      <AppText {...TEXT} size="title" tabular>
+        {time}
+      </AppText>
+    </Column>
+  );
+}
