@@ -8,7 +8,7 @@ export const HELP = `Scores ski runs with the engine of the Offline Ski Coach ap
 
 Usage:
   ski-coach replay [--indoor DROP_M] [--bpm N] [FILE...]
-      Records each trace (.trace.jsonl, or .gz of it) as the app would.
+      Records each trace (.trace.jsonl, or .gz of it) as the app would, from one Start.
       With no file, a simulated run.
   ski-coach import FILE...
       Imports each GPX file as the app would.

@@ -13,6 +13,8 @@ const bundle = join(folder, 'ski-coach.cjs');
 const options = { cwd: folder, encoding: 'utf8', env: { ...process.env, TZ: 'Europe/Vienna' } };
 
 const cli = (...args) => spawnSync(process.execPath, [bundle, ...args], options);
+const onTerminal = (...args) =>
+  spawnSync(process.execPath, ['-r', './terminal.cjs', bundle, ...args], options);
 const shell = line => spawnSync('sh', ['-c', line, process.execPath, bundle], options);
 const lines = ({ stdout }) => stdout.trimEnd().split('\n').map(JSON.parse);
 const write = (name, content) => writeFileSync(join(folder, name), content);
@@ -23,6 +25,7 @@ beforeAll(() => {
   execFileSync('npm', ['run', '-s', 'prepare', '--', `--outfile=${bundle}`]);
   write('turns.trace.jsonl', trace('eightTurns'));
   write('laps.trace.jsonl.gz', gzipSync(trace('indoorLaps')));
+  write('terminal.cjs', 'process.stdout.isTTY = true;');
   write('bad.trace.jsonl', '["baro",1,900]\noops');
   write('turns.gpx', cli('export', '--format', 'gpx', 'turns.trace.jsonl').stdout);
 });
@@ -57,12 +60,16 @@ describe('replay', () => {
   });
 
   test('prints a summary on a terminal', () => {
-    write('terminal.cjs', 'process.stdout.isTTY = true;');
-    const args = ['-r', './terminal.cjs', bundle, 'replay', 'turns.trace.jsonl', 'missing'];
-    const { stdout, stderr } = spawnSync(process.execPath, args, options);
+    const { stdout, stderr } = onTerminal('replay', 'turns.trace.jsonl', 'missing');
     expect(stdout).toMatch(/^turns.trace.jsonl\n {2}Run 1: 2027-01-09 10:30:00, 0 min 28 s/);
     expect(stdout).toMatch(/Score +\d+ \(edge control \d+.*\n +Turns +8 \(4 left, 4 right\)/);
+    expect(stdout).toMatch(/Descent +Start +Score.*\n +1 +10:30:0\d +\d+ +8 +\d+ m +0\.\d+ km/);
     expect(stderr).toBe('ski-coach: missing: Cannot open the file: no such file or directory\n');
+  });
+
+  test('gives no zero on a terminal for what was not measured', () => {
+    const { stdout } = onTerminal('replay', '--indoor=80', 'laps.trace.jsonl.gz');
+    expect(stdout).toMatch(/Distance +—\n +Speed +—\n.*\n +1 .* \d+ m +— +—\n/);
   });
 
   test('loses nothing to a slow reader, and ends quietly when the reader leaves', () => {

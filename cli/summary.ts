@@ -1,8 +1,19 @@
 // Runs as a terminal shows them.
-import { type Run, type RunRecord, SUBSCORES, type SubscoreName } from '~/model/run';
+import {
+  type Descent,
+  isDescent,
+  known,
+  type Run,
+  type RunRecord,
+  SUBSCORES,
+  type SubscoreName,
+} from '~/model/run';
 import { SECOND_MS, wallClock } from '~/util/time';
 
-const KMH_PER_MS = 3.6;
+const KMH_PER_MPS = 3.6;
+const UNKNOWN = '—';
+const DESCENT_COLUMNS = ['Descent', 'Start', 'Score', 'Turns', 'Vertical', 'Distance', 'Max'];
+const COLUMN_WIDTH = 11;
 const SUBSCORE_LABELS: Record<SubscoreName, string> = {
   edgeControl: 'edge control',
   turnQuality: 'turn quality',
@@ -16,7 +27,11 @@ const NO_SCORE = {
   imported: 'an imported track has no motion data',
 };
 
-const kmh = (speedMs: number) => `${(speedMs * KMH_PER_MS).toFixed(1)} km/h`;
+const inUnit = (unit: string, factor: number, digits: number) => (value: number | null) =>
+  value === null ? null : `${(value * factor).toFixed(digits)} ${unit}`;
+const kmh = inUnit('km/h', KMH_PER_MPS, 1);
+const km = inUnit('km', 1 / 1000, 2);
+const metres = inUnit('m', 1, 0);
 
 function localTime(t: number, run: Run): string {
   return new Date(wallClock(t, run.utcOffsetMin)).toISOString().slice(0, 19).replace('T', ' ');
@@ -27,30 +42,48 @@ function duration({ startedAt, endedAt }: Run): string {
   return `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
 }
 
-function score({ score, subscores, noScoreReason }: Run): string {
+function score({ score, subscores, noScoreReason, descentCount }: Run): string {
+  if (descentCount === 0 && score === null) return 'none: no descent was found';
   if (score === null || !subscores) return `none: ${NO_SCORE[noScoreReason ?? 'noTurns']}`;
   const measured = SUBSCORES.filter(name => subscores[name] !== null);
   return `${score} (${measured.map(name => `${SUBSCORE_LABELS[name]} ${subscores[name]}`).join(', ')})`;
 }
 
-function runLines({ run, points, turns, falls }: RunRecord, index: number): string[] {
+function descentLines(descents: Descent[], run: Run): string[] {
+  if (descents.length === 0) return [];
+  const rows = descents.map((descent, index) => {
+    const { turnCount, verticalM, distanceM, maxSpeedMs } = known(descent);
+    return [
+      index + 1,
+      localTime(descent.startT, run).slice(-8),
+      descent.score,
+      turnCount,
+      metres(verticalM),
+      km(distanceM),
+      kmh(maxSpeedMs),
+    ];
+  });
+  return [DESCENT_COLUMNS, ...rows].map(row =>
+    row.map(cell => String(cell ?? UNKNOWN).padStart(COLUMN_WIDTH)).join(''),
+  );
+}
+
+function runLines({ run, segments, turns, falls }: RunRecord, index: number): string[] {
+  const { turnCount, verticalM, distanceM, maxSpeedMs, avgSpeedMs } = known(run);
   const left = turns.filter(turn => turn.side === 'left').length;
   const rows = [
     ['Score', score(run)],
-    ['Turns', `${turns.length} (${left} left, ${turns.length - left} right)`],
-    ['Vertical', `${Math.round(run.verticalM)} m`],
+    ['Turns', turnCount === null ? null : `${turnCount} (${left} left, ${turnCount - left} right)`],
+    ['Vertical', metres(verticalM)],
+    ['Distance', km(distanceM)],
+    ['Speed', maxSpeedMs === null ? null : `max ${kmh(maxSpeedMs)}, average ${kmh(avgSpeedMs)}`],
+    ...falls.map(({ t, peakG }) => ['Fall', `${localTime(t, run)}, ${peakG.toFixed(1)} g`]),
   ];
-  if (points.some(point => point.speedMs !== null)) {
-    rows.push(['Distance', `${(run.distanceM / 1000).toFixed(2)} km`]);
-    rows.push(['Speed', `max ${kmh(run.maxSpeedMs)}, average ${kmh(run.avgSpeedMs)}`]);
-  }
-  for (const { t, peakG } of falls) {
-    rows.push(['Fall', `${localTime(t, run)}, ${peakG.toFixed(1)} g`]);
-  }
-  const state = run.state === 'discarded' ? ', discarded as too short' : '';
+  const state = run.state === 'discarded' ? ', not counted' : '';
   return [
     `  Run ${index + 1}: ${localTime(run.startedAt, run)}, ${duration(run)}, ${run.mode}${state}`,
-    ...rows.map(([label, value]) => `    ${label!.padEnd(10)}${value}`),
+    ...rows.map(([label, value]) => `    ${label!.padEnd(10)}${value ?? UNKNOWN}`),
+    ...descentLines(segments.filter(isDescent), run),
   ];
 }
 
