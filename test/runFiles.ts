@@ -1,10 +1,19 @@
 // Runs and files for the tests of export and import.
+import { sum } from 'd3-array';
 import * as fc from 'fast-check';
 import { strToU8 } from 'fflate';
 
 import { FileError } from '~/formats/errors';
 import { exportRun } from '~/formats/export';
-import { FALL_OUTCOMES, NO_SCORE_REASONS, PHASES, RUN_MODES, SIDES } from '~/model/run';
+import { TURN_COLUMNS } from '~/model/columns';
+import {
+  FALL_OUTCOMES,
+  NO_SCORE_REASONS,
+  PHASES,
+  RUN_MODES,
+  SEGMENT_KINDS,
+  SIDES,
+} from '~/model/run';
 
 import { makeRecord, MORNING } from './storedRuns';
 
@@ -69,6 +78,16 @@ const anyPoint = fc.record({
   phase: fc.constantFrom(...PHASES),
   afterGap: fc.boolean(),
 });
+export const anyMeasures = maybe(
+  fc.record(
+    Object.fromEntries(
+      Object.entries(TURN_COLUMNS.measures.columns).map(([name, { decimals, nullable }]) => {
+        const value = decimal(-500, 500, decimals);
+        return [name, nullable ? maybe(value) : value];
+      }),
+    ),
+  ),
+);
 const anyTurn = fc.record({
   pauseMs: fc.nat(60_000),
   lengthMs: fc.integer({ min: 600, max: 90_000 }),
@@ -76,6 +95,7 @@ const anyTurn = fc.record({
   edgeAngleDeg: decimal(0, 80, 1),
   radiusM: maybe(decimal(0, 200, 1)),
   quality: score,
+  measures: anyMeasures,
 });
 const anyFall = fc.record({
   id: fc.uuid({ version: 4 }),
@@ -84,18 +104,10 @@ const anyFall = fc.record({
   peakG: amount,
   outcome: fc.constantFrom(...FALL_OUTCOMES),
 });
-const anySummary = fc.record({
-  id: fc.uuid({ version: [4, 5] }),
-  startedAt: fc.integer({ min: Date.UTC(1901, 0), max: Date.UTC(2100, 0) }),
-  utcOffsetMin: fc.integer({ min: -720, max: 840 }),
-  mode: fc.constantFrom(...RUN_MODES),
-  facilityId: maybe(fc.string()),
-  distanceM: amount,
-  verticalM: amount,
+const anyFigures = {
   maxSpeedMs: amount,
   avgSpeedMs: amount,
-  movingS: amount,
-  sensorGapS: amount,
+  measured: fc.record({ speed: fc.boolean(), vertical: fc.boolean(), turns: fc.boolean() }),
   score: maybe(score),
   subscores: maybe(
     fc.record({
@@ -106,10 +118,50 @@ const anySummary = fc.record({
       speedControl: maybe(score),
     }),
   ),
+  scoreVersion: maybe(fc.nat(3)),
+};
+const anySegment = fc.record({
+  kind: fc.constantFrom('descent', ...SEGMENT_KINDS),
+  /** It ends at this point of the run, or a moment after it. */
+  end: fc.tuple(fc.nat(), fc.nat(1)),
+  distanceM: amount,
+  verticalM: amount,
+  movingS: amount,
+  ...anyFigures,
+});
+const anySummary = fc.record({
+  id: fc.uuid({ version: [4, 5] }),
+  startedAt: fc.integer({ min: Date.UTC(1901, 0), max: Date.UTC(2100, 0) }),
+  utcOffsetMin: fc.integer({ min: -720, max: 840 }),
+  mode: fc.constantFrom(...RUN_MODES),
+  facilityId: maybe(fc.string()),
+  sensorGapS: amount,
+  ...anyFigures,
   noScoreReason: maybe(fc.constantFrom(...NO_SCORE_REASONS)),
   workOn: fc.array(fc.string(), { maxLength: 3 }),
   countsTowardLimit: fc.boolean(),
 });
+
+/** Segments from the first of `times` to the last. The first descent has all the turns. */
+function covering(times, someSegments, turnCount) {
+  const endedAt = times.at(-1);
+  const ends = someSegments
+    .map(({ end: [at, afterMs] }) => Math.min(times[at % times.length] + afterMs, endedAt))
+    .sort((a, b) => a - b)
+    .with(-1, endedAt);
+  const first = Math.max(
+    0,
+    someSegments.findIndex(({ kind }) => kind === 'descent'),
+  );
+  return someSegments.map(({ kind, end, ...figures }, i) => {
+    const when = { startT: ends[i - 1] ?? times[0], endT: ends[i] };
+    if (kind === 'descent' || (i === first && turnCount > 0)) {
+      return { kind: 'descent', ...when, ...figures, turnCount: i === first ? turnCount : 0 };
+    }
+    const { distanceM, verticalM, measured } = figures;
+    return { kind, ...when, distanceM, verticalM, measured };
+  });
+}
 
 /** Any run that the app could hold, with its session if it has one. */
 export const anyRunFile = fc
@@ -118,9 +170,10 @@ export const anyRunFile = fc
     fc.array(anyPoint, { maxLength: 60, size: 'max' }),
     fc.array(anyTurn, { maxLength: 12 }),
     fc.array(anyFall, { maxLength: 3 }),
+    fc.array(anySegment, { minLength: 1, maxLength: 8 }),
     maybe(fc.record({ id: fc.uuid({ version: 4 }), pupilLabel: maybe(anyLabel) })),
   )
-  .map(([summary, somePoints, someTurns, someFalls, someSession]) => {
+  .map(([summary, somePoints, someTurns, someFalls, someSegments, someSession]) => {
     const { id, startedAt } = summary;
     let t = startedAt;
     const points = somePoints.map(({ stepMs, place, ...p }) => ({
@@ -140,13 +193,19 @@ export const anyRunFile = fc
       ...f,
     }));
     const session = someSession && { ...someSession, startedAt, runIds: [id] };
+    const segments = covering([startedAt, ...points.map(p => p.t)], someSegments, turns.length);
+    const descents = segments.filter(({ kind }) => kind === 'descent');
     const run = {
       ...summary,
+      distanceM: sum(descents, descent => descent.distanceM),
+      verticalM: sum(descents, descent => descent.verticalM),
+      movingS: sum(descents, descent => descent.movingS),
+      descentCount: descents.length,
       endedAt: t,
       state: 'finished',
       sessionId: session?.id ?? null,
       turnCount: turns.length,
       fallCount: falls.length,
     };
-    return { record: { run, points, turns, falls }, session };
+    return { record: { run, segments, points, turns, falls }, session };
   });

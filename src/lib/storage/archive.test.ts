@@ -48,6 +48,14 @@ describe('runs', () => {
     expect(await archive.lastScored()).toBeNull();
   });
 
+  test("skiing on a hall's lower slope is kept, uncounted", async () => {
+    const { archive } = setUp();
+    const lower = at('lower', 0, { mode: 'indoor', state: 'discarded', countsTowardLimit: false });
+    await archive.save(lower);
+    expect(await archive.read('lower')).toEqual(lower);
+    expect(await archive.countedOn(FIRST_DAY)).toBe(0);
+  });
+
   test('turns come a page at a time, across chunks', async () => {
     const { archive } = setUp();
     const record = makeRecord('a', 1300);
@@ -55,8 +63,8 @@ describe('runs', () => {
     for (const [from, count] of [
       [0, 100],
       [250, 300],
-      [600, 100],
-      [700, 5],
+      [300, 100],
+      [400, 5],
       [3, Infinity],
       [9, 0],
     ]) {
@@ -73,9 +81,21 @@ describe('runs', () => {
     expect(await archive.has('gone')).toBe(false);
   });
 
+  test('NaN in a segment costs only that figure', async () => {
+    const { archive } = setUp();
+    const record = makeRecord('a', 400);
+    record.segments[1].distanceM = NaN;
+    await archive.save(record);
+    expect((await archive.read('a')).segments).toEqual([
+      record.segments[0],
+      { ...record.segments[1], distanceM: 0 },
+    ]);
+  });
+
   test('a summary with NaN is refused by name', async () => {
     const { archive } = setUp();
     await expect(archive.save(at('a', 0, { distanceM: NaN }))).rejects.toThrow('distanceM is NaN');
+    await expect(archive.checkpoint(at('a', 0, { score: NaN }))).rejects.toThrow('score is NaN');
     expect((await archive.newest(5)).runs).toEqual([]);
   });
 });
@@ -93,19 +113,28 @@ describe('days', () => {
     expect(await relaunch().countedOn(FIRST_DAY + 1)).toBe(1);
   });
 
-  test('totals leave out lessons, null scores and indoor speeds', async () => {
+  test('totals leave out lessons, null scores and what was not measured', async () => {
     const { archive } = setUp();
     await archive.save(at('a', 0, { score: 60, turnCount: 10, maxSpeedMs: 12 }));
     await archive.save(at('b', 1, { score: 81, turnCount: 20, maxSpeedMs: 15 }));
     await archive.save(at('c', 2, { score: null, turnCount: 0, maxSpeedMs: 14 }));
     await archive.save(at('lesson', 3, { score: 5, sessionId: 's', maxSpeedMs: 30 }));
-    await archive.save(at('hall', 24, { mode: 'indoor', score: null, turnCount: 4 }));
-    const hallDay = { day: FIRST_DAY + 1, avgScore: null, turnsPerRun: 4, maxSpeedMs: null };
+    const without = name => ({
+      measured: { speed: true, vertical: true, turns: true, [name]: false },
+    });
+    const unturned = { score: null, turnCount: 0, maxSpeedMs: 9 };
+    await archive.save(at('noDescent', 4, { ...unturned, descentCount: 0 }));
+    await archive.save(at('hall', 24, { ...without('speed'), score: null, turnCount: 4 }));
+    await archive.save(at('noGyroscope', 48, { ...unturned, ...without('turns') }));
+    const later = [
+      { day: FIRST_DAY + 1, avgScore: null, turnsPerRun: 4, maxSpeedMs: null },
+      { day: FIRST_DAY + 2, avgScore: null, turnsPerRun: null, maxSpeedMs: 9 },
+    ];
     expect(await archive.days(FIRST_DAY)).toEqual([
       { day: FIRST_DAY, avgScore: 70.5, turnsPerRun: 10, maxSpeedMs: 15 },
-      hallDay,
+      ...later,
     ]);
-    expect(await archive.days(FIRST_DAY + 1)).toEqual([hallDay]);
+    expect(await archive.days(FIRST_DAY + 1)).toEqual(later);
     expect((await archive.lastScored()).id).toBe('b');
   });
 });
@@ -150,12 +179,12 @@ test('clear leaves nothing, and the archive can be used again', async () => {
   const { archive, disk } = setUp();
   disk.values.set('ski/settings', '{}');
   await archive.save(at('a', 0));
-  await archive.checkpoint(makeRecord('b', 2000), { points: 2000, turns: 1000 });
+  await archive.checkpoint(makeRecord('b', 2000));
   await archive.saveSession({ id: 's', startedAt: MORNING + DAY_MS, pupilLabel: null });
   await archive.clear();
   expect(await archive.countedOn(FIRST_DAY)).toBe(0);
   expect(disk.values.size).toBe(0);
   await archive.save(at('c', 0));
   expect(idsOf((await archive.newest(5)).runs)).toEqual(['c']);
-  expect(disk.values.get('ski/format')).toBe('1');
+  expect(disk.values.get('ski/format')).toBe('2');
 });

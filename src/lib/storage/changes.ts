@@ -1,20 +1,23 @@
 // Each change to a run, in the order that keeps the store whole wherever a kill comes.
-import type { FallEvent, FallOutcome, Run, RunRecord } from '~/model/run';
+import { type FallEvent, type FallOutcome, isKept, type Run, type RunRecord } from '~/model/run';
 
 import type { Pages } from './catalog/pages';
 import { rebuild, withCatalog } from './catalog/rebuild';
 import { flag, list, unlist } from './catalog/update';
-import { eraseCheckpoint, readCheckpoint, writeCheckpoint, type Snapshot } from './checkpoints';
+import { eraseCheckpoint, readCheckpoint } from './checkpoints';
+import { findHead, type Head, summaryOf } from './heads';
+import type { Journal } from './journal';
 import { checkpointKey, headKey } from './keys';
-import { eraseDetail, findHead, writeRun } from './runs';
+import { eraseDetail, readRecord, writeRun } from './runs';
 import { erase, ifDamaged, read, write } from './values';
 
 const rootOf = (pages: Pages) => withCatalog(pages, () => pages.root());
 const beginChange = (pages: Pages) => withCatalog(pages, () => pages.beginChange());
-const isKept = ({ run, falls }: RunRecord) => run.state !== 'discarded' || falls.length > 0;
+const isRecording = async (pages: Pages, id: string) =>
+  (await rootOf(pages)).recording.includes(id);
 
 /** JSON would turn NaN into `null`, which no reader of a summary expects. */
-function checkNumbers(run: Run): void {
+export function checkNumbers(run: Run): void {
   for (const [name, value] of Object.entries({ ...run, ...run.subscores })) {
     if (typeof value === 'number' && !Number.isFinite(value)) {
       throw new RangeError(`The run cannot be stored: its ${name} is ${value}.`);
@@ -27,14 +30,15 @@ async function savedGeneration(pages: Pages, id: string): Promise<number> {
   return head && head !== 'damaged' ? head.generation : 0;
 }
 
-export async function checkpoint(pages: Pages, snapshot: Snapshot): Promise<void> {
-  const { id } = snapshot.run;
-  checkNumbers(snapshot.run);
-  if (!(await rootOf(pages)).recording.includes(id)) {
+export async function checkpoint(pages: Pages, journal: Journal): Promise<void> {
+  const { id } = journal;
+  if (!(await isRecording(pages, id))) {
+    // A rebuild removes the sheets of a recording whose first checkpoint has failed.
+    journal.startOver();
     await beginChange(pages);
     await flag(pages, 'recording', id, true);
   }
-  await writeCheckpoint(pages.store, snapshot, await savedGeneration(pages, id));
+  await journal.write(await savedGeneration(pages, id));
 }
 
 async function endRecording(pages: Pages, id: string): Promise<void> {
@@ -44,22 +48,43 @@ async function endRecording(pages: Pages, id: string): Promise<void> {
   await flag(pages, 'damaged', id, false);
 }
 
-export async function save(pages: Pages, record: RunRecord): Promise<void> {
-  const { run } = record;
-  const found = await findHead(pages.store, run.id);
+export async function dropCheckpoint(pages: Pages, id: string): Promise<void> {
+  if (!(await isRecording(pages, id))) return;
   await beginChange(pages);
-  if (!isKept(record)) return found ? remove(pages, run.id) : endRecording(pages, run.id);
-  checkNumbers(run);
+  await endRecording(pages, id);
+}
+
+async function put(pages: Pages, record: RunRecord, found: Head | null | 'damaged'): Promise<void> {
   const replaced = found === 'damaged' ? null : found;
   await writeRun(pages.store, record, replaced);
   // Only a rebuild can find the entry and the detail that a damaged head pointed to.
   if (found === 'damaged') await rebuild(pages);
   await withCatalog(pages, async () => {
-    if (replaced) await unlist(pages, replaced.run);
-    await list(pages, run);
+    if (replaced) await unlist(pages, summaryOf(replaced));
+    await list(pages, record.run);
   });
   if (replaced) await eraseDetail(pages.store, replaced);
+}
+
+export async function save(pages: Pages, record: RunRecord): Promise<void> {
+  const { run } = record;
+  const found = await findHead(pages.store, run.id);
+  await beginChange(pages);
+  if (!isKept(run)) return found ? remove(pages, run.id) : endRecording(pages, run.id);
+  checkNumbers(run);
+  await put(pages, record, found);
   await endRecording(pages, run.id);
+}
+
+/** Reads a run of format 1, and stores it as format 2 so that the next read is quick. */
+export async function convert(pages: Pages, head: Head): Promise<RunRecord> {
+  const record = await readRecord(pages.store, head);
+  // A new generation would make the run's checkpoint obsolete.
+  if (await isRecording(pages, head.run.id)) return record;
+  await beginChange(pages);
+  // Without room the run stays as it was, and is converted again at its next read.
+  await put(pages, record, head).catch(() => {});
+  return record;
 }
 
 export async function remove(pages: Pages, id: string): Promise<void> {
@@ -68,27 +93,34 @@ export async function remove(pages: Pages, id: string): Promise<void> {
   const head = await findHead(pages.store, id);
   await erase(pages.store, [headKey(id)]);
   if (!head || head === 'damaged') return rebuild(pages);
-  await withCatalog(pages, () => unlist(pages, head.run));
+  await withCatalog(pages, () => unlist(pages, summaryOf(head)));
   await eraseDetail(pages.store, head);
 }
 
-/** Saves each run left recording. One whose checkpoint is damaged stays, to be listed as such. */
-export async function recover(pages: Pages): Promise<Run[]> {
-  const kept: Run[] = [];
+/**
+ * Ends each run left recording, but for those in `live`. One whose checkpoint is damaged stays, to
+ * be listed as such.
+ */
+export async function recover(pages: Pages, live: readonly string[]): Promise<Run[]> {
+  const cutOff: Run[] = [];
+  const unkept: string[] = [];
   for (const id of (await rootOf(pages)).recording) {
+    if (live.includes(id)) continue;
     const generation = await savedGeneration(pages, id);
     const record = await ifDamaged(readCheckpoint(pages.store, id, generation), 'damaged');
-    await beginChange(pages);
     if (record === 'damaged' && generation === 0) {
+      await beginChange(pages);
       await flag(pages, 'damaged', id, true);
-    } else if (record && record !== 'damaged' && isKept(record)) {
-      await save(pages, record);
-      kept.push(record.run);
-    } else {
-      await endRecording(pages, id);
+      continue;
     }
+    const whole = record === 'damaged' ? null : record;
+    if (whole) cutOff.push(whole.run);
+    if (whole && isKept(whole.run)) await save(pages, whole);
+    else unkept.push(id);
   }
-  return kept;
+  // Last, so that a save that finds no room does not cost the word about these.
+  for (const id of unkept) await dropCheckpoint(pages, id);
+  return cutOff;
 }
 
 /** Answers the fall in the saved run and in its checkpoint, whichever there is. */

@@ -1,98 +1,59 @@
-// A recording is its full chunks, each written once, and one value with everything after them.
+// Reading and removing what a recording has left, in either format.
+import { range } from 'd3-array';
+
+import { upgradeRecord } from '~/engine/run/upgrade';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
-import type { FallEvent, Run, RunRecord, TrackPoint, Turn } from '~/model/run';
+import type { FirstReleaseRun } from '~/model/firstRelease';
+import type { RunRecord } from '~/model/run';
 
 import { Chunks } from './chunks';
+import { type Checkpoint, recordedKeys, type Sheet, SHEET, sheetKey } from './journal';
 import { checkpointKey, RECORDING } from './keys';
-import { POINTS, TURNS, type Chunk } from './series';
-import { erase, ifDamaged, read, write } from './values';
+import { applyPatches } from './patches';
+import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from './tables';
+import { erase, need, read, readEach } from './values';
 
-interface Progress<Row> {
-  /** How many rows are in chunks. */
+/** How many rows are in full chunks, and the rows after them. */
+interface FirstReleaseList {
   sealed: number;
-  tail: Chunk<Row>;
+  tail: Chunk;
 }
 
-interface Checkpoint {
-  run: Run;
-  falls: FallEvent[];
-  /** The run's saved generation at the time. A later save has made the checkpoint obsolete. */
-  afterGeneration: number;
-  points: Progress<TrackPoint>;
-  turns: Progress<Turn>;
+interface FirstReleaseCheckpoint extends Pick<Checkpoint, 'falls' | 'afterGeneration'> {
+  run: FirstReleaseRun;
+  points: FirstReleaseList;
+  turns: FirstReleaseList;
 }
 
-/** A series as it was when the checkpoint was asked for. The recorder goes on changing `rows`. */
-interface Frozen<Row> {
-  rows: readonly Row[];
-  settled: number;
-  unsettled: Row[];
-}
+const FIRST_RELEASE_POINTS = { ...POINTS, chunkRows: 64 };
 
-export interface Snapshot {
-  run: Run;
-  falls: FallEvent[];
-  points: Frozen<TrackPoint>;
-  turns: Frozen<Turn>;
-}
-
-/** Rows further back than this count as settled anyway, which bounds the size of a checkpoint. */
-const MAX_UNSETTLED_ROWS = 4096;
-
-function freeze<Row>(rows: readonly Row[], settledRows: number): Frozen<Row> {
-  const settled = Math.min(rows.length, Math.max(settledRows, rows.length - MAX_UNSETTLED_ROWS));
-  return { rows, settled, unsettled: rows.slice(settled).map(row => ({ ...row })) };
-}
-
-export function snapshotOf(
-  record: RunRecord,
-  settled: { points: number; turns: number },
-): Snapshot {
-  return {
-    run: { ...record.run },
-    falls: record.falls.map(fall => ({ ...fall })),
-    points: freeze(record.points, settled.points),
-    turns: freeze(record.turns, settled.turns),
-  };
-}
-
-/** Small, because each checkpoint writes again whatever is not in a chunk yet. */
-const RECORDED_POINTS = { ...POINTS, chunkRows: 64 };
-
-const chunksOf = (store: KeyValueStore, id: string) => ({
-  points: new Chunks(store, RECORDED_POINTS, id, RECORDING),
-  turns: new Chunks(store, TURNS, id, RECORDING),
-});
-
-async function advance<Row>(
-  chunks: Chunks<Row>,
-  { rows, settled, unsettled }: Frozen<Row>,
-  sealedBefore = 0,
-): Promise<Progress<Row>> {
-  const sealed = settled - (settled % chunks.series.chunkRows);
-  await chunks.write(rows, sealedBefore, sealed);
-  return { sealed, tail: chunks.series.encode(rows.slice(sealed, settled).concat(unsettled)) };
-}
-
-export async function writeCheckpoint(
+async function fromFirstRelease(
   store: KeyValueStore,
-  { run, falls, points, turns }: Snapshot,
-  afterGeneration: number,
-): Promise<void> {
-  const chunks = chunksOf(store, run.id);
-  const last = await ifDamaged(read<Checkpoint>(store, checkpointKey(run.id)), null);
-  const checkpoint: Checkpoint = {
-    run,
+  { run, points, turns, falls }: FirstReleaseCheckpoint,
+): Promise<RunRecord> {
+  const rowsOf = async <Row>(table: Table<Row>, { sealed, tail }: FirstReleaseList) =>
+    (await new Chunks(store, table, run.id, RECORDING).read(0, sealed)).concat(table.decode(tail));
+  return upgradeRecord({
+    run: { ...run, countsTowardLimit: run.state === 'finished' },
+    points: await rowsOf(FIRST_RELEASE_POINTS, points),
+    turns: await rowsOf(TURNS, turns),
     falls,
-    afterGeneration,
-    points: await advance(chunks.points, points, last?.points.sealed),
-    turns: await advance(chunks.turns, turns, last?.turns.sealed),
-  };
-  await write(store, checkpointKey(run.id), checkpoint);
+  });
 }
 
-async function rowsOf<Row>(chunks: Chunks<Row>, { sealed, tail }: Progress<Row>): Promise<Row[]> {
-  return (await chunks.read(0, sealed)).concat(chunks.series.decode(tail));
+async function fromSheets(
+  store: KeyValueStore,
+  { run, falls, sheets, tail }: Checkpoint,
+): Promise<RunRecord> {
+  const all = await readEach(range(sheets), sheet => need<Sheet>(store, sheetKey(run.id, sheet)));
+  const patchesOf = (list: keyof Sheet) => [...all, tail].map(sheet => sheet[list]);
+  return {
+    run,
+    segments: applyPatches(SEGMENTS, patchesOf('segments')),
+    points: applyPatches(POINTS, patchesOf('points')),
+    turns: applyPatches(TURNS, patchesOf('turns')),
+    falls,
+  };
 }
 
 /** The run as it ends at its last checkpoint. `null` when there is none, or it is obsolete. */
@@ -101,25 +62,17 @@ export async function readCheckpoint(
   id: string,
   savedGeneration: number,
 ): Promise<RunRecord | null> {
-  const checkpoint = await read<Checkpoint>(store, checkpointKey(id));
+  const checkpoint = await read<Checkpoint | FirstReleaseCheckpoint>(store, checkpointKey(id));
   if (!checkpoint || checkpoint.afterGeneration < savedGeneration) return null;
-  const chunks = chunksOf(store, id);
-  return {
-    run: { ...checkpoint.run, countsTowardLimit: checkpoint.run.state === 'finished' },
-    points: await rowsOf(chunks.points, checkpoint.points),
-    turns: await rowsOf(chunks.turns, checkpoint.turns),
-    falls: checkpoint.falls,
-  };
+  return 'sheets' in checkpoint
+    ? fromSheets(store, checkpoint)
+    : fromFirstRelease(store, checkpoint);
 }
 
 export async function eraseCheckpoint(store: KeyValueStore, id: string): Promise<void> {
   await erase(store, [checkpointKey(id)]);
-  // The chunks are looked for, since a kill may have come between a chunk and its checkpoint.
-  for (const chunks of Object.values(chunksOf(store, id))) {
-    const keys: string[] = [];
-    while ((await store.getItem(chunks.key(keys.length)).catch(() => null)) !== null) {
-      keys.push(chunks.key(keys.length));
-    }
+  for (const name of [SHEET, POINTS.name, TURNS.name]) {
+    const keys = await recordedKeys(store, id, name);
     if (keys.length > 0) await erase(store, keys);
   }
 }

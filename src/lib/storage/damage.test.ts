@@ -116,7 +116,7 @@ test('a backup replaces a run whose head is damaged, also after a rebuild', asyn
 test('a run that could not be read once is not lost', async () => {
   const disk = await filled();
   const recording = makeRecord('#e', 30);
-  await createArchive(disk.store).checkpoint(recording, { points: 0, turns: 0 });
+  await createArchive(disk.store).checkpoint(recording);
   disk.unreadable = new Set([headKey('#b'), checkpointKey('#e')]);
   disk.values.delete(ROOT_KEY);
   const first = createArchive(disk.store);
@@ -133,7 +133,7 @@ test('a run that could not be read once is not lost', async () => {
 test('a damaged checkpoint is reported, hides no other, and can be deleted', async () => {
   const disk = faultyStore();
   for (const id of ['#a', '#b']) {
-    await createArchive(disk.store).checkpoint(makeRecord(id, 1100), { points: 1100, turns: 550 });
+    await createArchive(disk.store).checkpoint(makeRecord(id, 1100));
   }
   disk.values.set(checkpointKey('#a'), 'x');
   const archive = createArchive(disk.store);

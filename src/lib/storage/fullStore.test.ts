@@ -74,11 +74,9 @@ test('deleting works where a removal takes effect and then reports the full disk
 test('a failed checkpoint leaves the one before, which waits until there is room to save it', async () => {
   const { disk, archive, relaunch } = await withOneRun();
   const recording = makeRecord('live', 300);
-  await archive.checkpoint(recording, { points: 300, turns: 150 });
+  await archive.checkpoint(recording);
   disk.capacity = sizeOf(disk.values);
-  await expect(
-    archive.checkpoint(makeRecord('live', 1100), { points: 1100, turns: 550 }),
-  ).rejects.toThrow('full');
+  await expect(archive.checkpoint(makeRecord('live', 1100))).rejects.toThrow('full');
 
   const next = relaunch();
   await expect(next.open()).rejects.toThrow('full');

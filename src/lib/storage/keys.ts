@@ -21,6 +21,8 @@ export const checkpointKey = (id: string) => CHECKPOINT_PREFIX + id;
 export const sessionKey = (id: string) => SESSION_PREFIX + id;
 export const detailKey = (id: string, generation: number, part: string) =>
   `${DETAIL_PREFIX}${generation}.${part}/${id}`;
+export const chunkKey = (id: string, generation: number, name: string, chunk: number) =>
+  detailKey(id, generation, `${name}.${chunk}`);
 
 export const blockKey = (block: number) => `${CATALOG_PREFIX}block/${block}`;
 export const dayKey = (day: number) => DAY_PREFIX + day;

@@ -11,8 +11,7 @@ import { ownerOf } from './keys';
 const record = (id, seconds, changes = {}) =>
   makeRecord(id, seconds, { startedAt: MORNING + id.charCodeAt(0) * 1000, ...changes });
 const checkpoint = run => ({
-  act: archive =>
-    archive.checkpoint(run, { points: run.points.length - 20, turns: run.turns.length - 5 }),
+  act: archive => archive.checkpoint(run),
   outcome: runs => ({ ...runs, [run.run.id]: run }),
 });
 const save = run => ({ ...checkpoint(run), act: archive => archive.save(run) });
@@ -43,6 +42,8 @@ const DAY = [
   remove('z'),
   checkpoint(record('l', 25)),
   { ...remove('l'), act: archive => archive.save(record('l', 10, { state: 'discarded' })) },
+  checkpoint(record('n', 200)),
+  { ...remove('n'), act: archive => archive.dropCheckpoint('n') },
   checkpoint(record('m', 560)),
   CLEAR,
 ];
@@ -50,13 +51,12 @@ const DAY = [
 /** Each step with the store before it, and the runs that a launch may find before and after. */
 async function rehearse() {
   const disk = faultyStore(new Map([['ski/settings', '{}']]));
-  const archive = createArchive(disk.store);
   const scenes = [];
   let before = {};
   for (const step of DAY) {
     const values = new Map(disk.values);
     disk.changes = 0;
-    await step.act(archive);
+    await step.act(createArchive(disk.store));
     scenes.push({ step, values, before, after: step.outcome(before), changes: disk.changes });
     before = step.outcome(before);
   }

@@ -4,12 +4,13 @@ import { DECIMALS, PHASES, SIDES } from '~/model/run';
 import { round } from '~/util/math';
 import { HOUR_MS, localDay } from '~/util/time';
 import { faultyStore } from '~test/faultyStore';
+import { anyMeasures, anyRunFile } from '~test/runFiles';
 import { FIRST_DAY, makeRecord, makeRun, MORNING } from '~test/storedRuns';
 
 import { createArchive } from './archive';
-import { decodeColumn, encodeColumn } from './columns';
 import { ROOT_KEY } from './keys';
 import { createMemoryStore } from './memoryStore';
+import { pack, unpack } from './packing';
 
 const number = (max, decimals) =>
   fc.double({ min: -max, max, noNaN: true }).map(value => round(value, decimals));
@@ -33,6 +34,7 @@ const turn = fc.record({
   edgeAngleDeg: number(90, DECIMALS.edgeAngleDeg),
   radiusM: maybe(1e4, DECIMALS.radiusM),
   quality: fc.nat(100),
+  measures: anyMeasures,
 });
 
 test('any run comes back exactly, whatever its id', () =>
@@ -41,9 +43,10 @@ test('any run comes back exactly, whatever its id', () =>
       fc.string({ unit: 'binary' }),
       fc.array(point, { maxLength: 40, size: 'max' }),
       fc.array(turn, { maxLength: 40, size: 'max' }),
-      async (id, points, turns) => {
+      anyRunFile,
+      async (id, points, turns, { record: { segments } }) => {
         const store = createMemoryStore();
-        const record = { run: makeRun(`../${id}`), points, turns, falls: [] };
+        const record = { run: makeRun(`../${id}`), segments, points, turns, falls: [] };
         await createArchive(store).save(record);
         await store.removeItem(ROOT_KEY);
         const archive = createArchive(store);
@@ -59,7 +62,7 @@ test('a column turns what it cannot hold into unknowns, and keeps its neighbours
       const expected = values.map(value =>
         Math.abs(value) <= 2 ** 50 / 100 ? round(value, 2) : null,
       );
-      expect(decodeColumn(encodeColumn(values, 2), 2)).toEqual(expected);
+      expect(unpack(pack(values, 2), 2)).toEqual(expected);
     }),
   ));
 
@@ -72,7 +75,8 @@ const saved = fc
     score: fc.option(fc.nat(100), { freq: 2 }),
     turnCount: fc.nat(50),
     maxSpeedMs: fc.nat(30),
-    mode: fc.constantFrom('outdoor', 'indoor'),
+    measured: fc.record({ speed: fc.boolean(), vertical: fc.boolean(), turns: fc.boolean() }),
+    descentCount: fc.nat(2),
     sessionId: fc.constantFrom(null, null, 's'),
     countsTowardLimit: fc.boolean(),
   })
@@ -90,11 +94,13 @@ const byStart = (a, b) => a.startedAt - b.startedAt || a.id.localeCompare(b.id);
 const average = values => (values.length ? values.reduce((a, b) => a + b) / values.length : null);
 
 function totalsOf(day, runs) {
-  const speeds = runs.filter(run => run.mode !== 'indoor').map(run => run.maxSpeedMs);
+  const speeds = runs.filter(run => run.measured.speed).map(run => run.maxSpeedMs);
   return {
     day,
     avgScore: average(runs.map(run => run.score).filter(score => score !== null)),
-    turnsPerRun: average(runs.map(run => run.turnCount)),
+    turnsPerRun: average(
+      runs.filter(run => run.measured.turns && run.descentCount).map(run => run.turnCount),
+    ),
     maxSpeedMs: speeds.length ? Math.max(...speeds) : null,
   };
 }
@@ -146,7 +152,7 @@ test('after any saves, deletions and rebuilds, every list agrees with a plain ar
           newest.filter(run => run.sessionId).sort(byStart),
         );
         expect([...values.keys()].filter(key => key.includes('detail'))).toHaveLength(
-          2 * model.size,
+          3 * model.size,
         );
       },
     ),

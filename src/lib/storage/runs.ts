@@ -1,33 +1,18 @@
-// A saved run is a head and its detail. It exists from the one write of its head, which comes last.
-import { overviewOf } from '~/engine/track/overview';
+// A saved run's detail.
+import { upgradeRecord } from '~/engine/run/upgrade';
+import { downsample } from '~/engine/track/downsample';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
-import type {
-  Descent,
-  FallEvent,
-  Run,
-  RunRecord,
-  TrackOverview,
-  TrackPoint,
-  Turn,
-} from '~/model/run';
+import type { RunRecord, Turn } from '~/model/run';
 
 import { Chunks } from './chunks';
+import type { Head } from './heads';
 import { detailKey, headKey } from './keys';
-import { POINTS, TURNS, type Chunk } from './series';
+import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from './tables';
 import type { RunOverview } from './types';
-import { erase, ifDamaged, need, read, write } from './values';
-
-interface Head {
-  run: Run;
-  falls: FallEvent[];
-  generation: number;
-  points: number;
-  turns: number;
-}
+import { erase, ifDamaged, read, write } from './values';
 
 interface StoredOverview {
-  points: Chunk<TrackPoint>;
-  descents: Descent[];
+  points: Chunk;
 }
 
 /**
@@ -37,66 +22,59 @@ interface StoredOverview {
 const MAX_OVERVIEW_SHARE = 1 / 3;
 
 const overviewKey = (head: Head) => detailKey(head.run.id, head.generation, 'overview');
-const pointsOf = (store: KeyValueStore, head: Head) =>
-  new Chunks(store, POINTS, head.run.id, head.generation);
-const turnsOf = (store: KeyValueStore, head: Head) =>
-  new Chunks(store, TURNS, head.run.id, head.generation);
+const chunksOf = <Row>(store: KeyValueStore, head: Head, table: Table<Row>) =>
+  new Chunks(store, table, head.run.id, head.generation);
+const readPoints = (store: KeyValueStore, head: Head) =>
+  chunksOf(store, head, POINTS).read(0, head.points);
 
-export function findHead(store: KeyValueStore, id: string): Promise<Head | null | 'damaged'> {
-  return ifDamaged(read<Head>(store, headKey(id)), 'damaged');
-}
-
-/** `null` for a run that is missing or damaged. */
-export async function readSummary(store: KeyValueStore, id: string): Promise<Run | null> {
-  return (await ifDamaged(read<Head>(store, headKey(id)), null))?.run ?? null;
-}
-
-export async function readRecord(store: KeyValueStore, id: string): Promise<RunRecord> {
-  const head = await need<Head>(store, headKey(id));
-  return {
-    run: head.run,
-    points: await pointsOf(store, head).read(0, head.points),
-    turns: await turnsOf(store, head).read(0, head.turns),
-    falls: head.falls,
-  };
-}
-
-export async function readTurns(
+export function readTurns(
   store: KeyValueStore,
-  id: string,
-  from: number,
-  count: number,
+  head: Head,
+  from = 0,
+  count = Infinity,
 ): Promise<Turn[]> {
-  const head = await need<Head>(store, headKey(id));
-  return turnsOf(store, head).read(Math.max(0, from), Math.min(from + count, head.turns));
+  return chunksOf(store, head, TURNS).read(Math.max(0, from), Math.min(from + count, head.turns));
 }
 
-export async function readOverview(store: KeyValueStore, id: string): Promise<RunOverview> {
-  const head = await need<Head>(store, headKey(id));
+export async function readRecord(store: KeyValueStore, head: Head): Promise<RunRecord> {
+  const points = await readPoints(store, head);
+  const turns = await readTurns(store, head);
+  const { falls } = head;
+  if (head.segments === undefined) return upgradeRecord({ run: head.run, points, turns, falls });
+  const segments = await chunksOf(store, head, SEGMENTS).read(0, head.segments);
+  return { run: head.run, segments, points, turns, falls };
+}
+
+export function overviewOf({ run, segments, points, falls }: RunRecord): RunOverview {
+  return { run, segments, points: downsample(points), falls };
+}
+
+export async function readOverview(
+  store: KeyValueStore,
+  head: Extract<Head, { segments: number }>,
+): Promise<RunOverview> {
   const stored = await ifDamaged(read<StoredOverview>(store, overviewKey(head)), null);
-  const track: TrackOverview = stored
-    ? { points: POINTS.decode(stored.points), descents: stored.descents }
-    : overviewOf(await pointsOf(store, head).read(0, head.points));
-  return { ...track, run: head.run, falls: head.falls };
+  const points = stored ? POINTS.decode(stored.points) : downsample(await readPoints(store, head));
+  const segments = await chunksOf(store, head, SEGMENTS).read(0, head.segments);
+  return { run: head.run, segments, points, falls: head.falls };
 }
 
 /** Writes the run beside the one it replaces. A failure leaves that one, and nothing of this. */
 export async function writeRun(
   store: KeyValueStore,
-  { run, points, turns, falls }: RunRecord,
+  { run, segments, points, turns, falls }: RunRecord,
   replaced: Head | null,
 ): Promise<void> {
   const generation = (replaced?.generation ?? 0) + 1;
-  const head: Head = { run, falls, generation, points: points.length, turns: turns.length };
+  const counts = { points: points.length, turns: turns.length, segments: segments.length };
+  const head: Head = { run, falls, generation, ...counts };
   try {
-    await pointsOf(store, head).write(points, 0, points.length);
-    await turnsOf(store, head).write(turns, 0, turns.length);
-    const track = overviewOf(points);
-    if (track.points.length < MAX_OVERVIEW_SHARE * points.length) {
-      const stored: StoredOverview = {
-        points: POINTS.encode(track.points),
-        descents: track.descents,
-      };
+    await chunksOf(store, head, POINTS).write(points);
+    await chunksOf(store, head, TURNS).write(turns);
+    await chunksOf(store, head, SEGMENTS).write(segments);
+    const drawn = downsample(points);
+    if (drawn.length < MAX_OVERVIEW_SHARE * points.length) {
+      const stored: StoredOverview = { points: POINTS.encode(drawn) };
       await write(store, overviewKey(head), stored);
     }
     await write(store, headKey(run.id), head);
@@ -111,8 +89,9 @@ export async function writeRun(
 
 export function eraseDetail(store: KeyValueStore, head: Head): Promise<void> {
   return erase(store, [
-    ...pointsOf(store, head).keys(head.points),
-    ...turnsOf(store, head).keys(head.turns),
+    ...chunksOf(store, head, POINTS).keys(head.points),
+    ...chunksOf(store, head, TURNS).keys(head.turns),
+    ...chunksOf(store, head, SEGMENTS).keys(head.segments ?? 0),
     overviewKey(head),
   ]);
 }

@@ -1,5 +1,5 @@
 // Counts reads and bytes. The times are in bench/storage.bench.ts.
-import { overviewOf } from '~/engine/track/overview';
+import { downsample } from '~/engine/track/downsample';
 import { DAY_MS, MINUTE_MS } from '~/util/time';
 import { faultyStore, sizeOf } from '~test/faultyStore';
 import { FIRST_DAY, makeRecord, MORNING } from '~test/storedRuns';
@@ -18,7 +18,7 @@ async function readsWith(runs) {
     const startedAt = MORNING - Math.floor(i / RUNS_A_DAY) * DAY_MS + (i % RUNS_A_DAY) * MINUTE_MS;
     await seeding.save(makeRecord(`run${i}`, 2, { startedAt, score: i === runs - 1 ? 70 : null }));
   }
-  await seeding.checkpoint(makeRecord('live', 10, { state: 'discarded' }), { points: 0, turns: 0 });
+  await seeding.checkpoint(makeRecord('live', 10, { state: 'discarded' }));
   Object.assign(disk, { reads: [], listings: 0 });
   const archive = createArchive(disk.store);
   await archive.open();
@@ -37,21 +37,24 @@ test('launch, History and Progress read no detail, and no more of 2,000 runs tha
   expect(many.filter(key => key.includes('detail') && !key.endsWith('live'))).toEqual([]);
 });
 
-test.each([180, 600, 1300, 2000, EIGHT_HOURS_S])(
+test.each([1800, 2100, 3600, EIGHT_HOURS_S])(
   'a run of %i points takes at most 30 bytes a point',
   async points => {
     const { store, values } = faultyStore();
-    const record = makeRecord('#run', points);
-    const archive = createArchive(store);
-    await archive.save(record);
-    // With its turns, head and overview. The text is ASCII.
+    await createArchive(store).save(makeRecord('#run', points));
+    // With its turns, segments, head and overview. The text is ASCII.
     const own = new Map([...values].filter(([key]) => key.endsWith('#run')));
     expect(sizeOf(own) / points).toBeLessThanOrEqual(30);
-    expect(await archive.overview('#run')).toEqual({
-      ...overviewOf(record.points),
-      run: record.run,
-      falls: [],
-    });
+  },
+);
+
+test.each([180, 600, EIGHT_HOURS_S])(
+  'the overview of %i points has all but the turns',
+  async points => {
+    const archive = createArchive(faultyStore().store);
+    const { turns, ...record } = makeRecord('a', points);
+    await archive.save({ ...record, turns });
+    expect(await archive.overview('a')).toEqual({ ...record, points: downsample(record.points) });
   },
 );
 
@@ -64,6 +67,7 @@ test('the summary of an 8-hour day reads none of its points, and one chunk of tu
   await archive.turns('a', 0, 100);
   expect(disk.reads.filter(key => key.includes('detail'))).toEqual([
     'ski/detail/1.overview/a',
+    'ski/detail/1.segments.0/a',
     'ski/detail/1.turns.0/a',
   ]);
 });
@@ -71,9 +75,12 @@ test('the summary of an 8-hour day reads none of its points, and one chunk of tu
 test('every value is too long for the iOS manifest, and none passes 500 KB', async () => {
   const { store, values } = faultyStore();
   const archive = createArchive(store);
-  const day = makeRecord('a', 2 * EIGHT_HOURS_S);
+  const sixteenHours = makeRecord('a', 2 * EIGHT_HOURS_S);
+  const segments = Array.from({ length: 5000 }, (_, i) => sixteenHours.segments[i % 2]);
+  const day = { ...sixteenHours, segments };
   await archive.save(day);
-  await archive.checkpoint({ ...day, run: { ...day.run, id: 'b' } }, { points: 0, turns: 0 });
+  expect((await archive.overview('a')).segments).toEqual(segments);
+  await archive.checkpoint({ ...day, run: { ...day.run, id: 'b' } });
   const session = { id: 's', startedAt: MORNING, pupilLabel: '雪'.repeat(170_000) };
   await expect(archive.saveSession(session)).rejects.toThrow('too large');
   values.delete('ski/format');

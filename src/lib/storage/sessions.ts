@@ -3,8 +3,8 @@ import type { Session } from '~/model/session';
 
 import type { Pages } from './catalog/pages';
 import { withCatalog } from './catalog/rebuild';
+import { readSummary } from './heads';
 import { lessonKey, sessionKey } from './keys';
-import { readSummary } from './runs';
 import { ifDamaged, read, readEach, write } from './values';
 
 type StoredSession = Omit<Session, 'runIds'>;

@@ -1,5 +1,5 @@
 import type { AlertState } from '~/lib/alert/state';
-import type { FallEvent, FallOutcome, Run, RunRecord, TrackOverview, Turn } from '~/model/run';
+import type { FallOutcome, Run, RunRecord, Turn } from '~/model/run';
 import type { Session } from '~/model/session';
 
 /** One local day of the owner's finished runs: no lessons. */
@@ -7,16 +7,14 @@ export interface DayTotals {
   day: number;
   /** `null` when no run of the day has a score. */
   avgScore: number | null;
-  turnsPerRun: number;
-  /** `null` when the day has only indoor runs. */
+  /** Over the runs that have a descent and whose turns were measured; `null` without one. */
+  turnsPerRun: number | null;
+  /** `null` when no run of the day measured speed. */
   maxSpeedMs: number | null;
 }
 
-/** All that Run Summary draws, at a size that does not grow with the run. */
-export interface RunOverview extends TrackOverview {
-  run: Run;
-  falls: FallEvent[];
-}
+/** All that Run Summary draws. Its points are a few hundred, however long the run. */
+export type RunOverview = Omit<RunRecord, 'turns'>;
 
 export interface RunPage {
   /** Newest first. */
@@ -34,22 +32,25 @@ export interface RunPage {
  */
 export interface Archive {
   /**
-   * Migrates, clears up after a kill, and ends each run left recording. Resolves to those that
-   * were kept. When one cannot be saved it rejects, and the run waits for the next `open`; every
-   * other call still works.
+   * Clears up after a kill, and ends each run that it cut off. Resolves to all of them, also those
+   * that `isKept` leaves out of the store. When one cannot be saved it rejects, and the run waits
+   * for the next `open`; every other call still works.
    */
   open(): Promise<Run[]>;
 
   /**
-   * Keeps a run that is still recording, at a cost that does not grow with it. The first
-   * `settled.points` points and `settled.turns` turns will not change in later checkpoints.
+   * Keeps a run that is still recording, at a cost that follows what has changed since the last
+   * call. The lists may go on changing after it, but no row may: a revised row and every row after
+   * it must be new objects, since the first change is found by identity, from the end.
    * `record.run` is the run as it would be if it ended now, so its state is `finished` or
    * `discarded`. It stays out of every list until `save`, or until the next launch's `open`.
    */
-  checkpoint(record: RunRecord, settled: { points: number; turns: number }): Promise<void>;
+  checkpoint(record: RunRecord): Promise<void>;
+  /** Forgets a recording that turned out to be no run. */
+  dropCheckpoint(id: string): Promise<void>;
   /**
    * Stores an ended run, whole or not at all, in place of any with its id. It joins its session
-   * and the day's count. A discarded run is kept only when it has a fall.
+   * and the day's count. One that `isKept` leaves out only ends its recording.
    */
   save(record: RunRecord): Promise<void>;
   setFallOutcome(runId: string, fallId: string, outcome: FallOutcome): Promise<void>;
@@ -59,6 +60,7 @@ export interface Archive {
 
   /** False for a run whose summary is damaged, so that a backup can replace it. */
   has(id: string): Promise<boolean>;
+  /** Like `overview`, it converts a run of format 1, whose `descentCount` may then change. */
   read(id: string): Promise<RunRecord>;
   overview(id: string): Promise<RunOverview>;
   turns(id: string, from: number, count: number): Promise<Turn[]>;

@@ -15,6 +15,8 @@ interface Root {
   recording: string[];
   /** Runs whose head or checkpoint could not be read, so that their day is unknown. */
   damaged: string[];
+  /** Absent from a catalog begun in format 1, whose sums take unknown figures for 0. */
+  knowsUnknowns?: true;
 }
 
 /** A day that has runs, with the sums over the owner's finished ones. */
@@ -25,13 +27,15 @@ export type DaySums = [
   scored: number,
   scoreSum: number,
   maxSpeedMs: number | null,
+  /** The runs that `turns` is the sum of. */
+  turned: number,
 ];
 
 export type Entry = [
   id: string,
   startedAt: number,
   /** Only for a finished run of the owner's. */
-  own?: [score: number | null, turns: number, maxSpeedMs: number | null],
+  own?: [score: number | null, turns: number | null, maxSpeedMs: number | null],
 ];
 
 export interface Day {

@@ -1,8 +1,8 @@
 import type { Run } from '~/model/run';
 
 import { DamagedRecordError } from '../errors';
+import { readSummary } from '../heads';
 import { ROOT_KEY } from '../keys';
-import { readSummary } from '../runs';
 import type { DayTotals, RunPage } from '../types';
 import { readEach } from '../values';
 import { blockOf, type Pages } from './pages';
@@ -54,14 +54,17 @@ export async function lastScored(pages: Pages): Promise<Run | null> {
 }
 
 export async function days(pages: Pages, firstDay: number): Promise<DayTotals[]> {
-  const blocks = (await pages.root()).blocks.filter(([block]) => block >= blockOf(firstDay));
+  const root = await pages.root();
+  // Progress asks for this rebuild, so that no launch has to wait for it.
+  if (!root.knowsUnknowns) throw new DamagedRecordError(ROOT_KEY);
+  const blocks = root.blocks.filter(([block]) => block >= blockOf(firstDay));
   return (await readEach(blocks, ([block]) => pages.block(block)))
     .flat()
     .filter(([day, runs]) => day >= firstDay && runs > 0)
-    .map(([day, runs, turns, scored, scoreSum, maxSpeedMs]) => ({
+    .map(([day, , turns, scored, scoreSum, maxSpeedMs, turned]) => ({
       day,
       avgScore: scored > 0 ? scoreSum / scored : null,
-      turnsPerRun: turns / runs,
+      turnsPerRun: turned > 0 ? turns / turned : null,
       maxSpeedMs,
     }));
 }

@@ -2,6 +2,7 @@ import { group } from 'd3-array';
 
 import type { Run } from '~/model/run';
 
+import { findHead, summaryOf } from '../heads';
 import {
   CATALOG_PREFIX,
   CHECKPOINT_PREFIX,
@@ -17,7 +18,6 @@ import {
   SESSION_PREFIX,
 } from '../keys';
 import { createMemoryStore } from '../memoryStore';
-import { findHead } from '../runs';
 import { erase, ifDamaged, readEach } from '../values';
 import { Pages, type Day } from './pages';
 import { dayOf, entryOf, isCounted, lessonOf, oldestFirst, setDay } from './update';
@@ -45,13 +45,16 @@ export async function rebuild(pages: Pages): Promise<void> {
   const recording = namesUnder(CHECKPOINT_PREFIX, keys);
   const ids = namesUnder(HEAD_PREFIX, keys);
   const heads = new Map(await readEach(ids, async id => [id, await findHead(store, id)] as const));
-  const runs = [...heads.values()].flatMap(head => (head && head !== 'damaged' ? head.run : []));
+  const runs = [...heads.values()].flatMap(head =>
+    head && head !== 'damaged' ? summaryOf(head) : [],
+  );
 
   const fresh = new Pages(createMemoryStore());
   fresh.set(ROOT_KEY, {
     blocks: [],
     recording,
     damaged: ids.filter(id => heads.get(id) === 'damaged'),
+    knowsUnknowns: true,
   });
   const counted = await countedBefore(pages, keys);
   const byDay = group(runs, dayOf);

@@ -1,6 +1,6 @@
 import { max, sum } from 'd3-array';
 
-import type { Run } from '~/model/run';
+import { known, type Run } from '~/model/run';
 import { localDay } from '~/util/time';
 
 import { blockKey, dayKey, lessonKey, ROOT_KEY } from '../keys';
@@ -12,8 +12,8 @@ export const lessonOf = (run: Run) => (run.state === 'finished' ? run.sessionId 
 
 export function entryOf(run: Run): Entry {
   if (run.state !== 'finished' || run.sessionId !== null) return [run.id, run.startedAt];
-  const maxSpeedMs = run.mode === 'indoor' ? null : run.maxSpeedMs;
-  return [run.id, run.startedAt, [run.score, run.turnCount, maxSpeedMs]];
+  const { turnCount, maxSpeedMs } = known(run);
+  return [run.id, run.startedAt, [run.score, run.descentCount > 0 ? turnCount : null, maxSpeedMs]];
 }
 
 /** Ids break a tie, so that a rebuild gives the same order. */
@@ -22,9 +22,9 @@ export const oldestFirst = (a: Entry, b: Entry) => a[1] - b[1] || (a[0] < b[0] ?
 function sumsOf(day: number, entries: readonly Entry[]): DaySums {
   const own = entries.flatMap(entry => (entry[2] ? [entry[2]] : []));
   const scores = own.flatMap(([score]) => score ?? []);
-  const turns = sum(own, ([, turnCount]) => turnCount);
-  const maxSpeedMs = max(own, ([, , speedMs]) => speedMs ?? undefined) ?? null;
-  return [day, own.length, turns, scores.length, sum(scores), maxSpeedMs];
+  const turns = own.flatMap(([, turnCount]) => turnCount ?? []);
+  const maxSpeedMs = max(own, ([, , speedMps]) => speedMps ?? undefined) ?? null;
+  return [day, own.length, sum(turns), scores.length, sum(scores), maxSpeedMs, turns.length];
 }
 
 /** `rows` in order, with `row` or nothing in the place of `key`. */

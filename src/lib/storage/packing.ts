@@ -10,12 +10,14 @@ const UNKNOWN = 0;
 const MAX_SCALED = 2 ** 50;
 
 /** Keeps `decimals` places. NaN, infinite and absurdly large values become unknown. */
-export function encodeColumn(values: readonly (number | null)[], decimals: number): string {
+export function pack(values: readonly (number | null)[], decimals: number): string {
+  const { round } = Math;
   const scale = 10 ** decimals;
   const chars: number[] = [];
+  let length = 0;
   let previous = 0;
-  for (let i = 0; i < values.length; i++) {
-    const scaled = Math.round((values[i] ?? NaN) * scale);
+  for (let i = 0, n = values.length; i < n; i++) {
+    const scaled = round((values[i] ?? NaN) * scale);
     let code = UNKNOWN;
     if (scaled >= -MAX_SCALED && scaled <= MAX_SCALED) {
       const step = scaled - previous;
@@ -24,15 +26,15 @@ export function encodeColumn(values: readonly (number | null)[], decimals: numbe
     }
     while (code >= BASE) {
       const low = code % BASE;
-      chars.push(MORE + low);
+      chars[length++] = MORE + low;
       code = (code - low) / BASE;
     }
-    chars.push(LAST + code);
+    chars[length++] = LAST + code;
   }
   return String.fromCharCode(...chars);
 }
 
-export function decodeColumn(text: string, decimals: number): (number | null)[] {
+export function unpack(text: string, decimals: number): (number | null)[] {
   const scale = 10 ** decimals;
   const values: (number | null)[] = [];
   let scaled = 0;

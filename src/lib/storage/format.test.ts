@@ -1,0 +1,257 @@
+import { range } from 'd3-array';
+
+import { DAY_MS, localDay } from '~/util/time';
+import { faultyStore, sizeOf } from '~test/faultyStore';
+import { expectUpgraded, RECORDS, skiedStore } from '~test/firstRelease';
+import FORMAT_1 from '~test/storageFormat1.json';
+import FORMAT_2 from '~test/storageFormat2.json';
+import { FIRST_DAY, makeRecord, makeTurn, MORNING, withFall } from '~test/storedRuns';
+
+import { createArchive } from './archive';
+import { NewerFormatError } from './errors';
+import { FORMAT_KEY, headKey, ownerOf, ROOT_KEY } from './keys';
+import { read, write } from './values';
+
+/** Frozen: never make the files anew. They are what their releases wrote, less the padding. */
+const storeOf = fixture => faultyStore(new Map(Object.entries(fixture)));
+
+const ORIGINALS = Object.values(RECORDS);
+const SAVED = ORIGINALS.filter(record => record !== RECORDS.cutOff);
+const SKIED_DAY = localDay(RECORDS.withLift.run.startedAt, 60);
+const idOf = ({ run }) => run.id;
+
+function firstReleaseRows(seconds, startedAt) {
+  const turnOf = i => ({ ...makeTurn(startedAt + i * 2000, i), measures: null });
+  return {
+    points: makeRecord('', seconds, { startedAt }).points,
+    turns: range(seconds / 2).map(turnOf),
+  };
+}
+
+/** A launch, a look at Progress, and every run opened. */
+async function openAll(archive) {
+  await archive.open();
+  await archive.days(0);
+  for (const record of ORIGINALS) await archive.overview(idOf(record));
+}
+
+async function expectAllThere(archive, originals = ORIGINALS) {
+  const { runs, damagedIds } = await archive.newest(Infinity);
+  expect(runs.toReversed()).toMatchObject(originals.map(({ run }) => run));
+  expect(damagedIds).toEqual([]);
+  for (const original of originals) expectUpgraded(await archive.read(idOf(original)), original);
+  expect(await archive.countedOn(SKIED_DAY)).toBe(6);
+  expect((await archive.session(RECORDS.firstOfLesson.run.sessionId)).session).toMatchObject({
+    pupilLabel: 'Zoë',
+    runIds: [RECORDS.firstOfLesson, RECORDS.secondOfLesson].map(idOf),
+  });
+  expect(await archive.alert()).toMatchObject({
+    stage: 'unanswered',
+    fall: { runId: idOf(RECORDS.cutOff) },
+  });
+}
+
+describe('format 1', () => {
+  test('a store of long runs opens with all that it held', async () => {
+    const archive = createArchive(storeOf(FORMAT_1).store);
+    const startedAt = MORNING + 3_600_000;
+    expect(await archive.open()).toMatchObject([
+      { id: 'recording', score: 80, countsTowardLimit: true },
+    ]);
+    expect(await archive.read('recording')).toMatchObject(firstReleaseRows(520, startedAt));
+    expect(await archive.read('long')).toMatchObject({
+      ...firstReleaseRows(1300, MORNING),
+      run: { distanceM: 1834.2, verticalM: 412.5, turnCount: 650, score: 70 },
+      falls: withFall(makeRecord('long')).falls,
+    });
+    expect((await archive.overview('long')).points[0]).toMatchObject({
+      t: MORNING + 20,
+      lat: 47.1,
+    });
+    expect(await archive.read('lap')).toMatchObject({
+      run: { mode: 'indoor', facilityId: 'HALL-80', score: 55 },
+      points: [
+        { lat: null, speedMs: null, pressureHpa: 740, phase: 'skiing', afterGap: false },
+        { afterGap: true },
+        { phase: 'stopped' },
+      ],
+      turns: [{ side: 'right', edgeAngleDeg: 30, radiusM: null, quality: 50, measures: null }],
+    });
+    expect((await archive.newest(9)).runs.map(run => run.id)).toEqual(['lap', 'recording', 'long']);
+    expect(await archive.days(0)).toMatchObject([
+      { day: FIRST_DAY, avgScore: 75, maxSpeedMs: 16.4 },
+    ]);
+    expect(await archive.countedOn(FIRST_DAY)).toBe(3);
+    expect((await archive.session('lesson')).session).toMatchObject({
+      pupilLabel: 'Schüler',
+      runIds: ['lap'],
+    });
+    expect(await archive.alert()).toMatchObject({ stage: 'unanswered', fall: { runId: 'long' } });
+  });
+
+  test('every kind of run opens unchanged, and gains segments', async () => {
+    const archive = createArchive(skiedStore().store);
+    expect(await archive.open()).toMatchObject([RECORDS.cutOff.run]);
+    await expectAllThere(archive);
+    // One of the two has been deleted.
+    expect(await archive.countedOn(SKIED_DAY + 2)).toBe(2);
+    const { segments } = await archive.overview(idOf(RECORDS.withLift));
+    expect(segments.map(({ kind }) => kind).filter(kind => kind !== 'stop')).toEqual([
+      'descent',
+      'lift',
+      'descent',
+    ]);
+  });
+
+  test('Progress leaves out what was not measured', async () => {
+    const archive = createArchive(skiedStore().store);
+    await archive.open();
+    const { withLift, noLocation, indoor } = RECORDS;
+    const turns = withLift.run.turnCount + noLocation.run.turnCount + indoor.run.turnCount;
+    expect((await archive.days(SKIED_DAY)).slice(0, 2)).toMatchObject([
+      { day: SKIED_DAY, turnsPerRun: turns / 3, maxSpeedMs: 9.47 },
+      { day: SKIED_DAY + 1, avgScore: null, turnsPerRun: null, maxSpeedMs: null },
+    ]);
+  });
+
+  test('a run is converted once, and History then has its descents', async () => {
+    const disk = skiedStore();
+    const id = idOf(RECORDS.withLift);
+    const first = await createArchive(disk.store).overview(id);
+    disk.changes = 0;
+    const archive = createArchive(disk.store);
+    expect(await archive.overview(id)).toEqual(first);
+    expect((await archive.newest(99)).runs).toContainEqual({ ...first.run, descentCount: 2 });
+    expect(disk.changes).toBe(0);
+  });
+
+  test('a fall can be answered and a run deleted before it is converted', async () => {
+    const { store, values } = skiedStore();
+    const archive = createArchive(store);
+    const { run, falls } = RECORDS.shortWithFall;
+    await archive.setFallOutcome(run.id, falls[0].id, 'called');
+    expect((await archive.read(run.id)).falls).toEqual([{ ...falls[0], outcome: 'called' }]);
+    await archive.remove(idOf(RECORDS.withLift));
+    expect([...values.keys()].filter(key => key.endsWith(idOf(RECORDS.withLift)))).toEqual([]);
+  });
+
+  test('launch and History convert nothing, and read no more of 1,000 runs than of 100', async () => {
+    const readsWith = async count => {
+      const disk = skiedStore();
+      const head = await read(disk.store, headKey(idOf(RECORDS.withLift)));
+      for (const i of range(count)) {
+        const startedAt = head.run.startedAt - (2 + Math.floor(i / 10)) * DAY_MS + i;
+        await write(disk.store, headKey(`old${i}`), {
+          ...head,
+          run: { ...head.run, id: `old${i}`, startedAt },
+        });
+      }
+      // A catalog of them all, with the root as format 1 had it.
+      disk.values.delete(ROOT_KEY);
+      await createArchive(disk.store).newest(1);
+      const { knowsUnknowns, ...root } = await read(disk.store, ROOT_KEY);
+      await write(disk.store, ROOT_KEY, root);
+      disk.values.set(FORMAT_KEY, '1');
+
+      Object.assign(disk, { reads: [], listings: 0 });
+      const archive = createArchive(disk.store);
+      await Promise.all([
+        archive.alert(),
+        archive.open(),
+        archive.lastScored(),
+        archive.countedOn(SKIED_DAY),
+      ]);
+      expect((await archive.newest(50)).runs).toHaveLength(50);
+      expect(disk.listings).toBe(0);
+      expect(
+        disk.reads.filter(key => key.includes('detail') && !key.endsWith(idOf(RECORDS.cutOff))),
+      ).toEqual([]);
+      return disk.reads.length;
+    };
+    expect(await readsWith(1000)).toBe(await readsWith(100));
+  });
+
+  test('a kill at any step loses nothing and leaves nothing stray', async () => {
+    const rehearsal = skiedStore();
+    await openAll(createArchive(rehearsal.store));
+    expect(rehearsal.changes).toBeGreaterThan(100);
+    for (const changesLeft of range(rehearsal.changes)) {
+      const { store, values } = Object.assign(skiedStore(), { changesLeft });
+      await openAll(createArchive(store)).catch(() => {});
+      // Release 1.0 refuses any higher number, so it never meets a value that it would misread.
+      expect(values.get(FORMAT_KEY)).toBe(changesLeft === 0 ? '1' : '2');
+
+      const archive = createArchive(faultyStore(values).store);
+      await archive.open();
+      await expectAllThere(archive);
+      const owners = [...values.keys()].filter(key => key.includes('detail')).map(ownerOf);
+      expect(new Set(owners.map(({ id, generation }) => id + generation)).size).toBe(
+        ORIGINALS.length,
+      );
+    }
+  });
+
+  test('a store that takes no write opens every run, and is converted once there is room', async () => {
+    const disk = Object.assign(skiedStore(), { capacity: 0 });
+    const archive = createArchive(disk.store);
+    await expect(archive.open()).rejects.toThrow('full');
+    await expectAllThere(archive, SAVED);
+    expect(await archive.days(0)).toHaveLength(3);
+    expect(disk.values.get(FORMAT_KEY)).toBe('1');
+
+    disk.capacity = Infinity;
+    await archive.open();
+    expect(disk.values.get(FORMAT_KEY)).toBe('2');
+    await expectAllThere(createArchive(disk.store));
+  });
+
+  test('however little room there is, nothing is lost', async () => {
+    for (let room = 0; room < 24_000; room += 1000) {
+      const disk = skiedStore();
+      disk.capacity = sizeOf(disk.values) + room;
+      const cramped = createArchive(disk.store);
+      await cramped.open().catch(() => {});
+      for (const original of SAVED) expectUpgraded(await cramped.read(idOf(original)), original);
+
+      disk.capacity = Infinity;
+      const archive = createArchive(disk.store);
+      await archive.open();
+      await expectAllThere(archive);
+    }
+  });
+});
+
+test('a store of format 2 opens with all that it held', async () => {
+  const archive = createArchive(storeOf(FORMAT_2).store);
+  const recording = makeRecord('recording', 200, { startedAt: MORNING + 3_600_000, score: 80 });
+  expect(await archive.open()).toEqual([recording.run]);
+  expect(await archive.read('recording')).toEqual(recording);
+  expect(await archive.read('long')).toEqual(withFall(makeRecord('long', 1300)));
+  expect((await archive.overview('long')).points[0]).toMatchObject({ t: MORNING + 20, lat: 47.1 });
+  expect((await archive.read('phases')).points.map(({ phase }) => phase)).toEqual([
+    'skiing',
+    'lift',
+    'stopped',
+    'walk',
+    'vehicle',
+  ]);
+  expect(await archive.days(0)).toEqual([
+    { day: FIRST_DAY, avgScore: 75, turnsPerRun: 225, maxSpeedMs: 16.4 },
+  ]);
+  expect((await archive.session('lesson')).session).toMatchObject({
+    pupilLabel: 'Schüler',
+    runIds: ['phases'],
+  });
+});
+
+test('a newer format is refused untouched, and can only be cleared', async () => {
+  const disk = storeOf(FORMAT_2);
+  disk.values.set(FORMAT_KEY, '3');
+  const { clear, ...calls } = createArchive(disk.store);
+  for (const call of Object.values(calls)) {
+    await expect(call(makeRecord('a'))).rejects.toThrow(NewerFormatError);
+  }
+  expect(disk.changes).toBe(0);
+  await clear();
+  expect(await calls.open()).toEqual([]);
+});

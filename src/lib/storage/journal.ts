@@ -1,0 +1,101 @@
+// A recording is its sheets, each written once, and one checkpoint value that counts them and has
+// what changed since the last. The write of that value takes it from one whole state to the next.
+import type { KeyValueStore } from '~/lib/ports/keyValueStore';
+import type { FallEvent, Run, RunRecord } from '~/model/run';
+
+import { checkpointKey, chunkKey, RECORDING } from './keys';
+import { Follower, type Patch } from './patches';
+import { POINTS, SEGMENTS, TURNS } from './tables';
+import { write } from './values';
+
+const LISTS = ['points', 'turns', 'segments'] as const;
+export type Sheet = Record<(typeof LISTS)[number], Patch>;
+
+export interface Checkpoint {
+  run: Run;
+  falls: FallEvent[];
+  /** The run's saved generation at the time. A later save has made the checkpoint obsolete. */
+  afterGeneration: number;
+  sheets: number;
+  tail: Sheet;
+}
+
+export const SHEET = 'sheet';
+/**
+ * Each checkpoint writes its unsealed rows again, and each new key makes iOS rewrite its manifest.
+ * This is a sheet a minute, and must stay within every table's `chunkRows`.
+ */
+const SHEET_ROWS = 64;
+
+export const sheetKey = (id: string, sheet: number) => chunkKey(id, RECORDING, SHEET, sheet);
+
+/** Writes the checkpoints of one recording. */
+export class Journal {
+  private readonly lists = {
+    points: new Follower(POINTS),
+    turns: new Follower(TURNS),
+    segments: new Follower(SEGMENTS),
+  };
+  private summary!: Pick<RunRecord, 'run' | 'falls'>;
+  private sheets: number | null = null;
+
+  constructor(
+    private readonly store: KeyValueStore,
+    readonly id: string,
+  ) {}
+
+  /** Takes all that it needs at once, for the recorder goes on changing its lists. */
+  follow({ run, falls, points, turns, segments }: RunRecord): void {
+    this.summary = { run: { ...run }, falls: falls.map(fall => ({ ...fall })) };
+    this.lists.points.follow(points);
+    this.lists.turns.follow(turns);
+    this.lists.segments.follow(segments);
+  }
+
+  /** For when the sheets written so far may have been removed. */
+  startOver(): void {
+    this.sheets = null;
+    for (const list of LISTS) this.lists[list].unsealFrom(0);
+  }
+
+  /** Stores the run as it was last followed, which may happen again between two writes. */
+  async write(afterGeneration: number): Promise<void> {
+    const { store, id } = this;
+    const { points, turns, segments } = this.lists;
+    // Sheets that are already there may belong to the stored checkpoint.
+    this.sheets ??= (await recordedKeys(store, id, SHEET)).length;
+    while (points.unsealed + turns.unsealed + segments.unsealed >= SHEET_ROWS) {
+      const sheet: Sheet = {
+        points: points.seal(),
+        turns: turns.seal(),
+        segments: segments.seal(),
+      };
+      await write(store, sheetKey(id, this.sheets), sheet).catch((error: unknown) => {
+        for (const list of LISTS) this.lists[list].unsealFrom(sheet[list][0]);
+        throw error;
+      });
+      this.sheets++;
+    }
+    const tail: Sheet = {
+      points: points.patch(),
+      turns: turns.patch(),
+      segments: segments.patch(),
+    };
+    const checkpoint: Checkpoint = { ...this.summary, afterGeneration, sheets: this.sheets, tail };
+    await write(store, checkpointKey(id), checkpoint);
+  }
+}
+
+/** Looked for, not counted: a kill may have come between a sheet and its checkpoint. */
+export async function recordedKeys(
+  store: KeyValueStore,
+  id: string,
+  name: string,
+): Promise<string[]> {
+  const keys: string[] = [];
+  for (;;) {
+    const key = chunkKey(id, RECORDING, name, keys.length);
+    if ((await store.getItem(key).catch(() => null)) === null) return keys;
+    keys.push(key);
+  }
+}
