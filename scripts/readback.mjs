@@ -72,7 +72,7 @@ function xpath(gpxFile, element, wrap = path => path) {
   return run('xmllint', '--xpath', wrap(`//*[local-name()='${element}']`), gpxFile).trim();
 }
 
-function checkGpx(gpxFile, { points, falls }) {
+function checkGpx(gpxFile, { points, falls, segments }) {
   const verdict = checkSchema(gpxFile);
   const placed = points.filter(point => point.lat !== null);
   assert.deepEqual(
@@ -93,16 +93,26 @@ function checkGpx(gpxFile, { points, falls }) {
     xpath(gpxFile, 'trkseg', path => `count(${path})`),
     '2',
   );
+  assert.deepEqual(
+    xpath(gpxFile, 'segment', path => `${path}/@kind`).split(/\s+/),
+    segments.map(({ kind }) => `kind="${kind}"`),
+  );
   console.log(`  gpx: ${verdict}; GPSBabel reads the same ${placed.length} points`);
 }
 
-function checkCsv(format, text, delimiter, { points }) {
+function checkCsv(format, text, delimiter, { points, segments }) {
+  const placeOf = t => {
+    const segment = segments.find(({ endT }) => t <= endT);
+    return [segment.kind, segment.number ?? null];
+  };
   assert.deepEqual(
     parse(text, { columns: true, bom: true, delimiter }).map(row => [
       row.time_utc,
       ...[row.latitude_deg, row.longitude_deg, row.altitude_m, row.speed_m_s].map(number),
+      row.segment,
+      number(row.descent),
     ]),
-    points.map(({ t, lat, lon, altM, speedMs }) => [t, lat, lon, altM, speedMs]),
+    points.map(({ t, lat, lon, altM, speedMs }) => [t, lat, lon, altM, speedMs, ...placeOf(t)]),
   );
   console.log(`  ${format}: csv-parse reads the same ${points.length} points`);
 }

@@ -1,41 +1,72 @@
-import type { RunRecord, Turn } from '~/model/run';
+import { type Column, type Columns, POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
+import type { RunRecord, Segment, Turn } from '~/model/run';
 import type { Session } from '~/model/session';
 import { SECOND_MS } from '~/util/time';
 
 import { inChunks } from './chunks';
 import { type CsvDialect, headerLine, LINE_END, textCell } from './csvDialect';
+import { numbered } from './descents';
 import { isoTimes, localTimes } from './timeText';
 
-const COLUMNS = [
-  ['time_utc', 'time_local'],
-  ['elapsed_s', 'latitude_deg', 'longitude_deg', 'altitude_m', 'speed_m_s', 'pressure_hpa'],
-  ['phase'],
-  ['turn_index', 'turn_side', 'turn_edge_angle_deg', 'turn_radius_m', 'turn_quality'],
-  ['pupil'],
+function csvColumns<Row>(columns: Columns<Row>) {
+  return Object.entries<Column>(columns).flatMap(([name, { csv }]) =>
+    csv ? { name: name as keyof Row, heading: csv } : [],
+  );
+}
+
+const POINT_NUMBERS = csvColumns(POINT_COLUMNS);
+const TURN_CELLS = csvColumns(TURN_COLUMNS);
+
+const HEADINGS = [
+  ['time_utc', 'time_local', 'elapsed_s'],
+  POINT_NUMBERS.map(({ heading }) => heading),
+  ['phase', 'turn_index'],
+  TURN_CELLS.map(({ heading }) => heading),
+  ['pupil', 'segment', 'descent'],
 ].flat();
 
+/** Cells that hold for every time up to `untilT`. */
+interface Lasting {
+  cells: string;
+  untilT: number;
+}
+
 /** Gives the cells of the turn under way, for times that only go forward. */
-function turnCells(turns: readonly Turn[], dialect: CsvDialect): (t: number) => string {
+function turnCells(turns: readonly Turn[], dialect: CsvDialect): (t: number) => Lasting {
   const s = dialect.separator;
-  const none = s.repeat(4);
+  const none = s.repeat(TURN_CELLS.length);
   let next = 0;
-  let endT = -Infinity;
-  let cells = none;
   return t => {
-    while (next < turns.length && turns[next]!.startT <= t) {
-      const turn = turns[next]!;
-      const measures = [turn.edgeAngleDeg, turn.radiusM, turn.quality].join(s);
-      cells = [next, turn.side, dialect.decimals(measures)].join(s);
-      endT = turn.endT;
-      next++;
-    }
-    return t <= endT ? cells : none;
+    while (next < turns.length && turns[next]!.startT <= t) next++;
+    const turn = turns[next - 1];
+    const untilT = (turns[next]?.startT ?? Infinity) - 1;
+    if (!turn || t > turn.endT) return { cells: none, untilT };
+    let cells = String(next - 1);
+    for (let i = 0; i < TURN_CELLS.length; i++) cells += s + (turn[TURN_CELLS[i]!.name] ?? '');
+    return { cells: dialect.decimals(cells), untilT: Math.min(untilT, turn.endT) };
+  };
+}
+
+/** Likewise for the segment. A point describes the way to it, so a boundary goes with the earlier. */
+function segmentCells(
+  segments: readonly Segment[],
+  { separator: s }: CsvDialect,
+): (t: number) => Lasting {
+  const all = numbered(segments).map(({ segment, descent }, i) => ({
+    cells: segment.kind + s + (descent ?? ''),
+    untilT: i < segments.length - 1 ? segment.endT : Infinity,
+  }));
+  all.push({ cells: s, untilT: Infinity });
+  let at = 0;
+  return t => {
+    while (t > all[at]!.untilT) at++;
+    return all[at]!;
   };
 }
 
 /** One row a track point. */
 export function* csvChunks(
-  { run, points, turns }: RunRecord,
+  { run, segments, points, turns }: RunRecord,
   session: Session | null,
   dialect: CsvDialect,
 ): Generator<string> {
@@ -43,18 +74,24 @@ export function* csvChunks(
   const utc = isoTimes();
   const local = localTimes(run.utcOffsetMin);
   const turnAt = turnCells(turns, dialect);
-  const rowEnd = textCell(session?.pupilLabel ?? null) + LINE_END;
-  let last = { phase: '', turn: '', text: '' };
+  const segmentAt = segmentCells(segments, dialect);
+  const pupil = textCell(session?.pupilLabel ?? null);
+  const names = POINT_NUMBERS.map(({ name }) => name);
+  const count = names.length;
+  let rowEnd = { phase: '', untilT: -Infinity, text: '' };
 
-  yield headerLine(COLUMNS, dialect);
-  yield* inChunks(points, ({ t, lat, lon, altM, speedMs, pressureHpa, phase }) => {
-    const elapsedS = (t - run.startedAt) / SECOND_MS;
-    const numbers = `${elapsedS}${s}${lat ?? ''}${s}${lon ?? ''}${s}${altM ?? ''}${s}${speedMs ?? ''}${s}${pressureHpa ?? ''}`;
-    const turn = turnAt(t);
+  yield headerLine(HEADINGS, dialect);
+  yield* inChunks(points, point => {
+    const { t, phase } = point;
+    let numbers = `${(t - run.startedAt) / SECOND_MS}`;
+    for (let i = 0; i < count; i++) numbers += s + (point[names[i]!] ?? '');
     // These cells change every few rows at most.
-    if (phase !== last.phase || turn !== last.turn) {
-      last = { phase, turn, text: ['', phase, turn, rowEnd].join(s) };
+    if (t > rowEnd.untilT || phase !== rowEnd.phase) {
+      const turn = turnAt(t);
+      const segment = segmentAt(t);
+      const text = ['', phase, turn.cells, pupil, segment.cells + LINE_END].join(s);
+      rowEnd = { phase, untilT: Math.min(turn.untilT, segment.untilT), text };
     }
-    return `${utc(t)}${s}${local(t)}${s}${decimals(numbers)}${last.text}`;
+    return `${utc(t)}${s}${local(t)}${s}${decimals(numbers)}${rowEnd.text}`;
   });
 }

@@ -12,7 +12,7 @@ const parser = new XMLParser({
   parseTagValue: false,
   trimValues: false,
   htmlEntities: true,
-  isArray: name => ['wpt', 'trkseg', 'trkpt'].includes(name),
+  isArray: name => ['wpt', 'trkseg', 'trkpt', 'ski:segment'].includes(name),
 });
 const gpxOf = (record, session = null) => parser.parse(textOf(record, 'gpx', session), true).gpx;
 
@@ -33,7 +33,7 @@ test('a point has its time in UTC and its speed in TrackPointExtension v2', () =
   });
 });
 
-test('a gap or a stretch without positions starts a new segment, and none is empty', () => {
+test('a gap or a stretch without positions starts a new trkseg, and none is empty', () => {
   const record = sampleRun(0, 12);
   for (const i of [0, 7, 8, 11]) Object.assign(record.points[i], { lat: null, lon: null });
   for (const i of [1, 4]) record.points[i].afterGap = true;
@@ -47,6 +47,32 @@ test('a fall is a waypoint, at the nearest point when it has no position of its 
   expect(gpxOf(record).wpt).toMatchObject([
     { lat: '47.1', lon: '10.2', time: '2026-01-10T08:00:05.000Z', desc: 'Peak 5.1 g, outcome ok' },
     { lat: String(lat), lon: String(lon), name: 'Fall' },
+  ]);
+});
+
+test('the track lists its segments, and of a descent the figures that were measured', () => {
+  const record = sampleRun(0, 700);
+  Object.assign(record.segments[2], {
+    measured: { speed: false, vertical: true, turns: false },
+    score: null,
+  });
+  const at = minutes => `2026-01-10T08:${minutes}.000Z`;
+  expect(gpxOf(record).trk.extensions['ski:segment']).toEqual([
+    {
+      kind: 'descent',
+      number: '1',
+      startT: at('00:00'),
+      endT: at('05:00'),
+      distanceM: '917',
+      verticalM: '206',
+      maxSpeedMs: '16.4',
+      avgSpeedMs: '10.2',
+      movingS: '88',
+      turnCount: '100',
+      score: '70',
+    },
+    { kind: 'lift', startT: at('05:00'), endT: at('10:00') },
+    { kind: 'descent', number: '2', startT: at('10:00'), endT: at('11:40'), verticalM: '206' },
   ]);
 });
 

@@ -1,14 +1,22 @@
 import { least } from 'd3-array';
 
-import { DECIMALS, type FallEvent, type RunRecord, type TrackPoint } from '~/model/run';
+import {
+  DECIMALS,
+  type FallEvent,
+  isDescent,
+  known,
+  type RunRecord,
+  type TrackPoint,
+} from '~/model/run';
 import type { Session } from '~/model/session';
 import { round } from '~/util/math';
 
 import { inChunks } from './chunks';
+import { FIGURE_DECIMALS, numbered, type Numbered } from './descents';
 import { isoTime, isoTimes, localTime } from './timeText';
 
 const OPENING = `<?xml version="1.0" encoding="UTF-8"?>
-<gpx version="1.1" creator="Offline Ski Coach" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd http://www.garmin.com/xmlschemas/TrackPointExtension/v2 http://www.garmin.com/xmlschemas/TrackPointExtensionv2.xsd">
+<gpx version="1.1" creator="Offline Ski Coach" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2" xmlns:ski="urn:offline-ski-coach:gpx:1" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd http://www.garmin.com/xmlschemas/TrackPointExtension/v2 http://www.garmin.com/xmlschemas/TrackPointExtensionv2.xsd">
 `;
 
 /** Control characters and lone surrogates, which XML 1.0 cannot carry even when escaped. */
@@ -39,6 +47,15 @@ function waypoint(fall: FallEvent, points: readonly TrackPoint[]): string {
   return `<wpt ${where}><time>${isoTime(fall.t)}</time><name>Fall</name><desc>${description}</desc><type>fall</type></wpt>\n`;
 }
 
+/** What is unknown is left out. */
+function segmentElement({ segment, descent }: Numbered): string {
+  const figures = isDescent(segment) ? { ...known(segment), score: segment.score } : {};
+  const attributes = Object.entries({ number: descent, ...figures })
+    .map(([name, value]) => (value === null ? '' : ` ${name}="${round(value, FIGURE_DECIMALS)}"`))
+    .join('');
+  return `<ski:segment kind="${segment.kind}" startT="${isoTime(segment.startT)}" endT="${isoTime(segment.endT)}"${attributes}/>\n`;
+}
+
 function trackPoints(points: readonly TrackPoint[]): Iterable<string> {
   const time = isoTimes();
   let begun = false;
@@ -62,7 +79,7 @@ function trackPoints(points: readonly TrackPoint[]): Iterable<string> {
 
 /** GPX 1.1 of a run that has at least one position. */
 export function* gpxChunks(
-  { run, points, falls }: RunRecord,
+  { run, segments, points, falls }: RunRecord,
   session: Session | null,
 ): Generator<string> {
   const title = `Ski run ${localTime(run.startedAt, run.utcOffsetMin).slice(0, -':00'.length)}`;
@@ -70,7 +87,9 @@ export function* gpxChunks(
 
   yield `${OPENING}<metadata>${name}<time>${isoTime(run.startedAt)}</time></metadata>\n`;
   yield* inChunks(falls, fall => waypoint(fall, points));
-  yield `<trk>${name}<type>skiing</type>\n<trkseg>\n`;
+  yield `<trk>${name}<type>skiing</type>\n<extensions>\n`;
+  yield* inChunks(numbered(segments), segmentElement);
+  yield '</extensions>\n<trkseg>\n';
   yield* trackPoints(points);
   yield '</trkseg>\n</trk>\n</gpx>\n';
 }

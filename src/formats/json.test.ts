@@ -2,10 +2,11 @@ import { toJsonSchema } from '@valibot/to-json-schema';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import * as fc from 'fast-check';
-import { strToU8 } from 'fflate';
+import { strFromU8, strToU8 } from 'fflate';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { validate as isUuid } from 'uuid';
 
+import { expectUpgraded, FILES, RECORDS } from '~test/firstRelease';
 import { anyRunFile, bytesOf, lesson, refusal, sampleRun, textOf } from '~test/runFiles';
 
 import { runToJson } from './json';
@@ -21,7 +22,7 @@ const validate = addFormats(new Ajv()).compile(published);
 /** The export of a sample run, after `change` has been at it. */
 function edited(change) {
   const session = lesson('Lena');
-  const json = JSON.parse(textOf(sampleRun(0, 30, { sessionId: session.id }), 'json', session));
+  const json = JSON.parse(textOf(sampleRun(0, 700, { sessionId: session.id }), 'json', session));
   change(json);
   return json;
 }
@@ -58,6 +59,62 @@ test('points, turns and falls name their run, and times are ISO', () => {
   expect(falls[0]).toMatchObject({ runId: id, t: '2026-01-10T08:00:05.000Z' });
 });
 
+test('descents are numbered from 1, and a turn names the one that holds its middle', () => {
+  const record = sampleRun(0, 700);
+  const around = (s, beforeMs) => {
+    const startT = record.run.startedAt + s * 1000 - beforeMs;
+    return { ...record.turns[0], startT, endT: startT + 2000 };
+  };
+  record.turns = [around(300, 1000), around(300, 999), around(600, 1001), around(600, 999)];
+  const { segments, turns } = runToJson(record);
+  expect(segments.map(({ kind, number }) => [kind, number])).toEqual([
+    ['descent', 1],
+    ['lift', undefined],
+    ['descent', 2],
+  ]);
+  expect(segments[1]).toMatchObject({
+    startT: '2026-01-10T08:05:00.000Z',
+    endT: '2026-01-10T08:10:00.000Z',
+  });
+  expect(turns.map(turn => turn.descent)).toEqual([1, null, null, 2]);
+});
+
+test('a file of many chunks has one line a row, and no field that is not a column', () => {
+  const record = sampleRun(0, 1300);
+  const { points, turns, falls, segments } = record;
+  const text = textOf(
+    { ...record, points: points.map(point => ({ ...point, scratch: 1 })) },
+    'json',
+  );
+  expect(text.match(/^{"(runId|id|kind)".*}[,\]]/gm)).toHaveLength(
+    [points, turns, falls, segments].flat().length,
+  );
+  expect(text).not.toContain('scratch');
+  expect(JSON.parse(text).run).toEqual(runToJson(record));
+});
+
+test.each(Object.keys(FILES))('the version 1 file %s restores unchanged, with segments', name => {
+  const { record, session } = readRunJson(FILES[name]);
+  expectUpgraded(record, RECORDS[name]);
+  expect(readRunJson(bytesOf(record, 'json', session))).toEqual({ record, session });
+
+  const before = JSON.parse(strFromU8(FILES[name]));
+  const after = JSON.parse(textOf(record, 'json', session));
+  expect(after).toMatchObject({ ...before, version: 2 });
+  for (const list of ['points', 'turns']) {
+    const fields = Object.keys(before.run[list][0] ?? {});
+    expect(Object.keys(after.run[list][0] ?? {}).slice(0, fields.length)).toEqual(fields);
+  }
+});
+
+test('a version 1 file is checked like any other', () => {
+  const json = JSON.parse(strFromU8(FILES.withLift));
+  json.run.turns.pop();
+  expect(() => read(json)).toThrow('(run.turnCount)');
+  json.run.points[2].lat = 91;
+  expect(() => read(json)).toThrow('(run.points.2.lat)');
+});
+
 test('a turn has a valid uuid of its own, the same in every export', () => {
   fc.assert(
     fc.property(fc.uuid({ version: 4 }), id => {
@@ -83,6 +140,10 @@ test.each([
   ['run.state', ({ run }) => (run.state = 'recording')],
   ['run.points.3.lat', ({ run }) => (run.points[3].lat = 91)],
   ['run.turns.0.side', ({ run }) => delete run.turns[0].side],
+  ['run.turns.1.measures.arcDeg', ({ run }) => (run.turns[1].measures.arcDeg = null)],
+  ['run.segments.1.kind', ({ run }) => (run.segments[1].kind = 'boat')],
+  ['run.segments.2.score', ({ run }) => delete run.segments[2].score],
+  ['run.measured', ({ run }) => delete run.measured],
   ['run.falls.0.t', ({ run }) => (run.falls[0].t = '2026-01-10 08:00')],
 ])('both the schema and restoring refuse a wrong %s', (field, change) => {
   expect(validate(edited(change))).toBe(false);
@@ -96,13 +157,22 @@ test.each([
   ['run.turns', ({ run }) => run.turns.reverse()],
   ['run.turnCount', ({ run }) => run.turns.pop()],
   ['run.fallCount', ({ run }) => run.falls.pop()],
+  ['run.segments.0.startT', ({ run }) => run.segments.reverse()],
+  ['run.segments.1.startT', ({ run }) => run.segments.splice(1, 1)],
+  ['run.segments.1.endT', ({ run }) => (run.segments[1].endT = run.startedAt)],
+  ['run.segments', ({ run }) => run.segments.pop()],
+  ['run.descentCount', ({ run }) => run.descentCount++],
+  ['run.distanceM', ({ run }) => run.segments[0].distanceM++],
+  ['run.verticalM', ({ run }) => run.verticalM--],
+  ['run.movingS', ({ run }) => (run.movingS += 0.001)],
+  ['run.turnCount', ({ run }) => run.segments[2].turnCount++],
   ['run.sessionId', ({ run }) => (run.sessionId = null)],
 ])('restoring refuses an impossible %s', (field, change) => {
   expect(() => read(edited(change))).toThrow(`(${field})`);
 });
 
 test('other causes are told apart', () => {
-  expect(refusal(() => read(edited(json => (json.version = 2))))).toBe('newerVersion');
+  expect(refusal(() => read(edited(json => (json.version = 3))))).toBe('newerVersion');
   expect(refusal(() => readRunJson(bytesOf(sampleRun(), 'json').slice(0, 900)))).toBe('cutShort');
   const trailingComma = JSON.stringify(
     edited(() => {}),

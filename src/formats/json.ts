@@ -1,12 +1,15 @@
+import { POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
 import type { FallEvent, Run, RunRecord, TrackPoint, Turn } from '~/model/run';
 import type { Session } from '~/model/session';
 
-import { inChunks } from './chunks';
+import { ROWS_PER_CHUNK } from './chunks';
+import { descentOfTurn, numbered, type Numbered } from './descents';
+import { writeRows } from './rows';
 import { isoTime, isoTimes } from './timeText';
 
 export const JSON_FORMAT = 'offline-ski-coach';
 /** Goes up only when an older app would misread the file. Added fields do not change it. */
-export const JSON_VERSION = 1;
+export const JSON_VERSION = 2;
 
 /** The run's uuid with the turn's number folded into its first group: valid, stable and cheap. */
 function turnId(runId: string, index: number): string {
@@ -19,56 +22,58 @@ function summaryToJson(run: Run) {
   return { ...run, startedAt: isoTime(run.startedAt), endedAt };
 }
 
-/** Gives each part of a run the fields that storage leaves out, and ISO times. */
-function partsToJson(runId: string) {
+/** Gives a stretch of each list, from row `from` on, ISO times and the fields that storage omits. */
+function listsToJson({ run: { id: runId }, segments }: RunRecord) {
   const time = isoTimes();
+  const descentOf = descentOfTurn(segments);
   return {
-    point: (point: TrackPoint) => ({
-      runId,
-      t: time(point.t),
-      lat: point.lat,
-      lon: point.lon,
-      altM: point.altM,
-      speedMs: point.speedMs,
-      pressureHpa: point.pressureHpa,
-      phase: point.phase,
-      afterGap: point.afterGap,
-    }),
-    turn: (turn: Turn, index: number) => ({
-      id: turnId(runId, index),
-      runId,
-      index,
-      side: turn.side,
-      startT: time(turn.startT),
-      endT: time(turn.endT),
-      edgeAngleDeg: turn.edgeAngleDeg,
-      radiusM: turn.radiusM,
-      quality: turn.quality,
-    }),
-    fall: ({ id, ...fall }: FallEvent) => ({ id, runId, ...fall, t: time(fall.t) }),
+    points: (points: readonly TrackPoint[]) => writeRows(points, POINT_COLUMNS, { runId }, time),
+    turns: (turns: readonly Turn[], from: number) =>
+      writeRows(turns, TURN_COLUMNS, { id: '', runId, index: 0 }, time).map((json, i) =>
+        Object.assign(json, {
+          id: turnId(runId, from + i),
+          index: from + i,
+          descent: descentOf(turns[i]!),
+        }),
+      ),
+    falls: (falls: readonly FallEvent[]) =>
+      falls.map(({ id, ...fall }) => ({ id, runId, ...fall, t: time(fall.t) })),
+    segments: (rows: readonly Numbered[]) =>
+      rows.map(({ segment: { kind, startT, endT, ...figures }, descent }) => ({
+        kind,
+        ...(descent !== null && { number: descent }),
+        startT: time(startT),
+        endT: time(endT),
+        ...figures,
+      })),
   };
 }
 
 /** A run as the JSON export and the command line give it. */
-export function runToJson({ run, points, turns, falls }: RunRecord) {
-  const { point, turn, fall } = partsToJson(run.id);
+export function runToJson(record: RunRecord) {
+  const { points, turns, falls, segments } = listsToJson(record);
   return {
-    ...summaryToJson(run),
-    points: points.map(point),
-    turns: turns.map(turn),
-    falls: falls.map(fall),
+    ...summaryToJson(record.run),
+    points: points(record.points),
+    turns: turns(record.turns, 0),
+    falls: falls(record.falls),
+    segments: segments(numbered(record.segments)),
   };
 }
 
-function* list<T>(name: string, items: T[], toJson: (item: T, index: number) => object) {
+function* list<T>(name: string, rows: readonly T[], toJson: (rows: T[], from: number) => object[]) {
   yield `,\n"${name}":[`;
-  yield* inChunks(items, (item, i) => (i > 0 ? ',\n' : '\n') + JSON.stringify(toJson(item, i)));
+  for (let from = 0; from < rows.length; from += ROWS_PER_CHUNK) {
+    const text = JSON.stringify(toJson(rows.slice(from, from + ROWS_PER_CHUNK), from));
+    // No row has a list or free text in it, so this is only found between two of them.
+    yield (from > 0 ? ',\n' : '\n') + text.slice(1, -1).replaceAll('},{"', '},\n{"');
+  }
   yield ']';
 }
 
-/** The JSON file: `runToJson` with its version and session, one line a point, turn and fall. */
+/** The JSON file: `runToJson` with its version and session, one line a row of each list. */
 export function* jsonChunks(record: RunRecord, session: Session | null): Generator<string> {
-  const { point, turn, fall } = partsToJson(record.run.id);
+  const { points, turns, falls, segments } = listsToJson(record);
   const head = {
     format: JSON_FORMAT,
     version: JSON_VERSION,
@@ -77,8 +82,9 @@ export function* jsonChunks(record: RunRecord, session: Session | null): Generat
   };
   // The run and the file stay open for the lists.
   yield JSON.stringify(head).slice(0, -'}}'.length);
-  yield* list('points', record.points, point);
-  yield* list('turns', record.turns, turn);
-  yield* list('falls', record.falls, fall);
+  yield* list('points', record.points, points);
+  yield* list('turns', record.turns, turns);
+  yield* list('falls', record.falls, falls);
+  yield* list('segments', numbered(record.segments), segments);
   yield '}}\n';
 }

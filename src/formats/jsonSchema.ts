@@ -1,7 +1,22 @@
 // The JSON export, as restoring checks it. docs/run.schema.json is made from this.
 import * as v from 'valibot';
 
-import { FALL_OUTCOMES, NO_SCORE_REASONS, PHASES, RUN_MODES, SIDES } from '~/model/run';
+import {
+  type Column,
+  type Fields,
+  type NumberColumn,
+  POINT_COLUMNS,
+  TURN_COLUMNS,
+} from '~/model/columns';
+import {
+  FALL_OUTCOMES,
+  NO_SCORE_REASONS,
+  RUN_MODES,
+  SEGMENT_KINDS,
+  SUBSCORES,
+  type TrackPoint,
+  type Turn,
+} from '~/model/run';
 
 import { JSON_FORMAT, JSON_VERSION } from './json';
 
@@ -22,36 +37,48 @@ const Time = v.pipe(
   v.transform(Date.parse),
   v.number(),
 );
-const Latitude = between(-90, 90);
-const Longitude = between(-180, 180);
 const Measure = between(-MAX_MAGNITUDE, MAX_MAGNITUDE);
 const Amount = between(0, MAX_MAGNITUDE);
 const Count = whole(0, MAX_MAGNITUDE);
 const Score = whole(0, 100);
+const DescentNumber = whole(1, MAX_MAGNITUDE);
+const Measured = v.object({ speed: v.boolean(), vertical: v.boolean(), turns: v.boolean() });
+const Subscores = v.object(v.entriesFromList(SUBSCORES, v.nullable(Score)));
 
-const PointSchema = v.object({
-  runId: Id,
-  t: Time,
-  lat: v.nullable(Latitude),
-  lon: v.nullable(Longitude),
-  altM: v.nullable(Measure),
-  speedMs: v.nullable(Measure),
-  pressureHpa: v.nullable(Measure),
-  phase: v.picklist(PHASES),
-  afterGap: v.boolean(),
-});
+function numberSchema({ decimals, range }: NumberColumn) {
+  if (!range) return Measure;
+  return decimals === 0 ? whole(...range) : between(...range);
+}
 
-const TurnSchema = v.object({
+function schemaOf(column: Column): v.GenericSchema {
+  switch (column.kind) {
+    case 'time':
+      return Time;
+    case 'number':
+      return column.nullable ? v.nullable(numberSchema(column)) : numberSchema(column);
+    case 'flag':
+      return v.boolean();
+    case 'choice':
+      return v.picklist(column.options);
+    case 'group':
+      return v.nullable(v.object(entriesOf<Fields>(column.columns)));
+  }
+}
+
+function entriesOf<Row>(columns: Record<keyof Row, Column>) {
+  const entries = Object.entries<Column>(columns).map(([name, column]) => [name, schemaOf(column)]);
+  return Object.fromEntries(entries) as {
+    [Name in keyof Row]: v.GenericSchema<unknown, Row[Name]>;
+  };
+}
+
+const POINT = entriesOf<TrackPoint>(POINT_COLUMNS);
+const { measures, ...FIRST_RELEASE_TURN } = {
   id: Id,
   runId: Id,
   index: Count,
-  side: v.picklist(SIDES),
-  startT: Time,
-  endT: Time,
-  edgeAngleDeg: Measure,
-  radiusM: v.nullable(Measure),
-  quality: Score,
-});
+  ...entriesOf<Turn>(TURN_COLUMNS),
+};
 
 const FallSchema = v.object({
   id: Id,
@@ -59,11 +86,42 @@ const FallSchema = v.object({
   t: Time,
   peakG: Amount,
   outcome: v.picklist(FALL_OUTCOMES),
-  lat: v.nullable(Latitude),
-  lon: v.nullable(Longitude),
+  lat: POINT.lat,
+  lon: POINT.lon,
 });
 
-const RunSchema = v.object({
+const FIGURES = {
+  distanceM: Amount,
+  verticalM: Amount,
+  maxSpeedMs: Amount,
+  avgSpeedMs: Amount,
+  movingS: Amount,
+  turnCount: Count,
+  score: v.nullable(Score),
+  subscores: v.nullable(Subscores),
+};
+const PROVENANCE = { measured: Measured, scoreVersion: v.nullable(Count) };
+
+const SegmentSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('descent'),
+    number: DescentNumber,
+    startT: Time,
+    endT: Time,
+    ...FIGURES,
+    ...PROVENANCE,
+  }),
+  v.object({
+    kind: v.picklist(SEGMENT_KINDS.filter(kind => kind !== 'descent')),
+    startT: Time,
+    endT: Time,
+    distanceM: Amount,
+    verticalM: Amount,
+    measured: Measured,
+  }),
+]);
+
+const FirstReleaseRunSchema = v.object({
   id: Id,
   startedAt: Time,
   endedAt: v.nullable(Time),
@@ -72,30 +130,23 @@ const RunSchema = v.object({
   facilityId: v.nullable(v.string()),
   sessionId: v.nullable(Id),
   state: v.picklist(['finished', 'discarded']),
-  distanceM: Amount,
-  verticalM: Amount,
-  maxSpeedMs: Amount,
-  avgSpeedMs: Amount,
-  movingS: Amount,
-  turnCount: Count,
-  score: v.nullable(Score),
-  subscores: v.nullable(
-    v.object({
-      edgeControl: v.nullable(Score),
-      turnQuality: v.nullable(Score),
-      rhythm: v.nullable(Score),
-      balance: v.nullable(Score),
-      speedControl: v.nullable(Score),
-    }),
-  ),
+  ...FIGURES,
   noScoreReason: v.nullable(v.picklist(NO_SCORE_REASONS)),
   workOn: v.array(v.string()),
   fallCount: Count,
   countsTowardLimit: v.boolean(),
   sensorGapS: Amount,
-  points: v.array(PointSchema),
-  turns: v.array(TurnSchema),
+  points: v.array(v.object({ runId: Id, ...POINT })),
+  turns: v.array(v.object(FIRST_RELEASE_TURN)),
   falls: v.array(FallSchema),
+});
+
+const RunSchema = v.object({
+  ...FirstReleaseRunSchema.entries,
+  turns: v.array(v.object({ ...FIRST_RELEASE_TURN, measures, descent: v.nullable(DescentNumber) })),
+  descentCount: Count,
+  ...PROVENANCE,
+  segments: v.array(SegmentSchema),
 });
 
 const SessionSchema = v.object({
@@ -105,16 +156,34 @@ const SessionSchema = v.object({
   runIds: v.array(Id),
 });
 
-export const RunFileSchema = v.pipe(
+const fileSchema = <const Version extends number, Run extends v.GenericSchema>(
+  version: Version,
+  run: Run,
+) =>
   v.object({
     format: v.literal(JSON_FORMAT),
-    version: v.literal(JSON_VERSION),
+    version: v.literal(version),
     session: v.nullable(SessionSchema),
-    run: RunSchema,
-  }),
+    run,
+  });
+
+export const FirstReleaseFileSchema = fileSchema(1, FirstReleaseRunSchema);
+
+export const RunFileSchema = v.pipe(
+  fileSchema(JSON_VERSION, RunSchema),
   v.title('Offline Ski Coach run'),
-  v.description('One run with its points, turns, falls and session. See formats.md.'),
+  v.description('One run with its points, turns, falls, segments and session. See formats.md.'),
 );
 
 /** The parts that the published schema names, in place of spelling each out where it is used. */
-export const SHARED_SCHEMAS = { Id, Time, Latitude, Longitude, Measure, Amount, Count, Score };
+export const SHARED_SCHEMAS = {
+  Id,
+  Time,
+  Measure,
+  Amount,
+  Count,
+  Score,
+  DescentNumber,
+  Measured,
+  Subscores,
+};

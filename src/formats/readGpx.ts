@@ -46,7 +46,7 @@ function inTimeOrder(points: readonly Fix[]): Fix[] {
   return fixes;
 }
 
-/** Every track and segment of a GPX 1.0 or 1.1 file, as one track. */
+/** Every `trk` and `trkseg` of a GPX 1.0 or 1.1 file, as one track. */
 export function readGpx(bytes: Uint8Array): GpxTrack {
   refuseOver(MAX_GPX_BYTES, bytes.length, 'gpx');
   if (firstCharacter(bytes) !== '<') throw new FileError('gpx', 'notGpx');

@@ -1,12 +1,16 @@
 import * as v from 'valibot';
 
-import type { RunRecord } from '~/model/run';
+import { upgradeRecord } from '~/engine/run/upgrade';
+import { POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
+import { isKept, type RunRecord, type Segment } from '~/model/run';
 import type { Session } from '~/model/session';
 
+import { contradiction, segmentContradiction } from './contradictions';
 import { FileError } from './errors';
 import { JSON_FORMAT, JSON_VERSION } from './json';
-import { RunFileSchema } from './jsonSchema';
+import { FirstReleaseFileSchema, RunFileSchema } from './jsonSchema';
 import { MAX_JSON_BYTES, refuseOver } from './limits';
+import { readRows } from './rows';
 import { decodeText } from './text';
 
 export interface RunFile {
@@ -14,7 +18,8 @@ export interface RunFile {
   session: Session | null;
 }
 
-type Checked = v.InferOutput<typeof RunFileSchema>;
+const FileSchema = v.variant('version', [RunFileSchema, FirstReleaseFileSchema]);
+type Checked = v.InferOutput<typeof FileSchema>;
 
 const NewerFileSchema = v.object({ version: v.pipe(v.number(), v.gtValue(JSON_VERSION)) });
 
@@ -30,39 +35,38 @@ function parse(text: string): Checked {
     throw new FileError('backup', closed ? 'damaged' : 'cutShort');
   }
   if (v.is(NewerFileSchema, json)) throw new FileError('backup', 'newerVersion');
-  const result = v.safeParse(RunFileSchema, json, { abortEarly: true });
+  const result = v.safeParse(FileSchema, json, { abortEarly: true });
   if (result.success) return result.output;
   throw new FileError('backup', 'damaged', v.getDotPath(result.issues[0]) ?? undefined);
 }
 
-/** The field that is at odds with the rest, which a schema cannot see. */
-function contradiction({ run, session }: Checked): string | null {
-  const { points, turns, falls } = run;
-  if (run.endedAt !== null && run.endedAt < run.startedAt) return 'run.endedAt';
-  if (points.some((point, i) => i > 0 && point.t < points[i - 1]!.t)) return 'run.points';
-  if (turns.some((turn, i) => i > 0 && turn.startT < turns[i - 1]!.startT)) return 'run.turns';
-  if (run.turnCount !== turns.length) return 'run.turnCount';
-  if (run.fallCount !== falls.length) return 'run.fallCount';
-  if (session && session.id !== run.sessionId) return 'run.sessionId';
-  return null;
+function refuse(field: string | null): void {
+  if (field) throw new FileError('backup', 'damaged', field);
 }
 
-function toRecord({ points, turns, falls, ...run }: Checked['run']): RunRecord {
+function listsOf({ points, turns, falls }: Checked['run']) {
   return {
-    run,
-    points: points.map(({ t, lat, lon, altM, speedMs, pressureHpa, phase, afterGap }) => ({
-      t,
-      lat,
-      lon,
-      altM,
-      speedMs,
-      pressureHpa,
-      phase,
-      afterGap,
-    })),
-    turns: turns.map(({ id, runId, index, ...turn }) => turn),
+    points: readRows(points, POINT_COLUMNS),
+    turns: readRows(turns, TURN_COLUMNS),
     falls: falls.map(({ runId, ...fall }) => fall),
   };
+}
+
+function toRecord(file: Checked): RunRecord {
+  const lists = listsOf(file.run);
+  if (file.version === 1) {
+    const { points, turns, falls, ...run } = file.run;
+    refuse(contradiction({ run, ...lists }, file.session));
+    return upgradeRecord({ run, ...lists });
+  }
+  const { points, turns, falls, segments: listed, ...run } = file.run;
+  const segments = listed.map((segment): Segment => {
+    if (segment.kind !== 'descent') return segment;
+    const { number, ...descent } = segment;
+    return descent;
+  });
+  refuse(contradiction({ run, ...lists }, file.session) ?? segmentContradiction(run, segments));
+  return { run, segments, ...lists };
 }
 
 /** Reads the JSON export back. `null` for a file that some other program wrote. */
@@ -71,12 +75,9 @@ export function readRunJson(bytes: Uint8Array): RunFile | null {
   const text = decodeText(bytes);
   if (!text.includes(`"${JSON_FORMAT}"`)) return null;
 
-  const checked = parse(text);
-  const field = contradiction(checked);
-  if (field) throw new FileError('backup', 'damaged', field);
+  const file = parse(text);
+  const record = toRecord(file);
   // The command line can export a recording that was too short to keep.
-  if (checked.run.state === 'discarded' && checked.run.fallCount === 0) {
-    throw new FileError('backup', 'noRuns');
-  }
-  return { record: toRecord(checked.run), session: checked.session };
+  if (!isKept(record.run)) throw new FileError('backup', 'noRuns');
+  return { record, session: file.session };
 }

@@ -2,13 +2,13 @@ import { ROWS_PER_CHUNK } from '~/formats/chunks';
 import { EXCEL, RFC_4180 } from '~/formats/csvDialect';
 import { FileError } from '~/formats/errors';
 import { type ExportFormat, exportRun, hasPositions } from '~/formats/export';
-import { summaryChunks, type SummaryRow } from '~/formats/summaryCsv';
+import { summaryFiles, type SummaryRow } from '~/formats/summaryCsv';
 import { fileStamp } from '~/formats/timeText';
 import { ZipWriter } from '~/formats/zipWriter';
 import type { Files } from '~/lib/ports/files';
 import type { Archive } from '~/lib/storage/types';
 import { ifDamaged } from '~/lib/storage/values';
-import type { Run, RunRecord } from '~/model/run';
+import { isDescent, type Run, type RunRecord } from '~/model/run';
 import type { Session } from '~/model/session';
 
 import { orFail, part, type Step } from './job';
@@ -110,12 +110,22 @@ export async function exportAll(
         const stepOfRun = part(step, rows.length, parts);
         await zip.add(file, put => write(exported.chunks, record.points.length, put, stepOfRun));
       }
-      rows.push({ run, file, pupilLabel: session?.pupilLabel ?? null });
+      const descents = record?.segments.filter(isDescent) ?? [];
+      // Reading a run of format 1 has counted its descents.
+      rows.push({
+        run: record?.run ?? run,
+        descents,
+        file,
+        pupilLabel: session?.pupilLabel ?? null,
+      });
     }
 
-    const summary = summaryChunks(rows, format === 'csv-excel' ? EXCEL : RFC_4180);
-    const stepOfSummary = part(step, runs.length, parts);
-    await zip.add('summary.csv', put => write(summary, rows.length, put, stepOfSummary));
+    const dialect = format === 'csv-excel' ? EXCEL : RFC_4180;
+    const summaries = summaryFiles(rows, dialect);
+    for (const [i, { file, chunks, rowCount }] of summaries.entries()) {
+      const stepOfFile = part(part(step, runs.length, parts), i, summaries.length);
+      await zip.add(file, put => write(chunks, rowCount, put, stepOfFile));
+    }
     await zip.end();
     await step(1);
     return damaged + rows.filter(row => row.file === null).length;

@@ -4,6 +4,7 @@ import { MAX_GPX_BYTES, MAX_JSON_BYTES, MAX_ZIP_BYTES } from '~/formats/limits';
 import { replay } from '~/lib/replay/replay';
 import { SCENARIOS } from '~/sim/scenarios';
 import { sizeOf } from '~test/faultyStore';
+import * as firstRelease from '~test/firstRelease';
 import { bytesOf, idOf, lesson, sampleRun, textOf } from '~test/runFiles';
 import { FIRST_DAY, MORNING } from '~test/storedRuns';
 import { cancelledAt, quietJob, transferRig } from '~test/transferRig';
@@ -75,6 +76,15 @@ describe('a backup', () => {
     const rig = transferRig();
     await rig.importBytes(bytesOf(record, 'json'));
     expect(await rig.records()).toEqual([uncounted(record)]);
+  });
+
+  test('of release 1.0 restores every run unchanged, with segments', async () => {
+    const rig = transferRig();
+    await rig.importBytes(firstRelease.BACKUP);
+    const originals = Object.values(firstRelease.RECORDS).map(uncounted);
+    const records = await rig.records();
+    expect(records).toHaveLength(originals.length);
+    records.forEach((record, i) => firstRelease.expectUpgraded(record, originals[i]));
   });
 
   test('never overwrites a stored run or session', async () => {

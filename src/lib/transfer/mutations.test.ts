@@ -3,6 +3,7 @@ import { strToU8 } from 'fflate';
 
 import { FileError } from '~/formats/errors';
 import { readRunJson } from '~/formats/readJson';
+import { FILES } from '~test/firstRelease';
 import { bytesOf, lesson, sampleRun } from '~test/runFiles';
 import { transferRig } from '~test/transferRig';
 
@@ -66,7 +67,7 @@ function isSane([record, ...others]) {
 }
 
 beforeAll(() => {
-  // Real turns for the screen would add a millisecond to each of the 10,000 imports.
+  // Real turns for the screen would add a millisecond to each of the 12,000 imports.
   jest.spyOn(globalThis, 'setTimeout').mockImplementation(resolve => resolve());
   // A zip holds the time it was made.
   jest.spyOn(Date, 'now').mockReturnValue(SESSION.startedAt);
@@ -82,6 +83,8 @@ test('4,000 mutations of a GPX export', () =>
 
 test('3,000 mutations of a JSON export', () =>
   survives(bytesOf(RECORDS[0], 'json', SESSION), 3000, isSane));
+
+test('2,000 mutations of a version 1 export', () => survives(FILES.shortWithFall, 2000, isSane));
 
 test('3,000 mutations of a zip restore all of its runs unchanged, or none', async () => {
   const rig = transferRig();

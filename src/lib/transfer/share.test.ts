@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { RECORDS, skiedStore } from '~test/firstRelease';
 import { idOf, lesson, sampleRun, textOf, withoutPositions } from '~test/runFiles';
 import { MORNING } from '~test/storedRuns';
 import { cancelledAt, quietJob, transferRig } from '~test/transferRig';
@@ -47,7 +48,7 @@ test('the zip has a file a run, distinct within a minute, and a summary row for 
   const names = ['0900', '0900-2', '0900-3', '0903'].map(stamp => `run-20260110-${stamp}.csv`);
 
   expect(rig.device.created[0].name).toMatch(/^ski-runs-\d{8}-\d{4}\.zip$/);
-  expect(Object.keys(files)).toEqual([...names, 'summary.csv']);
+  expect(Object.keys(files)).toEqual([...names, 'summary.csv', 'descents.csv']);
   expect(files[names[1]]).toBe(textOf(records[1], 'csv'));
   expect(summaryOf(files).map(row => [row.file, row.run_id])).toEqual(
     names.map((name, n) => [name, idOf(n)]),
@@ -58,14 +59,62 @@ test('the summary has the figures of a run, and its pupil as text', async () => 
   const session = lesson('=1+1');
   const rig = await rigWith(sampleRun(0, 30, { sessionId: session.id }));
   await rig.archive.saveSession(session);
-  const row = `run-20260110-0900.csv|${idOf(0)}|2026-01-10T08:00:00.000Z|2026-01-10 09:00:00|outdoor|finished||180|175|`;
-  const end = `|15|1|70|72|68||75|66|${session.id}|'=1+1`;
+  const row = `run-20260110-0900.csv|${idOf(0)}|2026-01-10T08:00:00.000Z|2026-01-10 09:00:00|outdoor|finished||30|175|`;
+  const end = `|15|1|70|72|68||75|66|${session.id}|'=1+1|1`;
 
   const [standard] = summaryOf(textsIn(await rig.zipOfAll('csv')));
-  expect(Object.values(standard).join('|')).toBe(`${row}1834.2|412.5|16.4|10.2${end}`);
+  expect(Object.values(standard).join('|')).toBe(`${row}1834|412|16.4|10.2${end}`);
   const excel = textsIn(await rig.zipOfAll('csv-excel'))['summary.csv'];
   expect(excel[0]).toBe('\uFEFF');
-  expect(parse(excel, { delimiter: ';' })[1].join('|')).toBe(`${row}1834,2|412,5|16,4|10,2${end}`);
+  expect(parse(excel, { delimiter: ';' })[1].join('|')).toBe(`${row}1834|412|16,4|10,2${end}`);
+});
+
+test('descents.csv has a row a descent, with its own figures and scores', async () => {
+  const day = sampleRun(0, 700);
+  day.segments[2].score = 81;
+  const rig = await rigWith(day, sampleRun(20));
+  const [header, ...rows] = textsIn(await rig.zipOfAll('json'))
+    ['descents.csv'].trimEnd()
+    .split('\r\n');
+  expect(header).toBe(
+    'file,run_id,descent,start_utc,start_local,duration_s,moving_s,distance_m,vertical_m,max_speed_m_s,avg_speed_m_s,turns,' +
+      'score,edge_control,turn_quality,rhythm,balance,speed_control,score_version,session_id,pupil',
+  );
+  expect(rows.map(row => row.split(',')[2])).toEqual(['1', '2', '1']);
+  expect(rows[1]).toBe(
+    `run-20260110-0900.json,${idOf(0)},2,2026-01-10T08:10:00.000Z,2026-01-10 09:10:00,100,87,917,206,16.4,10.2,100,81,72,68,,75,66,1,,`,
+  );
+});
+
+test.each(['summary.csv', 'descents.csv'])('%s leaves unmeasured figures empty', async file => {
+  const figures = [
+    'moving_s',
+    'distance_m',
+    'vertical_m',
+    'max_speed_m_s',
+    'avg_speed_m_s',
+    'turns',
+  ];
+  const only = (name, n) =>
+    sampleRun(n, 30, { measured: { speed: false, vertical: false, turns: false, [name]: true } });
+  const rig = await rigWith(...['speed', 'vertical', 'turns'].map(only));
+  const rows = parse(textsIn(await rig.zipOfAll('csv'))[file], { columns: true });
+  expect(rows.map(row => figures.map(name => row[name]).join())).toEqual([
+    '175,1834,,16.4,10.2,',
+    ',,412,,,',
+    ',,,,,15',
+  ]);
+});
+
+test('the summary counts the descents of a run that release 1.0 stored', async () => {
+  const rows = summaryOf(textsIn(await transferRig(skiedStore().values).zipOfAll('csv')));
+  const rowOf = ({ run }) => rows.find(row => row.run_id === run.id);
+  expect(rowOf(RECORDS.withLift).descents).toBe('2');
+  expect(rowOf(RECORDS.noLocation)).toMatchObject({
+    distance_m: '',
+    max_speed_m_s: '',
+    turns: '12',
+  });
 });
 
 test('a run without positions joins a GPX zip as CSV', async () => {
@@ -74,6 +123,7 @@ test('a run without positions joins a GPX zip as CSV', async () => {
     'run-20260110-0900.gpx',
     'run-20260110-0901.csv',
     'summary.csv',
+    'descents.csv',
   ]);
 });
 
@@ -84,7 +134,7 @@ test('damaged runs are counted and do not stop the others', async () => {
 
   expect(await rig.transfer.shareAll('json', quietJob())).toEqual({ status: 'shared', skipped: 2 });
   const files = textsIn(rig.device.created[0].bytes());
-  expect(Object.keys(files)).toEqual(['run-20260110-0902.json', 'summary.csv']);
+  expect(Object.keys(files)).toEqual(['run-20260110-0902.json', 'summary.csv', 'descents.csv']);
   expect(summaryOf(files).map(row => row.file)).toEqual(['', 'run-20260110-0902.json']);
   await expect(rig.transfer.shareRun(idOf(0), 'csv', quietJob())).rejects.toMatchObject({
     kind: 'export',

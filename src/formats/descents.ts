@@ -1,0 +1,30 @@
+// What the files that list or number a run's descents have in common.
+import { bisector } from 'd3-array';
+
+import { isDescent, type Segment, type Turn } from '~/model/run';
+
+/** Decimal places of a figure in CSV and GPX. */
+export const FIGURE_DECIMALS = 3;
+
+export interface Numbered {
+  segment: Segment;
+  /** From 1; `null` for any segment but a descent. */
+  descent: number | null;
+}
+
+const byEnd = bisector((segment: Segment) => segment.endT);
+
+export function numbered(segments: readonly Segment[]): Numbered[] {
+  let count = 0;
+  return segments.map(segment => ({ segment, descent: isDescent(segment) ? ++count : null }));
+}
+
+/** Gives the number of the descent that holds a turn's middle. */
+export function descentOfTurn(segments: readonly Segment[]): (turn: Turn) => number | null {
+  const descents = segments.filter(isDescent);
+  return ({ startT, endT }) => {
+    const middleT = (startT + endT) / 2;
+    const index = byEnd.left(descents, middleT);
+    return index < descents.length && descents[index]!.startT <= middleT ? index + 1 : null;
+  };
+}
