@@ -41,8 +41,9 @@ function turnCells(turns: readonly Turn[], dialect: CsvDialect): (t: number) => 
     const turn = turns[next - 1];
     const untilT = (turns[next]?.startT ?? Infinity) - 1;
     if (!turn || t > turn.endT) return { cells: none, untilT };
-    let cells = String(next - 1);
-    for (let i = 0; i < TURN_CELLS.length; i++) cells += s + (turn[TURN_CELLS[i]!.name] ?? '');
+    let cells = `${next - 1}`;
+    for (let i = 0; i < TURN_CELLS.length; i++)
+      cells = `${cells}${s}${turn[TURN_CELLS[i]!.name] ?? ''}`;
     return { cells: dialect.decimals(cells), untilT: Math.min(untilT, turn.endT) };
   };
 }
@@ -78,19 +79,20 @@ export function* csvChunks(
   const pupil = textCell(session?.pupilLabel ?? null);
   const names = POINT_NUMBERS.map(({ name }) => name);
   const count = names.length;
-  let rowEnd = { phase: '', untilT: -Infinity, text: '' };
+  const rowEnd = { phase: '', untilT: -Infinity, text: '' };
 
   yield headerLine(HEADINGS, dialect);
   yield* inChunks(points, point => {
     const { t, phase } = point;
     let numbers = `${(t - run.startedAt) / SECOND_MS}`;
-    for (let i = 0; i < count; i++) numbers += s + (point[names[i]!] ?? '');
+    for (let i = 0; i < count; i++) numbers = `${numbers}${s}${point[names[i]!] ?? ''}`;
     // These cells change every few rows at most.
     if (t > rowEnd.untilT || phase !== rowEnd.phase) {
       const turn = turnAt(t);
       const segment = segmentAt(t);
-      const text = ['', phase, turn.cells, pupil, segment.cells + LINE_END].join(s);
-      rowEnd = { phase, untilT: Math.min(turn.untilT, segment.untilT), text };
+      rowEnd.phase = phase;
+      rowEnd.untilT = turn.untilT < segment.untilT ? turn.untilT : segment.untilT;
+      rowEnd.text = `${s}${phase}${s}${turn.cells}${s}${pupil}${s}${segment.cells}${LINE_END}`;
     }
     return `${utc(t)}${s}${local(t)}${s}${decimals(numbers)}${rowEnd.text}`;
   });
