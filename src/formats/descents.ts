@@ -1,7 +1,7 @@
 // What the files that list or number a run's descents have in common.
 import { bisector } from 'd3-array';
 
-import { isDescent, type Segment, type Turn } from '~/model/run';
+import { isDescent, middleOf, type Segment, type Turn } from '~/model/run';
 
 /** Decimal places of a figure in CSV and GPX. */
 export const FIGURE_DECIMALS = 3;
@@ -22,8 +22,8 @@ export function numbered(segments: readonly Segment[]): Numbered[] {
 /** Gives the number of the descent that holds a turn's middle. */
 export function descentOfTurn(segments: readonly Segment[]): (turn: Turn) => number | null {
   const descents = segments.filter(isDescent);
-  return ({ startT, endT }) => {
-    const middleT = (startT + endT) / 2;
+  return turn => {
+    const middleT = middleOf(turn);
     const index = byEnd.left(descents, middleT);
     return index < descents.length && descents[index]!.startT <= middleT ? index + 1 : null;
   };

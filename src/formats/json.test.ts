@@ -103,6 +103,21 @@ test.each(Object.keys(FILES))('the version 1 file %s restores unchanged, with se
   }
 });
 
+test('any version 1 file restores unchanged, as a run that can be backed up again', () => {
+  fc.assert(
+    fc.property(anyRunFile, ({ record, session }) => {
+      const { measured, scoreVersion, descentCount, ...run } = record.run;
+      // Nobody covers ground without a speed.
+      fc.pre(run.maxSpeedMs > 0 || run.distanceM + run.movingS === 0);
+      const turns = record.turns.map(turn => ({ ...turn, measures: null }));
+      const file = read({ ...JSON.parse(textOf(record, 'json', session)), version: 1 });
+      expectUpgraded(file.record, { run, points: record.points, turns, falls: record.falls });
+      expect(readRunJson(bytesOf(file.record, 'json', session))).toEqual(file);
+    }),
+    { numRuns: 500 },
+  );
+});
+
 test('a version 1 file is checked like any other', () => {
   const json = JSON.parse(strFromU8(FILES.withLift));
   json.run.turns.pop();
