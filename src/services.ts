@@ -2,6 +2,7 @@
 // it, because nothing renders while the phone is locked.
 import { AppState } from 'react-native';
 
+import { assemble } from '~/lib/assemble';
 import { Purchases } from '~/lib/billing/purchases';
 import { Coach } from '~/lib/coaching/coach';
 import { alarm } from '~/lib/device/alarm';
@@ -15,14 +16,13 @@ import { simulator } from '~/lib/device/simulator';
 import { speaker } from '~/lib/device/speaker';
 import { keyValueStore } from '~/lib/device/storage';
 import { i18n } from '~/lib/i18n';
-import { Recorder } from '~/lib/recorder/recorder';
-import type { LiveState, RecorderEvent } from '~/lib/recorder/types';
 import { playingTempo } from '~/lib/rhythm/tempoSources';
 import { Narrator } from '~/lib/speech/narrator';
 import { createArchive } from '~/lib/storage/archive';
 import { finishClearing } from '~/lib/storage/clear';
 import { createAnnouncer } from '~/lib/text/announcer';
 import { createTransfer } from '~/lib/transfer/transfer';
+import { isKept } from '~/model/run';
 import { useCoachingStore } from '~/store/coaching';
 import { useLaunchStore } from '~/store/launch';
 import { useLiveStore } from '~/store/live';
@@ -48,7 +48,7 @@ export const purchases = new Purchases(billing, {
   onRevoke: () => changeSettings({ proUnlocked: false, proReceiptId: null }),
 });
 
-export const recorder = new Recorder({
+const crew = assemble({
   feed,
   archive,
   alarm,
@@ -58,47 +58,52 @@ export const recorder = new Recorder({
   ),
   isPro: () => settings().proUnlocked,
   utcOffsetMin: deviceOffsetMin,
-  onState,
-  onEvent,
-  onTurn(turn) {
-    const tip = useLiveStore.getState().alert ? null : coach.hear(turn);
-    if (!tip) return;
-    useCoachingStore.setState({ tip });
-    if (!useCoachingStore.getState().muted) narrator.say(tip.text[settings().language]);
-  },
+});
+export const { recorder, alerts } = crew;
+
+recorder.on('turn', turn => {
+  const { status, alert } = useLiveStore.getState();
+  const tip = status === 'recording' && !alert ? coach.hear(turn) : null;
+  if (!tip) return;
+  useCoachingStore.setState({ tip });
+  if (!useCoachingStore.getState().muted) narrator.say(tip.text[settings().language]);
+});
+recorder.on('notice', notice => showNotice({ tone: 'info', text: announcer.announce(notice) }));
+
+crew.keeper.on('stored', runsChanged);
+crew.keeper.on('tried', ({ run }) => {
+  // The run of a fall alone is in History, but is not what a Stop leads to.
+  if (run.state === 'finished' || (isKept(run) && run.fallCount === 0)) {
+    useRunsStore.setState({ lastRecordedId: run.id });
+  }
 });
 
-function onState(state: LiveState): void {
+crew.display.on('changed', state => {
   const before = useLiveStore.getState();
   announcer.alert(state.alert);
   simulator?.holdRealTime(state.alert !== null);
   if (state.saveFailed && !before.saveFailed) announcer.announce('saveFailed');
-  if (state.status === 'recording' && before.status !== 'recording') {
+  const began = state.status === 'recording' && before.status !== 'recording';
+  // A run that starts by itself carries on the same Start.
+  const pressed = began && before.status !== 'waiting';
+  if (began) {
     coach.reset();
     useCoachingStore.setState({ tip: null });
-    useRunsStore.setState({ lastRecordedId: null });
   }
+  if (pressed) useRunsStore.setState({ lastRecordedId: null });
   useLiveStore.setState(state);
-  if (state.status === 'recording' && before.status === 'watching') simulator?.playFromStart();
-}
-
-function onEvent(event: RecorderEvent): void {
-  if (event.type === 'stored') return runsChanged();
-  if (event.type !== 'runClosed')
-    return showNotice({ tone: 'info', text: announcer.announce(event.type) });
-  const { id, state } = event.record.run;
-  if (state === 'finished') useRunsStore.setState({ lastRecordedId: id });
-}
+  if (pressed && before.status === 'watching') simulator?.playFromStart();
+});
 
 /** Opens the dialler, except in a test, and never dials. The alert shows the number either way. */
 export function callEmergency(): void {
-  const real = Boolean(recorder.state.alert?.fall);
-  recorder.answerAlert('called');
+  const real = Boolean(alerts.state?.fall);
+  alerts.answer('called');
   if (real) void dial(settings().emergencyNumber);
 }
 
 export async function deleteAllData(): Promise<void> {
-  await recorder.reset();
+  await crew.reset();
   files.clearTemporary();
   await archive.clear();
   await useSettingsStore.persist.rehydrate();
@@ -131,10 +136,12 @@ export async function launch(): Promise<void> {
   AppState.addEventListener('change', state => state === 'active' && catchUp());
   useSettingsStore.subscribe((now, before) => now.language !== before.language && applyLanguage());
   useCoachingStore.subscribe((now, before) => now.muted && !before.muted && narrator.silence());
-  const recovered = await recorder.launch().catch(reportUnreadable);
-  if (recovered?.some(run => run.state === 'finished'))
-    showNotice({ tone: 'info', text: i18n.t('home.recovered') });
-  notifier.onFallAction(action => (action === 'ok' ? recorder.answerAlert('ok') : callEmergency()));
+  const recovered = await crew.launch().catch(reportUnreadable);
+  if (recovered?.length) {
+    const text = i18n.t(recovered.some(isKept) ? 'home.recovered' : 'home.recoveredShort');
+    showNotice({ tone: 'info', text });
+  }
+  notifier.onFallAction(action => (action === 'ok' ? alerts.answer('ok') : callEmergency()));
   useLaunchStore.setState({ ready: true });
   files.clearTemporary();
 }

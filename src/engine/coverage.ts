@@ -34,6 +34,13 @@ export class Coverage {
     this.lastT = t;
   }
 
+  /** The stream has delivered without a pause up to `t`. */
+  reach(t: number): void {
+    if (t <= this.lastT) return;
+    if (this.firstT === Infinity) this.firstT = this.lastT;
+    this.lastT = t;
+  }
+
   /** Time in gaps, with a silence that still lasts at `toT`. */
   missingMs(fromT: number, toT: number): number {
     const silenceMs = toT - this.lastT > this.maxPauseMs ? toT - Math.max(fromT, this.lastT) : 0;

@@ -197,6 +197,10 @@ export function isDescent(segment: Segment): segment is Descent {
   return segment.kind === 'descent';
 }
 
+export function middleOf({ startT, endT }: Turn): number {
+  return (startT + endT) / 2;
+}
+
 /** A run that does not count is stored only for a fall, or for skiing on a hall's lower slope. */
 export function isKept({ state, fallCount, mode, turnCount }: Run): boolean {
   return state !== 'discarded' || fallCount > 0 || (mode === 'indoor' && turnCount > 0);

@@ -3,11 +3,11 @@ import type { FallWatch } from '~/model/live';
 import { postureBefore } from './posture';
 import { BOUNCE_MS, type Rule, RULES, type Scene, SOFTEST_G } from './rules';
 import { sensorHealth } from './sensorHealth';
-import { between, type Slice, SLICE_MS } from './slice';
-import { Slicer } from './slicer';
+import { between, type Slice, SLICE_MS } from '~/engine/motion/slice';
 import { isSteady, keeps, stillPosture } from './stillness';
 import { STOWING_MS } from './stowing';
-import type { Vector } from './vector';
+import { MINUTE_MS } from '~/util/time';
+import type { Vector } from '~/util/vector';
 
 export interface Fall {
   /** The time of its strongest impact. */
@@ -20,9 +20,8 @@ const LONGEST_FALL_MS = Math.max(...RULES.map(rule => rule.settleMs + rule.still
 /** As far back as any rule looks. */
 const KEPT_SLICES = (LONGEST_FALL_MS + STOWING_MS) / SLICE_MS;
 
-/** Finds falls in the accelerometer's samples. A gyroscope helps, but is not needed. */
+/** Finds falls in slices of motion. A gyroscope helps, but is not needed. */
 export class FallDetector {
-  private readonly slicer = new Slicer(slice => this.add(slice));
   private slices: Slice[] = [];
   /** The posture of each rule's stillness, once that has been judged. */
   private readonly held = new Map<Rule, Vector | null>();
@@ -31,40 +30,27 @@ export class FallDetector {
   private impactT = -Infinity;
   private lastFall: Scene['lastFall'] = null;
   private watchingFromT: number | null = null;
+  private buzzes: { fromT: number; toT: number }[] = [];
 
   constructor(private readonly onFall: (fall: Fall) => void) {}
 
-  accel(t: number, x: number, y: number, z: number): void {
-    this.slicer.accel(t, x, y, z);
-  }
-
-  /** Rotation joins the slice that is open: tumbles last far longer than the streams are apart. */
-  gyro(_t: number, x: number, y: number, z: number): void {
-    this.slicer.gyro(x, y, z);
-  }
-
-  /** Time without samples is never stillness, so it only tells how long the sensor is silent. */
-  tick(now: number): void {
-    if (Number.isFinite(now)) this.watchingFromT ??= now;
-  }
-
   /** The phone's own motor runs between these times. */
   ignoreVibration(fromT: number, toT: number): void {
-    this.slicer.buzz(fromT, toT);
+    this.buzzes = this.buzzes.filter(buzz => buzz.toT > fromT - MINUTE_MS);
+    this.buzzes.push({ fromT, toT });
   }
 
   /** `accelRangeG` is the range of one axis, where the phone tells. */
   watch(now: number, accelRangeG: number | null): FallWatch {
-    this.tick(now);
-    const silentMs = now - Math.max(this.slicer.lastT, this.watchingFromT ?? now);
-    return sensorHealth({ slices: this.slices, silentMs, accelRangeG });
+    const { slices } = this;
+    this.watchingFromT ??= now;
+    const silentMs = now - (slices[slices.length - 1]?.toT ?? this.watchingFromT);
+    return sensorHealth({ slices, silentMs, accelRangeG });
   }
 
-  private add(slice: Slice): void {
-    const count = this.slices.length;
-    if (count > 0 && slice.fromT < this.slices[count - 1]!.toT) this.startOver();
-    else if (count >= 2 * KEPT_SLICES) this.slices = this.slices.slice(-KEPT_SLICES);
-    this.slices.push(slice);
+  add(slice: Slice): void {
+    if (this.buzzes.length > 0) slice.buzzing = this.buzzedDuring(slice);
+    if (this.slices.push(slice) > 2 * KEPT_SLICES) this.slices = this.slices.slice(-KEPT_SLICES);
     if (slice.peakG >= SOFTEST_G) this.impactT = slice.toT;
 
     if (!isSteady(slice)) this.steadyFromT = slice.toT;
@@ -76,11 +62,9 @@ export class FallDetector {
     }
   }
 
-  /** The clock has been set back, so the past no longer lies before the present. */
-  private startOver(): void {
-    this.slices = [];
-    this.impactT = -Infinity;
-    this.lastFall = this.watchingFromT = null;
+  private buzzedDuring({ fromT, toT }: Slice): boolean {
+    if (this.buzzes[0]!.toT < fromT) this.buzzes.shift();
+    return this.buzzes.some(buzz => buzz.fromT <= toT && buzz.toT >= fromT);
   }
 
   /** Judges a rule once for each stillness, as soon as that has lasted long enough. */

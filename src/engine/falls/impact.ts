@@ -2,28 +2,28 @@
 import { GRAVITY_MS2 } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { FALLING_MS } from './posture';
-import { between, type Slice } from './slice';
+import { between, type Slice } from '~/engine/motion/slice';
 
 /** Hands, hip and shoulder land within this long of the strongest blow. */
 const LANDING_MS = 400;
 
 /** The speed at which the phone was falling before the impact. */
-export function dropSpeedMs(slices: readonly Slice[], impact: Slice): number {
-  return speedChangeMs(between(slices, impact.fromT - FALLING_MS, impact.toT), -1);
+export function dropSpeedMps(slices: readonly Slice[], impact: Slice): number {
+  return speedChangeMps(between(slices, impact.fromT - FALLING_MS, impact.toT), -1);
 }
 
 /** The speed that the impact took away. A knock on the phone is sharp, but stops no body. */
-export function stoppedSpeedMs(slices: readonly Slice[], impact: Slice): number {
-  return speedChangeMs(between(slices, impact.fromT - LANDING_MS, impact.toT + LANDING_MS), 1);
+export function stoppedSpeedMps(slices: readonly Slice[], impact: Slice): number {
+  return speedChangeMps(between(slices, impact.fromT - LANDING_MS, impact.toT + LANDING_MS), 1);
 }
 
-function speedChangeMs(slices: readonly Slice[], sign: 1 | -1): number {
+function speedChangeMps(slices: readonly Slice[], sign: 1 | -1): number {
   let speedMs = 0;
-  let fastestMs = 0;
+  let fastestMps = 0;
   for (const { power, fromT, toT } of slices) {
-    const gainMs = ((Math.sqrt(power) - 1) * GRAVITY_MS2 * (toT - fromT)) / SECOND_MS;
-    speedMs = Math.max(0, speedMs + sign * gainMs);
-    fastestMs = Math.max(fastestMs, speedMs);
+    const gainMps = ((Math.sqrt(power) - 1) * GRAVITY_MS2 * (toT - fromT)) / SECOND_MS;
+    speedMs = Math.max(0, speedMs + sign * gainMps);
+    fastestMps = Math.max(fastestMps, speedMs);
   }
-  return fastestMs;
+  return fastestMps;
 }

@@ -1,9 +1,9 @@
 // Posture is the direction of "up" in the phone's own axes, so it holds in any pocket.
 import { RAD_PER_DEG } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
-import { between, type Slice, stretches } from './slice';
+import { between, meanAccel, type Slice, stretches } from '~/engine/motion/slice';
 import { stillPosture } from './stillness';
-import { angleDeg, dot, length, meanOf, minus, type Vector } from './vector';
+import { Vector } from '~/util/vector';
 
 /** How long a body takes to go down. Its posture is read before that. */
 export const FALLING_MS = 1.5 * SECOND_MS;
@@ -14,14 +14,16 @@ const STANCE_MS = 4 * SECOND_MS;
 export function postureBefore(slices: readonly Slice[], impact: Slice): Vector | undefined {
   const fallingFromT = impact.fromT - FALLING_MS;
   const before = between(slices, fallingFromT - STANCE_MS, fallingFromT);
-  return before.length > 0 ? meanOf(before) : between(slices, fallingFromT, impact.fromT)[0];
+  return before.length > 0
+    ? meanAccel(before)
+    : between(slices, fallingFromT, impact.fromT)[0]?.accel;
 }
 
 /** From a skier's crouch to standing. */
 const SAME_POSTURE_DEG = 30;
 
 export function samePosture(a: Vector, b: Vector): boolean {
-  return angleDeg(a, b) <= SAME_POSTURE_DEG;
+  return a.angleDegTo(b) <= SAME_POSTURE_DEG;
 }
 
 /** Long enough to be no rebound, short enough to follow a roll. */
@@ -31,8 +33,8 @@ const AIRBORNE_G = 0.5;
 
 function glimpses(slices: readonly Slice[]): Vector[] {
   return stretches(slices, GLIMPSE_MS)
-    .map(meanOf)
-    .filter(up => length(up) > AIRBORNE_G);
+    .map(meanAccel)
+    .filter(up => up.length() > AIRBORNE_G);
 }
 
 const TOPPLE_MS = 3 * SECOND_MS;
@@ -60,11 +62,15 @@ const ROLL = { deg: 180, slices: 20 };
 
 /** Whether the phone went head over heels, by either sensor. */
 export function tumbled(after: readonly Slice[], upright: Vector): boolean {
-  const rolled = after.some((slice, i) => {
-    const turned = minus(slice.turned, after[Math.max(0, i - ROLL.slices)]!.turned);
+  const turned = new Vector();
+  const count = (slice: Slice | undefined, sign: number) =>
+    slice?.spin && turned.add(slice.spin, (sign * (slice.toT - slice.fromT)) / SECOND_MS);
+  const rolled = after.slice(1).some((slice, i, slices) => {
+    count(slice, 1);
+    count(slices[i - ROLL.slices], -1);
     // A spin on skis, about the body's own axis, is no tumble.
-    const spun = dot(turned, upright) ** 2 / dot(upright, upright);
-    return dot(turned, turned) - spun > (ROLL.deg * RAD_PER_DEG) ** 2;
+    const spun = turned.dot(upright) ** 2 / upright.dot(upright);
+    return turned.dot(turned) - spun > (ROLL.deg * RAD_PER_DEG) ** 2;
   });
-  return rolled || glimpses(after).some(up => angleDeg(up, upright) > OVERTURNED_DEG);
+  return rolled || glimpses(after).some(up => up.angleDegTo(upright) > OVERTURNED_DEG);
 }

@@ -1,11 +1,11 @@
 // Every rule is an impact followed by stillness. The softer the impact, the more else it needs.
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
-import { stoppedSpeedMs } from './impact';
+import { stoppedSpeedMps } from './impact';
 import { postureBefore, samePosture, stoodAgain, toppled, tumbled } from './posture';
-import { between, HARD_G, type Slice, SLICE_MS } from './slice';
+import { between, HARD_G, type Slice, SLICE_MS } from '~/engine/motion/slice';
 import { BUZZ_G } from './stillness';
 import { stowed } from './stowing';
-import { angleDeg, type Vector } from './vector';
+import type { Vector } from '~/util/vector';
 
 /** What is known when a stillness has lasted long enough. */
 export interface Scene {
@@ -63,7 +63,7 @@ const SOFT_FALL: Rule = {
 };
 
 /** The least speed at which a slumping body lands. */
-const SLUMP_SPEED_MS = 1.1;
+const SLUMP_SPEED_MPS = 1.1;
 
 /** As soft as taking a chairlift, but it stops a body and is at once very still. */
 const SLUMP: Rule = {
@@ -72,7 +72,7 @@ const SLUMP: Rule = {
   swayG: 0.05,
   isFall: (impact, scene) =>
     wentDown(impact, scene, { minG: SOFTEST_G, tiltDeg: 50 }) &&
-    stoppedSpeedMs(scene.slices, impact) >= SLUMP_SPEED_MS,
+    stoppedSpeedMps(scene.slices, impact) >= SLUMP_SPEED_MPS,
 };
 
 export const RULES = [KNOCKED_OUT, CRASH, SOFT_FALL, SLUMP];
@@ -91,7 +91,7 @@ function wentDown(
   const after = between(slices, impact.toT, Infinity);
   if (needs.orTumbled && tumbled(after, upright)) return true;
   return (
-    angleDeg(upright, posture) >= needs.tiltDeg &&
+    upright.angleDegTo(posture) >= needs.tiltDeg &&
     // Any ski run is full of softer impacts, so one of those must have brought the change about.
     (hard || toppled(slices, impact, upright)) &&
     !stoodAgain(after, upright)

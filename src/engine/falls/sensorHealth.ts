@@ -1,6 +1,6 @@
 import type { FallWatch } from '~/model/live';
 import { SECOND_MS } from '~/util/time';
-import { HARD_G, type Slice } from './slice';
+import { HARD_G, type Slice } from '~/engine/motion/slice';
 
 /** A 4 g sensor may report its range as 39.2 m/s². Its three axes together read more than that. */
 const MIN_RANGE_G = HARD_G - 0.1;

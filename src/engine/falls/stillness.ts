@@ -1,5 +1,5 @@
-import { HARD_G, type Slice } from './slice';
-import { distance, dot, length, meanOf, type Vector } from './vector';
+import { HARD_G, meanAccel, type Slice } from '~/engine/motion/slice';
+import type { Vector } from '~/util/vector';
 
 /** The most vibration within a still slice: shivering passes, skis running over snow do not. */
 const SHAKE_G = 0.15;
@@ -13,20 +13,24 @@ const GRAVITY_TOLERANCE_G = 0.3;
 /** Whether one slice can be part of a stillness. A gap cannot; the alarm's vibration can. */
 export function isSteady(slice: Slice): boolean {
   const shakeG = slice.buzzing ? BUZZ_G : SHAKE_G;
-  return !slice.afterGap && slice.peakG <= HARD_G && slice.power - dot(slice, slice) <= shakeG ** 2;
+  return (
+    !slice.afterGap &&
+    slice.peakG <= HARD_G &&
+    slice.power - slice.accel.dot(slice.accel) <= shakeG ** 2
+  );
 }
 
 /** Whether a steady slice lies within `swayG` of a posture. */
 export function keeps(slice: Slice, posture: Vector, swayG: number): boolean {
-  return distance(slice, posture) <= (slice.buzzing ? BUZZ_SWAY_G : swayG);
+  return slice.accel.distanceTo(posture) <= (slice.buzzing ? BUZZ_SWAY_G : swayG);
 }
 
 /** Which way is up if the phone is still throughout, or else `null`. */
 export function stillPosture(slices: readonly Slice[], swayG: number): Vector | null {
   const unshaken = slices.filter(slice => !slice.buzzing);
-  const mean = meanOf(unshaken.length > 0 ? unshaken : slices);
+  const mean = meanAccel(unshaken.length > 0 ? unshaken : slices);
   const still =
-    Math.abs(length(mean) - 1) <= GRAVITY_TOLERANCE_G &&
+    Math.abs(mean.length() - 1) <= GRAVITY_TOLERANCE_G &&
     slices.every(slice => keeps(slice, mean, swayG)) &&
     slices.every(isSteady);
   return still ? mean : null;

@@ -1,4 +1,4 @@
-import type { MeasuredTurn } from '~/engine/turns/measure';
+import type { MeasuredTurn } from '~/model/run';
 import { along, octavesLate, type Scale } from './marks';
 import { Means } from './means';
 
@@ -38,7 +38,7 @@ const CARVABLE_DEG = FAULTS.lowEdge[0];
 /** Short turns stay near the fall line by design. */
 const SHORT_TURN_S = 1.6;
 /** Capped, so that a push-off is no runaway: most turns have to gain speed. */
-const MOST_GAIN_MS2 = FAULTS.runaway[1];
+const MOST_GAIN_MPS2 = FAULTS.runaway[1];
 /** Turns further apart are not one rhythm. */
 const LINKED_MS = 1000;
 
@@ -49,28 +49,28 @@ export class Habits {
   private signs = new Means<Sign>();
   private last: MeasuredTurn | null = null;
 
-  add(measured: MeasuredTurn): void {
-    const { shape, arcDeg, gainMs2, beats } = measured;
-    const { edgeDeg, seconds } = shape;
-    const before = this.last && shape.startT - this.last.shape.endT < LINKED_MS ? this.last : null;
+  add(turn: MeasuredTurn): void {
+    const { side, edgeAngleDeg: edgeDeg, measures } = turn;
+    const { seconds, arcDeg, gainMps2, beats } = measures;
+    const before = this.last && turn.startT - this.last.endT < LINKED_MS ? this.last : null;
     const late = beats === null ? null : octavesLate(beats);
     this.signs.add({
       lowEdge: edgeDeg,
-      leftEdge: shape.side === 'left' ? edgeDeg : null,
-      rightEdge: shape.side === 'right' ? edgeDeg : null,
-      lateEdging: edgeDeg >= EDGED_DEG ? shape.centre : null,
-      unsteadyEdge: edgeDeg >= CARVABLE_DEG ? shape.waver : null,
-      skidding: edgeDeg >= CARVABLE_DEG ? shape.leanPerYawS : null,
-      zShaped: shape.pivot,
+      leftEdge: side === 'left' ? edgeDeg : null,
+      rightEdge: side === 'right' ? edgeDeg : null,
+      lateEdging: edgeDeg >= EDGED_DEG ? measures.centre : null,
+      unsteadyEdge: edgeDeg >= CARVABLE_DEG ? measures.waver : null,
+      skidding: edgeDeg >= CARVABLE_DEG ? measures.leanPerYawS : null,
+      zShaped: measures.pivot,
       unfinished: seconds > SHORT_TURN_S ? arcDeg : null,
-      traverses: shape.straightS / seconds,
-      unevenCadence: before && Math.abs(Math.log(seconds / before.shape.seconds)),
-      noisyBody: edgeDeg >= EDGED_DEG ? shape.jolt : null,
-      runaway: gainMs2 === null ? null : Math.min(gainMs2, MOST_GAIN_MS2),
+      traverses: measures.straightS / seconds,
+      unevenCadence: before && Math.abs(Math.log(seconds / before.measures.seconds)),
+      noisyBody: edgeDeg >= EDGED_DEG ? measures.jolt : null,
+      runaway: gainMps2 === null ? null : Math.min(gainMps2, MOST_GAIN_MPS2),
       behindBeat: late,
       aheadOfBeat: late,
     });
-    this.last = measured;
+    this.last = turn;
   }
 
   /** The mean edge angle of left turns over that of right turns; `null` without enough of each. */
@@ -97,11 +97,11 @@ export class Habits {
       .map(({ fault }) => fault);
   }
 
-  clone(): Habits {
-    const copy = new Habits();
-    copy.signs = this.signs.clone();
-    copy.last = this.last;
-    return copy;
+  /** The habits of both series of turns together. */
+  plus(other: Habits): Habits {
+    const both = new Habits();
+    both.signs = this.signs.plus(other.signs);
+    return both;
   }
 
   /** From 0 (absent, or these turns cannot tell) to 1 (severe). */

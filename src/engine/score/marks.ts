@@ -1,16 +1,6 @@
 // Marks one turn. docs/scoring.md explains each scale.
-import type { TurnShape } from '~/engine/turns/shape';
+import type { MeasuredTurn, TurnMeasures } from '~/model/run';
 import { clamp } from '~/util/math';
-
-/** What the track and the music say about a turn. */
-export interface Setting {
-  /** How far the direction of travel changed. */
-  arcDeg: number;
-  /** Speed gained each second around the turn; `null` without a speed. */
-  gainMs2: number | null;
-  /** Beats of the music in the turn; `null` without a tempo. */
-  beats: number | null;
-}
 
 /** Each from 0 to 1, and `null` where it could not be measured. */
 export interface Marks {
@@ -32,7 +22,7 @@ const EDGE_DEG: Scale = [5, 40];
 const EARLY_DEG: Scale = [0, 25];
 const WAVER: Scale = [0.1, 1];
 
-function markEdging({ edgeDeg, earlyDeg, waver }: TurnShape): number {
+function markEdging(edgeDeg: number, { earlyDeg, waver }: TurnMeasures): number {
   const edging = 0.3 * along(edgeDeg, EDGE_DEG) + 0.7 * along(earlyDeg, EARLY_DEG);
   return edging * (1 - 0.2 * along(waver, WAVER));
 }
@@ -43,18 +33,18 @@ const LEAN_PER_YAW_S: Scale = [0.2, 0.7];
 const PIVOT: Scale = [0.5, 0.7];
 const SHORT_ARC_DEG: Scale = [40, 15];
 
-function markShape(shape: TurnShape, arcDeg: number): number {
-  const crossed = along(shape.crossoverRate, CROSSOVER_RATE);
-  const linked = along(shape.straightS / shape.seconds, STRAIGHT_SHARE);
-  const carved = along(shape.leanPerYawS, LEAN_PER_YAW_S);
-  const round = 1 - 0.4 * along(shape.pivot, PIVOT);
-  const finished = 1 - 0.5 * along(arcDeg, SHORT_ARC_DEG);
+export function markShape(measures: TurnMeasures): number {
+  const crossed = along(measures.crossoverRate, CROSSOVER_RATE);
+  const linked = along(measures.straightS / measures.seconds, STRAIGHT_SHARE);
+  const carved = along(measures.leanPerYawS, LEAN_PER_YAW_S);
+  const round = 1 - 0.4 * along(measures.pivot, PIVOT);
+  const finished = 1 - 0.5 * along(measures.arcDeg, SHORT_ARC_DEG);
   return (0.1 + 0.45 * crossed + 0.15 * linked + 0.3 * carved) * round * finished;
 }
 
 const JOLT: Scale = [0.25, 0.05];
 /** In m/s², never as a share of the speed: that would forgive more at a higher speed. */
-const GAIN_MS2: Scale = [0.8, 0.05];
+const GAIN_MPS2: Scale = [0.8, 0.05];
 /** Slowing down is half the fault that running away is. */
 const BRAKING_SHARE = 0.5;
 /** No marks from halfway between one beat a turn and two. */
@@ -66,13 +56,14 @@ export function octavesLate(beats: number): number {
   return octaves < 0.5 ? octaves : octaves - 1;
 }
 
-export function markTurn(shape: TurnShape, { arcDeg, gainMs2, beats }: Setting): Marks {
+export function markTurn({ edgeAngleDeg, measures }: MeasuredTurn): Marks {
+  const { gainMps2, beats } = measures;
   return {
-    edgeControl: markEdging(shape),
-    turnQuality: markShape(shape, arcDeg),
-    quietness: along(shape.jolt, JOLT),
+    edgeControl: markEdging(edgeAngleDeg, measures),
+    turnQuality: markShape(measures),
+    quietness: along(measures.jolt, JOLT),
     speedControl:
-      gainMs2 === null ? null : along(Math.max(gainMs2, -BRAKING_SHARE * gainMs2), GAIN_MS2),
+      gainMps2 === null ? null : along(Math.max(gainMps2, -BRAKING_SHARE * gainMps2), GAIN_MPS2),
     rhythm: beats === null ? null : along(Math.abs(octavesLate(beats)), OFF_BEAT_OCTAVES),
   };
 }

@@ -19,10 +19,14 @@ export class Means<Name extends string> {
     return count < fewest ? null : this.sums[name]! / count;
   }
 
-  clone(): Means<Name> {
-    const copy = new Means<Name>();
-    copy.sums = { ...this.sums };
-    copy.counts = { ...this.counts };
-    return copy;
+  plus(other: Means<Name>): Means<Name> {
+    const both = new Means<Name>();
+    const sums = (both.sums = { ...this.sums });
+    const counts = (both.counts = { ...this.counts });
+    for (const name in other.sums) {
+      sums[name] = (sums[name] ?? 0) + other.sums[name]!;
+      counts[name] = (counts[name] ?? 0) + other.counts[name]!;
+    }
+    return both;
   }
 }

@@ -1,8 +1,10 @@
-import type { MeasuredTurn } from '~/engine/turns/measure';
-import { type Run, SUBSCORES, type Subscores } from '~/model/run';
+import { type MeasuredTurn, type Scoring, SUBSCORES, type Subscores } from '~/model/run';
 import { Habits } from './habits';
-import { along, type Marks, type Scale } from './marks';
+import { along, type Marks, markTurn, type Scale } from './marks';
 import { Means } from './means';
+
+/** Goes up whenever the same turns would get another score. */
+const SCORE_VERSION = 1;
 
 const WEIGHTS = { edgeControl: 25, turnQuality: 25, rhythm: 20, balance: 15, speedControl: 15 };
 /** The weaker side's edge angle over the stronger side's. */
@@ -25,38 +27,37 @@ function total(subscores: Subscores): number {
   return Math.round(sum / weights);
 }
 
-type Result = Pick<Run, 'score' | 'subscores' | 'workOn'>;
+export const UNSCORED: Scoring = { score: null, subscores: null, scoreVersion: null };
 
-/** Adds turns up to a run's score. Its size does not grow with the run. */
+/** Adds turns up to a score. Its size does not grow with their number. */
 export class ScoreCard {
   private marks = new Means<keyof Marks>();
   private habits = new Habits();
-  private known: { indoor: boolean; result: Result } | null = null;
 
-  add(measured: MeasuredTurn): void {
-    this.known = null;
-    this.marks.add(measured.marks);
-    this.habits.add(measured);
+  constructor(private readonly indoor: boolean) {}
+
+  add(turn: MeasuredTurn): void {
+    this.marks.add(markTurn(turn));
+    this.habits.add(turn);
   }
 
-  clone(): ScoreCard {
-    const copy = new ScoreCard();
-    copy.marks = this.marks.clone();
-    copy.habits = this.habits.clone();
-    copy.known = this.known;
-    return copy;
+  /** The card of both series of turns together. */
+  plus(other: ScoreCard): ScoreCard {
+    const both = new ScoreCard(this.indoor);
+    both.marks = this.marks.plus(other.marks);
+    both.habits = this.habits.plus(other.habits);
+    return both;
   }
 
-  /** The live screen asks every second, and most seconds bring no turn. */
-  result(indoor: boolean): Result {
-    if (this.known?.indoor !== indoor) this.known = { indoor, result: this.addUp(indoor) };
-    return this.known.result;
+  /** Worst first. */
+  workOn(): string[] {
+    return this.habits.faults(this.indoor);
   }
 
-  private addUp(indoor: boolean): Result {
-    const { marks } = this;
+  scoring(): Scoring {
+    const { marks, indoor } = this;
     const quietness = marks.of('quietness');
-    if (quietness === null) return { score: null, subscores: null, workOn: [] };
+    if (quietness === null) return UNSCORED;
     const subscores = {
       edgeControl: points(marks.of('edgeControl')),
       turnQuality: points(marks.of('turnQuality')),
@@ -64,7 +65,7 @@ export class ScoreCard {
       balance: indoor ? null : points(this.balance(quietness)),
       speedControl: indoor ? null : points(marks.of('speedControl')),
     };
-    return { score: total(subscores), subscores, workOn: this.habits.faults(indoor) };
+    return { score: total(subscores), subscores, scoreVersion: SCORE_VERSION };
   }
 
   private balance(quietness: number): number | null {

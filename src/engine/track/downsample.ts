@@ -5,19 +5,19 @@ const SLICES = 220;
 /** Lifts are straight and stops go nowhere, so their points fill a slice ten times more slowly. */
 const IDLE_WEIGHT = 0.1;
 /** Of more gaps or rides than this, the shortest are too small to see. */
-const MAX_SPANS = 50;
+const MAX_RANGES = 50;
 
 /** From one index to another, both included. */
-interface Span {
+interface IndexRange {
   from: number;
   to: number;
 }
 
-/** A few hundred points that keep the track's peaks, rides and gaps. */
+/** A few hundred points that keep the track's peaks, gaps and the ends of what was not skied. */
 export function downsample(points: readonly TrackPoint[]): TrackPoint[] {
-  const lengthMs = (span: Span) => points[span.to]!.t - points[span.from]!.t;
-  const longest = (spans: Span[]) =>
-    spans.sort((a, b) => lengthMs(b) - lengthMs(a)).slice(0, MAX_SPANS);
+  const lengthMs = (range: IndexRange) => points[range.to]!.t - points[range.from]!.t;
+  const longest = (ranges: IndexRange[]) =>
+    ranges.sort((a, b) => lengthMs(b) - lengthMs(a)).slice(0, MAX_RANGES);
   const gaps = longest(gapsOf(points));
   const kept = new Set([0, points.length - 1, ...extremesOf(points)]);
   for (const { from, to } of gaps) kept.add(from).add(to);
@@ -42,15 +42,15 @@ function extremesOf(points: readonly TrackPoint[]): number[] {
   const sliceWeight = points.reduce((sum, p) => sum + weightOf(p), 0) / SLICES;
   const extremes: number[] = [];
   for (let i = 0; i < points.length;) {
-    let [fastest, slowest, highMs, lowMs] = [i, i, -Infinity, Infinity];
+    let [fastest, slowest, highMps, lowMps] = [i, i, -Infinity, Infinity];
     for (let weight = 0; weight < sliceWeight && i < points.length; i++) {
       const p = points[i]!;
       weight += weightOf(p);
       if (p.speedMs === null) continue;
-      // A lift's speed is no peak, and must not hide one.
-      const peakMs = p.phase === 'lift' ? 0 : p.speedMs;
-      if (peakMs > highMs) [fastest, highMs] = [i, peakMs];
-      if (p.speedMs <= lowMs) [slowest, lowMs] = [i, p.speedMs];
+      // A lift's or a car's speed is no peak, and must not hide one.
+      const peakMps = p.phase === 'skiing' ? p.speedMs : 0;
+      if (peakMps > highMps) [fastest, highMps] = [i, peakMps];
+      if (p.speedMs <= lowMps) [slowest, lowMps] = [i, p.speedMs];
     }
     extremes.push(fastest, slowest);
   }
@@ -58,8 +58,8 @@ function extremesOf(points: readonly TrackPoint[]): number[] {
 }
 
 /** Each gap or jump, between the points with a speed on either side of it. */
-function gapsOf(points: readonly TrackPoint[]): Span[] {
-  const gaps: Span[] = [];
+function gapsOf(points: readonly TrackPoint[]): IndexRange[] {
+  const gaps: IndexRange[] = [];
   let from = -1;
   let broken = false;
   points.forEach((p, to) => {
@@ -72,11 +72,11 @@ function gapsOf(points: readonly TrackPoint[]): Span[] {
   return gaps;
 }
 
-function ridesOf(points: readonly TrackPoint[]): Span[] {
-  const rides: Span[] = [];
+function ridesOf(points: readonly TrackPoint[]): IndexRange[] {
+  const rides: IndexRange[] = [];
   points.forEach((p, index) => {
-    if (p.phase !== 'lift') return;
-    if (points[index - 1]?.phase === 'lift') rides[rides.length - 1]!.to = index;
+    if (p.phase === 'skiing' || p.phase === 'stopped') return;
+    if (points[index - 1]?.phase === p.phase) rides[rides.length - 1]!.to = index;
     else rides.push({ from: index, to: index });
   });
   return rides;

@@ -1,17 +1,16 @@
-import type { TrackPoint } from '~/model/run';
+import { validFix } from '~/engine/validator';
 import type { Fix } from '~/model/sample';
-import { PointMaker } from './pointMaker';
-import { hasPlace, isAccurate } from './validFix';
+import { isAccurate } from './limits';
+import { type Point, PointMaker } from './pointMaker';
 
 /** The points of an imported track: one a fix. The fixes are in time order, each time once. */
-export function pointsFromFixes(fixes: readonly Fix[]): TrackPoint[] {
-  const points: TrackPoint[] = [];
+export function pointsFromFixes(fixes: readonly Fix[]): Point[] {
+  const points: Point[] = [];
   const maker = new PointMaker(points);
   for (let i = 0; i < fixes.length; i++) {
-    const fix = fixes[i]!;
-    if (hasPlace(fix) && isAccurate(fix)) maker.fix(fix, null);
-    else maker.blank(fix.t, null);
+    const fix = validFix(fixes[i]!);
+    if (fix && isAccurate(fix)) maker.fix(fix, null);
+    else maker.blank(fixes[i]!.t, null);
   }
-  maker.finish();
   return points;
 }

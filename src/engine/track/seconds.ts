@@ -2,7 +2,7 @@ import { byTime } from '~/util/byTime';
 import { DECIMALS } from '~/model/run';
 import { round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
-import { GAP_MS } from './limits';
+import { FIX_GAP_MS } from './limits';
 
 interface Second {
   t: number;
@@ -24,7 +24,6 @@ export class Seconds {
   }
 
   baro(t: number, hPa: number): void {
-    if (t < this.baroT) return;
     this.passUntil(t);
     this.baroT = t;
     this.hPa = hPa;
@@ -32,7 +31,7 @@ export class Seconds {
 
   /** Lists the seconds before `t`. Those that the app slept through are left out. */
   passUntil(t: number): void {
-    if (t - this.nextT > GAP_MS) this.nextT = this.lastBefore(t);
+    if (t - this.nextT > FIX_GAP_MS) this.nextT = this.lastBefore(t);
     for (; this.nextT < t; this.nextT += SECOND_MS) {
       this.list.push({ t: this.nextT, hPa: this.currentHpa(this.nextT) });
     }
@@ -57,6 +56,6 @@ export class Seconds {
   }
 
   private currentHpa(t: number): number | null {
-    return t - this.baroT > GAP_MS ? null : round(this.hPa, DECIMALS.pressureHpa);
+    return t - this.baroT > FIX_GAP_MS ? null : round(this.hPa, DECIMALS.pressureHpa);
   }
 }

@@ -2,15 +2,15 @@ import type { Fix } from '~/model/sample';
 import { clamp } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { FixChain } from './fixChain';
-import { GAP_MS, MAX_ACCELERATION, MAX_SPEED, MOVING_SPEED } from './limits';
-import { CLEARLY_MOVING_SPEED, Standstill } from './standstill';
+import { FIX_GAP_MS, MAX_ACCELERATION_MPS2, MAX_SPEED_MPS, MOVING_MPS } from './limits';
+import { CLEARLY_MOVING_MPS, Standstill } from './standstill';
 
 /** How many fixes in a row must agree before a speed is believed, by where it comes from. */
 const FIXES_TO_AGREE = { receiver: 2, positions: 3 };
-/** In m/s: how much two good readings of one speed may differ. */
-const READING_SLACK = 1;
+/** How much two good readings of one speed may differ. */
+const READING_SLACK_MPS = 1;
 /** A reading may be well above what the positions show, since they cut corners and lag. */
-const READING_OVER_STEP = { factor: 2, slackMs: 5 };
+const READING_OVER_STEP = { factor: 2, slackMps: 5 };
 /** A reading that drops to 0 is a stop, and no dropout, if the positions slow to this share. */
 const BRAKED_SHARE = 0.7;
 /** A phone smooths a jump away over this time, and its speed overshoots meanwhile. */
@@ -27,13 +27,13 @@ export class SpeedFilter {
   sinceT = 0;
   private chain = new FixChain();
   private standstill = new Standstill();
-  private lastReadingMs = 0;
+  private lastReadingMps = 0;
   private fixesWithoutReading = 0;
   /** The last speed that was physically possible, even if it was then put down to jitter. */
-  private lastMs = 0;
+  private lastMps = 0;
   private lastT = -Infinity;
   /** The top speed since the skier last stood. */
-  private peakMs = 0;
+  private peakMps = 0;
   private settledT = -Infinity;
   private started = false;
 
@@ -42,10 +42,10 @@ export class SpeedFilter {
     const { chain, standstill } = this;
     // An unknown speed is -1 on iOS and 0 on Android.
     const reading = fix.speedMs !== null && fix.speedMs > 0 ? fix.speedMs : null;
-    const goodMs = reading !== null && this.canReach(reading, fix.t) ? reading : 0;
-    const afterGap = fix.t - chain.spot.t > GAP_MS;
-    chain.add(fix, goodMs ? Math.max(goodMs, this.lastReadingMs) : null);
-    this.lastReadingMs = goodMs;
+    const goodMps = reading !== null && this.canReach(reading, fix.t) ? reading : 0;
+    const afterGap = fix.t - chain.spot.t > FIX_GAP_MS;
+    chain.add(fix, goodMps ? Math.max(goodMps, this.lastReadingMps) : null);
+    this.lastReadingMps = goodMps;
     this.fixesWithoutReading = reading === null ? this.fixesWithoutReading + 1 : 0;
 
     this.jumped = chain.spots.length === 1;
@@ -56,22 +56,22 @@ export class SpeedFilter {
 
     let speedMs = reading ?? this.fromPositions(fix);
     if (!this.canReach(speedMs, fix.t)) return null;
-    const { factor, slackMs } = READING_OVER_STEP;
-    if (reading !== null && !afterGap && reading > factor * chain.spot.stepMs + slackMs)
+    const { factor, slackMps } = READING_OVER_STEP;
+    if (reading !== null && !afterGap && reading > factor * chain.spot.stepMps + slackMps)
       return null;
-    if (speedMs > this.peakMs && !standstill.standing) speedMs = this.newPeak(speedMs, fix.t);
+    if (speedMs > this.peakMps && !standstill.standing) speedMs = this.newPeak(speedMs, fix.t);
 
     const chainT = chain.spots[0]!.t;
     this.sinceT = chainT > this.lastT && !afterGap ? chainT : fix.t;
-    this.lastMs = speedMs;
+    this.lastMps = speedMs;
     this.lastT = fix.t;
     standstill.add(chain.spot, speedMs, reading !== null, fix.accuracyM);
     if (standstill.standing && !this.setsOff(speedMs, needed)) {
-      this.started ||= speedMs <= MOVING_SPEED;
+      this.started ||= speedMs <= MOVING_MPS;
       return this.started ? 0 : null;
     }
-    if (speedMs > this.peakMs) this.peakMs = speedMs;
-    return speedMs > MOVING_SPEED ? speedMs : 0;
+    if (speedMs > this.peakMps) this.peakMps = speedMs;
+    return speedMs > MOVING_MPS ? speedMs : 0;
   }
 
   clone(): SpeedFilter {
@@ -80,28 +80,28 @@ export class SpeedFilter {
   }
 
   private canReach(speedMs: number, t: number): boolean {
-    const gainMs = (MAX_ACCELERATION * (t - this.lastT)) / SECOND_MS;
-    return speedMs <= MAX_SPEED && speedMs <= this.lastMs + gainMs + READING_SLACK;
+    const gainMps = (MAX_ACCELERATION_MPS2 * (t - this.lastT)) / SECOND_MS;
+    return speedMs <= MAX_SPEED_MPS && speedMs <= this.lastMps + gainMps + READING_SLACK_MPS;
   }
 
   private fromPositions(fix: Fix): number {
-    const { lastMs } = this;
+    const { lastMps } = this;
     // A receiver that has just lost its speed may be losing its position too.
     const justLost = this.fixesWithoutReading < FIXES_TO_AGREE.positions;
-    const derivedMs = this.chain.speedMs();
-    const speedMs = justLost && derivedMs > lastMs ? lastMs : derivedMs;
+    const derivedMps = this.chain.speedMs();
+    const speedMs = justLost && derivedMps > lastMps ? lastMps : derivedMps;
     if (fix.speedMs !== 0) return speedMs;
-    const braked = justLost && speedMs < BRAKED_SHARE * lastMs;
-    return braked || speedMs < CLEARLY_MOVING_SPEED ? 0 : speedMs;
+    const braked = justLost && speedMs < BRAKED_SHARE * lastMps;
+    return braked || speedMs < CLEARLY_MOVING_MPS ? 0 : speedMs;
   }
 
   /** After a jump, a new top speed needs the receiver and the positions to agree on it. */
   private newPeak(speedMs: number, t: number): number {
-    const { chain, peakMs } = this;
-    if (chain.leapt) return peakMs;
+    const { chain, peakMps } = this;
+    if (chain.leapt) return peakMps;
     if (t > this.settledT) return speedMs;
-    const comparable = this.lastReadingMs > 0 && chain.spots.length > FIXES_TO_AGREE.positions;
-    return comparable ? clamp(chain.spot.stepMs, peakMs, speedMs) : peakMs;
+    const comparable = this.lastReadingMps > 0 && chain.spots.length > FIXES_TO_AGREE.positions;
+    return comparable ? clamp(chain.spot.stepMps, peakMps, speedMs) : peakMps;
   }
 
   private setsOff(speedMs: number, needed: number): boolean {
@@ -110,9 +110,9 @@ export class SpeedFilter {
     if (standstill.departures < (this.started ? needed : 1)) return false;
     standstill.standing = false;
     const leftT = this.lastT - (standstill.awayM / speedMs) * SECOND_MS;
-    this.sinceT = this.started ? Math.min(this.sinceT, leftT) : this.lastT - GAP_MS;
+    this.sinceT = this.started ? Math.min(this.sinceT, leftT) : this.lastT - FIX_GAP_MS;
     this.started = true;
-    this.peakMs = 0;
+    this.peakMps = 0;
     this.settledT = -Infinity;
     return true;
   }

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '~/util/time';
 import type { Spot } from './fixChain';
-import { MOVING_SPEED } from './limits';
+import { MOVING_MPS } from './limits';
 
-/** In m/s. A receiver at rest does not report this much. */
-export const CLEARLY_MOVING_SPEED = 2;
+/** A receiver at rest does not report this much. */
+export const CLEARLY_MOVING_MPS = 2;
 /** Jitter stays within twice the claimed accuracy, and no claim makes that less than 15 m. */
 const JITTER = { perAccuracy: 2, minM: 15 };
 /** The centre of the jitter follows the positions this slowly. */
@@ -41,7 +41,7 @@ export class Standstill {
 
   /** `measured` says that the speed is the receiver's own, and not derived from the jitter. */
   add(spot: Spot, speedMs: number, measured: boolean, accuracyM: number | null): void {
-    const slow = speedMs <= MOVING_SPEED;
+    const slow = speedMs <= MOVING_MPS;
     this.slowFixes = slow ? this.slowFixes + 1 : 0;
     if (!this.standing) {
       if (this.slowFixes >= (measured ? READINGS_TO_STAND : 1)) this.standAt(spot);
@@ -56,7 +56,7 @@ export class Standstill {
     const awayM = Math.sqrt(x * x + y * y);
     const outside = awayM > JITTER.minM && awayM > JITTER.perAccuracy * (accuracyM ?? 0);
     const receding = outside && awayM > this.awayM;
-    const leaving = !slow && (receding || (measured && speedMs > CLEARLY_MOVING_SPEED));
+    const leaving = !slow && (receding || (measured && speedMs > CLEARLY_MOVING_MPS));
     this.awayM = awayM;
     this.departures = leaving ? this.departures + 1 : 0;
   }

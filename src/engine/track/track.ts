@@ -1,74 +1,50 @@
-import type { GpsState, Position } from '~/model/live';
-import type { TrackPoint } from '~/model/run';
+import { byTime } from '~/util/byTime';
 import type { Fix } from '~/model/sample';
-import { isAirPressure, PressureMotion } from '~/util/pressure';
-import { SECOND_MS } from '~/util/time';
-import { GAP_MS } from './limits';
-import { Timeline } from './timeline';
-import { altitudeOf, hasPlace, isAccurate } from './validFix';
+import { MINUTE_MS, SECOND_MS } from '~/util/time';
+import { FIX_GAP_MS, HINDSIGHT_POINTS, isAccurate } from './limits';
+import { type Point, PointMaker } from './pointMaker';
+import { Seconds } from './seconds';
+
+/** Android can hold a batch of fixes back for minutes. One later than this is dropped. */
+const MAX_LATE_MS = 5 * MINUTE_MS;
+/** How often the state is kept, which bounds the work that a late fix causes. */
+const SNAPSHOT_MS = 15 * SECOND_MS;
+/** Points are no closer than this, however fast the receiver is. */
+const MIN_SPACING_MS = 0.7 * SECOND_MS;
 
 /** With a tick each second, a speed this old is off the screen within 5 s. */
-const FRESH_MS = 4 * SECOND_MS;
+export const FRESH_MS = 4 * SECOND_MS;
 
-/** Turns a recording's fixes and pressure into track points, and says how things stand now. */
+/** The state just after time `t`, with the points that hindsight may still replace. */
+interface Snapshot {
+  t: number;
+  maker: PointMaker;
+  points: Point[];
+}
+
+/**
+ * Makes points of fixes and pressure at once, as if nothing came late. When a fix does, it goes back to a snapshot from
+ * before that fix and makes them again, so the order of arrival leaves no mark.
+ */
 export class Track {
-  /** The newest place known, however poor its accuracy. */
-  position: Position | null = null;
-  /** The last time that the fixes or the pressure showed real movement. */
-  lastMotionT: number;
-  private readonly timeline: Timeline;
-  private readonly pressureMotion = new PressureMotion();
-  private now: number;
-  /** The newest fix that was near enough to the clock to be used at once. */
-  private fixT = -Infinity;
-  private accurateT = -Infinity;
+  /** Always the same list. A point that is revised is replaced in it, and so is every later one. */
+  readonly points: Point[] = [];
+  private readonly seconds: Seconds;
+  private maker = new PointMaker(this.points);
+  /** The fixes since the oldest snapshot, in time order. The first `used` have been made points. */
+  private readonly fixes: Fix[] = [];
+  private used = 0;
+  private readonly snapshots: Snapshot[] = [];
 
-  constructor(startT: number) {
-    this.timeline = new Timeline(startT);
-    this.lastMotionT = this.now = startT;
+  constructor(readonly startT: number) {
+    this.seconds = new Seconds(startT);
+    this.snapshot(startT - 1);
   }
 
-  /** Always the same list. A point that is revised is replaced in it. */
-  get points(): TrackPoint[] {
-    return this.timeline.points;
-  }
-
-  /** Points before this index never change. It trails by some minutes, for late fixes and lifts. */
-  get settled(): number {
-    return this.timeline.settled;
-  }
-
-  fix(fix: Fix): void {
-    const { t } = fix;
-    if (!isTime(t) || !hasPlace(fix)) return;
-    if (isAccurate(fix)) this.timeline.insert(fix);
-    // A fix from the future waits for the clock, so that a wrong time cannot block the true ones.
-    if (t > Math.max(this.now, this.fixT) + GAP_MS) return;
-    if (isAccurate(fix) && t > this.accurateT) this.accurateT = t;
-    if (t >= this.fixT) {
-      this.fixT = t;
-      const { lat, lon, accuracyM } = fix;
-      this.position = { t, lat, lon, altM: altitudeOf(fix), accuracyM: accuracyM || null };
-    }
-    this.timeline.useFixes(this.fixT);
-    this.noteMotion();
-  }
-
-  baro(t: number, hPa: number): void {
-    if (!isTime(t) || !isAirPressure(hPa)) return;
-    if (t > this.now) this.now = t;
-    this.timeline.seconds.baro(t, hPa);
-    if (this.pressureMotion.moved(t, hPa) && t > this.lastMotionT) this.lastMotionT = t;
-  }
-
-  tick(now: number): void {
-    if (isTime(now) && now > this.now) this.now = now;
-    this.timeline.advance(this.now);
-    this.noteMotion();
-  }
-
-  finish(): void {
-    this.timeline.finish(Math.max(this.now, this.fixT));
+  /** Points before this time never change. */
+  get settledT(): number {
+    const oldest = this.snapshots[0]!;
+    return oldest.points[0]?.t ?? oldest.t;
   }
 
   /** `null` when no recent fix has a speed that can be believed. */
@@ -81,19 +57,91 @@ export class Track {
     return null;
   }
 
-  gps(now: number): GpsState {
-    if (this.points[this.points.length - 1]?.phase === 'lift') return 'lift';
-    if (now - this.accurateT <= FRESH_MS) return 'good';
-    return now - this.fixT <= GAP_MS ? 'weak' : 'searching';
+  baro(t: number, hPa: number): void {
+    this.seconds.baro(t, hPa);
   }
 
-  private noteMotion(): void {
-    const last = this.points[this.points.length - 1];
-    if (last?.speedMs && last.t > this.lastMotionT) this.lastMotionT = last.t;
+  fix(fix: Fix): void {
+    const { fixes, points } = this;
+    if (!isAccurate(fix) || fix.t <= this.snapshots[0]!.t) return;
+    const at = byTime.left(fixes, fix.t);
+    const twin = fixes[at]?.t === fix.t ? fixes[at] : null;
+    if (twin && !isBetter(fix, twin)) return;
+    fixes.splice(at, twin ? 1 : 0, fix);
+
+    // Blanks stand where no fix was expected any more, so one that comes may undo a whole gap.
+    const lastT = points[points.length - 1]?.t ?? -Infinity;
+    if (at < this.used || lastT > this.maker.lastFixT) this.rewindBefore(fix.t - FIX_GAP_MS);
+    this.useFixes();
+  }
+
+  private useFixes(): void {
+    const { fixes } = this;
+    for (; this.used < fixes.length; this.used++) {
+      const fix = fixes[this.used]!;
+      if (fix.t - this.maker.lastFixT < MIN_SPACING_MS) continue;
+      if (this.inGap(fix.t)) this.addBlanks(fix.t - MIN_SPACING_MS);
+      this.maker.fix(fix, this.seconds.pressureBefore(fix.t));
+      this.snapshotIfDue(fix.t);
+    }
+  }
+
+  /** Time has passed: fills a gap that is open, and settles what no fix can reach any more. */
+  tick(now: number): void {
+    this.seconds.passUntil(now);
+    if (this.inGap(now)) this.addBlanks(now - MIN_SPACING_MS);
+
+    const { snapshots } = this;
+    const expired = byTime.left(snapshots, now - MAX_LATE_MS - FIX_GAP_MS) - 1;
+    if (expired <= 0) return;
+    snapshots.splice(0, expired);
+    const oldestT = snapshots[0]!.t;
+    this.used -= this.fixes.splice(0, byTime.right(this.fixes, oldestT)).length;
+    this.seconds.forgetBefore(oldestT - SECOND_MS);
+  }
+
+  finish(now: number): void {
+    if (this.inGap(now) || !this.points.length) this.addBlanks(now);
+  }
+
+  private inGap(t: number): boolean {
+    return t - Math.max(this.maker.lastFixT, this.startT) > FIX_GAP_MS;
+  }
+
+  private addBlanks(untilT: number): void {
+    this.seconds.passUntil(untilT + 1);
+    const lastT = this.points[this.points.length - 1]?.t ?? -Infinity;
+    for (const { t, hPa } of this.seconds.between(lastT + MIN_SPACING_MS, untilT)) {
+      this.maker.blank(t, hPa);
+      this.snapshotIfDue(t);
+    }
+  }
+
+  private snapshotIfDue(t: number): void {
+    if (t - this.snapshots[this.snapshots.length - 1]!.t >= SNAPSHOT_MS) this.snapshot(t);
+  }
+
+  private snapshot(t: number): void {
+    const points = this.points.slice(-HINDSIGHT_POINTS);
+    this.snapshots.push({ t, maker: this.maker.clone(), points });
+  }
+
+  private rewindBefore(t: number): void {
+    const { snapshots, points } = this;
+    snapshots.length = Math.max(1, byTime.left(snapshots, t));
+    const snapshot = snapshots[snapshots.length - 1]!;
+    points.length = byTime.left(points, snapshot.points[0]?.t ?? -Infinity);
+    for (const p of snapshot.points) points.push(p);
+    this.maker = snapshot.maker.clone();
+    this.used = byTime.right(this.fixes, snapshot.t);
   }
 }
 
-/** Beyond the safe integers, adding a second changes nothing. */
-function isTime(t: number): boolean {
-  return Math.abs(t) < Number.MAX_SAFE_INTEGER;
+/** Chooses between two fixes of one time by their content, so that their order does not matter. */
+function isBetter(a: Fix, b: Fix): boolean {
+  const speedOf = (fix: Fix) => fix.speedMs ?? -1;
+  const accuracyOf = (fix: Fix) => fix.accuracyM ?? 0;
+  const lead =
+    accuracyOf(b) - accuracyOf(a) || speedOf(a) - speedOf(b) || a.lat - b.lat || a.lon - b.lon;
+  return lead > 0;
 }

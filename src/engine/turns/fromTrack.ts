@@ -1,5 +1,7 @@
 import { along, type Scale } from '~/engine/score/marks';
-import { DECIMALS, type TrackPoint, type Turn } from '~/model/run';
+import { SKIING_MPS } from '~/engine/track/limits';
+import type { Point } from '~/engine/track/pointMaker';
+import { DECIMALS, type Turn } from '~/model/run';
 import { eastM, northM } from '~/util/geo';
 import { GRAVITY_MS2, RAD_PER_DEG, round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
@@ -7,8 +9,7 @@ import { MIN_TURN_MS } from './turnFinder';
 
 /** Over a shorter step, the scatter of positions would decide its direction. */
 const LEAST_STEP_M = 4;
-/** Slower steps are on foot, or too far apart to show a turn. */
-const LEAST_SPEED_MS = 2.2;
+/** Points further apart show no turn. */
 const LONGEST_STEP_MS = 6000;
 /** The course has to swing this far for a turn, and as far back to end it. */
 const LEAST_SWING = 25 * RAD_PER_DEG;
@@ -40,6 +41,7 @@ function addTurn(turns: Turn[], from: Waypoint, to: Waypoint): void {
     edgeAngleDeg: round(lean / RAD_PER_DEG, DECIMALS.edgeAngleDeg),
     radiusM: round(radiusM, DECIMALS.radiusM),
     quality: Math.round(100 * along(arc / RAD_PER_DEG, FINISHED_DEG)),
+    measures: null,
   });
 }
 
@@ -68,10 +70,10 @@ function addTurns(turns: Turn[], way: readonly Waypoint[]): void {
 }
 
 /** The turns that positions alone show. Those shorter than about two points go unseen. */
-export function turnsFromPoints(points: readonly TrackPoint[]): Turn[] {
+export function turnsFromPoints(points: readonly Point[]): Turn[] {
   const turns: Turn[] = [];
   let way: Waypoint[] = [];
-  let from: TrackPoint | null = null;
+  let from: Point | null = null;
   let [course, metres] = [0, 0];
   const endStretch = () => {
     if (way.length > 0) addTurns(turns, way);
@@ -81,7 +83,7 @@ export function turnsFromPoints(points: readonly TrackPoint[]): Turn[] {
   for (let i = 0; i < points.length; i++) {
     const point = points[i]!;
     const { t, lat, lon } = point;
-    if (lat === null || lon === null || point.phase !== 'skiing') {
+    if (lat === null || lon === null || !point.speedMs) {
       if (from) endStretch();
       from = null;
       continue;
@@ -97,7 +99,7 @@ export function turnsFromPoints(points: readonly TrackPoint[]): Turn[] {
     if (stepM < LEAST_STEP_M) continue;
     const ms = t - from.t;
     from = point;
-    if (stepM * SECOND_MS < LEAST_SPEED_MS * ms) {
+    if (stepM * SECOND_MS < SKIING_MPS * ms) {
       endStretch();
       continue;
     }

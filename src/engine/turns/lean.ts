@@ -1,22 +1,16 @@
+import type { TurnMeasures } from '~/model/run';
 import { clamp, RAD_PER_DEG } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import type { Moment } from './moment';
-import { Vector } from './vector';
+import { Vector } from '~/util/vector';
 
 /** How the body rolled into a turn and out of it. */
-export interface Lean {
+export interface Lean extends Pick<
+  TurnMeasures,
+  'crossoverRate' | 'earlyDeg' | 'centre' | 'waver' | 'jolt'
+> {
   /** The lean at the height of the turn. */
   edgeDeg: number;
-  /** How fast the body rolled through the change of edges, in °/s. */
-  crossoverRate: number;
-  /** The lean that had been built half a second in. */
-  earlyDeg: number;
-  /** Where the lean's weight lies, from 0 (the start of the turn) to 1 (the end). */
-  centre: number;
-  /** Lean given up and taken again in mid-turn, as a share of the edge angle. */
-  waver: number;
-  /** The mean jolt forward or back from one moment to the next, as a share of the edge angle. */
-  jolt: number;
 }
 
 /** Both are a little over the time meant, to allow for uneven sampling. */

@@ -1,4 +1,4 @@
-import type { Vector } from './vector';
+import type { Vector } from '~/util/vector';
 
 /** The skier's motion over about a tenth of a second. Rates are in °/s, and left is positive. */
 export interface Moment {

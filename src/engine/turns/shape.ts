@@ -1,23 +1,16 @@
-import type { Side } from '~/model/run';
+import type { Side, TurnMeasures } from '~/model/run';
 import { type Lean, leanOf } from './lean';
-import { type Ride, rideOf } from './ride';
+import { type Footing, footingOf } from './footing';
 import type { Swing } from './swings';
 
 /** A turn as the motion sensors saw it. */
-export interface TurnShape extends Lean, Ride {
+export interface TurnShape
+  extends Lean, Footing, Pick<TurnMeasures, 'seconds' | 'pivot' | 'straightS' | 'leanPerYawS'> {
   side: Side;
   startT: number;
   endT: number;
-  /** Finer than `endT - startT`. */
-  seconds: number;
   /** How far the phone turned about the vertical. */
   sweptDeg: number;
-  /** The share of the turning that was done in the first third: a quarter in a round turn. */
-  pivot: number;
-  /** Time spent running straight, before and after the turning. */
-  straightS: number;
-  /** Degrees of lean for each °/s of yaw, up to this turn: high when carving, low when skidding. */
-  leanPerYawS: number;
 }
 
 /** Steering at less than this share of the turn's strongest is running straight. */
@@ -48,6 +41,6 @@ export function shapeOf(swing: Swing): TurnShape {
     straightS,
     leanPerYawS: moments.at(-1)!.leanPerYawS,
     ...leanOf(moments),
-    ...rideOf(swing, sweptDeg),
+    ...footingOf(swing, sweptDeg),
   };
 }

@@ -1,6 +1,6 @@
 import { RAD_PER_DEG } from '~/util/math';
 import type { Moment } from './moment';
-import { Vector } from './vector';
+import { Vector } from '~/util/vector';
 
 const PRESENT_S = 0.7;
 const USUAL_S = 8;

@@ -1,6 +1,6 @@
 import { RAD_PER_DEG } from '~/util/math';
 import type { Moment } from './moment';
-import { Vector } from './vector';
+import { Vector } from '~/util/vector';
 import { Vertical } from './vertical';
 
 /** A short memory sheds the gyroscope's error and suits finding turns; a long one measures them. */

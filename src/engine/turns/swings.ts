@@ -1,3 +1,4 @@
+import { GAIT_TENTHS } from '~/engine/motion/gait';
 import { byTime } from '~/util/byTime';
 import { clamp } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
@@ -31,8 +32,7 @@ const STRAIGHT_RATE = 4;
 /** Going straight for this long ends a swing. */
 const REST_MS = 3000;
 const LONGEST_SWING_MS = 30_000;
-/** It takes this long to tell a gait. */
-const GAIT_MS = 5000;
+const GAIT_MS = (GAIT_TENTHS * SECOND_MS) / 10;
 /** Around a fall, nothing is a turn. */
 const TOPPLE_MARGIN_MS = 1500;
 /** Headings about this near the extreme have a say in when it came. */

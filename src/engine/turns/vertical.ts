@@ -1,4 +1,4 @@
-import { Vector } from './vector';
+import { Vector } from '~/util/vector';
 
 /**
  * The vertical, along the phone's axes.

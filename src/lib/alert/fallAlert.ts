@@ -19,7 +19,8 @@ interface Outputs {
 
 type Cause = Pick<AlertState, 'now' | 'position' | 'facilityId' | 'fall'>;
 
-function isSounding(state: AlertState | null): boolean {
+/** Nothing but an answer or skiing on may end that. */
+export function isSounding(state: AlertState | null): boolean {
   return state?.stage === 'countdown' || state?.stage === 'unanswered';
 }
 

@@ -1,5 +1,5 @@
 import { type Fault, Habits } from '~/engine/score/habits';
-import type { MeasuredTurn } from '~/engine/turns/measure';
+import type { MeasuredTurn } from '~/model/run';
 import type { Verbosity } from '~/model/settings';
 import type { CoachTip } from '~/model/tip';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
@@ -56,10 +56,10 @@ export class Coach {
 
   constructor(private readonly options: () => Options) {}
 
-  hear(measured: MeasuredTurn): CoachTip | null {
-    const { startT, endT: now } = measured.turn;
-    const paused = startT - (this.recent.at(-1)?.turn.endT ?? startT) > BREAK_MS;
-    this.recent = paused ? [measured] : [...this.recent.slice(1 - TURNS_JUDGED), measured];
+  hear(turn: MeasuredTurn): CoachTip | null {
+    const { startT, endT: now } = turn;
+    const paused = startT - (this.recent.at(-1)?.endT ?? startT) > BREAK_MS;
+    this.recent = paused ? [turn] : [...this.recent.slice(1 - TURNS_JUDGED), turn];
 
     const { verbosity, pro, indoor } = this.options();
     if (verbosity === 'off' || this.recent.length < TURNS_JUDGED) return null;
@@ -67,7 +67,7 @@ export class Coach {
     if (now - this.spokeT < quietMs) return null;
 
     const habits = new Habits();
-    for (const turn of this.recent) habits.add(turn);
+    for (const heard of this.recent) habits.add(heard);
     const faults = habits.faults(indoor);
     for (const fault of this.namedT.keys()) {
       if (!habits.isRidOf(fault) || faults.includes(OPPOSITE[fault] ?? fault)) continue;
@@ -85,7 +85,7 @@ export class Coach {
     return null;
   }
 
-  /** For a new recording. The wordings carry on in turn, so that runs do not all open alike. */
+  /** For a new run. The wordings carry on in turn, so that runs do not all open alike. */
   reset(): void {
     this.recent = [];
     this.spokeT = -Infinity;

@@ -30,6 +30,4 @@ export interface SensorFeed {
   stop(): Promise<void>;
   /** Epoch milliseconds on the samples' clock, which never jumps while the feed runs. */
   now(): number;
-  /** A played-back feed has no samples left, though it still ticks. Sensors never end. */
-  readonly ended?: boolean;
 }

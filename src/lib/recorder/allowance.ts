@@ -1,10 +1,10 @@
-import type { Archive } from '~/lib/storage/types';
 import { runsLeft } from '~/lib/tiers';
 import type { Run } from '~/model/run';
 import { localDay } from '~/util/time';
 
-interface Options {
-  archive: Archive;
+export interface AllowanceOptions {
+  /** The stored count for a local day. */
+  countedOn(day: number): Promise<number>;
   isPro(): boolean;
   utcOffsetMin(t: number): number;
 }
@@ -13,13 +13,13 @@ interface Options {
 export class Allowance {
   private readonly counted = new Map<number, number>();
 
-  constructor(private readonly options: Options) {}
+  constructor(private readonly options: AllowanceOptions) {}
 
   /** Learns the stored count for the day of `t`. Storage that fails costs nobody a run. */
   async load(t: number): Promise<void> {
     const day = this.dayOf(t);
     const known = this.counted.get(day) ?? 0;
-    const stored = await this.options.archive.countedOn(day).catch(() => 0);
+    const stored = await this.options.countedOn(day).catch(() => 0);
     this.add(day, Math.max(0, stored - known));
   }
 

@@ -1,3 +1,6 @@
+import type { Engine } from '~/engine/engine';
+import type { RunBuilder } from '~/engine/run/runBuilder';
+import type { FeedStatus } from '~/lib/ports/sensorFeed';
 import type { Facility } from '~/model/facility';
 import type { Position } from '~/model/live';
 import type { Descent, FallEvent, MeasuredTurn, RunRecord } from '~/model/run';
@@ -25,10 +28,22 @@ export type Notice =
   /** A long ride in a vehicle while waiting: now idle. */
   | 'droveAway';
 
+/** How things stand, for listeners to read and not to change. */
+export interface Standing {
+  now: number;
+  status: RecorderStatus;
+  plan: RunPlan | null;
+  /** `null` while the feed is off. */
+  sensors: { status: FeedStatus; engine: Engine } | null;
+  /** The open run, or in a lesson or a hall all its runs; `null` unless recording. */
+  skiing: RunBuilder | null;
+  runCount: number;
+}
+
 /** All that the recorder announces. Listeners must not throw. */
 export interface RecorderEvents {
   /** The status, the sensors' state or the figures may have changed. At least once a second. */
-  changed(now: number): void;
+  changed(standing: Standing): void;
   /** After each batch of samples. Deadlines go by this, as timers freeze on a locked phone. */
   tick(now: number, position: Position | null): void;
   /** As soon as it ends, by what is known then. The run's own list is revised in hindsight. */

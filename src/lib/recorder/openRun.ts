@@ -1,20 +1,18 @@
 import { v4 as uuid } from 'uuid';
 
-import type { ClosedSpan, Span } from '~/engine/dividers';
-import type { Engine } from '~/engine/engine';
-import { LiveTally } from '~/engine/liveTally';
-import { type Detail, Tally } from '~/engine/tally';
-import { type FallEvent, type Figures, MIN_RUN_S, type Run, type RunRecord } from '~/model/run';
-import { round } from '~/util/math';
+import { recordOf, type RunLabel } from '~/engine/run/record';
+import { RunBuilder } from '~/engine/run/runBuilder';
+import { wholeCourse } from '~/engine/run/wholeCourse';
+import type { Trail } from '~/engine/trail';
+import { type FallEvent, MIN_RUN_S, type RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
-import type { RunPlan } from './types';
+import type { RunPlan } from './events';
 
-// Beside a lift ride, less than both of these is the queue or a shuffle to the next lift.
-const MIN_DESCENT_M = 10;
-const MIN_DESCENT_TURNS = 4;
+/** A descent in a hall is a counted lap from this share of the hall's drop. */
+const LAP_SHARE = 0.3;
 
 export interface RunContext {
-  engine: Engine;
+  trail: Trail;
   plan: RunPlan;
   /** The phone has an accelerometer or a gyroscope, so their silence is a gap. */
   expectsMotion: boolean;
@@ -28,81 +26,52 @@ export class OpenRun {
 
   constructor(
     private readonly context: RunContext,
-    /** That of the whole recording, which serves until the run is seen to start later. */
-    private tally: LiveTally,
+    public builder: RunBuilder,
+    /** From when its data counts toward the 20 s: in a lesson, the wait at the top does too. */
+    private readonly dataFromT = builder.startT,
   ) {}
 
-  /** The run as if it ended at `now`. Its unsettled points and turns go on changing in place. */
-  snapshot(span: Span, now: number): { record: RunRecord; settled: LiveTally['settled'] } {
-    if (this.tally.startT !== span.startT)
-      this.tally = new LiveTally(this.context.engine, span.startT);
-    const record = this.record({ ...span, endT: now }, this.tally.current(), this.tally.detail);
-    return { record, settled: this.tally.settled };
+  /** Whether it would be finished, and not discarded, if it ended here. */
+  get stands(): boolean {
+    const { trail, plan } = this.context;
+    const { totals, endT } = this.builder;
+    if (plan.facility) return totals.figures.verticalM >= LAP_SHARE * plan.facility.dropM;
+    return trail.deliveries.data.coveredMs(this.dataFromT, endT) >= MIN_RUN_S * SECOND_MS;
   }
 
-  /** Reads the span afresh, since its end may lie before what has been checkpointed. */
-  close(span: ClosedSpan): RunRecord {
-    const endT = Math.max(span.endT, this.falls.at(-1)?.t ?? -Infinity);
-    const detail: Detail = { points: [], turns: [] };
-    const tally = new Tally(this.context.engine, span.startT);
-    tally.readPoints(endT, detail).readTurns('middle', endT, detail);
-    return this.record({ ...span, endT }, tally, detail);
-  }
-
-  private record(span: ClosedSpan, tally: Tally, { points, turns }: Detail): RunRecord {
-    const { engine, plan, expectsMotion, utcOffsetMin } = this.context;
-    const { data, motion, hasGyroscope } = engine.activity;
-    const startedAt = Math.min(span.startT, turns[0]?.startT ?? Infinity);
-    const lastT = Math.max(points.at(-1)?.t ?? startedAt, turns.at(-1)?.endT ?? startedAt);
-    const endedAt = Math.max(span.endT, lastT);
-    const figures = span.lapM === null ? tally.totals.figures() : lapFigures(span.lapM);
-    const scoring = tally.card.result(span.lapM !== null);
-    const longEnough = data.coveredMs(startedAt, endedAt) >= MIN_RUN_S * SECOND_MS;
-    const counts = span.lapM !== null || (longEnough && !isWait(span, figures, turns.length));
-    const gapMs = expectsMotion ? motion.missingMs(startedAt, endedAt) : 0;
-    const run: Run = {
-      ...blankRun(this.id, plan, startedAt, utcOffsetMin(startedAt)),
-      ...figures,
-      ...scoring,
-      endedAt,
-      state: counts ? 'finished' : 'discarded',
-      turnCount: turns.length,
-      noScoreReason: scoring.score !== null ? null : hasGyroscope ? 'noTurns' : 'noGyroscope',
-      fallCount: this.falls.length,
-      countsTowardLimit: counts,
+  /** Its lists are the builder's own, and go on changing. */
+  record(): RunRecord {
+    const { trail, plan, expectsMotion, utcOffsetMin } = this.context;
+    const { builder, stands } = this;
+    const gapMs = expectsMotion
+      ? trail.deliveries.motion.missingMs(builder.startT, builder.endT)
+      : 0;
+    const label: RunLabel = {
+      ...uncounted(this.id, plan, utcOffsetMin(builder.startT)),
+      state: stands ? 'finished' : 'discarded',
+      countsTowardLimit: stands && builder.totals.descentCount > 0,
       sensorGapS: Math.round(gapMs / SECOND_MS),
     };
-    return { run, points, turns, falls: this.falls.slice() };
+    return recordOf(builder, label, this.falls.slice());
   }
 }
 
-/** True for a stretch beside a lift ride in which nobody skied. */
-export function isWait(span: Span, { verticalM }: Figures, turnCount: number): boolean {
-  return span.byLift && verticalM < MIN_DESCENT_M && turnCount < MIN_DESCENT_TURNS;
+/** The uncounted run that carries a fall from outside any run. */
+export function runOfFall(fall: FallEvent, plan: RunPlan | null, utcOffsetMin: number): RunRecord {
+  const { t, lat, lon } = fall;
+  const point = { t, lat, lon, altM: null, speedMs: null, pressureHpa: null, afterGap: false };
+  const builder = new RunBuilder(wholeCourse(t, [point], []), t).update(t);
+  return recordOf(builder, uncounted(uuid(), plan, utcOffsetMin), [fall]);
 }
 
-function lapFigures(lapM: number): Figures {
-  return { distanceM: 0, verticalM: round(lapM, 1), maxSpeedMs: 0, avgSpeedMs: 0, movingS: 0 };
-}
-
-/** An uncounted run in which nothing was skied. */
-export function blankRun(id: string, plan: RunPlan, t: number, utcOffsetMin: number): Run {
+function uncounted(id: string, plan: RunPlan | null, utcOffsetMin: number): RunLabel {
   return {
     id,
-    startedAt: t,
-    endedAt: t,
     utcOffsetMin,
-    mode: plan.facility ? 'indoor' : 'outdoor',
-    facilityId: plan.facility?.code ?? null,
-    sessionId: plan.sessionId,
+    mode: plan?.facility ? 'indoor' : 'outdoor',
+    facilityId: plan?.facility?.code ?? null,
+    sessionId: plan?.sessionId ?? null,
     state: 'discarded',
-    ...lapFigures(0),
-    turnCount: 0,
-    score: null,
-    subscores: null,
-    noScoreReason: 'noTurns',
-    workOn: [],
-    fallCount: 0,
     countsTowardLimit: false,
     sensorGapS: 0,
   };

@@ -1,286 +1,276 @@
+import EventEmitter from 'eventemitter3';
 import pLimit from 'p-limit';
+import { v4 as uuid } from 'uuid';
 
-import type { MeasuredTurn } from '~/engine/turns/measure';
-import type { Alarm } from '~/lib/ports/alarm';
+import type { Fall } from '~/engine/falls/fallDetector';
+import { LONGEST_HALT_MS, type Part } from '~/engine/segments/parts';
+import type { Trail } from '~/engine/trail';
 import type { SensorFeed } from '~/lib/ports/sensorFeed';
 import type { TempoSource } from '~/lib/ports/tempoSource';
-import type { Archive } from '~/lib/storage/types';
-import type { Run, RunRecord } from '~/model/run';
-import { HOUR_MS, SECOND_MS } from '~/util/time';
-import { Alerts } from './alerts';
-import { Allowance } from './allowance';
-import { Display } from './display';
-import { Recording } from './recording';
-import { RunWriter } from './runWriter';
-import { Sensors } from './sensors';
-import { StandInTimer } from './standInTimer';
-import { TempoPoll } from './tempoPoll';
-import type { LiveState, RecorderEvent, RunPlan } from './types';
-import { WriteQueue } from './writeQueue';
+import { TempoPoll } from '~/lib/rhythm/tempoPoll';
+import { DECIMALS, type FallEvent, type RunRecord } from '~/model/run';
+import { round } from '~/util/math';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '~/util/time';
+import { Allowance, type AllowanceOptions } from './allowance';
+import type { Notice, RecorderEvents, RunPlan } from './events';
+import { type RunContext, runOfFall } from './openRun';
+import { Outing } from './outing';
+import { Sensors, type Want } from './sensors';
 
 const MAX_WATCH_MS = 8 * HOUR_MS;
+/** Longer than the bus from one lift to another. */
+const DRIVE_HOME_MS = 30 * MINUTE_MS;
 
-interface RecorderOptions {
+export interface RecorderOptions extends AllowanceOptions {
   feed: SensorFeed;
-  archive: Archive;
-  alarm: Alarm;
   tempo: TempoSource;
-  isPro(): boolean;
-  utcOffsetMin(t: number): number;
-  onState(state: LiveState): void;
-  onEvent(event: RecorderEvent): void;
-  /** Each turn of a recording, as soon as it ends. */
-  onTurn(turn: MeasuredTurn): void;
+  /** Resolves once what has been announced has been written, or tried. */
+  saved(): Promise<void>;
 }
 
-/** Idle, watching for falls, or recording. All its deadlines are checked on the feed's ticks. */
-export class Recorder {
-  private recording: Recording | null = null;
-  private plan: RunPlan | null = null;
-  /** When watching will end; `null` when it is off. */
-  private watchEndT: number | null = null;
-  /** A Start is waiting for the feed. */
-  private starting = false;
-  /** Stops that are waiting for their save, with the feed still on. */
-  private stopping = 0;
-  /** The second of the engine that has been dealt with. */
-  private second = NaN;
+/** What an alert asks of the recorder: the feed on, and while it sounds no auto-stop. */
+interface Hold extends Want {
+  sounding: boolean;
+}
 
+type State =
+  | { status: 'idle' }
+  | { status: 'watching'; plan: RunPlan | null; untilT: number }
+  /** `sinceT` is where the last run ended. */
+  | { status: 'waiting'; context: RunContext; sinceT: number; untilT: number }
+  | { status: 'recording'; context: RunContext; outing: Outing };
+
+/**
+ * Turns presses and samples into runs, and announces what happens. All its deadlines are checked
+ * on the feed's ticks. Listeners reach back only by `hold`, `maskVibration` and `saved`.
+ */
+export class Recorder extends EventEmitter<RecorderEvents> {
+  private state: State = { status: 'idle' };
+  private held: Hold | null = null;
+  private soundedT = -Infinity;
+  /** The whole second that has been dealt with. */
+  private second = NaN;
   private readonly presses = pLimit(1);
-  private readonly queue = new WriteQueue(() => this.publish());
-  private readonly timer = new StandInTimer(() => this.onTimer());
-  private readonly writer: RunWriter;
   private readonly allowance: Allowance;
   private readonly tempo: TempoPoll;
-  private readonly display: Display;
   private readonly sensors: Sensors;
-  private readonly alerts: Alerts;
 
   constructor(private readonly options: RecorderOptions) {
-    const { archive, feed, alarm, onEvent, utcOffsetMin } = options;
-    this.writer = new RunWriter(archive, this.queue, onEvent);
+    super();
     this.allowance = new Allowance(options);
     this.tempo = new TempoPoll(options.tempo);
-    this.display = new Display(options.onState);
-    this.alerts = new Alerts({
-      alarm,
-      utcOffsetMin,
-      writer: this.writer,
-      now: () => this.now(),
-      connection: () => this.sensors.connection,
-      recording: () => this.recording,
-      plan: () => this.plan,
-      onChange: () => (this.alerts.needsFeed ? this.publish() : void this.settleFeed()),
-    });
-    this.sensors = new Sensors(feed, () => this.wantedFeed(), {
-      onFix: () => this.publish(),
-      onStatus: () => this.publish(),
+    this.sensors = new Sensors(options.feed, {
+      wanted: () => (this.state.status === 'idle' ? this.held : { indoor: !!this.plan?.facility }),
       onTick: now => this.onTick(now),
-      onFall: fall => this.alerts.fell(fall),
-      onTurn: turn => this.onTurn(turn),
-      bpm: () => this.tempo.bpm,
+      onFall: fall => this.onFall(fall),
+      onChange: () => this.advance(this.now()),
     });
   }
 
-  get state(): LiveState {
-    return this.display.state;
+  get plan(): RunPlan | null {
+    const { state } = this;
+    return 'context' in state ? state.context.plan : 'plan' in state ? state.plan : null;
   }
 
-  /** Opens the archive, stops leftovers and brings back an alert. Gives the recovered runs. */
-  async launch(): Promise<Run[]> {
-    const { archive } = this.options;
-    this.sensors.leftOn = !this.sensors.connection;
-    // The alert is asked for first, so that a slow or failed recovery cannot hold it up.
-    const resumed = archive.alert().then(stored => {
-      if (stored) this.alerts.resume(stored);
-      return this.settleFeed();
-    });
-    const opened = archive.open();
-    await Promise.allSettled([this.settleFeed(), resumed, opened]);
-    await resumed;
-    return opened;
+  now(): number {
+    return Math.round(this.options.feed.now());
+  }
+
+  launch(): Promise<void> {
+    return this.sensors.launch();
   }
 
   /** Rejects when the feed fails to start. */
   start(plan: RunPlan): Promise<'started' | 'limitReached'> {
     return this.presses(async () => {
-      if (this.recording) return 'started';
+      if (this.state.status === 'recording') return 'started';
       const loaded = this.allowance.load(this.now());
       if (!this.options.isPro()) await loaded;
       if (!this.allowance.allowsRunAt(this.now())) return 'limitReached';
-      await this.record(plan);
+      if (this.state.status === 'waiting') this.enterWatching(this.now());
+      await this.sensors.during({ indoor: plan.facility !== null }, ({ engine, status }) => {
+        const startT = this.now();
+        const trail = engine.follow(startT, () => this.tempo.bpm);
+        const expectsMotion = status.accelerometer || status.gyroscope;
+        const { utcOffsetMin } = this.options;
+        this.tempo.restart(startT);
+        this.enterRecording({ trail, plan, expectsMotion, utcOffsetMin }, startT);
+      });
       return 'started';
     });
   }
 
   /** Watches for falls without recording. Rejects when the feed fails to start. */
-  async watch(): Promise<void> {
-    this.watchEndT = this.now() + MAX_WATCH_MS;
-    try {
-      await this.sensors.sync();
-    } catch (error) {
-      this.watchEndT = null;
-      throw error;
-    } finally {
-      await this.settleFeed();
-    }
-  }
-
-  /** Ends recording and watching, but no alert. Gives the runs it closed, once saving was tried. */
-  async stop(): Promise<RunRecord[]> {
-    this.watchEndT = null;
-    this.stopping++;
-    try {
-      const closed = await this.presses(() => this.endRecording(this.now(), 'now'));
-      this.publish();
-      // iOS suspends the app within seconds of location going off.
-      if (closed) await this.queue.tried();
-      return closed ?? [];
-    } finally {
-      this.stopping--;
-      await this.settleFeed();
-    }
-  }
-
-  async testAlert(): Promise<void> {
-    this.alerts.test();
-    await this.settleFeed();
-  }
-
-  answerAlert(outcome: 'ok' | 'called'): void {
-    this.alerts.answer(outcome);
-  }
-
-  /** Closes an alert that has gone quiet. */
-  dismissAlert(): void {
-    if (!this.alerts.unanswered) this.alerts.close();
-  }
-
-  /** Goes idle and drops all that is unsaved, so that the archive can be cleared for good. */
-  async reset(): Promise<void> {
-    this.watchEndT = null;
-    await this.presses(() => {
-      this.recording = null;
-      this.alerts.close();
-      this.queue.drop();
-      this.allowance.reset();
+  watch(): Promise<void> {
+    // Not in turn with the other presses, which may be waiting for storage.
+    return this.sensors.during(null, () => {
+      const { status } = this.state;
+      if (status === 'idle' || status === 'watching') this.enterWatching(this.now());
     });
-    await Promise.all([this.queue.tried(), this.settleFeed()]);
   }
 
-  /** Resolves once every write so far has been tried, and its events have been sent. */
-  flushed(): Promise<void> {
-    return this.queue.tried();
+  /** Ends all but an alert. Gives the runs that it closed, once saving them has been tried. */
+  async stop(): Promise<RunRecord[]> {
+    const { closed, saving } = await this.presses(async () => {
+      await this.sensors.settle();
+      const { state } = this;
+      this.state = { status: 'idle' };
+      if (state.status !== 'recording') return { closed: [], saving: this.sensors.settle() };
+      const { trail } = state.context;
+      this.sensors.spell!.engine.unfollow();
+      const endT = Math.round(trail.deliveries.data.lastT);
+      const closed = state.outing.end(endT, trail.finish(endT).revisedT);
+      this.advance(this.now());
+      return { closed, saving: this.sensors.release(this.options.saved) };
+    });
+    await saving;
+    return closed;
   }
 
-  private async record(plan: RunPlan): Promise<void> {
-    const before = this.plan;
-    this.plan = plan;
-    this.starting = true;
-    try {
-      await this.sensors.sync();
-      const connection = this.sensors.connection!;
-      const terrain = { dropM: plan.facility?.dropM ?? null, splitAtLifts: !!plan.sessionId };
-      const engine = connection.restart(this.now(), terrain);
-      const { expectsMotion } = connection;
-      const context = { engine, plan, expectsMotion, utcOffsetMin: this.options.utcOffsetMin };
-      this.recording = new Recording(context, this.writer, this.allowance);
-      this.tempo.restart(engine.startT);
-    } catch (error) {
-      this.plan = before;
-      throw error;
-    } finally {
-      this.starting = false;
-      await this.settleFeed();
-    }
+  /** Goes idle without closing a run, and forgets the day's count. */
+  abandon(): Promise<void> {
+    return this.presses(() => {
+      this.state = { status: 'idle' };
+      this.allowance.reset();
+      return this.sensors.settle();
+    });
   }
 
-  private endRecording(now: number, at: 'now' | 'lastMotion'): RunRecord[] | null {
-    const { recording } = this;
-    if (!recording) return null;
-    const { engine } = recording.context;
-    engine.tick(now, this.options.feed.ended);
-    this.recording = null;
-    this.sensors.connection?.restart(now);
-    const { lastT } = engine.activity.data;
-    // A trace gives the same run however long after its end that run is stopped.
-    if (this.options.feed.ended) return recording.finish(lastT);
-    return recording.finish(at === 'now' ? Math.max(now, lastT) : engine.lastMotionT);
+  /** Resolves once the feed has followed, if it can. */
+  hold(hold: Hold | null): Promise<void> {
+    this.held = hold;
+    return this.sensors.settle();
+  }
+
+  /** The phone's own motor runs between these times. */
+  maskVibration(fromT: number, toT: number): void {
+    this.sensors.spell?.engine.falls.ignoreVibration(fromT, toT);
+  }
+
+  private enterRecording(context: RunContext, startT: number): void {
+    const outing = new Outing(context, startT, this.allowance, this);
+    this.state = { status: 'recording', context, outing };
+  }
+
+  private enterWatching(now: number): void {
+    this.state = { status: 'watching', plan: this.plan, untilT: now + MAX_WATCH_MS };
   }
 
   private onTick(now: number): void {
-    const { connection } = this.sensors;
-    connection?.engine.tick(now, this.options.feed.ended);
-    this.alerts.tick(now);
-    // The rest is done on the engine's whole seconds, so that the elapsed time steps evenly.
-    const second = Math.floor((now - (connection?.engine.startT ?? 0)) / SECOND_MS);
+    this.emit('tick', now, this.sensors.spell?.engine.receiver.position ?? null);
+    // The rest is done on the recording's whole seconds, so that the elapsed time steps evenly.
+    const startT = this.state.status === 'recording' ? this.state.outing.whole.startT : 0;
+    const second = Math.floor((now - startT) / SECOND_MS);
     if (second === this.second) return;
     this.second = second;
-    if (this.recording) this.tickRecording(this.recording, now);
-    else this.tickWatching(now);
-    this.queue.tick(now);
-    this.publish(now);
+    this.advance(now);
   }
 
-  private tickRecording(recording: Recording, now: number): void {
-    this.tempo.tick(now);
-    recording.tick(now);
-    if (this.alerts.unanswered) recording.hold(now);
-    const { limitReached } = recording;
-    if (!limitReached && !recording.isIdle(now)) return;
-    this.watchEndT = now + MAX_WATCH_MS;
-    this.endRecording(now, 'lastMotion');
-    this.publish(now);
-    this.options.onEvent({ type: limitReached ? 'limitReached' : 'autoStopped' });
-  }
-
-  private tickWatching(now: number): void {
-    this.sensors.connection?.forgetOld(now);
-    if (this.watchEndT === null || now < this.watchEndT || this.alerts.needsFeed) return;
-    this.watchEndT = null;
-    void this.settleFeed();
-    this.options.onEvent({ type: 'watchEnded' });
-  }
-
-  private onTurn(measured: MeasuredTurn): void {
-    this.alerts.turn(measured.turn);
-    if (this.recording) this.options.onTurn(measured);
-  }
-
-  private onTimer(): void {
-    this.onTick(this.now());
-    if (!this.sensors.busy) void this.settleFeed();
-  }
-
-  private wantedFeed(): { indoor: boolean } | null {
-    if (this.starting || this.recording || this.watchEndT !== null) {
-      return { indoor: !!this.plan?.facility };
+  private onFall({ t, peakG }: Fall): void {
+    const { state } = this;
+    const { position } = this.sensors.spell!.engine.receiver;
+    const fall: FallEvent = {
+      id: uuid(),
+      t: Math.round(t),
+      peakG: round(peakG, 2),
+      outcome: 'noResponse',
+      lat: position && round(position.lat, DECIMALS.lat),
+      lon: position && round(position.lon, DECIMALS.lon),
+    };
+    let runId = state.status === 'recording' ? state.outing.addFall(fall) : null;
+    if (runId === null) {
+      const record = runOfFall(fall, this.plan, this.options.utcOffsetMin(fall.t));
+      runId = record.run.id;
+      this.emit('runClosed', record);
     }
-    if (this.alerts.needsFeed) return { indoor: !!this.alerts.state?.facilityId };
-    return this.stopping > 0 ? this.sensors.connection : null;
+    this.emit('fall', fall, { runId, position });
   }
 
-  /** For callers who cannot act on a feed that fails to start: the timer tries it again. */
-  private async settleFeed(): Promise<void> {
-    this.publish();
-    await this.sensors.sync().catch(() => {});
-    this.publish();
+  /** Catches up with the samples, takes whatever step is due, and announces how things stand. */
+  private advance(now: number): void {
+    if (this.held?.sounding) this.soundedT = now;
+    const trail = this.followedTrail(now);
+    const news = trail?.update(now);
+    const notice = this.step(now, news?.revisedT ?? Infinity);
+    trail?.forgetSettled();
+
+    const { state, plan } = this;
+    const sensors = this.sensors.spell;
+    const outing = state.status === 'recording' ? state.outing : null;
+    const status = state.status === 'idle' && this.held && sensors ? 'watching' : state.status;
+    const runCount = outing?.runCount ?? 0;
+    this.emit('changed', { now, status, plan, sensors, skiing: outing?.whole ?? null, runCount });
+    if (notice) this.emit('notice', notice);
+    if (news) for (const turn of news.turns) this.emit('turn', turn);
   }
 
-  private publish(now = this.now()): void {
-    const { recording } = this;
-    const { connection, leftOn } = this.sensors;
-    const saveFailed = this.queue.failed;
-    const watching = this.watchEndT !== null || this.alerts.needsFeed;
-    if (!recording && !watching && !this.starting) this.plan = null;
-    this.timer.run(!connection && (saveFailed || leftOn || watching));
-    const status = recording ? 'recording' : watching && connection ? 'watching' : 'idle';
-    const plan = status === 'idle' ? null : this.plan;
-    const overall = { status, plan, saveFailed, alert: this.alerts.state } as const;
-    this.display.show(overall, connection, recording, now);
+  /** Watching needs no trail, but for the turns that show a fallen skier to be up again. */
+  private followedTrail(now: number): Trail | null {
+    const { state } = this;
+    if ('context' in state) return state.context.trail;
+    const engine = this.sensors.spell?.engine;
+    if (engine && this.held?.sounding) return engine.trail ?? engine.follow(now, () => null);
+    if (engine?.trail) engine.unfollow();
+    return null;
   }
 
-  private now(): number {
-    return Math.round(this.options.feed.now());
+  private step(now: number, revisedT: number): Notice | null {
+    const { state } = this;
+    if (state.status === 'idle') return null;
+    if (state.status === 'recording') return this.stepRecording(state, now, revisedT);
+    if (state.status === 'waiting') {
+      const { trail } = state.context;
+      const startT = nextRunT(trail.segmenter.parts, state.sinceT);
+      if (startT !== null) {
+        this.enterRecording(state.context, startT);
+        return this.step(now, Infinity) ?? 'resumed';
+      }
+      if (hasDrivenAway(trail.segmenter.parts, now) && !this.held) return this.leave('droveAway');
+    }
+    return now >= state.untilT && !this.held ? this.leave('watchEnded') : null;
   }
+
+  private stepRecording(
+    { context, outing }: Extract<State, { status: 'recording' }>,
+    now: number,
+    revisedT: number,
+  ): Notice | null {
+    this.tempo.tick(now);
+    outing.update(now, revisedT);
+    const motionT = Math.max(outing.whole.startT, context.trail.lastMotionT(now));
+    if (!outing.limitReached && now - Math.max(motionT, this.soundedT) < LONGEST_HALT_MS)
+      return null;
+    outing.end(Math.round(motionT), Infinity);
+    if (outing.limitReached) {
+      this.enterWatching(now);
+      return 'limitReached';
+    }
+    this.state = {
+      status: 'waiting',
+      context,
+      sinceT: outing.whole.endT,
+      untilT: now + MAX_WATCH_MS,
+    };
+    return this.step(now, Infinity) ?? 'autoStopped';
+  }
+
+  private leave(notice: Notice): Notice {
+    this.state = { status: 'idle' };
+    void this.sensors.release(this.options.saved);
+    return notice;
+  }
+}
+
+/** Where the next run begins: at the first sure lift or descent after the last. */
+function nextRunT(parts: readonly Part[], sinceT: number): number | null {
+  const part = parts.find(
+    ({ kind, sure, endT }) => sure && endT > sinceT && (kind === 'lift' || kind === 'descent'),
+  );
+  return part ? Math.max(part.startT, sinceT) : null;
+}
+
+function hasDrivenAway(parts: readonly Part[], now: number): boolean {
+  return parts.some(
+    ({ kind, startT, endT }) => kind === 'vehicle' && Math.min(endT, now) - startT >= DRIVE_HOME_MS,
+  );
 }

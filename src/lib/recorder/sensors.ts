@@ -1,53 +1,124 @@
 import pLimit from 'p-limit';
 
-import type { SensorFeed } from '~/lib/ports/sensorFeed';
-import { Connection, type SensorEvents } from './connection';
+import { Engine } from '~/engine/engine';
+import type { Fall } from '~/engine/falls/fallDetector';
+import type { FeedStatus, SensorFeed } from '~/lib/ports/sensorFeed';
+import { SECOND_MS } from '~/util/time';
+
+export interface Want {
+  indoor: boolean;
+}
+
+/** One spell of the feed being on. */
+export interface Spell extends Want {
+  engine: Engine;
+  status: FeedStatus;
+}
+
+interface Owner {
+  wanted(): Want | null;
+  onTick(now: number): void;
+  onFall(fall: Fall): void;
+  /** A fix has come, or the feed's status has changed. */
+  onChange(): void;
+}
 
 /** Switches the feed on and off, one change at a time, to whatever is wanted by then. */
 export class Sensors {
   /** `null` while the feed is off. */
-  connection: Connection | null = null;
-  /** The feed may be on without a connection: after a crash, a failed start or a failed stop. */
-  leftOn = false;
+  spell: Spell | null = null;
+  /** The feed may be on without a spell: after a crash, a failed start or a failed stop. */
+  private leftOn = false;
+  /** `null` takes the feed as it is, indoors or out. */
+  private readonly claims: (Want | null)[] = [];
   private readonly inTurn = pLimit(1);
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly feed: SensorFeed,
-    private readonly wanted: () => { indoor: boolean } | null,
-    private readonly events: SensorEvents,
+    private readonly owner: Owner,
   ) {}
 
-  get busy(): boolean {
-    return this.inTurn.activeCount > 0;
+  /** Switches off what a crash may have left on. */
+  launch(): Promise<void> {
+    this.leftOn = !this.spell;
+    return this.settle();
   }
 
-  /** Rejects when the feed fails to start. */
-  sync(): Promise<void> {
+  /** Keeps the feed on while `work` runs. Rejects, without doing it, when the feed fails to start. */
+  async during<T>(want: Want | null, work: (spell: Spell) => T | Promise<T>): Promise<T> {
+    this.claims.push(want);
+    try {
+      return await work((await this.sync())!);
+    } finally {
+      this.claims.splice(this.claims.indexOf(want), 1);
+      await this.settle();
+    }
+  }
+
+  /** Lets the feed go after `work`, since iOS suspends the app within seconds of location going off. */
+  release(work: () => Promise<void>): Promise<void> {
+    return this.spell ? this.during(null, work) : this.settle();
+  }
+
+  /** Never rejects. Until the feed does as it is told, a timer tries again and stands in for its ticks. */
+  async settle(): Promise<void> {
+    await this.sync().catch(() => {});
+    clearTimeout(this.timer);
+    if (this.leftOn || (!this.spell && this.wanted())) {
+      this.timer = setTimeout(() => {
+        this.owner.onTick(Math.round(this.feed.now()));
+        void this.settle();
+      }, SECOND_MS);
+    }
+    this.owner.onChange();
+  }
+
+  private wanted(): Want | null {
+    const { claims, spell } = this;
+    const either = claims.length > 0 ? (spell ?? { indoor: false }) : null;
+    return claims.find(want => want) ?? this.owner.wanted() ?? either;
+  }
+
+  private sync(): Promise<Spell | null> {
     return this.inTurn(async () => {
-      const unwanted = this.connection && this.connection.indoor !== this.wanted()?.indoor;
+      const unwanted = this.spell && this.spell.indoor !== this.wanted()?.indoor;
       if (unwanted || this.leftOn) await this.switchOff();
       const wanted = this.wanted();
-      if (wanted && !this.connection) await this.switchOn(wanted.indoor);
+      if (wanted && !this.spell) await this.switchOn(wanted.indoor);
+      return this.spell;
     });
   }
 
   private async switchOn(indoor: boolean): Promise<void> {
-    const connection = new Connection(this.feed, indoor, this.events);
+    const { feed, owner } = this;
+    const isOn = () => this.spell?.engine === engine;
+    const engine: Engine = new Engine({
+      indoor,
+      now: () => feed.now(),
+      onFall: fall => isOn() && owner.onFall(fall),
+      onFix: () => isOn() && owner.onChange(),
+      onTick: now => isOn() && owner.onTick(now),
+    });
+    const listener = Object.assign(engine.input, {
+      status: (status: FeedStatus) => {
+        if (!isOn()) return;
+        this.spell!.status = status;
+        owner.onChange();
+      },
+    });
     try {
-      connection.status = await this.feed.start(connection.guard, { indoor });
+      this.spell = { indoor, engine, status: await feed.start(listener, { indoor }) };
     } catch (error) {
       await this.switchOff();
       throw error;
     }
-    connection.guard.started(this.feed.now());
-    connection.restart(this.feed.now());
-    this.connection = connection;
+    engine.input.started(feed.now());
     this.leftOn = false;
   }
 
   private async switchOff(): Promise<void> {
-    if (this.connection) this.connection.status = null;
-    this.connection = null;
+    this.spell = null;
     try {
       await this.feed.stop();
       this.leftOn = false;

@@ -1,6 +1,6 @@
+import { assemble } from '~/lib/assemble';
 import type { Alarm } from '~/lib/ports/alarm';
-import { Recorder } from '~/lib/recorder/recorder';
-import type { RunPlan } from '~/lib/recorder/types';
+import type { RunPlan } from '~/lib/recorder/events';
 import { fixedTempo } from '~/lib/rhythm/tempoSources';
 import { createArchive } from '~/lib/storage/archive';
 import { createMemoryStore } from '~/lib/storage/memoryStore';
@@ -23,54 +23,34 @@ function planFor(dropM: number | undefined): RunPlan {
   return { facility: { code: `HALL-${dropM}`, name: null, dropM, country: null }, sessionId: null };
 }
 
-function isEmpty({ run }: RunRecord): boolean {
-  return run.turnCount + run.fallCount + run.movingS + run.verticalM === 0;
-}
-
 /**
- * Runs the app's recorder over samples: Start at the first, Stop at the last, and Start again after
- * an auto-stop. There is no daily limit, and nobody answers an alert. Gives discarded runs too.
+ * Runs the app's recorder over samples: Start at the first and Stop at the last. There is no daily
+ * limit, and nobody answers an alert. Gives discarded runs too.
  */
 export async function replay(
   samples: Iterable<Sample>,
   { indoorDropM, bpm }: ReplayOptions = {},
 ): Promise<RunRecord[]> {
   const feed = new ReplayFeed(samples);
-  const plan = planFor(indoorDropM);
-  const records: RunRecord[] = [];
-  let restarted = false;
-  const recorder = new Recorder({
+  const { recorder, reset } = assemble({
     feed,
-    // Nothing here outlives a kill, and checkpoints would take half the time of a long day.
-    archive: { ...createArchive(createMemoryStore()), async checkpoint() {} },
+    archive: createArchive(createMemoryStore()),
     alarm: SILENT,
     tempo: fixedTempo(bpm ?? null),
     isPro: () => true,
     utcOffsetMin: deviceOffsetMin,
-    onState() {},
-    onTurn() {},
-    onEvent(event) {
-      // Start is pressed again at once, so as to miss nothing. If the break goes on, that is no run.
-      if (event.type === 'runClosed' && !(restarted && isEmpty(event.record))) {
-        records.push(event.record);
-      }
-    },
   });
+  const records = new Map<string, RunRecord>();
+  recorder.on('runClosed', record => records.set(record.run.id, record));
 
-  await recorder.launch();
-  await recorder.start(plan);
+  await recorder.start(planFor(indoorDropM));
   while (!feed.ended) {
     feed.step();
     // Lets the tempo and the writes go on between ticks, as they do on a phone.
     await Promise.resolve();
-    if (recorder.state.status === 'recording') continue;
-    await recorder.flushed();
-    restarted = true;
-    await recorder.start(plan);
   }
   await recorder.stop();
-  await recorder.flushed();
   // An unanswered alert would keep the recorder watching.
-  await recorder.reset();
-  return records;
+  await reset();
+  return [...records.values()];
 }

@@ -3,9 +3,8 @@ import { COUNTDOWN_S, type AlertState } from '~/lib/alert/state';
 import { i18n } from '~/lib/i18n';
 import { findFacility } from '~/lib/indoor/facilities';
 import type { Notifier } from '~/lib/ports/notifier';
+import type { Notice } from '~/lib/recorder/events';
 import type { Narrator } from '~/lib/speech/narrator';
-
-export type Announcement = 'autoStopped' | 'limitReached' | 'watchEnded' | 'saveFailed';
 
 function whereabouts({ position, facilityId }: AlertState): string {
   if (position) return decimalDegrees(position).join(', ');
@@ -34,7 +33,7 @@ export function createAnnouncer(notifier: Notifier, narrator: Narrator) {
     },
 
     /** Gives the text, for the screen. */
-    announce(what: Announcement): string {
+    announce(what: Notice | 'saveFailed'): string {
       const text = i18n.t(`notify.${what}`);
       notifier.showInfo(i18n.t('app.name'), text);
       if (posted === null) narrator.say(text, { urgent: true });

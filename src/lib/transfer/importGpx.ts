@@ -1,8 +1,10 @@
 import { sum } from 'd3-array';
 import { v5 as nameUuid } from 'uuid';
 
+import { recordOf } from '~/engine/run/record';
+import { RunBuilder } from '~/engine/run/runBuilder';
+import { wholeCourse } from '~/engine/run/wholeCourse';
 import { pointsFromFixes } from '~/engine/track/fromFixes';
-import { figuresOf } from '~/engine/track/totals';
 import { turnsFromPoints } from '~/engine/turns/fromTrack';
 import { readGpx } from '~/formats/readGpx';
 import type { RunRecord } from '~/model/run';
@@ -29,29 +31,17 @@ export function importGpx(bytes: Uint8Array, utcOffsetMin: (t: number) => number
   const { fixes } = track;
   const startedAt = fixes[0]!.t;
   const points = pointsFromFixes(fixes);
-  const turns = turnsFromPoints(points);
-  return {
-    run: {
-      id: trackId(fixes),
-      startedAt,
-      endedAt: fixes[fixes.length - 1]!.t,
-      utcOffsetMin: track.utcOffsetMin ?? utcOffsetMin(startedAt),
-      mode: 'imported',
-      facilityId: null,
-      sessionId: null,
-      state: 'finished',
-      ...figuresOf(points),
-      turnCount: turns.length,
-      score: null,
-      subscores: null,
-      noScoreReason: 'imported',
-      workOn: [],
-      fallCount: 0,
-      countsTowardLimit: false,
-      sensorGapS: 0,
-    },
-    points,
-    turns,
-    falls: [],
-  };
+  const course = wholeCourse(startedAt, points, turnsFromPoints(points));
+  const builder = new RunBuilder(course, startedAt).update(fixes[fixes.length - 1]!.t);
+  const label = {
+    id: trackId(fixes),
+    utcOffsetMin: track.utcOffsetMin ?? utcOffsetMin(startedAt),
+    mode: 'imported',
+    facilityId: null,
+    sessionId: null,
+    state: 'finished',
+    countsTowardLimit: false,
+    sensorGapS: 0,
+  } as const;
+  return recordOf(builder, label, []);
 }

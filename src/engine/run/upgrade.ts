@@ -1,0 +1,93 @@
+// Gives a run of release 1.0 what runs have gained since. Nothing that it had changes: its descents
+// are what that release counted as skiing, and share out the figures that it showed.
+import { greatest, least, sum } from 'd3-array';
+
+import { UNSCORED } from '~/engine/score/scoreCard';
+import { type Part, partsOf } from '~/engine/segments/parts';
+import type { FirstReleaseRecord, FirstReleaseRun } from '~/model/firstRelease';
+import { type Descent, isDescent, middleOf, type Run, type RunRecord } from '~/model/run';
+import { averageSpeed } from './odometer';
+import { RunBuilder } from './runBuilder';
+import { wholeCourse } from './wholeCourse';
+
+const FIRST_SCORE_VERSION = 1;
+const KINDS = {
+  skiing: 'descent',
+  stopped: 'stop',
+  lift: 'lift',
+  walk: 'walk',
+  vehicle: 'vehicle',
+} as const;
+
+/** From the summary alone, which cannot tell how many descents there were. */
+export function upgradeSummary(run: FirstReleaseRun): Run {
+  const speed = run.maxSpeedMs > 0;
+  const vertical = speed || run.verticalM > 0;
+  return {
+    ...run,
+    measured: { speed, vertical, turns: run.noScoreReason !== 'noGyroscope' },
+    scoreVersion: run.score === null ? null : FIRST_SCORE_VERSION,
+    descentCount: vertical || run.turnCount > 0 ? 1 : 0,
+  };
+}
+
+export function upgradeRecord({ points, turns, falls, run: old }: FirstReleaseRecord): RunRecord {
+  const run = upgradeSummary(old);
+  const endT = run.endedAt ?? run.startedAt;
+  const course = wholeCourse(run.startedAt, points, [], run.mode === 'indoor');
+  const { readings, readingAt } = course.segmenter;
+  const segmenter = { readings, readingAt, parts: skiedParts({ points, turns, falls, run }) };
+  const { segments } = new RunBuilder({ ...course, segmenter }, run.startedAt).update(endT);
+
+  const descents = segments.filter(isDescent);
+  for (const turn of turns) {
+    const t = middleOf(turn);
+    least(descents, ({ startT, endT }) => Math.max(0, startT - t, t - endT))!.turnCount++;
+  }
+  shareOut(run, descents);
+  return { run: { ...run, descentCount: descents.length }, segments, points, turns, falls };
+}
+
+/** Each point tells of the way that led to it. A turn shows skiing where the points could not. */
+function skiedParts({ run, points, turns }: FirstReleaseRecord & { run: Run }): Part[] {
+  let turn = 0;
+  const pieces = points.map(({ t, phase }, i) => {
+    const startT = points[i - 1]?.t ?? run.startedAt;
+    while (turn < turns.length && turns[turn]!.endT <= startT) turn++;
+    const kind = phase === 'stopped' && turns[turn]?.startT! < t ? 'descent' : KINDS[phase];
+    return { kind, startT, endT: t, sure: kind === 'lift' };
+  });
+  const parts = partsOf(pieces.filter(({ startT, endT }) => endT > startT));
+  const skied = run.descentCount > 0;
+  if (parts.some(part => part.kind === 'descent') !== skied || parts.length === 0) {
+    return [
+      { kind: skied ? 'descent' : 'stop', startT: run.startedAt, endT: Infinity, sure: true },
+    ];
+  }
+  parts.at(-1)!.endT = Infinity;
+  return parts;
+}
+
+function shareOut(run: Run, descents: Descent[]): void {
+  for (const key of ['distanceM', 'verticalM', 'movingS'] as const) {
+    const total = sum(descents, descent => descent[key]);
+    // The largest takes what is left, so that the sum is exact.
+    const largest = greatest(descents, descent => descent[key]);
+    if (!largest) return;
+    const others = descents.filter(descent => descent !== largest);
+    for (const descent of others)
+      descent[key] = total && Math.floor((descent[key] * run[key]) / total);
+    largest[key] = run[key] - sum(others, descent => descent[key]);
+  }
+  const fastest = greatest(descents, descent => descent.maxSpeedMs)!;
+  const { score, subscores, scoreVersion } = run;
+  for (const descent of descents) {
+    descent.maxSpeedMs =
+      descent === fastest ? run.maxSpeedMs : Math.min(descent.maxSpeedMs, run.maxSpeedMs);
+    descent.avgSpeedMs = averageSpeed(descent.distanceM, descent.movingS, descent.maxSpeedMs);
+    descent.measured = run.measured;
+    // Those turns did not keep what a score needs, so only a run's one descent can have one.
+    const alone = descent.turnCount === run.turnCount;
+    Object.assign(descent, alone ? { score, subscores, scoreVersion } : UNSCORED);
+  }
+}

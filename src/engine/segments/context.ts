@@ -1,0 +1,88 @@
+// Settles the pieces that their own evidence left in doubt, by the sure ones on either side.
+import type { SegmentKind } from '~/model/run';
+import { MINUTE_MS } from '~/util/time';
+import type { Evidence } from './evidence';
+import type { Piece } from './pieces';
+import { CLEAR_DROP_M, isAtWalkingPace, isDownhill, POWERED_M } from './verdicts';
+
+/** After a halt this long the skis may be off. */
+export const REST_MS = 3 * MINUTE_MS;
+/** Less than this, with no turn and no slope, is a shuffle to the next lift or a stray position. */
+const SHUFFLE_M = 100;
+/** A skier who has just pushed off has not shown a slope or a turn yet. */
+const PUSH_OFF_S = 45;
+
+/** A row of doubtful pieces, with what it adds up to and what is sure on either side. */
+interface Row {
+  before: SegmentKind | null;
+  after: SegmentKind | null;
+  metres: number;
+  turns: number;
+  downhill: boolean;
+  poweredM: number;
+}
+
+/**
+ * `before` is the last sure kind ahead of the pieces. `open` says that the last is still going on.
+ * Changes the pieces in place.
+ */
+export function settleDoubts(pieces: Piece[], before: SegmentKind | null, open: boolean): void {
+  let first = 0;
+  for (let i = 0; i <= pieces.length; i++) {
+    const piece = pieces[i];
+    if (piece && !piece.sure && !isRest(piece)) continue;
+    const after = piece?.kind ?? null;
+    if (i > first) settleRow(pieces.slice(first, i), before, after, open && !piece);
+    before = after;
+    first = i + 1;
+  }
+}
+
+function isRest({ kind, startT, endT }: Piece): boolean {
+  return kind === 'stop' && endT - startT >= REST_MS;
+}
+
+function settleRow(
+  pieces: Piece[],
+  before: Row['before'],
+  after: Row['after'],
+  open: boolean,
+): void {
+  const moves = pieces.filter(piece => piece.kind !== 'stop');
+  const row: Row = { before, after, metres: 0, turns: 0, downhill: false, poweredM: 0 };
+  for (const { evidence, kind } of moves) {
+    const e = evidence!;
+    row.metres += e.metres || 0;
+    row.turns += e.calm ? 0 : e.turns;
+    row.downhill ||= isDownhill(e);
+    if (kind !== 'walk' && !e.lively) row.poweredM += e.poweredM || 0;
+  }
+  for (const piece of moves) {
+    const e = piece.evidence!;
+    const pushingOff = open && piece === pieces.at(-1) && e.seconds < PUSH_OFF_S;
+    piece.kind = kindIn(row, piece.kind, e, pushingOff);
+    if (piece.kind === 'vehicle') piece.sure = row.poweredM > POWERED_M;
+    if (piece.kind === 'descent') piece.sure = e.dropM >= CLEAR_DROP_M;
+  }
+}
+
+function kindIn(row: Row, kind: SegmentKind, e: Evidence, pushingOff: boolean): SegmentKind {
+  const { before, after } = row;
+  const onSnow = (side: Row['before']) => side === 'lift' || side === 'descent';
+  const downhill = isDownhill(e);
+  // What has gone up by lift skis down, and so does what leads to one.
+  if (downhill && kind !== 'lift' && (onSnow(before) || onSnow(after))) return 'descent';
+  if (kind === 'walk') return kind;
+  if (before === 'vehicle' || after === 'vehicle' || row.poweredM > POWERED_M) return 'vehicle';
+  // A ride must have been boarded. A recording that begins on the move has only the default.
+  if (kind !== 'descent') {
+    if (!e.fromRest && before === null && after === null) return 'descent';
+    return before === 'lift' || after === 'lift' ? 'lift' : kind;
+  }
+  if (row.downhill || pushingOff || before === 'descent' || after === 'descent') return kind;
+  if (row.metres < SHUFFLE_M && row.turns === 0 && (before || after)) return 'stop';
+  // With the skis off, and no slope to set them going.
+  const level = !Number.isNaN(e.dropM) && before !== null && !onSnow(before);
+  if (!level || (e.lively && row.metres >= SHUFFLE_M)) return kind;
+  return isAtWalkingPace(e) || e.lively ? 'walk' : 'vehicle';
+}

@@ -1,0 +1,24 @@
+import type { GpsState, Position } from '~/model/live';
+import type { Fix } from '~/model/sample';
+import { FIX_GAP_MS, isAccurate } from './limits';
+import { FRESH_MS } from './track';
+
+/** Where the phone last was, and how its receiver is doing. */
+export class Receiver {
+  /** The newest place known, however poor its accuracy. */
+  position: Position | null = null;
+  private accurateT = -Infinity;
+
+  add(fix: Fix): void {
+    const { t, lat, lon, altM, accuracyM } = fix;
+    if (isAccurate(fix) && t > this.accurateT) this.accurateT = t;
+    if (!this.position || t >= this.position.t) {
+      this.position = { t, lat, lon, altM, accuracyM: accuracyM || null };
+    }
+  }
+
+  state(now: number): GpsState {
+    if (now - this.accurateT <= FRESH_MS) return 'good';
+    return this.position && now - this.position.t <= FIX_GAP_MS ? 'weak' : 'searching';
+  }
+}

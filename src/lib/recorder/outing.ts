@@ -1,0 +1,175 @@
+import type EventEmitter from 'eventemitter3';
+
+import { RunBuilder } from '~/engine/run/runBuilder';
+import { isClosed } from '~/engine/segments/parts';
+import { type FallEvent, isDescent, isKept, type RunRecord } from '~/model/run';
+import { SECOND_MS } from '~/util/time';
+import type { Allowance } from './allowance';
+import type { RecorderEvents } from './events';
+import { OpenRun, type RunContext } from './openRun';
+
+/** With a tick's delay and the write's own time, a kill loses 10 s at most. */
+const CHECKPOINT_MS = 8 * SECOND_MS;
+
+/**
+ * The skiing from a Start, or from a start by itself, to Stop or auto-stop. It is one run, but in a
+ * lesson or a hall each descent is one.
+ */
+export class Outing {
+  /** All of it, which is what the screen shows. */
+  readonly whole: RunBuilder;
+  /** A run has closed and the day allows no other. */
+  limitReached = false;
+  private readonly runPerDescent: boolean;
+  private open: OpenRun | null = null;
+  private countedRuns = 0;
+  /** Where the last run ended, and up to when descents and lifts have been announced. */
+  private closedT: number;
+  private announcedT: number;
+  private checkpointed = { t: -Infinity, standing: false };
+  /** Runs that have closed while late fixes can still add to them. */
+  private incomplete: OpenRun[] = [];
+
+  constructor(
+    private readonly context: RunContext,
+    startT: number,
+    private readonly allowance: Allowance,
+    private readonly events: EventEmitter<RecorderEvents>,
+  ) {
+    const { trail, plan } = context;
+    this.closedT = this.announcedT = startT;
+    this.whole = new RunBuilder(trail, startT).update(startT);
+    this.runPerDescent = plan.facility !== null || plan.sessionId !== null;
+    if (!this.runPerDescent) this.open = new OpenRun(context, this.whole);
+  }
+
+  /** A lap counts while it is still under way. */
+  get runCount(): number {
+    const lap = this.context.plan.facility && this.open?.stands;
+    return this.countedRuns + (lap ? 1 : 0);
+  }
+
+  /** Follows the trail, which has changed from `revisedT` on. */
+  update(now: number, revisedT: number): void {
+    this.whole.update(now, revisedT);
+    this.announce();
+    if (this.runPerDescent) {
+      this.followDescents(now, revisedT, false);
+      this.complete(this.context.trail.track.settledT);
+    }
+    const { open, checkpointed } = this;
+    if (!open) return;
+    // A run is checkpointed the moment that it is worth keeping, or a kill would cost it whole.
+    const due = now - checkpointed.t >= CHECKPOINT_MS || (!checkpointed.standing && open.stands);
+    if (due) this.checkpoint(open, now);
+  }
+
+  /** Gives the runs that this closes. */
+  end(atT: number, revisedT: number): RunRecord[] {
+    const endT = Math.max(atT, this.whole.startT, this.open?.falls.at(-1)?.t ?? -Infinity);
+    this.whole.update(endT, revisedT);
+    const closed = this.runPerDescent ? this.followDescents(endT, revisedT, true) : [this.close()];
+    this.complete(Infinity);
+    return closed.filter(record => record !== null);
+  }
+
+  /** Gives the id of the run that took the fall, or `null` between runs. */
+  addFall(fall: FallEvent): string | null {
+    const { open } = this;
+    if (!open) return null;
+    open.falls.push(fall);
+    this.checkpoint(open, this.whole.endT);
+    return open.id;
+  }
+
+  private checkpoint(open: OpenRun, now: number): void {
+    this.checkpointed = { t: now, standing: open.stands };
+    this.events.emit('checkpoint', open.id, () => open.record());
+  }
+
+  private announce(): void {
+    const { parts } = this.context.trail.segmenter;
+    for (let index = 0; index < parts.length; index++) {
+      const { kind, startT, endT, sure } = parts[index]!;
+      if (startT < this.announcedT) continue;
+      if (kind === 'lift' && sure) {
+        this.events.emit('liftBoarded', startT);
+      } else if (kind === 'descent' && isClosed(parts, index)) {
+        const descent = this.whole.segments.filter(isDescent).find(found => found.endT === endT);
+        if (descent) this.events.emit('descentClosed', descent);
+      } else {
+        continue;
+      }
+      // Hindsight may still move either end of the part, but not its middle.
+      this.announcedT = (startT + Math.min(endT, this.whole.endT)) / 2;
+    }
+  }
+
+  private followDescents(now: number, revisedT: number, ending: boolean): (RunRecord | null)[] {
+    const { trail } = this.context;
+    const { parts } = trail.segmenter;
+    const closed: (RunRecord | null)[] = [];
+    while (!this.limitReached) {
+      const index = parts.findIndex(
+        part => part.kind === 'descent' && part.startT >= this.closedT && part.startT < now,
+      );
+      const descent = parts[index];
+      if (!descent) break;
+      const falls = this.open?.falls ?? [];
+      const startT = Math.min(descent.startT, falls[0]?.t ?? Infinity);
+      const endT = Math.min(now, Math.max(descent.endT, falls.at(-1)?.t ?? -Infinity));
+      this.open ??= new OpenRun(this.context, new RunBuilder(trail, startT), this.closedT);
+      if (this.open.builder.startT !== startT) this.open.builder = new RunBuilder(trail, startT);
+      this.open.builder.update(endT, revisedT);
+      if (!ending && !isClosed(parts, index)) return closed;
+      if (!trail.indoor) this.incomplete.push(this.open);
+      this.closedT = Math.min(now, descent.endT);
+      closed.push(this.close());
+    }
+    if (this.open) closed.push(this.closeVanished(this.open, revisedT));
+    return closed;
+  }
+
+  /** What seemed to be a descent was something else. A fall in it must still be kept. */
+  private closeVanished(open: OpenRun, revisedT: number): RunRecord | null {
+    const fallT = open.falls.at(-1)?.t;
+    if (fallT === undefined) return this.drop(open);
+    open.builder.update(Math.max(fallT, open.builder.startT), revisedT);
+    return this.close();
+  }
+
+  private close(): RunRecord | null {
+    const open = this.open!;
+    const record = open.record();
+    const { run } = record;
+    // A few metres with no turn are nothing that a skier in a hall would call a run.
+    if (run.mode === 'indoor' && !isKept(run)) return this.drop(open);
+    this.open = null;
+    this.checkpointed = { t: -Infinity, standing: false };
+    this.events.emit('runClosed', record);
+    if (run.countsTowardLimit) {
+      this.countedRuns++;
+      this.allowance.count(run);
+      this.limitReached = !this.allowance.allowsRunAt(this.whole.endT);
+    }
+    return record;
+  }
+
+  private drop({ id }: OpenRun): null {
+    this.open = null;
+    this.checkpointed = { t: -Infinity, standing: false };
+    this.events.emit('runDropped', id);
+    return null;
+  }
+
+  /** Closes again each run, ended before `t`, whose fixes came only after its lift was recognised. */
+  private complete(t: number): void {
+    while (this.incomplete[0] && this.incomplete[0].builder.endT < t) {
+      const run = this.incomplete.shift()!;
+      const { startT, endT, totals } = run.builder;
+      run.builder = new RunBuilder(this.context.trail, startT).update(endT);
+      const gained = run.builder.totals.figures.distanceM > totals.figures.distanceM;
+      if (gained) this.events.emit('runClosed', run.record());
+    }
+  }
+}
