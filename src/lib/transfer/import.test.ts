@@ -108,7 +108,7 @@ describe('a backup', () => {
   test('is no bomb, even of a run whose rows hold nothing but the time', async () => {
     const blank = { lat: null, lon: null, altM: null, speedMs: null, pressureHpa: null };
     const row = i => ({ ...blank, t: MORNING + i * 1000, phase: 'stopped', afterGap: false });
-    const record = { ...sampleRun(0, 0), points: Array.from({ length: 10_000 }, (_, i) => row(i)) };
+    const record = { ...sampleRun(0, 1), points: Array.from({ length: 10_000 }, (_, i) => row(i)) };
     const zip = zipSync({ 'run.json': bytesOf(record, 'json') }, { level: 9 });
     expect((await transferRig().importBytes(zip)).added).toHaveLength(1);
   });
