@@ -1,5 +1,6 @@
 // Feeds a fall detector plain signals whose every number a test chooses.
-import { type Fall, FallDetector } from '~/engine/falls/fallDetector';
+import { Engine } from '~/engine/engine';
+import type { Fall } from '~/engine/falls/fallDetector';
 import { deliver } from '~/model/sample';
 import type { Script } from '~/sim/script';
 import { simulate } from '~/sim/simulate';
@@ -18,8 +19,16 @@ export const LYING = tilted(90);
 
 export class FallTrace {
   falls: Fall[] = [];
-  detector = new FallDetector(fall => this.falls.push(fall));
   t = START_T;
+  private readonly engine = new Engine({
+    now: () => this.t,
+    indoor: false,
+    onFall: fall => this.falls.push(fall),
+    onFix() {},
+    onTick() {},
+  });
+  input = this.engine.input;
+  detector = this.engine.falls;
   up = UPRIGHT;
   /** In rad/s; `null` is a phone without a gyroscope. */
   spin: Xyz | null = null;
@@ -31,9 +40,8 @@ export class FallTrace {
     for (let i = 0; i < Math.round(seconds * this.hz); i++) {
       this.t += 1000 / this.hz;
       const [x, y, z] = reading(i / this.hz);
-      this.detector.accel(Math.round(this.t), x, y, z);
-      if (this.spin) this.detector.gyro(Math.round(this.t), ...this.spin);
-      this.detector.tick(Math.round(this.t));
+      this.input.accel(Math.round(this.t), x, y, z);
+      if (this.spin) this.input.gyro(Math.round(this.t), ...this.spin);
     }
     return this;
   }
@@ -66,19 +74,15 @@ export class FallTrace {
 
   gap(seconds: number): this {
     this.t += seconds * 1000;
-    this.detector.tick(this.t);
     return this;
   }
 }
 
 export function simulatedFalls(script: Script): Fall[] {
-  const { detector, falls } = new FallTrace();
-  const sink = {
-    accel: detector.accel.bind(detector),
-    gyro: detector.gyro.bind(detector),
-    baro() {},
-    fix() {},
-  };
-  for (const sample of simulate(script)) deliver(sample, sink);
-  return falls;
+  const trace = new FallTrace();
+  for (const sample of simulate(script)) {
+    trace.t = sample[1];
+    deliver(sample, trace.input);
+  }
+  return trace.falls;
 }

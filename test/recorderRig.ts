@@ -1,4 +1,4 @@
-import { Recorder } from '~/lib/recorder/recorder';
+import { assemble } from '~/lib/assemble';
 import { createArchive } from '~/lib/storage/archive';
 import { createMemoryStore } from '~/lib/storage/memoryStore';
 import { deliver } from '~/model/sample';
@@ -20,6 +20,13 @@ export const FALL = [
   { kind: 'fall', peakG: 5 },
   { kind: 'lie', seconds: 8 },
 ];
+export const walk = (seconds, more = {}) => ({ kind: 'walk', seconds, ...more });
+export const drive = (seconds, speedMs, more = {}) => ({
+  kind: 'drive',
+  seconds,
+  speedMs,
+  ...more,
+});
 export const lie = seconds => ({ kind: 'lie', seconds });
 
 /** Timers are frozen, as on a locked Android phone, unless a test advances them. */
@@ -93,7 +100,7 @@ export function rig({
   const archive = { ...real, ...wrap?.(real) };
   const alarm = { sounding: false, pulses: 0 };
   const [states, events, turns] = [[], [], []];
-  const recorder = new Recorder({
+  const crew = assemble({
     feed,
     archive,
     alarm: {
@@ -104,10 +111,13 @@ export function rig({
     tempo: { currentTempo: tempo ?? (async () => null) },
     isPro: () => self.pro,
     utcOffsetMin: () => offsetMin,
-    onState: state => states.push(state),
-    onEvent: event => events.push(event),
-    onTurn: ({ turn }) => turns.push({ ...turn, heardT: feed.t }),
   });
+  const { recorder, keeper, display } = crew;
+  display.on('changed', state => states.push(state));
+  recorder.on('turn', turn => turns.push({ ...turn, heardT: feed.t }));
+  recorder.on('notice', type => events.push({ type }));
+  keeper.on('tried', record => events.push({ type: 'runClosed', record }));
+  keeper.on('stored', () => events.push({ type: 'stored' }));
 
   async function tick(to) {
     feed.t = to;
@@ -120,7 +130,10 @@ export function rig({
     archive,
     values,
     alarm,
-    recorder,
+    ...crew,
+    get state() {
+      return display.state;
+    },
     states,
     events,
     turns,
@@ -137,8 +150,7 @@ export function rig({
       await tick(feed.t);
     },
     /** Simulates acts from now on, at rates that keep tests quick. */
-    act: (acts, script = {}) =>
-      self.play(samplesOf(acts, { startT: feed.t + 1, ...script })),
+    act: (acts, script = {}) => self.play(samplesOf(acts, { startT: feed.t + 1, ...script })),
     /** Ticks without samples. */
     async wait(seconds, stepS = 1) {
       for (let s = 0; s < seconds; s += stepS) await tick(feed.t + stepS * 1000);
@@ -148,7 +160,7 @@ export function rig({
     eventTypes: () => events.map(({ type }) => type).filter(type => type !== 'stored'),
     /** Every stored run, oldest first. */
     async stored() {
-      await recorder.flushed();
+      await keeper.tried();
       const { runs } = await real.newest(Infinity);
       return Promise.all(runs.reverse().map(run => real.read(run.id)));
     },
@@ -159,15 +171,13 @@ export function rig({
 }
 
 export function samplesOf(acts, { rates, ...script } = {}) {
-  return [
-    ...simulate({ acts, startT: T0, rates: { accel: 50, gyro: 25, ...rates }, ...script }),
-  ];
+  return [...simulate({ acts, startT: T0, rates: { accel: 50, gyro: 25, ...rates }, ...script })];
 }
 
 /** A launched rig that is recording. */
 export async function recording(plan = OUTDOOR, options = {}) {
   const r = rig(options);
-  await r.recorder.launch();
+  await r.launch();
   await r.recorder.start(plan);
   return r;
 }

@@ -1,5 +1,8 @@
 // Exact tracks for the tests of speed, lifts and laps: one fix a second along straight legs.
-import { Track } from '~/engine/track/track';
+import { Engine } from '~/engine/engine';
+import { RunBuilder } from '~/engine/run/runBuilder';
+import { wholeCourse } from '~/engine/run/wholeCourse';
+import { pointsFromFixes } from '~/engine/track/fromFixes';
 import type { Fix } from '~/model/sample';
 import { METRES_PER_DEG } from '~/util/geo';
 import { RAD_PER_DEG } from '~/util/math';
@@ -12,13 +15,13 @@ export interface Leg {
   seconds: number;
   speedMs: number;
   /** Metres gained a second. */
-  climbMs: number;
+  climbMps: number;
   /** Clockwise from north. */
   headingDeg: number;
 }
 
 export function flat(seconds: number, speedMs: number, headingDeg = 0): Leg {
-  return { seconds, speedMs, climbMs: 0, headingDeg };
+  return { seconds, speedMs, climbMps: 0, headingDeg };
 }
 
 export function stand(seconds: number): Leg {
@@ -27,12 +30,12 @@ export function stand(seconds: number): Leg {
 
 /** Northward, on a slope of 25%. */
 export function descent(seconds: number, speedMs = 10): Leg {
-  return { ...flat(seconds, speedMs), climbMs: -speedMs / 4 };
+  return { ...flat(seconds, speedMs), climbMps: -speedMs / 4 };
 }
 
 /** Southward. */
-export function lift(seconds: number, climbMs = 1.2, speedMs = 4): Leg {
-  return { seconds, speedMs, climbMs, headingDeg: 180 };
+export function lift(seconds: number, climbMps = 1.2, speedMs = 4): Leg {
+  return { seconds, speedMs, climbMps, headingDeg: 180 };
 }
 
 interface Receiver {
@@ -67,11 +70,11 @@ export function route(legs: readonly Leg[], receiver: Receiver = {}): Fix[] {
       bearingDeg: null,
     });
   emit(legs[0]!.speedMs);
-  for (const { seconds, speedMs, climbMs, headingDeg } of legs) {
+  for (const { seconds, speedMs, climbMps, headingDeg } of legs) {
     for (let s = 0; s < seconds; s++) {
       north += speedMs * Math.cos(headingDeg * RAD_PER_DEG);
       east += speedMs * Math.sin(headingDeg * RAD_PER_DEG);
-      altM += climbMs;
+      altM += climbMps;
       emit(speedMs);
     }
   }
@@ -91,24 +94,54 @@ interface Recording {
   /** The fixes that the receiver delivers in second `s`; by default, the route's own. */
   deliver?: (fix: Fix, s: number) => Fix[];
   pressure?: (fix: Fix, s: number) => number | null;
+  indoor?: boolean;
   /** Called after each second. */
-  watch?: (track: Track, now: number, s: number) => void;
+  watch?: (skied: Skied, now: number, s: number) => void;
 }
 
-/** Plays a route to a track with a tick each second, and finishes it. */
-export function record(fixes: readonly Fix[], recording: Recording = {}): Track {
-  const { deliver = fix => [fix], pressure, watch } = recording;
-  const track = new Track(T0);
+/** A run as it stands, with the engine that it came from. */
+function skiedOf(builder: RunBuilder, engine?: Engine) {
+  const { points, segments, totals } = builder;
+  const kinds = segments.map(segment => segment.kind);
+  const { distanceM, verticalM, maxSpeedMs, avgSpeedMs, movingS } = totals.figures;
+  return {
+    points,
+    segments,
+    /** The kinds in order, stops left out. */
+    kinds: kinds.filter(kind => kind !== 'stop').join(' '),
+    doing: kinds.at(-1),
+    figures: { distanceM, verticalM, maxSpeedMs, avgSpeedMs, movingS },
+    trail: engine?.trail,
+    receiver: engine?.receiver,
+  };
+}
+
+type Skied = ReturnType<typeof skiedOf>;
+
+/** Plays a route to the engine with a tick each second, and finishes it. */
+export function record(fixes: readonly Fix[], recording: Recording = {}): Skied {
+  const { deliver = fix => [fix], pressure, indoor = false, watch } = recording;
+  let now = T0;
+  const engine = new Engine({ now: () => now, indoor, onFall() {}, onFix() {}, onTick() {} });
+  const trail = engine.follow(T0, () => null);
+  const builder = new RunBuilder(trail, T0);
   fixes.forEach((fix, s) => {
-    const now = T0 + s * SECOND_MS;
+    now = T0 + s * SECOND_MS;
     const hPa = pressure?.(fix, s) ?? null;
-    if (hPa !== null) track.baro(now, hPa);
-    for (const delivered of deliver(fix, s)) track.fix(delivered);
-    track.tick(now);
-    watch?.(track, now, s);
+    if (hPa !== null) engine.input.baro(now, hPa);
+    for (const delivered of deliver(fix, s)) engine.input.fix(delivered);
+    builder.update(now, trail.update(now).revisedT);
+    trail.forgetSettled();
+    watch?.(skiedOf(builder, engine), now, s);
   });
-  track.finish();
-  return track;
+  return skiedOf(builder.update(now, trail.finish(now).revisedT), engine);
+}
+
+/** A route as an import reads it. */
+export function imported(fixes: readonly Fix[]): Skied {
+  const { t } = fixes[0]!;
+  const course = wholeCourse(t, pointsFromFixes(fixes), []);
+  return skiedOf(new RunBuilder(course, t).update(fixes.at(-1)!.t));
 }
 
 export const barometer = (fix: Fix) => pressureAt(fix.altM!);

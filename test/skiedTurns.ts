@@ -1,28 +1,26 @@
+import { Engine } from '~/engine/engine';
 import { ScoreCard } from '~/engine/score/scoreCard';
-import { Track } from '~/engine/track/track';
-import { measureTurn } from '~/engine/turns/measure';
-import { TurnFinder } from '~/engine/turns/turnFinder';
 import { deliver } from '~/model/sample';
 import { DEFAULT_START_T, simulate } from '~/sim/simulate';
 
-/** The measured turns in these samples. */
+/** The measured turns in these samples, whatever the segmenter makes of them. */
 export function turnsIn(samples, bpm = null) {
-  const shapes = [];
-  const finder = new TurnFinder(shape => shapes.push(shape));
-  const track = new Track(DEFAULT_START_T);
-  const sink = {
-    accel: (...values) => finder.accel(...values),
-    gyro: (...values) => finder.gyro(...values),
-    baro: (...values) => track.baro(...values),
-    fix(fix) {
-      track.tick(fix.t);
-      track.fix(fix);
-    },
-  };
-  for (const sample of samples) deliver(sample, sink);
-  finder.finish();
-  track.finish();
-  return shapes.map(shape => measureTurn(shape, track.points, bpm)).filter(Boolean);
+  let now = DEFAULT_START_T;
+  const engine = new Engine({
+    now: () => now,
+    indoor: false,
+    onFall() {},
+    onFix() {},
+    onTick() {},
+  });
+  const trail = engine.follow(now, () => bpm);
+  for (const sample of samples) {
+    // A wild time is the sample's fault, and does not move the clock.
+    if (sample[1] > now && sample[1] < now + 60_000) now = sample[1];
+    deliver(sample, engine.input);
+  }
+  trail.finish(now);
+  return trail.turns;
 }
 
 /** The turns of a simulated skier who stands, skis like this, and stands again. */
@@ -33,7 +31,7 @@ export function turnsOf(ski, script = {}, bpm = null) {
 }
 
 export function resultOf(turns, indoor = false) {
-  const card = new ScoreCard();
+  const card = new ScoreCard(indoor);
   for (const turn of turns) card.add(turn);
-  return card.result(indoor);
+  return { ...card.scoring(), workOn: card.workOn() };
 }

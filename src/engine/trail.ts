@@ -79,9 +79,9 @@ export class Trail implements MotionListener, Course {
     this.carriage.add(slice);
   }
 
-  moment(t: number, ms: number | null, gyro: Vector, accel: Vector): void {
+  moment(t: number, ms: number | null, gyro: Vector, accel: Vector): boolean {
     this.deliveries.hasGyroscope = true;
-    this.turnFinder.moment(t, ms, gyro, accel);
+    return this.turnFinder.moment(t, ms, gyro, accel);
   }
 
   baro(t: number, hPa: number): void {

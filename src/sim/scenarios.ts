@@ -147,7 +147,7 @@ const SCRIPTS: Record<ScenarioName, Script> = {
   },
   steadySpeed: {
     gps: { noiseM: 0 },
-    acts: [{ kind: 'straight', seconds: Infinity, speedMs: 10, slopeDeg: 0 }],
+    acts: [{ kind: 'straight', seconds: Infinity, speedMs: 10, slopeDeg: 4 }],
   },
   // Long enough for the run to count.
   eightTurns: { acts: [stand(2), { kind: 'ski', turns: 8, turnS: 2.6 }, stand(5)] },

@@ -80,6 +80,6 @@ export const SIZES = {
   start: 132,
   chart: 170,
   trace: 240,
-  sparkline: 44,
+  sparkline: 36,
   page: 520,
 };

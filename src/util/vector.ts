@@ -50,17 +50,21 @@ export class Vector {
     return this;
   }
 
-  /** Rotates about `half` by twice the angle whose tangent is its length, with no trigonometry. */
-  rotate(half: Vector): this {
+  /**
+   * Rotates about `half` by twice the angle whose tangent is its length, with no trigonometry, and
+   * then approaches `target`.
+   */
+  rotateToward(half: Vector, target: Vector, share: number): this {
     const { x, y, z } = this;
     const { x: a, y: b, z: c } = half;
+    const kept = 1 - share;
     const scale = 2 / (1 + a * a + b * b + c * c);
     const u = scale * (b * z - c * y);
     const v = scale * (c * x - a * z);
     const w = scale * (a * y - b * x);
-    this.x = x + u + b * w - c * v;
-    this.y = y + v + c * u - a * w;
-    this.z = z + w + a * v - b * u;
+    this.x = (x + u + b * w - c * v) * kept + target.x * share;
+    this.y = (y + v + c * u - a * w) * kept + target.y * share;
+    this.z = (z + w + a * v - b * u) * kept + target.z * share;
     return this;
   }
 

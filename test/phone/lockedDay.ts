@@ -23,14 +23,14 @@ export async function expectWholeLockedDay(os: PhoneOptions['os']): Promise<void
     rates: { accel: 25, gyro: 12.5 },
   });
 
-  const { phone, outputs, recorder, archive, alertStages } = await recorderOn({ os });
+  const { phone, outputs, recorder, alerts, archive, alertStages } = await recorderOn({ os });
   await phone.setLocked(true);
   await phone.play(day);
   expect(alertStages).toEqual(['countdown', 'unanswered', 'recovered']);
   expect(new Set(outputs.tones).size).toBe(3);
   expect(outputs.vibrations).toHaveLength(outputs.tones.length);
   await phone.setLocked(false);
-  recorder.answerAlert('ok');
+  alerts.answer('ok');
   await recorder.stop();
 
   const { runs } = await archive.newest(Infinity);

@@ -1,4 +1,3 @@
-import type { LiveState } from '~/lib/recorder/types';
 import { boot } from './boot';
 import type { PhoneOptions } from './fakePhone';
 
@@ -6,23 +5,20 @@ import type { PhoneOptions } from './fakePhone';
 export async function recorderOn(options: PhoneOptions) {
   const { phone, outputs } = boot(options);
   const { createArchive } = jest.requireActual('~/lib/storage/archive');
-  const { Recorder } = jest.requireActual('~/lib/recorder/recorder');
   const archive = createArchive(jest.requireActual('~/lib/device/storage').keyValueStore);
-  const alertStages: string[] = [];
-  const recorder = new Recorder({
+  const crew = jest.requireActual('~/lib/assemble').assemble({
     feed: jest.requireActual('~/lib/device/feed').feed,
     alarm: jest.requireActual('~/lib/device/alarm').alarm,
     archive,
     tempo: { currentTempo: async () => null },
     isPro: () => true,
     utcOffsetMin: () => 0,
-    onState({ alert }: LiveState) {
-      if (alert && alert.stage !== alertStages.at(-1)) alertStages.push(alert.stage);
-    },
-    onEvent() {},
-    onTurn() {},
   });
-  await recorder.launch();
-  await recorder.start({ facility: null, sessionId: null });
-  return { phone, outputs, recorder, archive, alertStages };
+  const alertStages: string[] = [];
+  crew.alerts.on('changed', alert => {
+    if (alert && alert.stage !== alertStages.at(-1)) alertStages.push(alert.stage);
+  });
+  await crew.launch();
+  await crew.recorder.start({ facility: null, sessionId: null });
+  return { phone, outputs, archive, alertStages, ...crew };
 }

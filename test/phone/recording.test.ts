@@ -28,11 +28,11 @@ describe.each(PLATFORMS)('on a locked %s phone', os => {
   });
 
   test('full storage silences no alert, and loses nothing once there is room', async () => {
-    const { phone, outputs, recorder, archive, alertStages } = await recorderOn({ os });
+    const { phone, outputs, recorder, display, archive, alertStages } = await recorderOn({ os });
     await phone.setLocked(true);
     phone.diskFull = true;
     await phone.play(SCENARIOS.fall(START_T));
-    expect(recorder.state.saveFailed).toBe(true);
+    expect(display.state.saveFailed).toBe(true);
     expect(alertStages).toEqual(['countdown', 'unanswered']);
     expect(outputs.tones.length).toBeGreaterThan(20);
     phone.diskFull = false;

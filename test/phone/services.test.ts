@@ -46,13 +46,13 @@ describe.each(['ios', 'android'])('on a locked %s phone', os => {
   });
 
   test('only Call opens the dialler, with the saved number', async () => {
-    const { phone, press, recorder } = await lockedApp(os, { emergencyNumber: '140' });
+    const { phone, press, alerts } = await lockedApp(os, { emergencyNumber: '140' });
     const openURL = jest.spyOn(jest.requireMock('react-native').Linking, 'openURL');
     await phone.play(SCENARIOS.fall(START_T));
     expect(openURL).not.toHaveBeenCalled();
     await press('call');
     expect(openURL.mock.calls).toEqual([['tel:140']]);
     // This phone's dialler fails, and the alert stays with the number on it.
-    expect(recorder.state.alert.stage).toBe('called');
+    expect(alerts.state.stage).toBe('called');
   });
 });

@@ -9,7 +9,7 @@ const MIN_RATE_HZ = 22;
 /** A sensor that has been silent for this long is not working. */
 const SILENCE_MS = 3 * SECOND_MS;
 /** The rate is judged over the newest slices, but not before there are a few. */
-const JUDGED_SLICES = { fewest: 5, most: 30 };
+const JUDGED_SLICES = { fewest: 5, most: 10 };
 
 interface Evidence {
   slices: readonly Slice[];
@@ -22,12 +22,12 @@ interface Evidence {
 export function sensorHealth({ slices, silentMs, accelRangeG }: Evidence): FallWatch {
   if (silentMs > SILENCE_MS) return 'noSensor';
   if (accelRangeG !== null && accelRangeG < MIN_RANGE_G) return 'rangeTooSmall';
-  const judged = slices.slice(-JUDGED_SLICES.most);
-  if (judged.length < JUDGED_SLICES.fewest) return 'starting';
+  if (slices.length < JUDGED_SLICES.fewest) return 'starting';
   // One gap says nothing of the rate; a sensor that gives nothing but gaps has a rate of zero.
   let samples = 0;
   let ms = 0;
-  for (const slice of judged) {
+  for (let i = Math.max(0, slices.length - JUDGED_SLICES.most); i < slices.length; i++) {
+    const slice = slices[i]!;
     if (slice.afterGap) continue;
     samples += slice.samples;
     ms += slice.toT - slice.fromT;

@@ -11,7 +11,9 @@ export type Carried = 'calm' | 'lively' | 'steps';
  * Either of these alone is lively, and so are their shares together. A road shakes a seat but
  * hardly tips it, a chair tips but does not shake, and the gentlest skiing does some of both.
  */
-const LIVELY = { shakeG: 0.2, tipRadS: 0.12 };
+const LIVELY = { shakeG: 0.4, tipRadS: 0.1 };
+/** Without a gyroscope, a rough road and gentle skiing cannot be told apart between these. */
+const SHAKE_ALONE_G = { calm: 0.08, lively: 0.25 };
 /** No vehicle keeps turning this fast. */
 const LIVELY_SPIN_RAD_S = 0.5;
 /** Less than any real sensor's noise: the accelerometer is stuck, or made up. */
@@ -85,13 +87,14 @@ export class Carriage {
       total.add(accel, 1);
       power += slice.power;
       if (!spin) continue;
+      const yaw = spin.dot(accel);
       spins++;
       spinSquares += spin.dot(spin);
-      yawSquares += spin.dot(accel) ** 2 / (accel.dot(accel) || 1);
+      yawSquares += (yaw * yaw) / (accel.dot(accel) || 1);
     }
     const shakeG = Math.sqrt(Math.max(0, power / fresh - total.dot(total) / fresh ** 2));
     if (shakeG < DEAD_SHAKE_G) return null;
-    // On skis the two are about equal in these units, so without a gyroscope one stands for both.
+    if (spins === 0 && shakeG > SHAKE_ALONE_G.calm && shakeG < SHAKE_ALONE_G.lively) return null;
     const tipRadS = spins ? Math.sqrt(Math.max(0, spinSquares - yawSquares) / spins) : shakeG;
     const quiet = shakeG / LIVELY.shakeG + tipRadS / LIVELY.tipRadS < 1;
     if (quiet && spinSquares <= spins * LIVELY_SPIN_RAD_S ** 2) return 'calm';

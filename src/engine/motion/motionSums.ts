@@ -8,6 +8,7 @@ const ACCEL_GAP_MS = 350;
 const GYRO_GAP_MS = SECOND_MS;
 /** A tenth of a second, whatever the gyroscope's rate, so that every rate gives the same turns. */
 export const MOMENT_MS = 96;
+const IDLE_MOMENT_MS = 4 * MOMENT_MS;
 /** A mean below this is a free fall, which has no direction. */
 const LEAST_ACCEL_G = 0.01;
 
@@ -18,8 +19,11 @@ export interface MotionListener {
   /** A stream has begun, or is back after a gap. `lastT` is the sample before, of either stream. */
   resumed(lastT: number, t: number): void;
   slice(slice: Slice): void;
-  /** The means over the `ms` up to `t`; `null` after a gap. The vectors are used again. */
-  moment(t: number, ms: number | null, gyro: Vector, accel: Vector): void;
+  /**
+   * The means over the `ms` up to `t`; `null` after a gap. The vectors are used again. False says
+   * that nothing is going on, so that the next may be longer.
+   */
+  moment(t: number, ms: number | null, gyro: Vector, accel: Vector): boolean;
 }
 
 /** Where a reader of one stream's running sums last stood. */
@@ -162,10 +166,10 @@ export class MotionSums {
     const listener = this.listener!;
     if (ms > GYRO_GAP_MS) listener.resumed(this.lastT, t);
     this.momentT = t;
-    this.momentDueT = t + MOMENT_MS;
     this.takeMomentAccel();
     this.momentGyro.advance(this.gyros, this.gyroX, this.gyroY, this.gyroZ, this.mean);
-    listener.moment(t, ms > GYRO_GAP_MS ? null : ms, this.mean, this.meanAccel);
+    const busy = listener.moment(t, ms > GYRO_GAP_MS ? null : ms, this.mean, this.meanAccel);
+    this.momentDueT = t + (busy ? MOMENT_MS : IDLE_MOMENT_MS);
   }
 
   /** Where the accelerometer gave nothing usable, its last mean stands. */

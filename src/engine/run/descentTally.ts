@@ -1,7 +1,6 @@
 import { ScoreCard, UNSCORED } from '~/engine/score/scoreCard';
-import type { Reading } from '~/engine/segments/gauge';
 import type { Descent, Figures, MeasuredTurn, Scoring, Turn } from '~/model/run';
-import { Odometer } from './odometer';
+import type { Odometer } from './odometer';
 import { NO_FIGURES, sumOf } from './sums';
 
 /** A run's descents so far. */
@@ -25,18 +24,16 @@ export function noTotals(indoor: boolean): Totals {
 
 /** Adds up one descent, and the run up to its end. */
 export class DescentTally {
-  readonly odometer: Odometer;
   turnCount = 0;
   private readonly card: ScoreCard;
   /** `null` after a turn: most seconds bring none, and scoring costs more than all the rest. */
   private scored: { own: Scoring; card: ScoreCard; run: Scoring } | null = null;
 
   constructor(
-    top: Reading,
+    readonly odometer: Odometer,
     private readonly before: Totals,
     indoor: boolean,
   ) {
-    this.odometer = new Odometer(top);
     this.card = new ScoreCard(indoor);
   }
 

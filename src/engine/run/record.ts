@@ -1,4 +1,4 @@
-import type { FallEvent, Run, RunRecord } from '~/model/run';
+import type { FallEvent, Figures, Run, RunRecord, Scoring } from '~/model/run';
 import type { RunBuilder } from './runBuilder';
 
 /** What a run is, apart from what was skied in it. */
@@ -15,9 +15,21 @@ export type RunLabel = Pick<
 >;
 
 /** The builder's sums. A sensor that worked has measured even a run without a descent. */
-export function figuresOf({ totals, sensed, course }: RunBuilder) {
-  const measured = { speed: sensed.speed, vertical: sensed.vertical, turns: course.measuresTurns };
-  return { ...totals.figures, measured, ...totals.scoring };
+export function figuresOf({ totals, sensed, course }: RunBuilder): Figures & Scoring {
+  const { figures, scoring } = totals;
+  // Spelt out, since this runs every second and spreading costs ten times as much without a JIT.
+  return {
+    distanceM: figures.distanceM,
+    verticalM: figures.verticalM,
+    maxSpeedMs: figures.maxSpeedMs,
+    avgSpeedMs: figures.avgSpeedMs,
+    movingS: figures.movingS,
+    turnCount: figures.turnCount,
+    measured: { speed: sensed.speed, vertical: sensed.vertical, turns: course.measuresTurns },
+    score: scoring.score,
+    subscores: scoring.subscores,
+    scoreVersion: scoring.scoreVersion,
+  };
 }
 
 /** The run as far as the builder has read. Its lists are the builder's own. */

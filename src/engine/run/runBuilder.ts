@@ -4,6 +4,7 @@ import { byMiddle } from '~/engine/segments/pieces';
 import type { Interlude, Phase, Segment, SegmentKind, TrackPoint, Turn } from '~/model/run';
 import { byTime } from '~/util/byTime';
 import { DescentTally, noTotals, type Totals } from './descentTally';
+import { Odometer } from './odometer';
 
 /** What a run is built from: a recording as it goes on, or a whole track. */
 export interface Course {
@@ -107,7 +108,9 @@ export class RunBuilder {
   }
 
   private newTally(top: Reading, index: number): DescentTally {
-    return new DescentTally(top, this.entries[index - 1]?.totals ?? this.none, this.course.indoor);
+    const { segmenter, indoor } = this.course;
+    const before = this.entries[index - 1]?.totals ?? this.none;
+    return new DescentTally(new Odometer(top, segmenter.readings), before, indoor);
   }
 
   /** Extends the last segment. */

@@ -27,7 +27,7 @@ export function upgradeSummary(run: FirstReleaseRun): Run {
     ...run,
     measured: { speed, vertical, turns: run.noScoreReason !== 'noGyroscope' },
     scoreVersion: run.score === null ? null : FIRST_SCORE_VERSION,
-    descentCount: vertical || run.turnCount > 0 ? 1 : 0,
+    descentCount: vertical || run.turnCount + run.movingS + run.distanceM > 0 ? 1 : 0,
   };
 }
 

@@ -32,7 +32,7 @@ const CLEAR_MARGIN = 0.12;
 /** One or two odd turns are no habit. */
 const FEWEST_TURNS = 3;
 /** With less lean there is no edge to be late or unsteady on, and no ratio to trust. */
-const EDGED_DEG = 8;
+export const EDGED_DEG = 8;
 /** Until a skier leans this much, more edge comes before a cleaner carve. */
 const CARVABLE_DEG = FAULTS.lowEdge[0];
 /** Short turns stay near the fall line by design. */

@@ -86,6 +86,6 @@ describe('the total', () => {
   });
 
   test('is null without turns', () => {
-    expect(resultOf([])).toEqual({ score: null, subscores: null, workOn: [] });
+    expect(resultOf([])).toEqual({ score: null, subscores: null, scoreVersion: null, workOn: [] });
   });
 });

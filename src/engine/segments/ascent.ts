@@ -1,4 +1,5 @@
-import type { Located } from '~/engine/track/located';
+import { isLocated } from '~/engine/track/located';
+import type { Point } from '~/engine/track/pointMaker';
 import { eastM, northM } from '~/util/geo';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import type { Reading } from './gauge';
@@ -59,7 +60,7 @@ export class Ascent {
       this.to = reading;
       this.atStation = false;
     }
-    if (pauseMs > MAX_PAUSE_MS || (speedMs && this.isOffLine(reading.place!))) return false;
+    if (pauseMs > MAX_PAUSE_MS || this.isOffLine(reading.point)) return false;
     if (!dipping) return true;
     const skis = fast || this.indoor || reading.livelyS - top.livelyS > reading.calmS - top.calmS;
     return !skis && dipM < MAX_DIP_M && dipM < (top.heightM - this.foot.heightM) / 2;
@@ -70,10 +71,10 @@ export class Ascent {
   }
 
   /** Beside the line from the foot through the top, or back down along it. */
-  private isOffLine(place: Located): boolean {
+  private isOffLine(place: Point): boolean {
     const { lat: footLat, lon: footLon } = this.foot.point;
     const { lat, lon } = this.top.point;
-    if (footLat === null || lat === null) return false;
+    if (!isLocated(place) || !place.speedMs || footLat === null || lat === null) return false;
     const lineX = eastM(lat, footLon!, lon!);
     const lineY = northM(footLat, lat);
     const x = eastM(lat, lon!, place.lon);

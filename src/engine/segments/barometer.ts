@@ -29,15 +29,16 @@ export class Barometer {
   private t = 0;
   private climbMps = 0;
   private offsetM = 0;
-  private doubt: { sinceT: number; leapM: number } | null = null;
+  private doubt: { sinceT: number; leapM: number; offM: number } | null = null;
 
   constructor(private readonly indoor: boolean) {}
 
   /**
    * `null` when this says nothing new: a repeated reading may be old, or from a stuck sensor.
-   * After the `last` one no blip can come back.
+   * In a hall the `last` one counts as it stands, as no blip can come back.
    */
   read(t: number, hPa: number, last: boolean): number | null {
+    last &&= this.indoor;
     const seenMs = t - this.seenT;
     this.seenT = t;
     if (hPa === this.hPa && !this.doubt) return null;
@@ -53,15 +54,22 @@ export class Barometer {
     const offM = m - this.m - this.climbMps * Math.min(seconds, BLIP_MS / SECOND_MS);
     if (!doubt) {
       if (Math.abs(offM) > SLACK.m + (SLACK.mps2 * seconds * seconds) / 2 && !last) {
-        this.doubt = { sinceT: t, leapM: offM };
+        this.doubt = { sinceT: t, leapM: offM, offM };
         return null;
       }
       if (!Number.isNaN(offM)) this.climbMps += ((m - this.m) / seconds - this.climbMps) / 2;
       return this.believe(t, m);
     }
     const { sinceT, leapM } = doubt;
-    const back = Math.abs(offM) < Math.max(SLACK.m, Math.abs(leapM) / 4);
-    if (!back && !last && t - sinceT < BLIP_MS) return null;
+    // It has leapt back, or faded. The trend alone cannot tell, as the skier may have stopped.
+    if (
+      (doubt.offM - offM) / leapM > 2 / 3 ||
+      Math.abs(offM) < Math.max(SLACK.m, Math.abs(leapM) / 4)
+    ) {
+      return this.believe(t, m);
+    }
+    this.doubt = { sinceT, leapM, offM };
+    if (!last && t - sinceT < BLIP_MS) return null;
     const holds = Math.abs(leapM) > STEP_M && Math.abs(offM - leapM) < Math.abs(offM);
     if (!holds || this.indoor) return this.believe(t, m);
     this.offsetM -= leapM;

@@ -14,8 +14,8 @@ const CLIMB_WINDOW = { ms: 3 * MINUTE_MS, points: 400 };
 /** From a ride with its halts and queue, to the fastest cable cars. */
 const MIN_LIFT_MPS = 0.5;
 export const MAX_LIFT_MPS = 12.5;
-/** No carpet, and no climb on foot, is steeper. */
-const MAX_SMALL_GRADE = 0.5;
+/** The steepest cable car from end to end, and the steepest carpet or climb on foot. */
+const MAX_GRADE = { lift: 0.8, small: 0.5 };
 /** Level ground before a climb lies within this height of the lowest point, or a fifth of a small one. */
 const LEVEL = { m: 2, share: 0.2 };
 
@@ -66,7 +66,7 @@ export class ClimbFinder {
       first = last;
     }
     // Counted from the last height, so that a ride with no fixes on the way is still seen.
-    const oldestT = (lastMeasured?.t ?? 0) - CLIMB_WINDOW.ms;
+    const oldestT = (lastMeasured?.t ?? -Infinity) - CLIMB_WINDOW.ms;
     while (readings[first]!.t < oldestT || last - first >= CLIMB_WINDOW.points) first++;
     this.count = last - first + 1;
     const riseM = heightM - readings[first]!.heightM;
@@ -82,10 +82,18 @@ export class ClimbFinder {
     const levelM = Math.min(LEVEL.m, LEVEL.share * riseM);
     let foot = last;
     while (heightAt(foot) > heightAt(first) + levelM) foot--;
-    while (foot > first && (heightAt(foot - 1) < heightAt(foot) || !readings[foot]!.heightFresh)) {
+    while (foot > first && (heightAt(foot - 1) < heightAt(foot) || isBlank(readings[foot]!))) {
       foot--;
     }
-    const start = readings[foot]!.heightFresh ? readings[foot]! : lastMeasured;
+    // Altitudes wander while the skier queues, and the lowest of them is no foot.
+    for (
+      let i = foot;
+      !reading.byBarometer && heightAt(i) < heightAt(first) + reading.noiseM;
+      i++
+    ) {
+      if (readings[i]!.point.speedMs === 0) foot = i;
+    }
+    const start = isBlank(readings[foot]!) ? lastMeasured : readings[foot]!;
     let crest = foot;
     while (heightAt(crest) < reading.heightM - levelM) crest++;
     if (readings[crest]!.t - start.t < CLIMB.minMs || !isTravelled(start, reading, riseM)) return;
@@ -100,11 +108,14 @@ export class ClimbFinder {
   /** A ride begins where the skier last stood, if that was in the station, or else at its foot. */
   private boarding(ascent: Ascent, foot: number): Reading {
     const { readings } = this;
-    const earliestT = Math.max(readings[foot]!.t - STATION_MS, this.climbs.at(-1)?.to.t ?? 0);
+    const earliestT = Math.max(
+      readings[foot]!.t - STATION_MS,
+      this.climbs.at(-1)?.to.t ?? -Infinity,
+    );
     for (let i = foot; i >= 0; i--) {
       const reading = readings[i]!;
       if (reading.t < earliestT || ascent.outruns(reading)) break;
-      if (reading.point.speedMs === 0 || i === 0) return reading;
+      if (reading.point.speedMs === 0) return reading;
     }
     return readings[foot]!;
   }
@@ -116,15 +127,22 @@ export class ClimbFinder {
   }
 }
 
+function isBlank({ heightFresh, byBarometer }: Reading): boolean {
+  return !heightFresh && !byBarometer;
+}
+
 /** Whether the ground was covered, and in the manner, that such a rise takes. */
 function isTravelled(from: Reading, to: Reading, riseM: number): boolean {
   const seconds = (to.t - from.t) / SECOND_MS;
   const groundM = from.place && to.place ? metresBetween(from.place, to.place) : 0;
   // An altitude that rises on the spot is the receiver finding its satellites.
-  if (!to.byBarometer) return groundM >= Math.max(riseM, MIN_LIFT_MPS * seconds);
+  if (!to.byBarometer) {
+    const leastM = Math.max(riseM / MAX_GRADE.lift, MIN_LIFT_MPS * seconds);
+    return Math.min(groundM, to.metres - from.metres) >= leastM;
+  }
   if (riseM >= CLIMB.minRiseM + to.noiseM) return true;
   const located = to.locatedS - from.locatedS > seconds / 2;
-  if (located && (groundM < riseM / MAX_SMALL_GRADE || groundM > SKIING_MPS * seconds))
+  if (located && (groundM < riseM / MAX_GRADE.small || groundM > SKIING_MPS * seconds))
     return false;
   // A few metres of sidestepping or poling are part of a descent.
   return to.livelyS - from.livelyS - (to.stepS - from.stepS) < seconds / 2;

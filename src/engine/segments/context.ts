@@ -3,7 +3,15 @@ import type { SegmentKind } from '~/model/run';
 import { MINUTE_MS } from '~/util/time';
 import type { Evidence } from './evidence';
 import type { Piece } from './pieces';
-import { CLEAR_DROP_M, isAtWalkingPace, isDownhill, POWERED_M } from './verdicts';
+import {
+  CLEAR_DROP_M,
+  isAtWalkingPace,
+  isDownhill,
+  POWERED_M,
+  poweredM,
+  SERIES_TURNS,
+  SURE_S,
+} from './verdicts';
 
 /** After a halt this long the skis may be off. */
 export const REST_MS = 3 * MINUTE_MS;
@@ -17,9 +25,12 @@ interface Row {
   before: SegmentKind | null;
   after: SegmentKind | null;
   metres: number;
+  dropM: number;
   turns: number;
   downhill: boolean;
-  poweredM: number;
+  /** Any of them set off from rest. */
+  boarded: boolean;
+  driven: boolean;
 }
 
 /**
@@ -49,19 +60,36 @@ function settleRow(
   open: boolean,
 ): void {
   const moves = pieces.filter(piece => piece.kind !== 'stop');
-  const row: Row = { before, after, metres: 0, turns: 0, downhill: false, poweredM: 0 };
+  const row: Row = {
+    before,
+    after,
+    metres: 0,
+    dropM: 0,
+    turns: 0,
+    downhill: false,
+    boarded: false,
+    driven: false,
+  };
+  let missingDropM = 0;
+  let carriedS = 0;
   for (const { evidence, kind } of moves) {
     const e = evidence!;
     row.metres += e.metres || 0;
+    row.dropM += e.dropM || 0;
     row.turns += e.calm ? 0 : e.turns;
+    row.boarded ||= e.fromRest;
     row.downhill ||= isDownhill(e);
-    if (kind !== 'walk' && !e.lively) row.poweredM += e.poweredM || 0;
+    if (kind !== 'walk') missingDropM += poweredM(e);
+    if (kind === 'vehicle') carriedS += e.seconds;
+    else if (kind === 'descent') carriedS -= e.seconds;
   }
+  // Traffic cuts a drive into legs that prove nothing singly.
+  row.driven = missingDropM > POWERED_M || carriedS >= SURE_S.indirect;
   for (const piece of moves) {
     const e = piece.evidence!;
     const pushingOff = open && piece === pieces.at(-1) && e.seconds < PUSH_OFF_S;
     piece.kind = kindIn(row, piece.kind, e, pushingOff);
-    if (piece.kind === 'vehicle') piece.sure = row.poweredM > POWERED_M;
+    if (piece.kind === 'vehicle') piece.sure = row.driven;
     if (piece.kind === 'descent') piece.sure = e.dropM >= CLEAR_DROP_M;
   }
 }
@@ -72,14 +100,21 @@ function kindIn(row: Row, kind: SegmentKind, e: Evidence, pushingOff: boolean): 
   const downhill = isDownhill(e);
   // What has gone up by lift skis down, and so does what leads to one.
   if (downhill && kind !== 'lift' && (onSnow(before) || onSnow(after))) return 'descent';
-  if (kind === 'walk') return kind;
-  if (before === 'vehicle' || after === 'vehicle' || row.poweredM > POWERED_M) return 'vehicle';
+  if (kind === 'walk') {
+    // Without steps to show for it, a slow stretch beside a descent is shuffled on skis.
+    const beside = before === 'descent' || after === 'descent';
+    const onSkis = (onSnow(before) && onSnow(after)) || row.metres < SHUFFLE_M;
+    return beside && onSkis && !e.onFoot ? 'descent' : kind;
+  }
+  if (before === 'vehicle' || after === 'vehicle' || row.driven) return 'vehicle';
   // A ride must have been boarded. A recording that begins on the move has only the default.
   if (kind !== 'descent') {
-    if (!e.fromRest && before === null && after === null) return 'descent';
+    if (!row.boarded && before === null && after === null) return 'descent';
     return before === 'lift' || after === 'lift' ? 'lift' : kind;
   }
   if (row.downhill || pushingOff || before === 'descent' || after === 'descent') return kind;
+  if (row.turns >= SERIES_TURNS && (row.metres > 0 || row.dropM >= e.noiseM)) return kind;
+  if (before === 'lift' && e.dropM >= e.noiseM / 3 && !isAtWalkingPace(e)) return kind;
   if (row.metres < SHUFFLE_M && row.turns === 0 && (before || after)) return 'stop';
   // With the skis off, and no slope to set them going.
   const level = !Number.isNaN(e.dropM) && before !== null && !onSnow(before);

@@ -24,7 +24,7 @@ export interface Evidence {
   /** Metres of drop for each metre of the way. */
   grade: number;
   /** How much more drop a skier would have needed to go this far, this fast. */
-  poweredM: number;
+  missingDropM: number;
   calm: boolean;
   lively: boolean;
   onFoot: boolean;
@@ -63,7 +63,7 @@ export function evidenceOf(from: Reading, to: Reading, turns: number, fromRest: 
     dropM,
     noiseM: to.noiseM,
     grade: dropM / metres,
-    poweredM: coastingGrade * metres - dropM,
+    missingDropM: coastingGrade * metres - dropM,
     calm: isCalm(from, to),
     lively: mostly(to.livelyS - from.livelyS, from, to),
     onFoot: mostly(to.stepS - from.stepS, from, to),

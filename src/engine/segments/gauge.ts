@@ -1,9 +1,10 @@
 import type { Carried } from '~/engine/motion/carriage';
 import { FIX_GAP_MS, MOVING_MPS, SKIING_MPS } from '~/engine/track/limits';
-import { brakes, isLocated, leadsDown, type Located, metresBetween } from '~/engine/track/located';
+import { brakes, isLocated, isSloped, type Located, metresBetween } from '~/engine/track/located';
 import type { Point } from '~/engine/track/pointMaker';
 import { SECOND_MS } from '~/util/time';
 import { Height } from './height';
+import { LONGEST_HALT_MS } from './parts';
 
 export type Movement = 'still' | 'steps' | 'moving';
 
@@ -39,8 +40,11 @@ const RUNNING_MPS = 2.5;
 const SHIFT = { moved: 1 / 2, near: 1 / 8 };
 /** Five times as fast as a storm front. */
 const LEAST_CLIMB_MPS = 0.06;
-/** Without a speed, a change in height stands for movement for this long. */
+/** Without a speed, a change in height stands for movement for this long, or until it levels out. */
 const SHIFT_HOLDS_MS = 2 * SECOND_MS;
+
+/** A pressure that has not changed for longer than this is level, and not merely old. */
+const SLOWEST_BAROMETER_MS = 12 * SECOND_MS;
 
 /** What stands before the first point. */
 export function firstReading(t: number): Reading {
@@ -74,6 +78,7 @@ export class Gauge {
   private levelM = 0;
   private levelT: number;
   private shiftedT = -Infinity;
+  private freshT = -Infinity;
 
   constructor(
     private before: Reading,
@@ -103,7 +108,8 @@ export class Gauge {
         speedMs = NaN;
       } else {
         speedMs = metresBetween(place!, point) / seconds;
-        if (speedMs > MOVING_MPS || leadsDown(place!, point)) [moving, sinceT] = [true, fromT];
+        if (speedMs > MOVING_MPS || (isSloped(place!, point) && t - fromT < LONGEST_HALT_MS))
+          [moving, sinceT] = [true, fromT];
         else [speedMs, sinceT] = [0, moving ? t : sinceT];
       }
       if (speedMs >= 0) {
@@ -117,11 +123,18 @@ export class Gauge {
 
     const heightFresh = height.add(point, metres, last);
     const leftT = heightFresh ? this.shiftedSince(t) : null;
+    if (heightFresh) this.freshT = t;
+    else if (point.pressureHpa !== null && t - this.freshT > SLOWEST_BAROMETER_MS) this.levelT = t;
     if (leftT !== null && !moving) [moving, sinceT] = [true, leftT];
-    moving ||= point.speedMs === null && t - this.shiftedT <= SHIFT_HOLDS_MS;
+    if (point.speedMs === null && t - this.shiftedT <= SHIFT_HOLDS_MS) {
+      moving = true;
+      if (before.heightM - height.m > (LEAST_CLIMB_MPS * (t - before.t)) / SECOND_MS)
+        this.shiftedT = t;
+    }
 
     const walks = carried === 'steps' && !(point.speedMs! > RUNNING_MPS);
-    const seconds = (t - before.t) / SECOND_MS;
+    // The motion says nothing of a time that the app slept through.
+    const seconds = Math.min(t - before.t, FIX_GAP_MS) / SECOND_MS;
     return (this.before = {
       t,
       point,

@@ -6,9 +6,9 @@ import { Barometer } from './barometer';
 /** A change in height below this is noise, by its source. */
 const NOISE_M = { barometer: 3, satellites: 15 };
 /** Heights that scatter need a wider margin: this many times their mean scatter. */
-const SCATTER = { factor: 12, meanOfPoints: 20 };
-/** After the satellites have stood in for this long, the barometer is no longer the source. */
-const STAND_IN_MS = 15 * SECOND_MS;
+const SCATTER = { barometer: 6, satellites: 12, meanOfPoints: 20 };
+/** The satellites stand in for a barometer that has said nothing new, and in the end replace it. */
+const STAND_IN = { afterMs: 4 * SECOND_MS, forMs: 15 * SECOND_MS };
 /**
  * Each time that the altitude has changed by `m` along a slope, the barometer must have shown a
  * share of that. Altitudes also drift and jump, but not at a slope's grade.
@@ -49,12 +49,13 @@ export class Height {
   byBarometer = false;
   noiseM = NOISE_M.satellites;
   private barometer: Barometer;
-  private pressures = new Smoother();
+  private heights = new Smoother();
   private altitudes = new Smoother();
   /** What makes each source's height ours; NaN until it is next heard. */
   private baroOffsetM = NaN;
   private altOffsetM = NaN;
   private baroT = -Infinity;
+  private altM = NaN;
   private audit: { baroM: number; altM: number; m: number; metres: number } | null = null;
   private failedAudit = false;
 
@@ -66,18 +67,16 @@ export class Height {
   add({ t, pressureHpa, altM: rawM, speedMs }: Point, metres: number, last: boolean): boolean {
     const baroM = pressureHpa === null ? null : this.barometer.read(t, pressureHpa, last);
     const altM = rawM === null || speedMs === null ? null : this.altitudes.add(t, rawM);
-    if (baroM !== null) {
-      this.pressures.add(t, baroM);
-      if (altM !== null) this.check(baroM, altM, metres);
-    }
+    if (altM !== null && Math.abs(altM - this.altM) > AUDIT.m) this.audit = null;
+    this.altM = altM ?? this.altM;
+    if (baroM !== null && altM !== null) this.check(baroM, altM, metres);
     if (baroM !== null && !this.failedAudit) {
       if (Number.isNaN(this.baroOffsetM)) this.baroOffsetM = this.m - baroM;
       this.m = baroM + this.baroOffsetM;
       this.baroT = t;
       this.byBarometer = true;
-      this.noiseM = NOISE_M.barometer + SCATTER.factor * this.pressures.scatterM;
-      this.altOffsetM = altM === null ? NaN : this.m - altM;
-    } else if (altM === null) {
+      if (altM !== null) this.altOffsetM = this.m - altM;
+    } else if (altM === null || t - this.baroT <= STAND_IN.afterMs) {
       return false;
     } else if (this.byBarometer && speedMs === 0) {
       // At rest a barometer may well repeat itself, while the altitude wanders.
@@ -86,19 +85,22 @@ export class Height {
     } else {
       if (Number.isNaN(this.altOffsetM)) this.altOffsetM = this.m - altM;
       this.m = altM + this.altOffsetM;
-      if (t - this.baroT > STAND_IN_MS) {
+      if (t - this.baroT > STAND_IN.forMs) {
         this.byBarometer = false;
         this.baroOffsetM = NaN;
-        this.noiseM = NOISE_M.satellites + SCATTER.factor * this.altitudes.scatterM;
       }
     }
+    this.heights.add(t, this.m);
+    this.noiseM = this.byBarometer
+      ? NOISE_M.barometer + SCATTER.barometer * this.heights.scatterM
+      : NOISE_M.satellites + SCATTER.satellites * this.altitudes.scatterM;
     return (this.known = true);
   }
 
   clone(): Height {
     return Object.assign(new Height(this.indoor), this, {
       barometer: this.barometer.clone(),
-      pressures: this.pressures.clone(),
+      heights: this.heights.clone(),
       altitudes: this.altitudes.clone(),
     });
   }

@@ -5,7 +5,15 @@ import type { Climb } from './climbFinder';
 import type { Cut } from './cutter';
 import { type Evidence, evidenceOf } from './evidence';
 import type { Movement, Reading } from './gauge';
-import { judgeClimb, judgeSteps, judgeTravel, judgeTurns, type Verdict } from './verdicts';
+import {
+  judgeClimb,
+  judgeReturn,
+  lessSwivels,
+  judgeSteps,
+  judgeTravel,
+  judgeTurns,
+  type Verdict,
+} from './verdicts';
 
 /** A stretch that is judged as a whole. */
 export interface Piece extends Verdict {
@@ -27,6 +35,13 @@ const BOUT_MS = MINUTE_MS;
 /** Where turns are all there is to go by, the skier glides on for this long after the last. */
 const RUN_OUT_MS = 6 * SECOND_MS;
 
+const JUDGES: Record<Movement | 'climb', (evidence: Evidence) => Verdict> = {
+  climb: judgeClimb,
+  steps: judgeSteps,
+  moving: judgeTravel,
+  still: () => ({ kind: 'stop', sure: false }),
+};
+
 export const byMiddle = bisector((turn: Turn, t: number) => middleOf(turn) - t);
 
 /** The time from `from` on, in order: the climbs, and what lies between them cut by movement. */
@@ -34,35 +49,40 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
   const { cuts, climbs, turns, readingAt } = sources;
   const pieces: Piece[] = [];
 
+  /** The last piece that looked like skiing. */
+  let skied: { from: Reading; to: Reading; piece: Piece } | null = null;
+
   function add(a: Reading, b: Reading, movement: Movement | 'climb', fromRest: boolean): void {
     const toT = b === last ? endT : b.t;
     const [first, end] = [byMiddle.left(turns, a.t), byMiddle.left(turns, toT)];
-    if (movement === 'still') return addHalt(a.t, toT, first, end);
     const evidence = evidenceOf(a, b, end - first, fromRest);
-    const judge =
-      movement === 'climb' ? judgeClimb : movement === 'steps' ? judgeSteps : judgeTravel;
-    const { kind, sure } = judge(evidence);
-    pieces.push({ kind, sure, startT: a.t, endT: toT, evidence });
+    const back = skied && movement !== 'climb' && judgeReturn(skied, b, evidence);
+    const { kind, sure } = back || JUDGES[movement](evidence);
+    if (kind === 'stop') return addHalt(a.t, toT, turns.slice(first, end));
+    const piece = { kind, sure, startT: a.t, endT: toT, evidence };
+    pieces.push(piece);
+    // The way back up shows that there was a slope.
+    if (back) skied!.piece.sure = true;
+    if (kind === 'descent') skied = { from: a, to: b, piece };
+    else if (sure) skied = null;
   }
 
-  function addHalt(fromT: number, toT: number, first: number, end: number): void {
+  /** Turns may be all that shows the skiing in what the other sensors take for a halt. */
+  function addHalt(fromT: number, toT: number, made: Turn[]): void {
     let t = fromT;
     const stopUntil = (untilT: number) => {
       if (untilT > t)
         pieces.push({ kind: 'stop', sure: false, startT: t, endT: untilT, evidence: null });
       t = untilT;
     };
-    for (let i = first, next; i < end; i = next) {
-      for (
-        next = i + 1;
-        next < end && turns[next]!.startT - turns[next - 1]!.endT < BOUT_MS;
-        next++
-      );
-      stopUntil(Math.max(t, readingAt(turns[i]!.startT).t));
-      const lastTurnT = turns[next - 1]!.endT;
+    for (const found of boutsOf(made)) {
+      const bout = lessSwivels(found, readingAt(found[0]!.endT));
+      if (bout.length === 0) continue;
+      stopUntil(Math.max(t, readingAt(bout[0]!.startT).t));
+      const lastTurnT = bout.at(-1)!.endT;
       const runOut = readingAt(Math.min(toT, lastTurnT + RUN_OUT_MS));
       const boutEndT = runOut === last || runOut.t < lastTurnT ? toT : runOut.t;
-      const evidence = evidenceOf(readingAt(t), runOut, next - i, false);
+      const evidence = evidenceOf(readingAt(t), runOut, bout.length, false);
       pieces.push({ ...judgeTurns(evidence), startT: t, endT: boutEndT, evidence });
       t = boutEndT;
     }
@@ -90,4 +110,13 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
   }
   if (at.t < last.t || pieces.length === 0) addCutsUntil(last);
   return pieces;
+}
+
+function boutsOf(turns: readonly Turn[]): Turn[][] {
+  const bouts: Turn[][] = [];
+  turns.forEach((turn, i) => {
+    if (i > 0 && turn.startT - turns[i - 1]!.endT < BOUT_MS) bouts[bouts.length - 1]!.push(turn);
+    else bouts.push([turn]);
+  });
+  return bouts;
 }

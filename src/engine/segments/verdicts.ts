@@ -1,7 +1,10 @@
 // What one stretch is, by its own evidence. Skiing is the default: any other kind needs a reason.
-import type { SegmentKind } from '~/model/run';
+import { EDGED_DEG } from '~/engine/score/habits';
+import { metresBetween } from '~/engine/track/located';
+import type { SegmentKind, Turn } from '~/model/run';
 import { MAX_LIFT_MPS } from './climbFinder';
 import type { Evidence } from './evidence';
+import type { Reading } from './gauge';
 
 /** One that is not `sure` gives way to its neighbours, and ends no descent. */
 export interface Verdict {
@@ -20,21 +23,26 @@ export const POWERED_M = 60;
 /** The fastest chairs and gondolas. Cable cars and funiculars are faster, but also steep. */
 const CHAIR_MPS = 7;
 /** A cable is straight and keeps its speed, but for the stations. */
-const CABLE = { straightness: 0.95, unevenness: 0.25 };
+const CABLE = { straightness: 0.95, unevenness: 0.25, levelS: 60, steepS: 150 };
 /** A road this winding is no lift, which has one bend at most. */
 const WINDING = 0.8;
 /** No piste is this long, fast and gentle without a halt. */
 const ROAD = { metres: 3000, mps: 9, grade: 0.1 };
 /** Someone on foot also swings round now and then, but seldom this many times running. */
-const SERIES_TURNS = 3;
-/** Turns this close together leave no room for walking. */
+export const SERIES_TURNS = 3;
+/** Turns this close together leave no room for walking, and no road has such bends. */
 const TURN_EVERY_S = 6;
 /** Faster than anyone loses height on foot. */
 const SINKING_MPS = 0.5;
 /** A receiver shows a walker above walking pace for less than this share of the time. */
 const WALKING_FAST_SHARE = 0.25;
 /** A traverse may be poled, or glided without a stir, for a minute. None is for three. */
-const SURE_S = { direct: 60, indirect: 180 };
+export const SURE_S = { direct: 60, indirect: 180 };
+
+/** More than a standing receiver drifts, and half of the way back. */
+const RETURN = { leastM: 20, share: 0.5, longestS: 300 };
+/** Nobody skates faster than this for long. */
+const SKATING_MPS = 6;
 
 const verdict = (kind: SegmentKind, sure: boolean): Verdict => ({ kind, sure });
 
@@ -44,6 +52,15 @@ export function isDownhill({ dropM, noiseM, grade }: Evidence): boolean {
 
 export function isAtWalkingPace({ fastShare }: Evidence): boolean {
   return fastShare < WALKING_FAST_SHARE;
+}
+
+/** The drop that is missing, where the skier's own legs cannot have made up for it. */
+export function poweredM(e: Evidence): number {
+  return (e.lively && e.speedMs < SKATING_MPS ? 0 : e.missingDropM) || 0;
+}
+
+function linksTurns({ turns, seconds }: Evidence): boolean {
+  return turns * TURN_EVERY_S > seconds;
 }
 
 function isOnCable(e: Evidence, fastestMps: number): boolean {
@@ -58,10 +75,38 @@ export function judgeClimb(e: Evidence): Verdict {
 }
 
 /** Short turns and moguls bounce as evenly as steps do. */
-export function judgeSteps({ seconds, turns, dropM, noiseM }: Evidence): Verdict {
+export function judgeSteps(e: Evidence): Verdict {
+  const { seconds, dropM, noiseM } = e;
   const sinks = dropM >= noiseM && dropM > SINKING_MPS * seconds;
-  if (sinks || turns * TURN_EVERY_S > seconds) return verdict('descent', sinks);
+  if (sinks || linksTurns(e)) return verdict('descent', sinks);
   return verdict('walk', seconds >= SURE_S.direct);
+}
+
+/**
+ * Of turns made where a sensor would have shown travel, those that may be skiing. One or two with
+ * no lean are someone turning round on the spot.
+ */
+export function lessSwivels(turns: Turn[], { point, byBarometer }: Reading): Turn[] {
+  if (point.speedMs === null && !byBarometer) return turns;
+  const edged = turns.filter(turn => turn.edgeAngleDeg >= EDGED_DEG);
+  return turns.length - edged.length < SERIES_TURNS ? edged : turns;
+}
+
+/** Going slowly back to where the last skiing began is a way up too small for the height to show. */
+export function judgeReturn(
+  skied: { from: Reading; to: Reading },
+  now: Reading,
+  e: Evidence,
+): Verdict | null {
+  const [top, foot] = [skied.from.place, skied.to.place];
+  if (!top || !foot || !now.place || now.byBarometer) return null;
+  if (!isAtWalkingPace(e) || e.seconds > RETURN.longestS || e.turns >= SERIES_TURNS) return null;
+  const slopeM = metresBetween(top, foot);
+  // The way from the foot, along the line to the top.
+  const [awayM, shortM] = [metresBetween(foot, now.place), metresBetween(top, now.place)];
+  const regainedM = (slopeM ** 2 + awayM ** 2 - shortM ** 2) / (2 * slopeM);
+  if (!(regainedM >= Math.max(RETURN.leastM, RETURN.share * slopeM))) return null;
+  return verdict(e.onFoot ? 'walk' : 'lift', true);
 }
 
 /** Turns where no sensor shows travel: there is none that could, or the receiver has frozen. */
@@ -73,27 +118,28 @@ export function judgeTurns(e: Evidence): Verdict {
 
 export function judgeTravel(e: Evidence): Verdict {
   const { seconds, dropM, noiseM, grade } = e;
-  if (!(e.metres > 0) && !(dropM >= noiseM) && e.turns === 0) return verdict('stop', false);
+  if (!(e.metres > 0) && !(dropM >= noiseM / 2)) return verdict('stop', false);
   if (e.calm) return judgeRide(e);
 
   const level = Math.abs(grade) < GLIDING_GRADE;
   if (!e.lively && e.turns === 0 && isOnCable(e, CHAIR_MPS) && !isAtWalkingPace(e)) {
     // Nobody keeps an even speed in a straight line, either on the level or down a steep slope.
-    if (level && seconds >= SURE_S.direct) return verdict('lift', true);
-    if (grade >= ROAD_GRADE && seconds >= SURE_S.indirect) return verdict('lift', true);
+    if (seconds >= (level ? CABLE.levelS : grade >= ROAD_GRADE ? CABLE.steepS : Infinity))
+      return verdict('lift', true);
   }
-  const turning = e.turns >= SERIES_TURNS;
-  if (e.poweredM > POWERED_M && !e.lively && !turning) return verdict('vehicle', true);
-  const steep = grade >= ROAD_GRADE && grade < 1 && dropM >= CLEAR_DROP_M;
-  if (steep || ((turning || e.lively) && isDownhill(e))) return verdict('descent', true);
-  if (turning && !(e.poweredM > noiseM)) return verdict('descent', !(dropM < 0));
+  if (e.lively && e.turns >= 2 * SERIES_TURNS && linksTurns(e)) return verdict('descent', true);
+  if (poweredM(e) > POWERED_M) return verdict('vehicle', true);
+  const steep = grade >= ROAD_GRADE && grade < 1;
+  if (dropM >= CLEAR_DROP_M && (steep || (e.lively && isDownhill(e))))
+    return verdict('descent', true);
+  if (e.turns >= SERIES_TURNS) return verdict('descent', isDownhill(e) || Number.isNaN(dropM));
   if (e.metres >= ROAD.metres && e.speedMs >= ROAD.mps && grade < ROAD.grade && !e.lively) {
     return verdict('vehicle', true);
   }
   // A lift in its first seconds: nobody skis uphill from rest.
   if (e.fromRest && -dropM >= noiseM / 2 && !isAtWalkingPace(e)) return verdict('lift', false);
   if (isAtWalkingPace(e) && e.turns === 0 && !isDownhill(e)) {
-    return verdict('walk', seconds >= SURE_S.indirect);
+    return verdict('walk', seconds >= SURE_S.indirect && !(grade >= GLIDING_GRADE));
   }
   return verdict('descent', false);
 }
@@ -105,7 +151,7 @@ function judgeRide(e: Evidence): Verdict {
     ? dropM > 2 * SINKING_MPS * seconds
     : Math.abs(grade) >= ROAD_GRADE;
   const onLift = steep ? !(e.speedMs > MAX_LIFT_MPS) : isOnCable(e, CHAIR_MPS);
-  const proven = e.fromRest && (onLift || e.poweredM > e.noiseM);
+  const proven = e.fromRest && (onLift || e.missingDropM > e.noiseM);
   return verdict(
     onLift ? 'lift' : 'vehicle',
     seconds >= (proven ? SURE_S.direct : SURE_S.indirect),

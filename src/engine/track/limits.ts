@@ -12,6 +12,8 @@ export const MAX_SPEED_MPS = 200 / 3.6;
 export const MAX_ACCELERATION_MPS2 = 6;
 /** Receivers that save power skip several seconds; a longer silence is a gap. */
 export const FIX_GAP_MS = 10 * SECOND_MS;
+/** A phone smooths a jump away over this time, and its speed overshoots meanwhile. */
+export const SETTLING_MS = 15 * SECOND_MS;
 /** How many points back a speed may be corrected in hindsight. */
 export const HINDSIGHT_POINTS = 30;
 /** Fixes worse than this are no use for speed. */

@@ -27,3 +27,7 @@ export function leadsDown(from: Located, to: Located): boolean {
 export function brakes(from: Located, to: Located): boolean {
   return from.speedMs > 0 && metresBetween(from, to) > (MOVING_MPS * (to.t - from.t)) / SECOND_MS;
 }
+
+export function isSloped(a: Located, b: Located): boolean {
+  return leadsDown(a, b) || leadsDown(b, a);
+}

@@ -40,7 +40,9 @@ export class Seconds {
   /** The pressure at the last second before `t`. */
   pressureBefore(t: number): number | null {
     if (t > this.nextT) return this.currentHpa(this.lastBefore(t));
-    return this.list[byTime.left(this.list, t) - 1]?.hPa ?? null;
+    const { list } = this;
+    const last = list[list.length - 1];
+    return (last && last.t < t ? last : list[byTime.left(list, t) - 1])?.hPa ?? null;
   }
 
   between(fromT: number, toT: number): Second[] {

@@ -1,14 +1,13 @@
 import type { Fix } from '~/model/sample';
 import { descent, flat, movedNorth, noise, record, route, stand, T0 } from '~test/route';
-import { figuresOf } from './totals';
 
-const figures = (fixes: Fix[]) => figuresOf(record(fixes).points);
+const figures = (fixes: Fix[]) => record(fixes).figures;
 const change = (fixes: Fix[], from: number, to: number, edit: (fix: Fix) => Fix) =>
   fixes.map((fix, s) => (s >= from && s <= to ? edit(fix) : fix));
 
 function shown(fixes: Fix[], deliver = (fix: Fix, _s: number) => [fix]) {
   const speeds: (number | null)[] = [];
-  record(fixes, { deliver, watch: (track, now) => speeds.push(track.speedMs(now)) });
+  record(fixes, { deliver, watch: ({ trail }, now) => speeds.push(trail.track.speedMs(now)) });
   return speeds;
 }
 
@@ -56,8 +55,8 @@ describe.each<[string, (speedMs: number) => number | null]>([
     const jitter = () => reading(Math.abs(0.5 * random()));
     const fixes = route([stand(3600)], { jitterM: 4, reading: jitter });
     const track = record(fixes);
-    expect(Object.values(figuresOf(track.points))).toEqual([0, 0, 0, 0, 0]);
-    expect(track.lastMotionT).toBe(T0);
+    expect(Object.values(track.figures)).toEqual([0, 0, 0, 0, 0]);
+    expect(track.trail.lastMotionT(Infinity)).toBe(T0);
   });
 
   test('shows 0 within two fixes of a stop', () => {
@@ -76,8 +75,7 @@ describe.each<[string, (speedMs: number) => number | null]>([
   test('never has a max below what it showed, nor an average above the max', () => {
     const legs = [4, 8, 13, 17, 12, 6].map(speedMs => descent(12, speedMs));
     record(route(legs, { reading, jitterM: 1.5 }), {
-      watch(track, now) {
-        const { maxSpeedMs, avgSpeedMs } = figuresOf(track.points);
+      watch({ figures: { maxSpeedMs, avgSpeedMs }, trail: { track } }, now) {
         expect(maxSpeedMs).toBeGreaterThanOrEqual(track.speedMs(now) ?? 0);
         expect(avgSpeedMs).toBeLessThanOrEqual(maxSpeedMs);
       },
@@ -137,7 +135,7 @@ describe("the receiver's speed", () => {
   });
 
   test('follows a snowplough that hovers around walking pace', () => {
-    const turns = Array.from({ length: 20 }, () => [flat(4, 1.6), flat(1, 0.9)]).flat();
+    const turns = Array.from({ length: 20 }, () => [descent(4, 1.6), descent(1, 0.9)]).flat();
     expect(figures(route([flat(2, 2.5), ...turns])).distanceM).toBeGreaterThan(125);
   });
 });

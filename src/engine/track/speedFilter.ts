@@ -2,7 +2,13 @@ import type { Fix } from '~/model/sample';
 import { clamp } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { FixChain } from './fixChain';
-import { FIX_GAP_MS, MAX_ACCELERATION_MPS2, MAX_SPEED_MPS, MOVING_MPS } from './limits';
+import {
+  FIX_GAP_MS,
+  MAX_ACCELERATION_MPS2,
+  MAX_SPEED_MPS,
+  MOVING_MPS,
+  SETTLING_MS,
+} from './limits';
 import { CLEARLY_MOVING_MPS, Standstill } from './standstill';
 
 /** How many fixes in a row must agree before a speed is believed, by where it comes from. */
@@ -13,8 +19,6 @@ const READING_SLACK_MPS = 1;
 const READING_OVER_STEP = { factor: 2, slackMps: 5 };
 /** A reading that drops to 0 is a stop, and no dropout, if the positions slow to this share. */
 const BRAKED_SHARE = 0.7;
-/** A phone smooths a jump away over this time, and its speed overshoots meanwhile. */
-const SETTLING_MS = 15 * SECOND_MS;
 
 /**
  * Gives each fix a speed that can be believed. It looks only at that fix and earlier ones, so

@@ -64,7 +64,8 @@ export class Track {
   fix(fix: Fix): void {
     const { fixes, points } = this;
     if (!isAccurate(fix) || fix.t <= this.snapshots[0]!.t) return;
-    const at = byTime.left(fixes, fix.t);
+    const onTime = fixes.length === 0 || fix.t > fixes[fixes.length - 1]!.t;
+    const at = onTime ? fixes.length : byTime.left(fixes, fix.t);
     const twin = fixes[at]?.t === fix.t ? fixes[at] : null;
     if (twin && !isBetter(fix, twin)) return;
     fixes.splice(at, twin ? 1 : 0, fix);
@@ -92,9 +93,9 @@ export class Track {
     if (this.inGap(now)) this.addBlanks(now - MIN_SPACING_MS);
 
     const { snapshots } = this;
-    const expired = byTime.left(snapshots, now - MAX_LATE_MS - FIX_GAP_MS) - 1;
-    if (expired <= 0) return;
-    snapshots.splice(0, expired);
+    const reachT = now - MAX_LATE_MS - FIX_GAP_MS;
+    if (!(snapshots[1]?.t! < reachT)) return;
+    snapshots.splice(0, byTime.left(snapshots, reachT) - 1);
     const oldestT = snapshots[0]!.t;
     this.used -= this.fixes.splice(0, byTime.right(this.fixes, oldestT)).length;
     this.seconds.forgetBefore(oldestT - SECOND_MS);

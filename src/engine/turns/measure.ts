@@ -32,8 +32,13 @@ function between(points: readonly Point[], fromT: number, toT: number): Point[] 
 
 /** The least-squares slope of a reading, each second; `null` with fewer than three readings. */
 function trend(points: readonly Point[], key: 'speedMs' | 'pressureHpa'): number | null {
-  let [n, sumS, sum, sumSS, sumProducts] = [0, 0, 0, 0, 0];
-  for (const point of points) {
+  let n = 0;
+  let sumS = 0;
+  let sum = 0;
+  let sumSS = 0;
+  let sumProducts = 0;
+  for (let i = 0; i < points.length; i++) {
+    const point = points[i]!;
     const value = point[key];
     if (value === null) continue;
     const s = (point.t - points[0]!.t) / SECOND_MS;

@@ -19,7 +19,11 @@ const STRAIGHT_SHARE = 0.25;
 export function shapeOf(swing: Swing): TurnShape {
   const { sign, startT, endT, seconds, moments } = swing;
   const third = (moments.length - 1) / 3;
-  let [sweptDeg, turned, turnedEarly, strongest, straightS] = [0, 0, 0, 0, 0];
+  let sweptDeg = 0;
+  let turned = 0;
+  let turnedEarly = 0;
+  let strongest = 0;
+  let straightS = 0;
   for (let i = 1; i < moments.length; i++) {
     const moment = moments[i]!;
     const deg = Math.max(0, sign * moment.turnRate) * moment.seconds;
@@ -28,7 +32,8 @@ export function shapeOf(swing: Swing): TurnShape {
     if (i < third + 1) turnedEarly += deg * Math.min(1, third + 1 - i);
     strongest = Math.max(strongest, sign * moment.steerRate);
   }
-  for (const moment of moments) {
+  for (let i = 0; i < moments.length; i++) {
+    const moment = moments[i]!;
     if (Math.abs(moment.steerRate) < STRAIGHT_SHARE * strongest) straightS += moment.seconds;
   }
   return {

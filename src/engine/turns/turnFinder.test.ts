@@ -4,9 +4,7 @@ import { DEFAULT_START_T as START_T, simulate } from '~/sim/simulate';
 import { TECHNIQUES } from '~/sim/skiing';
 import { turnsIn, turnsOf } from '~test/skiedTurns';
 
-import { TurnFinder } from './turnFinder';
-
-const sides = turns => turns.map(({ turn }) => turn.side[0]).join('');
+const sides = turns => turns.map(turn => turn.side[0]).join('');
 const angle = fc.integer({ min: -180, max: 180 });
 const orientation = fc.record({ yawDeg: angle, pitchDeg: angle, rollDeg: angle });
 
@@ -59,7 +57,7 @@ test('a phone that slips in the pocket loses no turn', () => {
 
 test('edge angle follows the lean, and radius is speed over yaw rate', () => {
   const [gentle, steep] = [20, 40].map(
-    leanDeg => turnsOf({ leanDeg, speedMs: 12, skidDeg: 0 })[10].turn,
+    leanDeg => turnsOf({ leanDeg, speedMs: 12, skidDeg: 0 })[10],
   );
   for (const [turn, leanDeg] of [
     [gentle, 20],
@@ -71,7 +69,7 @@ test('edge angle follows the lean, and radius is speed over yaw rate', () => {
     expect(turn.radiusM / tightestM).toBeGreaterThan(1);
     expect(turn.radiusM / tightestM).toBeLessThan(1.5);
   }
-  expect(turnsOf({}, { rates: { fix: 0 } })[10].turn.radiusM).toBeNull();
+  expect(turnsOf({}, { rates: { fix: 0 } })[10].radiusM).toBeNull();
 });
 
 test.each([
@@ -111,17 +109,13 @@ test('wild readings among good ones give only finite turns, in order', () => {
     fc.property(fc.array(wild, { maxLength: 20 }), changes => {
       const samples = good.map(sample => [...sample]);
       for (const [row, column, value] of changes) samples[row][column] = value;
-      const shapes = [];
-      const finder = new TurnFinder(shape => shapes.push(shape));
-      for (const [stream, ...values] of samples) finder[stream](...values);
-      finder.finish();
-      shapes.forEach((shape, i) => {
+      const turns = turnsIn(samples);
+      turns.forEach((turn, i) => {
+        const values = Object.values({ ...turn, ...turn.measures });
         expect(
-          Object.values(shape).filter(
-            value => typeof value === 'number' && !Number.isFinite(value),
-          ),
+          values.filter(value => typeof value === 'number' && !Number.isFinite(value)),
         ).toEqual([]);
-        expect(shape.startT).toBeGreaterThanOrEqual(shapes[i - 1]?.endT ?? -Infinity);
+        expect(turn.startT).toBeGreaterThanOrEqual(turns[i - 1]?.endT ?? -Infinity);
       });
     }),
   );

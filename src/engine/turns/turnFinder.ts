@@ -30,15 +30,16 @@ export class TurnFinder {
     this.series = new Series(onTurn);
   }
 
-  /** Takes the means over the `ms` up to `t`; `null` after a gap. */
-  moment(t: number, ms: number | null, gyro: Vector, accel: Vector): void {
+  /** Takes the means over the `ms` up to `t`; `null` after a gap. False while it sleeps. */
+  moment(t: number, ms: number | null, gyro: Vector, accel: Vector): boolean {
     this.momentT = t;
     if (ms === null) this.finish();
     if (!this.reading || gyro.dot(gyro) > ASLEEP.underRadS ** 2) this.rotatedT = t;
-    else if (t - this.rotatedT > ASLEEP.afterMs) return;
+    else if (t - this.rotatedT > ASLEEP.afterMs) return false;
     this.reading ??= { steering: new Steering(), swings: new Swings(swing => this.found(swing)) };
     const seconds = (ms ?? MOMENT_MS) / SECOND_MS;
     this.reading.swings.add(this.reading.steering.step(t, seconds, gyro, accel));
+    return true;
   }
 
   tick(now: number): void {

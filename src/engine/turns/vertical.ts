@@ -1,3 +1,4 @@
+import { clamp } from '~/util/math';
 import { Vector } from '~/util/vector';
 
 /**
@@ -18,9 +19,10 @@ export class Vertical {
 
   /** `halfTurn` undoes the phone's rotation in this step; `warmUp` falls from 1 with each step. */
   update(halfTurn: Vector, accel: Vector, seconds: number, warmUp: number): void {
-    const share = seconds / this.memoryS;
-    this.once.rotate(halfTurn).approach(accel, Math.min(1, Math.max(share, warmUp)));
-    this.twice.rotate(halfTurn).approach(this.once, Math.min(1, Math.max(share, 3 * warmUp)));
+    const share = seconds < this.memoryS ? seconds / this.memoryS : 1;
+    const early = 3 * warmUp > share;
+    this.once.rotateToward(halfTurn, accel, early ? clamp(warmUp, share, 1) : share);
+    this.twice.rotateToward(halfTurn, this.once, early ? clamp(3 * warmUp, share, 1) : share);
     this.up.setDirection(this.twice);
   }
 }

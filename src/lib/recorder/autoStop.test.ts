@@ -4,12 +4,12 @@ freezeTimers();
 
 const SLOW = { rates: { accel: 10, gyro: 10 } };
 
-test('ten still minutes finish the run without its idle tail, and watching goes on', async () => {
+test('ten still minutes finish the run without its idle tail, and the recorder waits', async () => {
   const r = await recording();
   await r.act([{ kind: 'ski', seconds: 30 }, stand(595)], SLOW);
-  expect(r.recorder.state.status).toBe('recording');
+  expect(r.state.status).toBe('recording');
   await r.wait(15);
-  expect(r.recorder.state.status).toBe('watching');
+  expect(r.state.status).toBe('waiting');
   expect(r.eventTypes()).toEqual(['autoStopped', 'runClosed']);
   const [{ run, points }] = await r.stored();
   expect(run.state).toBe('finished');
@@ -25,7 +25,7 @@ test('ten still minutes finish the run without its idle tail, and watching goes 
 test('a recording that never moved is discarded', async () => {
   const r = await recording();
   await r.act([stand(610)], SLOW);
-  expect(r.recorder.state.status).toBe('watching');
+  expect(r.state.status).toBe('waiting');
   expect(await r.stored()).toEqual([]);
 });
 
@@ -40,19 +40,19 @@ test.each([
 ])('motion in %s alone holds it off', async (_, segment, rates) => {
   const r = await recording();
   await r.act([segment], { rates });
-  expect(r.recorder.state.status).toBe('recording');
+  expect(r.state.status).toBe('recording');
 });
 
 test('an unanswered alert holds it off, and the answer starts the wait over', async () => {
   const r = await recording();
   await r.act([ski(4), ...FALL, lie(20)]);
   await r.wait(3600, 10);
-  expect(r.recorder.state).toMatchObject({ status: 'recording', alert: { stage: 'unanswered' } });
-  r.recorder.answerAlert('ok');
+  expect(r.state).toMatchObject({ status: 'recording', alert: { stage: 'unanswered' } });
+  r.alerts.answer('ok');
   await r.wait(590, 10);
-  expect(r.recorder.state.status).toBe('recording');
+  expect(r.state.status).toBe('recording');
   await r.wait(20, 10);
-  expect(r.recorder.state.status).toBe('watching');
+  expect(r.state.status).toBe('waiting');
   expect((await r.stored())[0].falls).toMatchObject([{ outcome: 'ok' }]);
 });
 
@@ -61,9 +61,9 @@ test('watching ends after eight hours, having stored nothing', async () => {
   await r.recorder.watch();
   await r.act([ski(12)]);
   await r.wait(8 * 3600 - 120, 60);
-  expect(r.recorder.state).toMatchObject({ status: 'watching', turnCount: 0 });
+  expect(r.state).toMatchObject({ status: 'watching', totals: { turnCount: 0 } });
   await r.wait(120, 60);
-  expect(r.recorder.state.status).toBe('idle');
+  expect(r.state.status).toBe('idle');
   expect(r.eventTypes()).toEqual(['watchEnded']);
   expect(r.feed.listener).toBeNull();
   expect([r.values.size, r.turns.length]).toEqual([0, 0]);
@@ -75,11 +75,11 @@ test('watching outlasts eight hours for an alert and for the call that follows',
   await r.act(FALL);
   await r.wait(9 * 3600, 60);
   expect(r.alarm.sounding).toBe(true);
-  r.recorder.answerAlert('called');
+  r.alerts.answer('called');
   await r.wait(1800, 60);
-  expect(r.recorder.state).toMatchObject({ status: 'watching', alert: { stage: 'called' } });
-  expect(r.recorder.state.alert.position).not.toBeNull();
+  expect(r.state).toMatchObject({ status: 'watching', alert: { stage: 'called' } });
+  expect(r.state.alert.position).not.toBeNull();
   await r.wait(1920, 60);
-  expect(r.recorder.state).toMatchObject({ status: 'idle', alert: { stage: 'called' } });
+  expect(r.state).toMatchObject({ status: 'idle', alert: { stage: 'called' } });
   expect(r.feed.listener).toBeNull();
 });

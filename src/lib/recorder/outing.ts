@@ -1,7 +1,7 @@
 import type EventEmitter from 'eventemitter3';
 
 import { RunBuilder } from '~/engine/run/runBuilder';
-import { isClosed } from '~/engine/segments/parts';
+import { isClosed, type Part } from '~/engine/segments/parts';
 import { type FallEvent, isDescent, isKept, type RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import type { Allowance } from './allowance';
@@ -26,6 +26,7 @@ export class Outing {
   /** Where the last run ended, and up to when descents and lifts have been announced. */
   private closedT: number;
   private announcedT: number;
+  private announcedParts: readonly Part[] = [];
   private checkpointed = { t: -Infinity, standing: false };
   /** Runs that have closed while late fixes can still add to them. */
   private incomplete: OpenRun[] = [];
@@ -52,7 +53,8 @@ export class Outing {
   /** Follows the trail, which has changed from `revisedT` on. */
   update(now: number, revisedT: number): void {
     this.whole.update(now, revisedT);
-    this.announce();
+    const { parts } = this.context.trail.segmenter;
+    if (parts !== this.announcedParts) this.announce(parts, false);
     if (this.runPerDescent) {
       this.followDescents(now, revisedT, false);
       this.complete(this.context.trail.track.settledT);
@@ -68,6 +70,7 @@ export class Outing {
   end(atT: number, revisedT: number): RunRecord[] {
     const endT = Math.max(atT, this.whole.startT, this.open?.falls.at(-1)?.t ?? -Infinity);
     this.whole.update(endT, revisedT);
+    this.announce(this.context.trail.segmenter.parts, true);
     const closed = this.runPerDescent ? this.followDescents(endT, revisedT, true) : [this.close()];
     this.complete(Infinity);
     return closed.filter(record => record !== null);
@@ -87,15 +90,17 @@ export class Outing {
     this.events.emit('checkpoint', open.id, () => open.record());
   }
 
-  private announce(): void {
-    const { parts } = this.context.trail.segmenter;
+  private announce(parts: readonly Part[], ending: boolean): void {
+    this.announcedParts = parts;
     for (let index = 0; index < parts.length; index++) {
       const { kind, startT, endT, sure } = parts[index]!;
       if (startT < this.announcedT) continue;
       if (kind === 'lift' && sure) {
         this.events.emit('liftBoarded', startT);
-      } else if (kind === 'descent' && isClosed(parts, index)) {
-        const descent = this.whole.segments.filter(isDescent).find(found => found.endT === endT);
+      } else if (kind === 'descent' && (ending || isClosed(parts, index))) {
+        const descent = this.whole.segments
+          .filter(isDescent)
+          .find(found => found.startT === startT);
         if (descent) this.events.emit('descentClosed', descent);
       } else {
         continue;

@@ -1,18 +1,18 @@
 import * as fc from 'fast-check';
 
+import { IDLE } from '~/lib/live/state';
 import { freezeTimers, INDOOR, OUTDOOR, rig, settle } from '~test/recorderRig';
-import { IDLE } from './types';
 
 freezeTimers();
 
 const PRESSES = {
-  start: recorder => recorder.start(OUTDOOR),
-  startIndoors: recorder => recorder.start(INDOOR),
-  watch: recorder => recorder.watch(),
-  stop: recorder => recorder.stop(),
-  test: recorder => recorder.testAlert(),
-  answer: async recorder => recorder.answerAlert('ok'),
-  reset: recorder => recorder.reset(),
+  start: r => r.recorder.start(OUTDOOR),
+  startIndoors: r => r.recorder.start(INDOOR),
+  watch: r => r.recorder.watch(),
+  stop: r => r.recorder.stop(),
+  test: r => r.alerts.test(),
+  answer: async r => r.alerts.answer('ok'),
+  reset: r => r.reset(),
 };
 
 test('overlapping presses over an unreliable feed leave it on exactly when it is needed', async () => {
@@ -29,7 +29,7 @@ test('overlapping presses over an unreliable feed leave it on exactly when it is
       };
       const [calls, errors] = [[], []];
       for (const { name, pause } of presses) {
-        calls.push(PRESSES[name](r.recorder).catch(error => errors.push(error.message)));
+        calls.push(PRESSES[name](r).catch(error => errors.push(error.message)));
         for (let i = 0; i < pause; i++) await settle();
       }
       await Promise.all(calls);
@@ -39,15 +39,15 @@ test('overlapping presses over an unreliable feed leave it on exactly when it is
         for (let i = 0; i < 10; i++) await settle();
       };
       await drain();
-      const { status, plan } = r.recorder.state;
+      const { status, plan } = r.state;
       expect(r.feed.listener !== null).toBe(status !== 'idle');
       if (status === 'recording') expect(r.feed.indoor).toBe(plan.facility !== null);
       expect(r.feed.calls.join()).not.toContain('start,start');
 
-      r.recorder.answerAlert('ok');
+      r.alerts.answer('ok');
       await r.recorder.stop();
       await drain();
-      expect(r.recorder.state).toEqual(IDLE);
+      expect(r.state).toEqual(IDLE);
       expect(r.feed.listener).toBeNull();
       expect(jest.getTimerCount()).toBe(0);
     },

@@ -1,3 +1,4 @@
+import { IDLE } from '~/lib/live/state';
 import {
   freezeTimers,
   gate,
@@ -11,7 +12,6 @@ import {
   stand,
   T0,
 } from '~test/recorderRig';
-import { IDLE } from './types';
 
 freezeTimers();
 
@@ -35,14 +35,14 @@ describe('Start and Stop', () => {
     expect(record.run.score).toBeGreaterThan(0);
     expect(await r.stored()).toEqual([record]);
     expect(r.events.at(-1)).toEqual({ type: 'runClosed', record });
-    expect(r.recorder.state).toEqual(IDLE);
+    expect(r.state).toEqual(IDLE);
     expect(r.feed.listener).toBeNull();
     expect(jest.getTimerCount()).toBe(0);
   });
 
   test('launch switches off a feed that a crash left on', async () => {
     const r = rig();
-    expect(await r.recorder.launch()).toEqual([]);
+    expect(await r.launch()).toEqual([]);
     expect(r.feed.calls).toEqual(['stop']);
   });
 
@@ -66,7 +66,7 @@ describe('Start and Stop', () => {
     const stopped = r.recorder.stop();
     slow.open();
     await Promise.all([started, stopped]);
-    expect(r.recorder.state).toEqual(IDLE);
+    expect(r.state).toEqual(IDLE);
     expect(r.feed.listener).toBeNull();
     expect(await r.stored()).toEqual([]);
   });
@@ -77,12 +77,12 @@ describe('Start and Stop', () => {
       const r = rig();
       r.feed.beforeStart = () => Promise.reject(new Error('no service'));
       await expect(r.recorder[call](OUTDOOR)).rejects.toThrow('no service');
-      expect(r.recorder.state).toEqual(IDLE);
+      expect(r.state).toEqual(IDLE);
       expect(r.feed.calls).toEqual(['start', 'stop']);
       expect(jest.getTimerCount()).toBe(0);
       r.feed.beforeStart = async () => {};
       await r.recorder[call](OUTDOOR);
-      expect(r.recorder.state.status).not.toBe('idle');
+      expect(r.state.status).not.toBe('idle');
     },
   );
 
@@ -116,7 +116,7 @@ describe('Start and Stop', () => {
     await r.recorder.start(OUTDOOR);
     expect(r.feed.calls).toEqual(['start']);
     await Promise.all([r.recorder.stop(), r.recorder.watch()]);
-    expect(r.recorder.state.status).toBe('watching');
+    expect(r.state.status).toBe('watching');
     await r.recorder.start(INDOOR);
     expect(r.feed.calls).toEqual(['start', 'stop', 'start']);
     expect(r.feed.indoor).toBe(true);
@@ -126,11 +126,11 @@ describe('Start and Stop', () => {
     const r = await recording();
     r.fillDisk();
     await r.act([ski(12)]);
-    await r.recorder.reset();
+    await r.reset();
     r.freeDisk();
     await r.archive.clear();
     await jest.advanceTimersByTimeAsync(10_000);
-    expect(r.recorder.state).toEqual(IDLE);
+    expect(r.state).toEqual(IDLE);
     expect(r.feed.listener).toBeNull();
     expect(r.values.size).toBe(0);
   });
@@ -179,7 +179,7 @@ describe('missing sensors', () => {
   test('without location there are turns, a score and rows', async () => {
     const r = await recording();
     await r.act([ski(12), stand(2)], { rates: { fix: 0, baro: 0 } });
-    expect(r.recorder.state.speedMs).toBeNull();
+    expect(r.state.speedMs).toBeNull();
     const [{ run, points }] = await r.recorder.stop();
     expect(run).toMatchObject({ turnCount: 12, score: expect.any(Number) });
     expect(points.length).toBeGreaterThan(20);
@@ -204,7 +204,7 @@ describe('missing sensors', () => {
     Object.assign(r.feed.status, { accelerometer: false, gyroscope: false });
     await r.recorder.start(OUTDOOR);
     await r.act([ski(12)], { rates: { accel: 0, gyro: 0 } });
-    expect(r.recorder.state.fallWatch).toBe('noSensor');
+    expect(r.state.fallWatch).toBe('noSensor');
     expect((await r.recorder.stop())[0].run.sensorGapS).toBe(0);
   });
 });

@@ -21,6 +21,12 @@ const MAX_WATCH_MS = 8 * HOUR_MS;
 /** Longer than the bus from one lift to another. */
 const DRIVE_HOME_MS = 30 * MINUTE_MS;
 
+/** While nothing is recorded and no alert is up, nothing is urgent, and hours of it cost battery. */
+const IDLE_STEP_MS = 3 * SECOND_MS;
+
+/** A skier is under way this long before the speed or the height shows it. */
+const PUSH_OFF_MS = 3 * SECOND_MS;
+
 export interface RecorderOptions extends AllowanceOptions {
   feed: SensorFeed;
   tempo: TempoSource;
@@ -50,6 +56,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   private soundedT = -Infinity;
   /** The whole second that has been dealt with. */
   private second = NaN;
+  private advancedT = -Infinity;
   private readonly presses = pLimit(1);
   private readonly allowance: Allowance;
   private readonly tempo: TempoPoll;
@@ -63,6 +70,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
       wanted: () => (this.state.status === 'idle' ? this.held : { indoor: !!this.plan?.facility }),
       onTick: now => this.onTick(now),
       onFall: fall => this.onFall(fall),
+      onFix: () => this.state.status === 'recording' && this.advance(this.now()),
       onChange: () => this.advance(this.now()),
     });
   }
@@ -102,20 +110,25 @@ export class Recorder extends EventEmitter<RecorderEvents> {
 
   /** Watches for falls without recording. Rejects when the feed fails to start. */
   watch(): Promise<void> {
-    // Not in turn with the other presses, which may be waiting for storage.
-    return this.sensors.during(null, () => {
-      const { status } = this.state;
-      if (status === 'idle' || status === 'watching') this.enterWatching(this.now());
-    });
+    const enter = async () => {
+      const before = this.state;
+      if (before.status === 'idle' || before.status === 'watching') this.enterWatching(this.now());
+      const entered = this.state;
+      await this.sensors.require(() => {
+        if (this.state === entered) this.state = before;
+      });
+    };
+    // Only a Stop can come before it. A Start may be waiting for storage, which a watch must not.
+    return this.state.status === 'recording' ? this.presses(enter) : enter();
   }
 
   /** Ends all but an alert. Gives the runs that it closed, once saving them has been tried. */
   async stop(): Promise<RunRecord[]> {
-    const { closed, saving } = await this.presses(async () => {
-      await this.sensors.settle();
+    if (this.state.status !== 'recording') this.state = { status: 'idle' };
+    const { closed, saving } = await this.presses(() => {
       const { state } = this;
-      this.state = { status: 'idle' };
       if (state.status !== 'recording') return { closed: [], saving: this.sensors.settle() };
+      this.state = { status: 'idle' };
       const { trail } = state.context;
       this.sensors.spell!.engine.unfollow();
       const endT = Math.round(trail.deliveries.data.lastT);
@@ -163,7 +176,10 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     const second = Math.floor((now - startT) / SECOND_MS);
     if (second === this.second) return;
     this.second = second;
-    this.advance(now);
+    // A fix moves everything on at once, so with one a second only the clock is left to show.
+    const everyMs = this.state.status === 'recording' || this.held ? SECOND_MS : IDLE_STEP_MS;
+    if (now - this.advancedT >= everyMs) this.advance(now);
+    else if (this.state.status === 'recording') this.announce(now);
   }
 
   private onFall({ t, peakG }: Fall): void {
@@ -188,20 +204,24 @@ export class Recorder extends EventEmitter<RecorderEvents> {
 
   /** Catches up with the samples, takes whatever step is due, and announces how things stand. */
   private advance(now: number): void {
+    this.advancedT = now;
     if (this.held?.sounding) this.soundedT = now;
     const trail = this.followedTrail(now);
     const news = trail?.update(now);
     const notice = this.step(now, news?.revisedT ?? Infinity);
     trail?.forgetSettled();
+    this.announce(now);
+    if (notice) this.emit('notice', notice);
+    if (news?.turns.length) for (const turn of news.turns) this.emit('turn', turn);
+  }
 
+  private announce(now: number): void {
     const { state, plan } = this;
     const sensors = this.sensors.spell;
     const outing = state.status === 'recording' ? state.outing : null;
     const status = state.status === 'idle' && this.held && sensors ? 'watching' : state.status;
     const runCount = outing?.runCount ?? 0;
     this.emit('changed', { now, status, plan, sensors, skiing: outing?.whole ?? null, runCount });
-    if (notice) this.emit('notice', notice);
-    if (news) for (const turn of news.turns) this.emit('turn', turn);
   }
 
   /** Watching needs no trail, but for the turns that show a fallen skier to be up again. */
@@ -266,7 +286,7 @@ function nextRunT(parts: readonly Part[], sinceT: number): number | null {
   const part = parts.find(
     ({ kind, sure, endT }) => sure && endT > sinceT && (kind === 'lift' || kind === 'descent'),
   );
-  return part ? Math.max(part.startT, sinceT) : null;
+  return part ? Math.max(part.startT - PUSH_OFF_MS, sinceT) : null;
 }
 
 function hasDrivenAway(parts: readonly Part[], now: number): boolean {

@@ -29,13 +29,12 @@ describe('indoors', () => {
   test('each lap is a run, with no speed, distance or position', async () => {
     const r = await recording(INDOOR, { pro: true });
     await r.act([...laps(2), ...LAP], HALL);
-    expect(r.recorder.state).toMatchObject({
+    expect(r.state).toMatchObject({
       runCount: 3,
       speedMs: null,
-      maxSpeedMs: 0,
-      distanceM: 0,
+      totals: { maxSpeedMs: 0, distanceM: 0, measured: { speed: false, vertical: true } },
     });
-    expect(r.recorder.state.verticalM).toBeCloseTo(240, -1.3);
+    expect(r.state.totals.verticalM).toBeCloseTo(240, -1.3);
     expect(await r.recorder.stop()).toHaveLength(1);
     const stored = await r.stored();
     expect(stored).toHaveLength(3);
@@ -63,10 +62,8 @@ describe('indoors', () => {
   test('a lap is counted on the way down, and survives a kill from then on', async () => {
     const r = await recording(INDOOR);
     await r.act([stand(5), ski(10, { dropM: 45 })], HALL);
-    expect(r.recorder.state.runCount).toBe(1);
-    expect(await r.relaunch().recorder.launch()).toMatchObject([
-      { state: 'finished', mode: 'indoor' },
-    ]);
+    expect(r.state.runCount).toBe(1);
+    expect(await r.relaunch().launch()).toMatchObject([{ state: 'finished', mode: 'indoor' }]);
   });
 
   test('a lap of under 20 s counts', async () => {
@@ -75,6 +72,17 @@ describe('indoors', () => {
     const [{ run }] = await r.recorder.stop();
     expect(run.endedAt - run.startedAt).toBeLessThan(20_000);
     expect(run).toMatchObject({ state: 'finished', countsTowardLimit: true });
+  });
+
+  test('the lower slope is no counted lap, but keeps its turns and score', async () => {
+    const r = await recording(INDOOR);
+    const round = [stand(5), ski(12, { dropM: 20 }), stand(8), lift(50, 20, { seated: false })];
+    await r.act([...round, ...round, ...round, ...round], HALL);
+    expect(r.state).toMatchObject({ status: 'recording', runCount: 0, totals: { turnCount: 48 } });
+    const uncounted = { state: 'discarded', countsTowardLimit: false, verticalM: 20 };
+    expect(await r.stored()).toMatchObject(
+      Array(4).fill({ run: { ...uncounted, turnCount: 12, score: expect.any(Number) } }),
+    );
   });
 
   test('no descent is no run', async () => {
@@ -95,7 +103,7 @@ describe('in a lesson', () => {
   test('each ride closes a run, and neither a ride nor its queue is one', async () => {
     const r = await lesson();
     await r.act([...RIDE, ...DESCENT, ...RIDE, ...DESCENT, ...RIDE, stand(30)], SLOW);
-    expect(r.recorder.state).toMatchObject({ runCount: 2, turnCount: 40 });
+    expect(r.state).toMatchObject({ runCount: 2, totals: { turnCount: 40 } });
     expect(await r.recorder.stop()).toEqual([]);
     const { runs } = await r.archive.session(LESSON.sessionId);
     expect(runs.map(run => run.turnCount)).toEqual([20, 20]);
@@ -103,20 +111,20 @@ describe('in a lesson', () => {
     for (const { points } of await r.stored()) {
       expect(points.filter(point => point.phase === 'lift')).toEqual([]);
     }
-    expect(await r.relaunch().recorder.launch()).toEqual([]);
+    expect(await r.relaunch().launch()).toEqual([]);
   });
 
   test('the run closes in the first minute of the ride', async () => {
     const r = await lesson();
     await r.act([...DESCENT, stand(10), lift(60, 60)], SLOW);
-    expect(r.recorder.state.runCount).toBe(1);
+    expect(r.state.runCount).toBe(1);
     expect(await r.stored()).toHaveLength(1);
   });
 
   test('the descent after a ride survives a kill', async () => {
     const r = await lesson();
     await r.act([...RIDE, ...DESCENT], SLOW);
-    const [run] = await r.relaunch().recorder.launch();
+    const [run] = await r.relaunch().launch();
     expect(run.state).toBe('finished');
     expect(run.turnCount).toBeGreaterThanOrEqual(16);
   });
@@ -126,6 +134,21 @@ describe('in a lesson', () => {
     await r.act([stand(20), ...FALL, stand(5), ...RIDE]);
     await r.recorder.stop();
     expect(await r.stored()).toMatchObject([{ run: { countsTowardLimit: false, fallCount: 1 } }]);
+  });
+
+  test('a run closed at its lift is completed by the fixes that come after', async () => {
+    const samples = samplesOf([...DESCENT, stand(10), lift(400, 400)], SLOW);
+    const dueT = ([kind, t]) => (kind === 'fix' ? t + 120_000 : t);
+    const distanceOf = async list => {
+      const r = await lesson();
+      await r.play(list);
+      return (await r.stored()).map(({ run }) => run.distanceM);
+    };
+    const late = samples
+      .filter(s => dueT(s) <= samples.at(-1)[1])
+      .sort((a, b) => dueT(a) - dueT(b));
+    const [onTimeM] = await distanceOf(samples);
+    expect(await distanceOf(late)).toEqual([expect.closeTo(onTimeM, -1.5)]);
   });
 
   test('outside a lesson the same day is one run', async () => {
@@ -138,7 +161,7 @@ describe('in a lesson', () => {
     const r = await lesson({ pro: false });
     const round = [...DESCENT, stand(10), lift(100, 100), stand(5)];
     await r.act([...round, ...round, ...round, ...DESCENT], SLOW);
-    expect(r.recorder.state.status).toBe('watching');
+    expect(r.state.status).toBe('watching');
     expect(await r.stored()).toHaveLength(3);
   });
 });
@@ -164,7 +187,7 @@ describe('the daily limit', () => {
     expect(r.feed.calls).toEqual([]);
     await r.recorder.watch();
     expect(await r.recorder.start(OUTDOOR)).toBe('limitReached');
-    expect(r.recorder.state.status).toBe('watching');
+    expect(r.state.status).toBe('watching');
     r.pro = true;
     expect(await r.recorder.start(OUTDOOR)).toBe('started');
   });
@@ -195,7 +218,7 @@ describe('the daily limit', () => {
     const r = await recording(INDOOR);
     await r.act([...laps(4), stand(3)], HALL);
     expect(r.eventTypes().sort()).toEqual(['limitReached', 'runClosed', 'runClosed', 'runClosed']);
-    expect(r.recorder.state).toMatchObject({ status: 'watching', plan: INDOOR });
+    expect(r.state).toMatchObject({ status: 'watching', plan: INDOOR });
     expect(await r.stored()).toHaveLength(3);
     await r.act(FALL, { origin: HALL.origin });
     expect(r.alarm.sounding).toBe(true);
@@ -204,6 +227,6 @@ describe('the daily limit', () => {
   test('starts over at midnight in mid-recording', async () => {
     const r = await recording(INDOOR, { t: Date.UTC(2027, 0, 9, 22, 56) });
     await r.act(laps(4), HALL);
-    expect(r.recorder.state).toMatchObject({ status: 'recording', runCount: 4 });
+    expect(r.state).toMatchObject({ status: 'recording', runCount: 4 });
   });
 });

@@ -19,7 +19,8 @@ interface Owner {
   wanted(): Want | null;
   onTick(now: number): void;
   onFall(fall: Fall): void;
-  /** A fix has come, or the feed's status has changed. */
+  onFix(): void;
+  /** The feed or its status has changed. */
   onChange(): void;
 }
 
@@ -52,6 +53,18 @@ export class Sensors {
       return await work((await this.sync())!);
     } finally {
       this.claims.splice(this.claims.indexOf(want), 1);
+      await this.settle();
+    }
+  }
+
+  /** Brings the feed to what is wanted now. When it fails to start, calls `undo` and rejects. */
+  async require(undo: () => void): Promise<void> {
+    try {
+      await this.sync();
+    } catch (error) {
+      undo();
+      throw error;
+    } finally {
       await this.settle();
     }
   }
@@ -97,7 +110,7 @@ export class Sensors {
       indoor,
       now: () => feed.now(),
       onFall: fall => isOn() && owner.onFall(fall),
-      onFix: () => isOn() && owner.onChange(),
+      onFix: () => isOn() && owner.onFix(),
       onTick: now => isOn() && owner.onTick(now),
     });
     const listener = Object.assign(engine.input, {

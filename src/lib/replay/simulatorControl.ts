@@ -15,8 +15,6 @@ interface SimulatorState {
   fileName: string | null;
   rate: number;
   locationDenied: boolean;
-  /** The scenario or trace has played to its end, and the feed is still on. */
-  ended: boolean;
 }
 
 type TraceFile = Pick<File, 'name' | 'size' | 'arrayBuffer'>;
@@ -30,25 +28,19 @@ export function createSimulator(pick: () => Promise<TraceFile | undefined>) {
     fileName: null,
     rate: 1,
     locationDenied: false,
-    ended: false,
   }));
   let chosen: Programme | null = null;
 
-  const feed = new SimulatedFeed({
-    programme(indoor) {
-      if (chosen) return chosen;
-      const scenario = indoor ? 'indoorLaps' : 'carver';
-      store.setState({ scenario });
-      return { scenario: SCENARIOS[scenario] };
-    },
-    onEnded(ended) {
-      if (ended !== store.getState().ended) store.setState({ ended });
-    },
+  const feed = new SimulatedFeed(indoor => {
+    if (chosen) return chosen;
+    const scenario = indoor ? 'indoorLaps' : 'carver';
+    store.setState({ scenario });
+    return { scenario: SCENARIOS[scenario] };
   });
 
   function play(programme: Programme, shown: Pick<SimulatorState, 'scenario' | 'fileName'>): void {
     chosen = programme;
-    store.setState({ ...shown, ended: false });
+    store.setState(shown);
     feed.changeProgramme();
   }
 
@@ -73,7 +65,7 @@ export function createSimulator(pick: () => Promise<TraceFile | undefined>) {
       store.setState({ locationDenied });
       feed.denyLocation(locationDenied);
     },
-    /** For a Start while watching: the feed is on already, so it cannot tell. */
+    /** For a Start while watching or waiting: the feed is on already, so it cannot tell. */
     playFromStart: () => feed.changeProgramme(),
     /** Does nothing while the feed is off. */
     injectFall: () => feed.injectFall(),

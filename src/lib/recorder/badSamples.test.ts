@@ -99,7 +99,7 @@ test('any samples at all leave sane runs and a sane screen', async () => {
       });
       expect(r.states.filter(insane)).toEqual([]);
       expect(closed.filter(insane)).toEqual([]);
-      expect(r.recorder.state.saveFailed).toBe(false);
+      expect(r.state.saveFailed).toBe(false);
       const stored = await r.stored();
       for (const record of closed.filter(({ run }) => run.state === 'finished'))
         expect(stored).toContainEqual(record);

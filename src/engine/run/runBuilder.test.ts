@@ -1,0 +1,106 @@
+import { sum } from 'd3-array';
+import * as fc from 'fast-check';
+
+import { Engine } from '~/engine/engine';
+import { isDescent, middleOf } from '~/model/run';
+import { deliver } from '~/model/sample';
+import { drive, lift, samplesOf, ski, stand, T0, walk } from '~test/recorderRig';
+import { resultOf } from '~test/skiedTurns';
+import { figuresOf } from './record';
+import { RunBuilder } from './runBuilder';
+
+const act = fc.oneof(
+  fc.integer({ min: 2, max: 30 }).map(turns => ski(turns)),
+  fc.integer({ min: 2, max: 90 }).map(stand),
+  fc.integer({ min: 5, max: 90 }).map(seconds => walk(seconds)),
+  fc.integer({ min: -1, max: 2 }).map(climbMps => lift(90, 90 * climbMps)),
+  fc.integer({ min: 30, max: 200 }).map(seconds => drive(seconds, 12)),
+);
+const days = fc.record({
+  acts: fc.array(act, { minLength: 1, maxLength: 8 }),
+  missing: fc.subarray(['fix', 'baro', 'gyro']),
+  lateS: fc.constantFrom(0, 0, 3, 40),
+});
+
+/** Follows a day second by second. `watch` gets the builder's lists before and after each update. */
+function follow({ acts, missing, lateS }, watch = (..._) => {}) {
+  const rates = { accel: 10, gyro: 10, ...Object.fromEntries(missing.map(name => [name, 0])) };
+  const dueT = ([kind, t]) => (kind === 'fix' ? t + 1000 * lateS : t);
+  let now = T0;
+  const engine = new Engine({
+    now: () => now,
+    indoor: false,
+    onFall() {},
+    onFix() {},
+    onTick() {},
+  });
+  const trail = engine.follow(T0, () => 100);
+  const builder = new RunBuilder(trail, T0);
+  for (const sample of samplesOf(acts, { rates }).sort((a, b) => dueT(a) - dueT(b))) {
+    while (dueT(sample) >= now + 1000) {
+      const lists = [builder.segments, builder.points, builder.turns];
+      const before = lists.map(list => list.slice());
+      now += 1000;
+      builder.update(now, trail.update(now).revisedT);
+      watch(before, lists);
+    }
+    deliver(sample, engine.input);
+  }
+  return builder.update(now, trail.finish(now).revisedT);
+}
+
+test('following a day ends on the run that reading it whole gives', () => {
+  fc.assert(
+    fc.property(days, day => {
+      const live = follow(day);
+      const whole = new RunBuilder(live.course, T0).update(live.endT);
+      expect(live.segments).toEqual(whole.segments);
+      expect(JSON.stringify([live.points, live.turns])).toBe(
+        JSON.stringify([whole.points, whole.turns]),
+      );
+      expect(live.totals.figures).toEqual(whole.totals.figures);
+    }),
+    { numRuns: 60 },
+  );
+});
+
+test('segments cover the run, which is the exact sum of its descents', () => {
+  fc.assert(
+    fc.property(days, day => {
+      const builder = follow(day);
+      const { segments, turns } = builder;
+      expect(segments.map(s => s.startT)).toEqual([T0, ...segments.slice(0, -1).map(s => s.endT)]);
+      expect(segments.at(-1).endT).toBe(builder.endT);
+      const descents = segments.filter(isDescent);
+      const run = figuresOf(builder);
+      for (const key of ['distanceM', 'verticalM', 'turnCount'])
+        expect(run[key]).toBe(sum(descents, d => d[key]));
+      expect(run.maxSpeedMs).toBe(Math.max(0, ...descents.map(d => d.maxSpeedMs)));
+      expect(run.turnCount).toBe(turns.length);
+      // The turns as they are stored give each score again.
+      expect(run.subscores).toEqual(resultOf(turns).subscores);
+      for (const { startT, endT, score } of descents) {
+        expect(score).toBe(
+          resultOf(turns.filter(t => middleOf(t) >= startT && middleOf(t) < endT)).score,
+        );
+      }
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test('a row that is replaced takes every later one with it, which checkpoints rely on', () => {
+  fc.assert(
+    fc.property(days, day => {
+      follow(day, (before, after) =>
+        before.forEach((rows, list) => {
+          const changed = rows.findIndex((row, i) => row !== after[list][i]);
+          if (changed >= 0 && rows.some((row, i) => i > changed && row === after[list][i])) {
+            throw new Error(`List ${list} changed only at row ${changed}`);
+          }
+        }),
+      );
+    }),
+    { numRuns: 30 },
+  );
+});
