@@ -12,3 +12,8 @@ export function Inset({ children }: { children: ReactNode }) {
     </Column>
   );
 }
+
+/** Lets a titled section of rows run from edge to edge on a page of cards. */
+export function Outset({ children }: { children: ReactNode }) {
+  return <Column style={{ marginHorizontal: -SPACE.m, marginTop: -SPACE.m }}>{children}</Column>;
+}

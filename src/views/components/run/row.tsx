@@ -26,14 +26,12 @@ export function RunRow({ run, ...rest }: Props) {
     !counted && t('run.uncounted'),
     counted && !skied && t('descent.none'),
     run.descentCount > 1 && t('descent.count', { count: run.descentCount }),
-    turnCount !== null &&
-      (turnCount > 0 || (counted && skied)) &&
-      t('run.turns', { count: turnCount }),
+    skied && turnCount !== null && t('run.turns', { count: turnCount }),
     run.fallCount > 0 && t('run.falls', { count: run.fallCount }),
   ];
   const [value = format.number(null), subvalue] = [
-    distanceM !== null && format.distance(distanceM),
-    verticalM !== null && format.drop(verticalM),
+    skied && distanceM !== null && format.distance(distanceM),
+    skied && verticalM !== null && format.drop(verticalM),
   ].filter(figure => figure !== false);
 
   return (

@@ -9,7 +9,7 @@ import { FONTS, TEXT_SIZES, type ColorName } from '~/util/theme';
 /** Figures that fill the screen follow the phone's size, not the text size. */
 const PHONE_SCALES: Partial<Record<keyof typeof TEXT_SIZES, number>> = {
   display: Math.min(1, scale(1)),
-  hero: clamp(Math.min(verticalScale(1) ** 2, 1.25 * scale(1)), 0.75, 1.4),
+  hero: clamp(Math.min(verticalScale(1) ** 2, 1.1 * scale(1)), 0.75, 1.3),
 };
 
 export interface AppTextProps extends TextProps {

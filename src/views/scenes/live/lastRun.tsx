@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useStored } from '~/hooks/useStored';
 import { useRunsStore } from '~/store/runs';
-import { SPACE } from '~/util/theme';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
+import { Outset } from '~/views/components/page/inset';
 import { RunRow } from '~/views/components/run/row';
-import { Column } from '~/views/components/stack';
 
 /** The newest run since Start, as History lists it. */
 export function LastRun() {
@@ -18,9 +17,9 @@ export function LastRun() {
   if (!run) return null;
 
   return (
-    <Column style={{ marginHorizontal: -SPACE.m }}>
+    <Outset>
       <SectionTitle title={t('live.lastRun')} />
       <RunRow run={run} />
-    </Column>
+    </Outset>
   );
 }

@@ -19,7 +19,7 @@ const GPS_LOOKS = {
 function gpsWord({ feed, gps, plan, status }: LiveState): keyof typeof GPS_LOOKS | null {
   if (plan?.facility || !feed) return null;
   if (feed.location !== 'precise') return feed.location === 'approximate' ? 'approximate' : 'off';
-  return status === 'recording' ? gps : null;
+  return status === 'watching' ? null : gps;
 }
 
 export function StatusLine() {

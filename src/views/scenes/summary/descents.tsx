@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Descent, Run } from '~/model/run';
 import { ListItem } from '~/views/components/list/item';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
+import { Outset } from '~/views/components/page/inset';
 
 import { DescentRow } from './descentRow';
 
@@ -18,7 +19,7 @@ export function Descents({ run, descents }: { run: Run; descents: Descent[] }) {
   const scoredAsWhole = run.score !== null && descents.every(({ score }) => score === null);
   const whyNoScore = scoredAsWhole ? 'olderRun' : (run.noScoreReason ?? 'noTurns');
   return (
-    <>
+    <Outset>
       <SectionTitle title={t('summary.descents')} />
       {descents.slice(0, shown).map((descent, i) => (
         <DescentRow
@@ -37,6 +38,6 @@ export function Descents({ run, descents }: { run: Run; descents: Descent[] }) {
           onPress={() => setShown(Infinity)}
         />
       )}
-    </>
+    </Outset>
   );
 }

@@ -24,9 +24,7 @@ export function Overview({ overview }: { overview: RunOverview }) {
       <Inset>
         <ScoreCard run={run} />
         <StatsCard run={run} />
-      </Inset>
-      <Descents run={run} descents={segments.filter(isDescent)} />
-      <Inset>
+        <Descents run={run} descents={segments.filter(isDescent)} />
         {placed && <TrackCard overview={overview} />}
         <Actions runId={run.id} hasPositions={placed} />
       </Inset>

@@ -41,7 +41,10 @@ export function SpeedChart({ overview, picked, onPick }: Props) {
     point => point.speedMs ?? 0,
   );
   const { maxSpeedMs, avgSpeedMs } = known(run);
-  const speeds = { max: format.speed(maxSpeedMs), average: format.speed(avgSpeedMs) };
+  const speeds = {
+    max: format.speed(peak ? maxSpeedMs : null),
+    average: format.speed(peak ? avgSpeedMs : null),
+  };
   // Beside skiing, a vehicle's speed would own the axis. Its band is drawn, but not its line.
   const speedOf = ({ phase, speedMs }: TrackPoint) =>
     peak && phase === 'vehicle' ? null : speedMs;

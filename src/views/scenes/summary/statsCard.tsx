@@ -12,16 +12,20 @@ export function StatsCard({ run }: { run: Run }) {
   const format = useFormat();
   const seconds = ((run.endedAt ?? run.startedAt) - run.startedAt) / SECOND_MS;
   const figures = known(run);
+  const outdoor = run.mode !== 'indoor';
+  const skied = run.descentCount > 0;
 
   return (
     <Card testID="stats">
-      {run.mode !== 'indoor' && (
+      {outdoor && (
+        <Stat
+          icon="repeat-outline"
+          label={t('summary.descents')}
+          value={format.number(run.descentCount)}
+        />
+      )}
+      {outdoor && skied && (
         <>
-          <Stat
-            icon="repeat-outline"
-            label={t('summary.descents')}
-            value={format.number(run.descentCount)}
-          />
           <Stat
             icon="speedometer-outline"
             label={t('run.maxSpeed')}
@@ -39,16 +43,20 @@ export function StatsCard({ run }: { run: Run }) {
           />
         </>
       )}
-      <Stat
-        icon="trending-down-outline"
-        label={t('run.vertical')}
-        value={format.height(figures.verticalM)}
-      />
-      <Stat
-        icon="swap-horizontal-outline"
-        label={t('run.turnCount')}
-        value={format.number(figures.turnCount)}
-      />
+      {skied && (
+        <>
+          <Stat
+            icon="trending-down-outline"
+            label={t('run.vertical')}
+            value={format.height(figures.verticalM)}
+          />
+          <Stat
+            icon="swap-horizontal-outline"
+            label={t('run.turnCount')}
+            value={format.number(figures.turnCount)}
+          />
+        </>
+      )}
       <Stat icon="time-outline" label={t('run.time')} value={format.duration(seconds)} />
       {run.sensorGapS > 0 && (
         <Banner
