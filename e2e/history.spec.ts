@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 
 import { DAY_MS, HOUR_MS } from '../src/util/time';
 import { expect, NOON, test } from './support/app';
-import { gpxOf, recorded, storageWith } from './support/data';
+import { DRIVE, gpxOf, recorded, storageWith } from './support/data';
 
 const threeRuns = async () => [
   await recorded('beginner', NOON - 10 * DAY_MS),
@@ -49,13 +49,37 @@ test('Run Summary lists descents, follows a drag, and deletes after asking', asy
   });
   await app.tab('History');
   await app.byId('run-row').click();
-  await expect(app.byId('descent-row')).toHaveText([/mph.*ft/, /mph/, /mph/]);
+  await expect(app.byId('descent-row')).toHaveText([/ft.*mph/, /mph/, /mph/]);
   await page.getByRole('img', { name: 'Speed over time' }).tap({ position: { x: 50, y: 80 } });
   await expect(app.byId('reading')).toHaveText(/^\d:\d\d · \d+\smph/);
   await expect(app.byId('picked-spot')).toBeVisible();
   await app.tap('delete.action');
   await app.choose('Delete run');
   await expect(app.text('No runs yet')).toBeVisible();
+});
+
+test('a drive adds nothing to a run and stays off its speed axis, and alone is no descent', async ({
+  app,
+  page,
+}) => {
+  const skied = [
+    { kind: 'ski', turns: 30 },
+    { kind: 'stand', seconds: 10 },
+    { kind: 'walk', seconds: 60 },
+  ];
+  const runs = [await recorded([DRIVE], NOON - HOUR_MS), await recorded([...skied, DRIVE], NOON)];
+  await app.open({ stored: await storageWith(runs) });
+  await expect(app.figure('home.runsToday')).toContainText('1/3');
+  await app.tab('History');
+  await expect(app.byId('run-row')).toHaveText([/30 turns\d{3}\sm/, /No descent/]);
+  await app.byId('run-row').first().click();
+  await expect(page.getByRole('img', { name: /Max 3\d\skm\/h/ })).toContainText(
+    /^km\/h010203040\D*0:00/,
+  );
+  await expect(app.text('In a vehicle')).toBeVisible();
+  await app.tap('common.back');
+  await app.byId('run-row').last().click();
+  await expect(app.text('No descent was found')).toBeVisible();
 });
 
 test('Progress charts a period with two days, and hints at one without', async ({ app, page }) => {
@@ -99,7 +123,7 @@ test('all runs move to an empty phone as one zip, scores included', async ({ app
   await app.tap('history.exportAll');
   await app.choose('JSON (Pro)');
   const zip = await app.download(() => app.tap('pro.buy'));
-  expect(Object.keys(unzipSync(zip.bytes))).toHaveLength(4);
+  expect(Object.keys(unzipSync(zip.bytes))).toHaveLength(5);
 
   await app.tab('Settings');
   await app.tap('settings.deleteAll');

@@ -20,7 +20,7 @@ class App {
   text = text => this.page.getByText(text).filter({ visible: true });
   byId = id => this.page.getByTestId(id).filter({ visible: true });
   heading = key => this.page.getByRole('heading', { name: this.t(key), exact: true });
-  figure = key => this.page.getByRole('group', { name: `${this.t(key)}:` });
+  figure = key => this.page.getByRole('group', { name: new RegExp(`^${this.t(key)}:`) });
   tap = key => this.button(key).click();
   tab = name => this.page.getByRole('tab', { name: this.t(`tabs.${name}`) }).click();
   pick = name => this.page.getByRole('radio', { name }).click();
@@ -72,8 +72,8 @@ class App {
 
   async elapsed(seconds) {
     const read = async () => {
-      const [m, s] = (await this.figure('run.time').innerText()).match(/\d+/g).map(Number);
-      return m * 60 + s;
+      const parts = (await this.figure('run.time').innerText()).match(/\d+/g);
+      return parts.reduce((sum, part) => sum * 60 + Number(part), 0);
     };
     await expect.poll(read, { timeout: 120_000, intervals: [100] }).toBeGreaterThanOrEqual(seconds);
   }

@@ -3,10 +3,19 @@ import { replay } from '../../src/lib/replay/replay';
 import { createArchive } from '../../src/lib/storage/archive';
 import { createMemoryStore } from '../../src/lib/storage/memoryStore';
 import { SCENARIOS } from '../../src/sim/scenarios';
+import { simulate } from '../../src/sim/simulate';
 
-/** A scenario as the real recorder records it, started at `time`, with fields of the run changed. */
-export async function recorded(scenario, time, changes = {}) {
-  const [record] = await replay(SCENARIOS[scenario](time), {});
+export const DRIVE = { kind: 'drive', seconds: 300, speedMs: 25, riseM: -100 };
+
+/**
+ * The first run of a scenario, or of a list of acts, as the real recorder records it: started at
+ * `time`, with fields of the run changed.
+ */
+export async function recorded(played, time, changes = {}) {
+  const samples = Array.isArray(played)
+    ? simulate({ acts: played, startT: time })
+    : SCENARIOS[played](time);
+  const [record] = await replay(samples, {});
   return { ...record, run: { ...record.run, utcOffsetMin: 60, ...changes } };
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../src/util/time';
 import { expect, NOON } from './app';
-import { recorded, storageWith } from './data';
+import { DRIVE, recorded, storageWith } from './data';
 
 const SESSION = {
   id: '5f0c3a52-7f0e-4a53-9d3e-0c6f1f1b7a10',
@@ -17,7 +17,8 @@ export async function skiWeek() {
     recorded('carver', NOON - 5 * DAY_MS),
     recorded('beginner', SESSION.startedAt, inLesson),
     recorded('carver', SESSION.startedAt + HOUR_MS, inLesson),
-    recorded('liftDay', NOON - 2 * HOUR_MS),
+    recorded([DRIVE], NOON - DAY_MS),
+    recorded('wholeDay', NOON - 2 * HOUR_MS),
   ]);
   return storageWith(records, [SESSION]);
 }
@@ -29,6 +30,7 @@ export async function tour(app, visit) {
     await expect(landmark).toBeVisible();
     await visit(name);
   };
+  const toTop = element => element.evaluate(node => node.scrollIntoView());
   const leave = key => app.tap(key ?? 'common.back');
 
   await at('welcome', app.heading('screens.Welcome'));
@@ -43,18 +45,24 @@ export async function tour(app, visit) {
   await at('history', app.byId('session-row'));
   await app.byId('run-row').first().click();
   await at('summary', app.byId('stats'));
-  await page.getByRole('img').last().scrollIntoViewIfNeeded();
+  await app.byId('descent-row').nth(2).click();
+  await toTop(app.heading('summary.descents'));
+  await at('summary-descents', app.byId('descent-detail'));
+  await toTop(app.heading('live.speed'));
   await visit('summary-track');
-  await app
-    .byId('descent-row')
-    .last()
-    .evaluate(row => row.scrollIntoView());
+  await toTop(app.heading('run.turnCount'));
   await at('summary-turns', app.byId('turn-row').first());
   await app.tap('summary.export');
   await at('export', app.text(app.t('files.exportRun')));
   await app.choose(app.t('files.proFormat', { name: 'JSON' }));
   await at('paywall', app.button('pro.restore'));
   await leave('common.close');
+  await leave();
+  await app
+    .byId('run-row')
+    .filter({ hasText: app.t('descent.none') })
+    .click();
+  await at('summary-no-descent', app.byId('stats'));
   await leave();
   await app.byId('session-row').click();
   await at('session', app.button('session.compare'));
@@ -79,6 +87,29 @@ export async function tour(app, visit) {
   await app.tap('screens.Session');
   await at('new-session', app.button('session.begin'));
   await leave();
+
+  await app.play('liftDay', 100);
+  await app.start();
+  await app.elapsed(260);
+  await app.simulate('20×');
+  await at('live-lift', app.text(new RegExp(`^${app.t('segment.lift')}$`)));
+  await app.elapsed(450);
+  await app.simulate('1×');
+  await at('live', app.byId('tip'));
+  await app.play('eightTurns', 1000);
+  await expect(app.byId('now')).toHaveText(app.t('live.waiting.title'));
+  await app.simulate('1×');
+  await at('live-waiting', app.byId('run-row'));
+  await app.tap('simulator.injectFall');
+  await at('alert', page.getByRole('timer'));
+  await expect(app.byId('position')).toBeVisible({ timeout: 45_000 });
+  await visit('alert-unanswered');
+  await app.tap('alert.call');
+  await at('alert-called', app.button('common.close'));
+  await leave('common.close');
+  await app.stop();
+  await leave();
+
   await app.play('indoorLaps');
   await app.pick(app.t('mode.indoor'));
   await app.tap('home.start');
@@ -89,18 +120,4 @@ export async function tour(app, visit) {
   await at('live-indoor', app.figure('live.runs'));
   await app.stop();
   await at('summary-indoor', app.byId('stats'));
-  await leave();
-
-  await app.pick(app.t('mode.outdoor'));
-  await app.play('liftDay');
-  await app.start();
-  await app.elapsed(45);
-  await app.simulate('1×');
-  await at('live', app.byId('tip'));
-  await app.tap('simulator.injectFall');
-  await at('alert', page.getByRole('timer'));
-  await expect(app.byId('position')).toBeVisible({ timeout: 45_000 });
-  await visit('alert-unanswered');
-  await app.tap('alert.call');
-  await at('alert-called', app.button('common.close'));
 }
