@@ -40,7 +40,7 @@ const SHORT_TURN_S = 1.6;
 /** Capped, so that a push-off is no runaway: most turns have to gain speed. */
 const MOST_GAIN_MPS2 = FAULTS.runaway[1];
 /** Turns further apart are not one rhythm. */
-const LINKED_MS = 1000;
+export const LINKED_MS = 1000;
 
 type Sign = Exclude<Fault, 'weakLeft' | 'weakRight'> | 'leftEdge' | 'rightEdge';
 

@@ -7,6 +7,7 @@ import {
   CLEAR_DROP_M,
   isAtWalkingPace,
   isDownhill,
+  isSteep,
   POWERED_M,
   poweredM,
   SERIES_TURNS,
@@ -15,6 +16,8 @@ import {
 
 /** After a halt this long the skis may be off. */
 export const REST_MS = 3 * MINUTE_MS;
+/** From a car to the snow takes at least this long on foot. */
+const STEPS_S = 10;
 /** Less than this, with no turn and no slope, is a shuffle to the next lift or a stray position. */
 const SHUFFLE_M = 100;
 /** A skier who has just pushed off has not shown a slope or a turn yet. */
@@ -38,10 +41,12 @@ interface Row {
  * Changes the pieces in place.
  */
 export function settleDoubts(pieces: Piece[], before: SegmentKind | null, open: boolean): void {
+  spreadVehicles(pieces, before === 'vehicle');
+  spreadVehicles([...pieces].reverse(), false);
   let first = 0;
   for (let i = 0; i <= pieces.length; i++) {
     const piece = pieces[i];
-    if (piece && !piece.sure && !isRest(piece)) continue;
+    if (piece && !isLandmark(piece)) continue;
     const after = piece?.kind ?? null;
     if (i > first) settleRow(pieces.slice(first, i), before, after, open && !piece);
     before = after;
@@ -49,8 +54,18 @@ export function settleDoubts(pieces: Piece[], before: SegmentKind | null, open: 
   }
 }
 
-function isRest({ kind, startT, endT }: Piece): boolean {
-  return kind === 'stop' && endT - startT >= REST_MS;
+/** A road's hill passes for a gentle lift, but nobody gets from a car onto one without a walk or a wait. */
+function spreadVehicles(pieces: readonly Piece[], inVehicle: boolean): void {
+  for (const piece of pieces) {
+    if (inVehicle && piece.kind === 'lift' && !isSteep(piece.evidence!)) piece.kind = 'vehicle';
+    if (isLandmark(piece)) inVehicle = piece.kind === 'vehicle';
+  }
+}
+
+/** A piece that its neighbours can be judged by. Steps or a rest are one without ending a descent. */
+function isLandmark({ kind, sure, startT, endT, evidence }: Piece): boolean {
+  if (kind === 'stop') return endT - startT >= REST_MS;
+  return sure || (kind === 'walk' && evidence!.onFoot && evidence!.seconds >= STEPS_S);
 }
 
 function settleRow(
@@ -99,10 +114,12 @@ function kindIn(row: Row, kind: SegmentKind, e: Evidence, pushingOff: boolean): 
   const onSnow = (side: Row['before']) => side === 'lift' || side === 'descent';
   const downhill = isDownhill(e);
   // What has gone up by lift skis down, and so does what leads to one.
-  if (downhill && kind !== 'lift' && (onSnow(before) || onSnow(after))) return 'descent';
+  if (downhill && !e.calm && kind !== 'lift' && (onSnow(before) || onSnow(after))) return 'descent';
+  // A cat track can be smooth enough to pass for a ride.
+  const beside = before === 'descent' || after === 'descent';
+  if (downhill && kind === 'vehicle' && beside && !row.driven) return 'descent';
   if (kind === 'walk') {
     // Without steps to show for it, a slow stretch beside a descent is shuffled on skis.
-    const beside = before === 'descent' || after === 'descent';
     const onSkis = (onSnow(before) && onSnow(after)) || row.metres < SHUFFLE_M;
     return beside && onSkis && !e.onFoot ? 'descent' : kind;
   }
@@ -112,12 +129,12 @@ function kindIn(row: Row, kind: SegmentKind, e: Evidence, pushingOff: boolean): 
     if (!row.boarded && before === null && after === null) return 'descent';
     return before === 'lift' || after === 'lift' ? 'lift' : kind;
   }
-  if (row.downhill || pushingOff || before === 'descent' || after === 'descent') return kind;
+  if (row.downhill || pushingOff || beside) return kind;
   if (row.turns >= SERIES_TURNS && (row.metres > 0 || row.dropM >= e.noiseM)) return kind;
   if (before === 'lift' && e.dropM >= e.noiseM / 3 && !isAtWalkingPace(e)) return kind;
   if (row.metres < SHUFFLE_M && row.turns === 0 && (before || after)) return 'stop';
   // With the skis off, and no slope to set them going.
   const level = !Number.isNaN(e.dropM) && before !== null && !onSnow(before);
   if (!level || (e.lively && row.metres >= SHUFFLE_M)) return kind;
-  return isAtWalkingPace(e) || e.lively ? 'walk' : 'vehicle';
+  return isAtWalkingPace(e) || e.lively || e.metres < SHUFFLE_M ? 'walk' : 'vehicle';
 }

@@ -51,7 +51,9 @@ export function evidenceOf(from: Reading, to: Reading, turns: number, fromRest: 
   const speedMs = metres / locatedS;
   const meanSquare = (to.speedSquares - from.speedSquares) / locatedS;
   // An altitude that has not changed by a hair is frozen, or a placeholder.
-  const dropM = (to.heightKnown && from.heightM - to.heightM) || NaN;
+  const changeM = (to.heightKnown && from.heightM - to.heightM) || NaN;
+  // One that changes faster than the position is still settling.
+  const dropM = !to.byBarometer && metres > 0 && Math.abs(changeM) > metres ? NaN : changeM;
   const coastingGrade = COASTING.friction + meanSquare / COASTING.terminalMps ** 2;
   return {
     seconds,

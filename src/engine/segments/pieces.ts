@@ -8,7 +8,8 @@ import type { Movement, Reading } from './gauge';
 import {
   judgeClimb,
   judgeReturn,
-  lessSwivels,
+  isSwivel,
+  mayBeNursery,
   judgeSteps,
   judgeTravel,
   judgeTurns,
@@ -58,12 +59,15 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
     const evidence = evidenceOf(a, b, end - first, fromRest);
     const back = skied && movement !== 'climb' && judgeReturn(skied, b, evidence);
     const { kind, sure } = back || JUDGES[movement](evidence);
-    if (kind === 'stop') return addHalt(a.t, toT, turns.slice(first, end));
+    if (kind === 'stop') {
+      const skiedIn = (turn: Turn, i: number) => !isSwivel(turns, first + i, readingAt(turn.endT));
+      return addHalt(a.t, toT, turns.slice(first, end).filter(skiedIn));
+    }
     const piece = { kind, sure, startT: a.t, endT: toT, evidence };
     pieces.push(piece);
     // The way back up shows that there was a slope.
     if (back) skied!.piece.sure = true;
-    if (kind === 'descent') skied = { from: a, to: b, piece };
+    if (kind === 'descent') skied = mayBeNursery(evidence) ? { from: a, to: b, piece } : null;
     else if (sure) skied = null;
   }
 
@@ -75,9 +79,7 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
         pieces.push({ kind: 'stop', sure: false, startT: t, endT: untilT, evidence: null });
       t = untilT;
     };
-    for (const found of boutsOf(made)) {
-      const bout = lessSwivels(found, readingAt(found[0]!.endT));
-      if (bout.length === 0) continue;
+    for (const bout of boutsOf(made)) {
       stopUntil(Math.max(t, readingAt(bout[0]!.startT).t));
       const lastTurnT = bout.at(-1)!.endT;
       const runOut = readingAt(Math.min(toT, lastTurnT + RUN_OUT_MS));

@@ -1,5 +1,5 @@
 // What one stretch is, by its own evidence. Skiing is the default: any other kind needs a reason.
-import { EDGED_DEG } from '~/engine/score/habits';
+import { EDGED_DEG, LINKED_MS } from '~/engine/score/habits';
 import { metresBetween } from '~/engine/track/located';
 import type { SegmentKind, Turn } from '~/model/run';
 import { MAX_LIFT_MPS } from './climbFinder';
@@ -27,7 +27,7 @@ const CABLE = { straightness: 0.95, unevenness: 0.25, levelS: 60, steepS: 150 };
 /** A road this winding is no lift, which has one bend at most. */
 const WINDING = 0.8;
 /** No piste is this long, fast and gentle without a halt. */
-const ROAD = { metres: 3000, mps: 9, grade: 0.1 };
+const ROAD = { metres: 3000, mps: 9, grade: 0.1, anyGradeMps: 25 };
 /** Someone on foot also swings round now and then, but seldom this many times running. */
 export const SERIES_TURNS = 3;
 /** Turns this close together leave no room for walking, and no road has such bends. */
@@ -40,7 +40,7 @@ const WALKING_FAST_SHARE = 0.25;
 export const SURE_S = { direct: 60, indirect: 180 };
 
 /** More than a standing receiver drifts, and half of the way back. */
-const RETURN = { leastM: 20, share: 0.5, longestS: 300 };
+const RETURN = { leastM: 20, share: 0.5, longestS: 300, skiedS: 15, maxGrade: 0.3 };
 /** Nobody skates faster than this for long. */
 const SKATING_MPS = 6;
 
@@ -48,6 +48,10 @@ const verdict = (kind: SegmentKind, sure: boolean): Verdict => ({ kind, sure });
 
 export function isDownhill({ dropM, noiseM, grade }: Evidence): boolean {
   return dropM >= noiseM && !(grade < GLIDING_GRADE);
+}
+
+export function isSteep({ grade }: Evidence): boolean {
+  return Math.abs(grade) >= ROAD_GRADE;
 }
 
 export function isAtWalkingPace({ fastShare }: Evidence): boolean {
@@ -70,7 +74,9 @@ function isOnCable(e: Evidence, fastestMps: number): boolean {
 
 export function judgeClimb(e: Evidence): Verdict {
   if (e.onFoot) return verdict('walk', true);
-  const onRoad = -e.grade < ROAD_GRADE && (e.speedMs > CHAIR_MPS || e.straightness < WINDING);
+  // Traffic lowers a car's mean speed, but spreads it too.
+  const fast = e.speedMs * (1 + e.unevenness) > CHAIR_MPS;
+  const onRoad = -e.grade < ROAD_GRADE && (fast || e.straightness < WINDING);
   return verdict(onRoad && !isAtWalkingPace(e) ? 'vehicle' : 'lift', true);
 }
 
@@ -82,14 +88,18 @@ export function judgeSteps(e: Evidence): Verdict {
   return verdict('walk', seconds >= SURE_S.direct);
 }
 
-/**
- * Of turns made where a sensor would have shown travel, those that may be skiing. One or two with
- * no lean are someone turning round on the spot.
- */
-export function lessSwivels(turns: Turn[], { point, byBarometer }: Reading): Turn[] {
-  if (point.speedMs === null && !byBarometer) return turns;
-  const edged = turns.filter(turn => turn.edgeAngleDeg >= EDGED_DEG);
-  return turns.length - edged.length < SERIES_TURNS ? edged : turns;
+/** A lone turn with no lean, where a sensor would have shown travel, is turning round on the spot. */
+export function isSwivel(turns: readonly Turn[], index: number, at: Reading): boolean {
+  const { startT, endT, edgeAngleDeg } = turns[index]!;
+  const linked =
+    startT - turns[index - 1]?.endT! < LINKED_MS || turns[index + 1]?.startT! - endT < LINKED_MS;
+  return !linked && edgeAngleDeg < EDGED_DEG && (at.point.speedMs !== null || at.byBarometer);
+}
+
+/** Whether a way back up from it may be looked for. Stray positions have no turns and no slope. */
+export function mayBeNursery({ turns, grade, seconds }: Evidence): boolean {
+  const sloped = grade >= GLIDING_GRADE && grade < RETURN.maxGrade;
+  return turns >= SERIES_TURNS || (sloped && seconds >= RETURN.skiedS);
 }
 
 /** Going slowly back to where the last skiing began is a way up too small for the height to show. */
@@ -101,6 +111,7 @@ export function judgeReturn(
   const [top, foot] = [skied.from.place, skied.to.place];
   if (!top || !foot || !now.place || now.byBarometer) return null;
   if (!isAtWalkingPace(e) || e.seconds > RETURN.longestS || e.turns >= SERIES_TURNS) return null;
+  if (e.dropM > e.noiseM / 3) return null;
   const slopeM = metresBetween(top, foot);
   // The way from the foot, along the line to the top.
   const [awayM, shortM] = [metresBetween(foot, now.place), metresBetween(top, now.place)];
@@ -129,11 +140,11 @@ export function judgeTravel(e: Evidence): Verdict {
   }
   if (e.lively && e.turns >= 2 * SERIES_TURNS && linksTurns(e)) return verdict('descent', true);
   if (poweredM(e) > POWERED_M) return verdict('vehicle', true);
-  const steep = grade >= ROAD_GRADE && grade < 1;
-  if (dropM >= CLEAR_DROP_M && (steep || (e.lively && isDownhill(e))))
-    return verdict('descent', true);
-  if (e.turns >= SERIES_TURNS) return verdict('descent', isDownhill(e) || Number.isNaN(dropM));
-  if (e.metres >= ROAD.metres && e.speedMs >= ROAD.mps && grade < ROAD.grade && !e.lively) {
+  if (dropM >= CLEAR_DROP_M && grade >= ROAD_GRADE) return verdict('descent', true);
+  if (e.turns >= SERIES_TURNS && linksTurns(e))
+    return verdict('descent', isDownhill(e) || Number.isNaN(dropM));
+  const onRoad = grade < ROAD.grade ? e.speedMs >= ROAD.mps : e.speedMs >= ROAD.anyGradeMps;
+  if (e.metres >= ROAD.metres && onRoad && !e.lively) {
     return verdict('vehicle', true);
   }
   // A lift in its first seconds: nobody skis uphill from rest.
@@ -147,9 +158,7 @@ export function judgeTravel(e: Evidence): Verdict {
 /** The body is at rest while it travels, so something carries it, or the snow is very smooth. */
 function judgeRide(e: Evidence): Verdict {
   const { seconds, dropM, grade } = e;
-  const steep = Number.isNaN(grade)
-    ? dropM > 2 * SINKING_MPS * seconds
-    : Math.abs(grade) >= ROAD_GRADE;
+  const steep = Number.isNaN(grade) ? dropM > 2 * SINKING_MPS * seconds : isSteep(e);
   const onLift = steep ? !(e.speedMs > MAX_LIFT_MPS) : isOnCable(e, CHAIR_MPS);
   const proven = e.fromRest && (onLift || e.missingDropM > e.noiseM);
   return verdict(
