@@ -1,4 +1,4 @@
-import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '~/util/math';
 import { CHANNEL, ease, type Noise } from './noise';
 import { type Move, SEATED_PITCH } from './pose';
 import { Road } from './road';
@@ -42,7 +42,7 @@ export function driving(drive: Drive, noise: Noise): Move {
       const i = Math.min(Math.floor(s / STEP_S), places.length - 2);
       const atM = places[i]! + (places[i + 1]! - places[i]!) * (s / STEP_S - i);
       const speedMs = speedAt(s, atM);
-      const roll = (ROLL_PER_G * speedMs ** 2 * road.curvature(atM)) / GRAVITY_MS2;
+      const roll = (ROLL_PER_G * speedMs ** 2 * road.curvature(atM)) / GRAVITY_MPS2;
       pose.speedMs = speedMs;
       pose.climbMps = grade * speedMs;
       pose.course += road.heading(atM);

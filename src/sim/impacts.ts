@@ -1,5 +1,5 @@
 // Moves that end in a blow. Each is a change of vertical speed, so the peak follows from the motion.
-import { GRAVITY_MS2 } from '~/util/math';
+import { GRAVITY_MPS2 } from '~/util/math';
 import { ease, EASE_PEAK_SLOPE } from './noise';
 import { LYING_ROLL, type Move, type Pose, RESTING_SHAKE_G, SEATED_PITCH } from './pose';
 import type { Wipeout } from './script';
@@ -7,7 +7,7 @@ import type { Wipeout } from './script';
 const IMPACT_S = 0.1;
 /** A body that topples or sits down never quite falls freely. */
 const DROP_G = 0.8;
-const SLIDE_BRAKING_MPS2 = 0.7 * GRAVITY_MS2;
+const SLIDE_BRAKING_MPS2 = 0.7 * GRAVITY_MPS2;
 const SHORTEST_STOP_S = 0.3;
 const SLIDE_SHAKE_G = 0.3;
 const TUMBLE = { rollsPerS: 1, heaveMps: 1.2 };
@@ -15,8 +15,8 @@ const TAKE_OFF_S = 0.3;
 
 /** A drop, ended by a blow that reads `peakG`. */
 function drop(peakG: number) {
-  const hitMps = ((peakG - 1) * GRAVITY_MS2 * IMPACT_S) / EASE_PEAK_SLOPE;
-  const dropS = (EASE_PEAK_SLOPE * hitMps) / (DROP_G * GRAVITY_MS2);
+  const hitMps = ((peakG - 1) * GRAVITY_MPS2 * IMPACT_S) / EASE_PEAK_SLOPE;
+  const dropS = (EASE_PEAK_SLOPE * hitMps) / (DROP_G * GRAVITY_MPS2);
   return {
     dropS,
     climbMps: (s: number) => hitMps * (ease((s - dropS) / IMPACT_S) - ease(s / dropS)),
@@ -59,8 +59,8 @@ export function falling(fall: Wipeout, from: Pose): Move {
 }
 
 export function jumping(from: Pose, airS = 0.7, peakG = 5): Move {
-  const upMps = (GRAVITY_MS2 * airS) / 2;
-  const landS = (EASE_PEAK_SLOPE * upMps) / ((peakG - 1) * GRAVITY_MS2);
+  const upMps = (GRAVITY_MPS2 * airS) / 2;
+  const landS = (EASE_PEAK_SLOPE * upMps) / ((peakG - 1) * GRAVITY_MPS2);
   return {
     seconds: TAKE_OFF_S + airS + landS,
     shape(s, pose) {
@@ -68,7 +68,7 @@ export function jumping(from: Pose, airS = 0.7, peakG = 5): Move {
       const landed = ease((s - TAKE_OFF_S - airS) / landS);
       const pushes = ease(s / TAKE_OFF_S) + landed;
       pose.speedMs = from.speedMs;
-      pose.climbMps = from.climbMps + upMps * pushes - GRAVITY_MS2 * flownS;
+      pose.climbMps = from.climbMps + upMps * pushes - GRAVITY_MPS2 * flownS;
       pose.shakeG = from.shakeG * Math.abs(1 - pushes);
     },
   };

@@ -1,5 +1,5 @@
 import type { Sample } from '~/model/sample';
-import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '~/util/math';
 import { Vector } from '~/util/vector';
 import type { Body } from './body';
 import { Frame } from './frame';
@@ -44,7 +44,7 @@ export class Inertial {
   accel(t: number, s: number, index: number): Sample {
     this.moveTo(s);
     const { now, next, v } = this;
-    const perG = 1 / (INSTANT_S * GRAVITY_MS2);
+    const perG = 1 / (INSTANT_S * GRAVITY_MPS2);
     v.x = (next.speedMs * Math.cos(next.course) - now.speedMs * Math.cos(now.course)) * perG;
     v.y = (next.speedMs * Math.sin(next.course) - now.speedMs * Math.sin(now.course)) * perG;
     v.z = (next.climbMps - now.climbMps) * perG + 1;

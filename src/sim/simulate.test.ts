@@ -1,7 +1,7 @@
 import { deviation, max, maxIndex, mean } from 'd3-array';
 import * as fc from 'fast-check';
 
-import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '~/util/math';
 import { FLAT } from './inertial';
 import { SCENARIO_NAMES, SCENARIOS } from './scenarios';
 import { simulate } from './simulate';
@@ -45,7 +45,7 @@ function deadReckon(samples, hz) {
     axes = axes.map(axis => afterTurning(axis, meanRate, 1 / hz));
     rate = values;
     axes.forEach((axis, i) => {
-      velocity[i] += ((dot(axis, force) - (i === 2 ? 1 : 0)) * GRAVITY_MS2) / hz;
+      velocity[i] += ((dot(axis, force) - (i === 2 ? 1 : 0)) * GRAVITY_MPS2) / hz;
       position[i] += velocity[i] / hz;
     });
   }
@@ -129,7 +129,7 @@ describe('one motion behind every sensor', () => {
     expect(fixes.at(-1)[4] - fixes[0][4]).toBeCloseTo(100, 0);
     expect(fixes[50][5]).toBe(0);
     // Air at 2,650 m weighs 0.943 kg a cubic metre.
-    expect(pressures[0][2] - pressures.at(-1)[2]).toBeCloseTo(0.943 * GRAVITY_MS2, 1);
+    expect(pressures[0][2] - pressures.at(-1)[2]).toBeCloseTo(0.943 * GRAVITY_MPS2, 1);
   });
 
   test('a flat phone reads +1 g upward, and a left turn is positive and leans left', () => {
@@ -205,7 +205,7 @@ describe('getting about', () => {
     const [leftG, i] = [max(accel, sample => sample[3]), maxIndex(accel, sample => sample[3])];
     const yawRadS = dot(gyro[i].slice(2), accel[i].slice(2));
     const speedMs = only('fix', samples)[Math.round(i / 50)][5];
-    const sideG = (speedMs * yawRadS) / GRAVITY_MS2;
+    const sideG = (speedMs * yawRadS) / GRAVITY_MPS2;
     expect(sideG).toBeGreaterThan(0.15);
     expect(leftG / sideG).toBeGreaterThan(1);
     expect(leftG / sideG).toBeLessThan(1.2);

@@ -1,4 +1,4 @@
-import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '~/util/math';
 import { CHANNEL, type Noise } from './noise';
 import { type Move, SHAKE_G_PER_MPS, steepness } from './pose';
 import type { Mistake, Ski, Technique } from './script';
@@ -64,7 +64,7 @@ export function skiing(ski: Ski, noise: Noise): Move {
   const leftLean = has('weakLeft') ? lean * WEAK_LEAN : lean;
   const rightLean = has('weakRight') ? lean * WEAK_LEAN : lean;
   // A balanced skier's path bends at g tan(lean) / speed.
-  const balancedSwing = ((GRAVITY_MS2 * Math.tan(lean)) / speedMs) * MEAN_EDGING * turnS;
+  const balancedSwing = ((GRAVITY_MPS2 * Math.tan(lean)) / speedMs) * MEAN_EDGING * turnS;
   const finish = has('unfinished') ? UNFINISHED_SWING : 1;
   const swing = Math.min(MAX_SWING, balancedSwing) * finish;
   const skid = skidDeg * RAD_PER_DEG * finish;

@@ -1,5 +1,5 @@
 export const RAD_PER_DEG = Math.PI / 180;
-export const GRAVITY_MS2 = 9.80665;
+export const GRAVITY_MPS2 = 9.80665;
 
 export function clamp(value: number, low: number, high: number): number {
   return value < low ? low : value > high ? high : value;

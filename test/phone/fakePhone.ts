@@ -1,6 +1,6 @@
 // A phone that misbehaves as real ones do, for the real adapters to run on.
 import type { Sample } from '~/model/sample';
-import { GRAVITY_MS2 } from '~/util/math';
+import { GRAVITY_MPS2 } from '~/util/math';
 
 export const START_T = Date.UTC(2027, 0, 9, 9, 0);
 
@@ -119,7 +119,7 @@ export class FakePhone {
     // Android's sensor clock counts through sleep, and neither counts from 1970.
     const ms = this.steadyMs + (this.os === 'android' ? this.sleptMs + 5555 : 0);
     if (this.sensorsOn) {
-      const unit = stream === 'accel' ? GRAVITY_MS2 : 1;
+      const unit = stream === 'accel' ? GRAVITY_MPS2 : 1;
       this.rows.push(STREAMS[stream], ms, x * unit, y * unit, z * unit);
     } else {
       const sign = stream === 'accel' && this.os === 'ios' ? -1 : 1;

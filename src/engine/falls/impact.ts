@@ -1,5 +1,5 @@
 // How much speed lies behind an impact, read from how much more or less than usual the phone weighs.
-import { GRAVITY_MS2 } from '~/util/math';
+import { GRAVITY_MPS2 } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { FALLING_MS } from './posture';
 import { between, type Slice } from '~/engine/motion/slice';
@@ -21,7 +21,7 @@ function speedChangeMps(slices: readonly Slice[], sign: 1 | -1): number {
   let speedMs = 0;
   let fastestMps = 0;
   for (const { power, fromT, toT } of slices) {
-    const gainMps = ((Math.sqrt(power) - 1) * GRAVITY_MS2 * (toT - fromT)) / SECOND_MS;
+    const gainMps = ((Math.sqrt(power) - 1) * GRAVITY_MPS2 * (toT - fromT)) / SECOND_MS;
     speedMs = Math.max(0, speedMs + sign * gainMps);
     fastestMps = Math.max(fastestMps, speedMs);
   }

@@ -16,8 +16,6 @@ import {
 
 /** After a halt this long the skis may be off. */
 export const REST_MS = 3 * MINUTE_MS;
-/** From a car to the snow takes at least this long on foot. */
-const STEPS_S = 10;
 /** Less than this, with no turn and no slope, is a shuffle to the next lift or a stray position. */
 const SHUFFLE_M = 100;
 /** A skier who has just pushed off has not shown a slope or a turn yet. */
@@ -65,7 +63,7 @@ function spreadVehicles(pieces: readonly Piece[], inVehicle: boolean): void {
 /** A piece that its neighbours can be judged by. Steps or a rest are one without ending a descent. */
 function isLandmark({ kind, sure, startT, endT, evidence }: Piece): boolean {
   if (kind === 'stop') return endT - startT >= REST_MS;
-  return sure || (kind === 'walk' && evidence!.onFoot && evidence!.seconds >= STEPS_S);
+  return sure || (kind === 'walk' && evidence!.onFoot);
 }
 
 function settleRow(

@@ -36,6 +36,8 @@ const TURN_EVERY_S = 6;
 const SINKING_MPS = 0.5;
 /** A receiver shows a walker above walking pace for less than this share of the time. */
 const WALKING_FAST_SHARE = 0.25;
+/** Fewer seconds of steps are shuffling on the spot. */
+const LEAST_WALK_S = 8;
 /** A traverse may be poled, or glided without a stir, for a minute. None is for three. */
 export const SURE_S = { direct: 60, indirect: 180 };
 
@@ -85,7 +87,7 @@ export function judgeSteps(e: Evidence): Verdict {
   const { seconds, dropM, noiseM } = e;
   const sinks = dropM >= noiseM && dropM > SINKING_MPS * seconds;
   if (sinks || linksTurns(e)) return verdict('descent', sinks);
-  return verdict('walk', seconds >= SURE_S.direct);
+  return verdict(seconds < LEAST_WALK_S ? 'stop' : 'walk', seconds >= SURE_S.direct);
 }
 
 /** A lone turn with no lean, where a sensor would have shown travel, is turning round on the spot. */
@@ -140,7 +142,8 @@ export function judgeTravel(e: Evidence): Verdict {
   }
   if (e.lively && e.turns >= 2 * SERIES_TURNS && linksTurns(e)) return verdict('descent', true);
   if (poweredM(e) > POWERED_M) return verdict('vehicle', true);
-  if (dropM >= CLEAR_DROP_M && grade >= ROAD_GRADE) return verdict('descent', true);
+  const likePiste = Number.isNaN(grade) ? e.turns >= SERIES_TURNS : grade >= ROAD_GRADE;
+  if (dropM >= CLEAR_DROP_M && likePiste) return verdict('descent', true);
   if (e.turns >= SERIES_TURNS && linksTurns(e))
     return verdict('descent', isDownhill(e) || Number.isNaN(dropM));
   const onRoad = grade < ROAD.grade ? e.speedMs >= ROAD.mps : e.speedMs >= ROAD.anyGradeMps;

@@ -1,6 +1,6 @@
 // A body also turns while it stands, walks or shuffles in a queue. The accelerometer tells skiing apart.
 import { RUNNING, showsGait, WALKING } from '~/engine/motion/gait';
-import { GRAVITY_MS2, RAD_PER_DEG } from '~/util/math';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '~/util/math';
 import type { Moment } from './moment';
 import type { Swing } from './swings';
 import { Vector } from '~/util/vector';
@@ -59,7 +59,7 @@ export function footingOf({ moments, lately, seconds }: Swing, sweptDeg: number)
   const isSkiing = () => {
     if (spreadG < DEAD_SPREAD_G) return sweptDeg > LEAST_YAW_RATE * seconds;
     if (sideG >= SIDE_G.carving) return !showsGait(RUNNING, loadsG());
-    const impliedMps = (sideG * GRAVITY_MS2 * seconds) / (sweptDeg * RAD_PER_DEG);
+    const impliedMps = (sideG * GRAVITY_MPS2 * seconds) / (sweptDeg * RAD_PER_DEG);
     const swivels = impliedMps < SWIVEL.speedMs && seconds < SWIVEL.longestS;
     const rides = sideG >= SIDE_G.skiing || shakeG >= GLIDING_SHAKE_G;
     return rides && !swivels && sweptDeg >= LEAST_SWEEP_DEG && !showsGait(WALKING, loadsG());

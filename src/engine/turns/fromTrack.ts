@@ -3,7 +3,7 @@ import { SKIING_MPS } from '~/engine/track/limits';
 import type { Point } from '~/engine/track/pointMaker';
 import { DECIMALS, type Turn } from '~/model/run';
 import { eastM, northM } from '~/util/geo';
-import { GRAVITY_MS2, RAD_PER_DEG, round } from '~/util/math';
+import { GRAVITY_MPS2, RAD_PER_DEG, round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { MIN_TURN_MS } from './turnFinder';
 
@@ -33,7 +33,7 @@ function addTurn(turns: Turn[], from: Waypoint, to: Waypoint): void {
   const radiusM = metres / arc;
   if (to.t - from.t < MIN_TURN_MS || !(radiusM <= WIDEST_RADIUS_M)) return;
   const speedMs = (metres * SECOND_MS) / (to.t - from.t);
-  const lean = Math.atan((PEAK_OVER_MEAN * speedMs * speedMs) / (radiusM * GRAVITY_MS2));
+  const lean = Math.atan((PEAK_OVER_MEAN * speedMs * speedMs) / (radiusM * GRAVITY_MPS2));
   turns.push({
     side: to.course > from.course ? 'left' : 'right',
     startT: from.t,

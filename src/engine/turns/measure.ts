@@ -4,7 +4,7 @@ import { SKIING_MPS } from '~/engine/track/limits';
 import type { Point } from '~/engine/track/pointMaker';
 import { DECIMALS, type MeasuredTurn, type TurnMeasures } from '~/model/run';
 import { byTime } from '~/util/byTime';
-import { GRAVITY_MS2, RAD_PER_DEG, round } from '~/util/math';
+import { GRAVITY_MPS2, RAD_PER_DEG, round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import type { TurnShape } from './shape';
 
@@ -63,7 +63,7 @@ const isFrozen = ({ speedMs }: Point) => speedMs !== null && speedMs < FROZEN_MP
 
 /** A chest turns far less than the skis do. The side force then tells how much the path bent. */
 function arcOf({ sweptDeg, sideG, seconds }: TurnShape, speedMs: number | null): number {
-  const forcedDeg = (sideG * GRAVITY_MS2 * seconds) / (speedMs ?? USUAL_MPS) / RAD_PER_DEG;
+  const forcedDeg = (sideG * GRAVITY_MPS2 * seconds) / (speedMs ?? USUAL_MPS) / RAD_PER_DEG;
   return sweptDeg < QUIET_BODY_RATE * seconds && sideG >= FIRM_SIDE_G
     ? Math.max(sweptDeg, forcedDeg)
     : sweptDeg;

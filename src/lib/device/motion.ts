@@ -2,7 +2,7 @@ import { Accelerometer, Barometer, DeviceMotion, Gyroscope } from 'expo-sensors'
 import { Platform } from 'react-native';
 
 import type { FeedStatus } from '~/lib/ports/sensorFeed';
-import { GRAVITY_MS2 } from '~/util/math';
+import { GRAVITY_MPS2 } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { lockedRecording } from './lockedRecording';
 import { ACCEL, BARO, GYRO } from './sampleBatch';
@@ -22,10 +22,10 @@ interface MotionSource {
 }
 
 const fromModule = (native: NonNullable<typeof lockedRecording>): MotionSource => ({
-  gPerUnit: 1 / GRAVITY_MS2,
+  gPerUnit: 1 / GRAVITY_MPS2,
   async probe() {
     const { accelRange, gyroscope, barometer } = await native.sensors();
-    const accelRangeG = accelRange ? accelRange / GRAVITY_MS2 : null;
+    const accelRangeG = accelRange ? accelRange / GRAVITY_MPS2 : null;
     return { accelerometer: accelRange !== null, gyroscope, barometer, accelRangeG };
   },
   async start(onBatch) {

@@ -20,10 +20,8 @@ import { Sensors, type Want } from './sensors';
 const MAX_WATCH_MS = 8 * HOUR_MS;
 /** Longer than the bus from one lift to another. */
 const DRIVE_HOME_MS = 30 * MINUTE_MS;
-
 /** While nothing is recorded and no alert is up, nothing is urgent, and hours of it cost battery. */
 const IDLE_STEP_MS = 3 * SECOND_MS;
-
 /** A skier is under way this long before the speed or the height shows it. */
 const PUSH_OFF_MS = 3 * SECOND_MS;
 
@@ -237,6 +235,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   private step(now: number, revisedT: number): Notice | null {
     const { state } = this;
     if (state.status === 'idle') return null;
+    if (state.status !== 'watching') this.tempo.tick(now);
     if (state.status === 'recording') return this.stepRecording(state, now, revisedT);
     if (state.status === 'waiting') {
       const { trail } = state.context;
@@ -255,7 +254,6 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     now: number,
     revisedT: number,
   ): Notice | null {
-    this.tempo.tick(now);
     outing.update(now, revisedT);
     const motionT = Math.max(outing.whole.startT, context.trail.lastMotionT(now));
     if (!outing.limitReached && now - Math.max(motionT, this.soundedT) < LONGEST_HALT_MS)
