@@ -86,7 +86,7 @@ describe('a scenario', () => {
   });
 
   test('has no fixes while location is denied', async () => {
-    const { simulator, feed, recorder, live } = browser();
+    const { simulator, recorder, live } = browser();
     simulator.setLocationDenied(true);
     await recorder.start(OUTDOORS);
     await wait(15);
