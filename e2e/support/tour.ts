@@ -116,7 +116,8 @@ export async function tour(app, visit) {
   await app.pick('SNØ');
   await at('indoor-setup', app.byId('hall'));
   await app.start();
-  await app.elapsed(50);
+  await app.elapsed(40);
+  await app.simulate('1×');
   await at('live-indoor', app.figure('live.runs'));
   await app.stop();
   await at('summary-indoor', app.byId('stats'));
