@@ -1,7 +1,7 @@
 import { type MeasuredTurn, middleOf } from '~/model/run';
 import type { Fix } from '~/model/sample';
 import { byTime } from '~/util/byTime';
-import { MINUTE_MS } from '~/util/time';
+import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import type { Vector } from '~/util/vector';
 import { Deliveries } from './deliveries';
 import { Carriage } from './motion/carriage';
@@ -28,6 +28,8 @@ export interface TrailNews {
 
 /** What has settled is let go in pieces of at least this long. */
 const FORGET_MS = MINUTE_MS;
+/** Three of the slowest snowplough's turns. */
+const WALK_MS = 20 * SECOND_MS;
 
 /** The last quarter of an hour or so since a Start: its track and turns, and what each stretch was. */
 export class Trail implements MotionListener, Course {
@@ -39,6 +41,8 @@ export class Trail implements MotionListener, Course {
   private readonly turnFinder: TurnFinder;
   private readonly turnList: TurnList;
   private forgottenT: number;
+  /** Still on a walk that has gone on too long to be short turns, so no turn is looked for. */
+  private walking = false;
 
   constructor({ startT, indoor, bpm }: TrailOptions) {
     this.indoor = indoor;
@@ -81,6 +85,7 @@ export class Trail implements MotionListener, Course {
 
   moment(t: number, ms: number | null, gyro: Vector, accel: Vector): boolean {
     this.deliveries.hasGyroscope = true;
+    if (this.walking && this.carriage.stepsMs > 0) return false;
     return this.turnFinder.moment(t, ms, gyro, accel);
   }
 
@@ -101,6 +106,7 @@ export class Trail implements MotionListener, Course {
     const news = this.read(now, false);
     const revisedT = this.segmenter.review(now, news.turns.length > 0);
     if (revisedT < news.revisedT) news.revisedT = revisedT;
+    this.walking = this.carriage.stepsMs > WALK_MS && this.segmenter.parts.at(-1)!.kind === 'walk';
     if (news.turns.length > 0) news.turns = news.turns.filter(turn => this.isSkied(turn));
     return news;
   }

@@ -3,7 +3,8 @@ import { SECOND_MS } from '~/util/time';
 
 // Beyond what any phone's sensor can report.
 const MAX_POWER_G2 = 100 ** 2;
-const MAX_SPIN_RAD_S2 = 100 ** 2;
+const MAX_RAD_S = 100;
+const MIN_RAD_S = -MAX_RAD_S;
 const SPEED_MPS = { min: -1000, max: 1000 };
 const ACCURACY_M = { min: 0, max: 100_000 };
 const BEARING_DEG = { min: -360, max: 360 };
@@ -79,8 +80,15 @@ export class Validator implements SampleSink {
   }
 
   gyro(t: number, x: number, y: number, z: number): void {
-    const spin = x * x + y * y + z * z;
-    if (spin < MAX_SPIN_RAD_S2 && t > this.gyroT && (t <= this.horizonT || this.isNow(t))) {
+    const sound = x < MAX_RAD_S && y < MAX_RAD_S && z < MAX_RAD_S;
+    if (
+      sound &&
+      x > MIN_RAD_S &&
+      y > MIN_RAD_S &&
+      z > MIN_RAD_S &&
+      t > this.gyroT &&
+      (t <= this.horizonT || this.isNow(t))
+    ) {
       this.gyroT = t;
       this.motion.gyro(t, x, y, z);
     }

@@ -16,7 +16,7 @@ export function isSteady(slice: Slice): boolean {
   return (
     !slice.afterGap &&
     slice.peakG <= HARD_G &&
-    slice.power - slice.accel.dot(slice.accel) <= shakeG ** 2
+    slice.power - slice.accel.dot(slice.accel) <= shakeG * shakeG
   );
 }
 

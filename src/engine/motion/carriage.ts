@@ -1,6 +1,5 @@
-import { byTime } from '~/util/byTime';
+import { byTime, countUntil } from '~/util/byTime';
 import { SECOND_MS } from '~/util/time';
-import { Vector } from '~/util/vector';
 import { GAIT_TENTHS, showsGait, WALKING } from './gait';
 import type { Slice } from './slice';
 
@@ -20,7 +19,7 @@ const LIVELY_SPIN_RAD_S = 0.5;
 const DEAD_SHAKE_G = 0.001;
 const SLICES_PER_SECOND = 10;
 /** The gait is looked for this often, as it costs more than all the rest. */
-const GAIT_EVERY_MS = 3 * SECOND_MS;
+const GAIT_EVERY_MS = 4 * SECOND_MS;
 /** Samples come in batches, so the last second judged stands for this long. */
 const FRESH_MS = 3 * SECOND_MS;
 
@@ -59,10 +58,13 @@ export class Carriage {
     if (t - this.judgedT > FRESH_MS) return null;
     // A little earlier, so that it does not matter whether a fix or its second's motion came first.
     const earlierT = t - FRESH_MS / 2;
-    const last = changes[changes.length - 1]!;
-    return (
-      (last.t <= earlierT ? last : changes[byTime.right(changes, earlierT) - 1])?.carried ?? null
-    );
+    return changes[countUntil(changes, earlierT) - 1]?.carried ?? null;
+  }
+
+  /** How long the steps that are going on have lasted. */
+  get stepsMs(): number {
+    const last = this.changes[this.changes.length - 1];
+    return last?.carried === 'steps' ? this.judgedT - last.t : 0;
   }
 
   forgetBefore(t: number): void {
@@ -76,7 +78,9 @@ export class Carriage {
 
   private judge(t: number): Carried | null {
     const { slices, fresh } = this;
-    const total = new Vector();
+    let x = 0;
+    let y = 0;
+    let z = 0;
     let power = 0;
     let spins = 0;
     let spinSquares = 0;
@@ -84,7 +88,9 @@ export class Carriage {
     for (let i = slices.length - fresh; i < slices.length; i++) {
       const slice = slices[i]!;
       const { accel, spin } = slice;
-      total.add(accel, 1);
+      x += accel.x;
+      y += accel.y;
+      z += accel.z;
       power += slice.power;
       if (!spin) continue;
       const yaw = spin.dot(accel);
@@ -92,7 +98,9 @@ export class Carriage {
       spinSquares += spin.dot(spin);
       yawSquares += (yaw * yaw) / (accel.dot(accel) || 1);
     }
-    const shakeG = Math.sqrt(Math.max(0, power / fresh - total.dot(total) / fresh ** 2));
+    const shakeG = Math.sqrt(
+      Math.max(0, power / fresh - (x * x + y * y + z * z) / (fresh * fresh)),
+    );
     if (shakeG < DEAD_SHAKE_G) return null;
     if (spins === 0 && shakeG > SHAKE_ALONE_G.calm && shakeG < SHAKE_ALONE_G.lively) return null;
     const tipRadS = spins ? Math.sqrt(Math.max(0, spinSquares - yawSquares) / spins) : shakeG;

@@ -25,7 +25,7 @@ export function showsGait({ longest, repetition }: Gait, loadsG: readonly number
   const count = bounce.length;
   for (let lag = SHORTEST_STEP; lag <= longest && lag <= count / 3; lag++) {
     let match = 0;
-    for (let i = lag; i < count; i++) match += bounce[i]! * bounce[i - lag]!;
+    for (let i = lag, j = 0; i < count; i++, j++) match += bounce[i]! * bounce[j]!;
     if (match / (count - lag) > (repetition * energy) / count) return true;
   }
   return false;

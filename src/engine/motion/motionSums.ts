@@ -13,6 +13,7 @@ const IDLE_MOMENT_MS = 4 * MOMENT_MS;
 const LEAST_ACCEL_G = 0.01;
 
 const HARD_POWER = HARD_G ** 2;
+const LEAST_POWER = LEAST_ACCEL_G ** 2;
 
 /** Takes what the turns and the segmenter need of the motion. */
 export interface MotionListener {
@@ -100,7 +101,8 @@ export class MotionSums {
   }
 
   accel(t: number, x: number, y: number, z: number, power: number): void {
-    if (t - this.accelT > ACCEL_GAP_MS) this.resumeSlices(t);
+    const due = t >= this.toT;
+    if (due && t - this.accelT > ACCEL_GAP_MS) this.resumeSlices(t);
     this.accelT = t;
     this.accels++;
     this.accelX += x;
@@ -113,7 +115,7 @@ export class MotionSums {
     }
     // Slices are counted from the last hard impact, so the time to settle is measured exactly.
     if (power > HARD_POWER) this.toT = t + SLICE_MS;
-    else if (t >= this.toT) this.closeSlice();
+    else if (due && t >= this.toT) this.closeSlice();
   }
 
   gyro(t: number, x: number, y: number, z: number): void {
@@ -176,6 +178,6 @@ export class MotionSums {
   private takeMomentAccel(): void {
     const { accels, accelX, accelY, accelZ } = this;
     const mean = this.momentAccel.advance(accels, accelX, accelY, accelZ, this.mean);
-    if (mean && mean.dot(mean) > LEAST_ACCEL_G ** 2) this.meanAccel.setScaled(mean, 1);
+    if (mean && mean.dot(mean) > LEAST_POWER) this.meanAccel.setScaled(mean, 1);
   }
 }

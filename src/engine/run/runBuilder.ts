@@ -2,7 +2,7 @@ import type { Reading } from '~/engine/segments/gauge';
 import type { Part } from '~/engine/segments/parts';
 import { byMiddle } from '~/engine/segments/pieces';
 import type { Interlude, Phase, Segment, SegmentKind, TrackPoint, Turn } from '~/model/run';
-import { byTime } from '~/util/byTime';
+import { byTime, countUntil } from '~/util/byTime';
 import { DescentTally, noTotals, type Totals } from './descentTally';
 import { Odometer } from './odometer';
 
@@ -122,11 +122,7 @@ export class RunBuilder {
 
     const pointsT = points[points.length - 1]?.t ?? this.startT - 1;
     const fromT = tally && tally.odometer.t < pointsT ? tally.odometer.t : pointsT;
-    for (
-      let i = byTime.right(readings, fromT);
-      i < readings.length && readings[i]!.t <= endT;
-      i++
-    ) {
+    for (let i = countUntil(readings, fromT); i < readings.length && readings[i]!.t <= endT; i++) {
       const reading = readings[i]!;
       if (tally && reading.t > tally.odometer.t) tally.odometer.add(reading);
       if (reading.t <= pointsT) continue;
@@ -146,8 +142,9 @@ export class RunBuilder {
       return;
     }
     const { turns } = course;
-    const end = byMiddle.left(turns, endT);
-    for (let k = byMiddle.left(turns, startT) + tally!.turnCount; k < end; k++) {
+    const caughtUp = turns[turns.length - 1] === this.turns[this.turns.length - 1];
+    const end = caughtUp ? 0 : byMiddle.left(turns, endT);
+    for (let k = end && byMiddle.left(turns, startT) + tally!.turnCount; k < end; k++) {
       this.turns.push(turns[k]!);
       tally!.addTurn(turns[k]!);
     }

@@ -31,6 +31,8 @@ interface Row {
   downhill: boolean;
   /** Any of them set off from rest. */
   boarded: boolean;
+  /** How much longer the body was carried than it was not. */
+  carriedS: number;
   driven: boolean;
 }
 
@@ -81,23 +83,23 @@ function settleRow(
     turns: 0,
     downhill: false,
     boarded: false,
+    carriedS: 0,
     driven: false,
   };
   let missingDropM = 0;
-  let carriedS = 0;
   for (const { evidence, kind } of moves) {
     const e = evidence!;
     row.metres += e.metres || 0;
     row.dropM += e.dropM || 0;
-    row.turns += e.calm ? 0 : e.turns;
+    row.turns += kind === 'descent' ? e.turns : 0;
     row.boarded ||= e.fromRest;
     row.downhill ||= isDownhill(e);
     if (kind !== 'walk') missingDropM += poweredM(e);
-    if (kind === 'vehicle') carriedS += e.seconds;
-    else if (kind === 'descent') carriedS -= e.seconds;
+    if (kind === 'vehicle') row.carriedS += e.seconds;
+    else if (kind === 'descent' && !e.calm) row.carriedS -= e.seconds;
   }
   // Traffic cuts a drive into legs that prove nothing singly.
-  row.driven = missingDropM > POWERED_M || carriedS >= SURE_S.indirect;
+  row.driven = missingDropM > POWERED_M || row.carriedS >= SURE_S.indirect;
   for (const piece of moves) {
     const e = piece.evidence!;
     const pushingOff = open && piece === pieces.at(-1) && e.seconds < PUSH_OFF_S;
@@ -111,11 +113,13 @@ function kindIn(row: Row, kind: SegmentKind, e: Evidence, pushingOff: boolean): 
   const { before, after } = row;
   const onSnow = (side: Row['before']) => side === 'lift' || side === 'descent';
   const downhill = isDownhill(e);
+  if (kind === 'descent' && e.calm && row.carriedS >= SURE_S.direct) return 'vehicle';
   // What has gone up by lift skis down, and so does what leads to one.
-  if (downhill && !e.calm && kind !== 'lift' && (onSnow(before) || onSnow(after))) return 'descent';
-  // A cat track can be smooth enough to pass for a ride.
+  if (downhill && (kind === 'descent' || kind === 'walk') && (onSnow(before) || onSnow(after)))
+    return 'descent';
+  // A cat track, or a first gentle turn, can be smooth enough to pass for a ride.
   const beside = before === 'descent' || after === 'descent';
-  if (downhill && kind === 'vehicle' && beside && !row.driven) return 'descent';
+  if ((downhill || e.turns > 0) && kind === 'vehicle' && beside && !row.driven) return 'descent';
   if (kind === 'walk') {
     // Without steps to show for it, a slow stretch beside a descent is shuffled on skis.
     const onSkis = (onSnow(before) && onSnow(after)) || row.metres < SHUFFLE_M;

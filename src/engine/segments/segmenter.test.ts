@@ -88,6 +88,18 @@ test.each(['every sensor', 'no location'])(
   },
 );
 
+test.each(['every sensor', 'no location'])(
+  'with %s, a beginner who hardly stirs the phone is not taken for a ride',
+  async sensors => {
+    const plough = ski(12, { ...TECHNIQUES.snowplough, leanDeg: 4, speedMs: 2, dropM: 22 });
+    const lap = [stand(8), plough, stand(8), lift(120, 22, { speedMs: 1.2, seated: false })];
+    const [{ run }] = await replay(
+      samplesOf([...lap, ...lap], { noise: 0.3, rates: SENSORS[sensors] }),
+    );
+    expect(run).toMatchObject({ descentCount: 2, verticalM: expect.closeTo(44, -1) });
+  },
+);
+
 test('a drive alone has no descent, whatever the road, the traffic and the sensors', async () => {
   const trip = fc.record({
     speedMs: fc.integer({ min: 9, max: 28 }),

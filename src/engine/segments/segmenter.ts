@@ -1,7 +1,7 @@
 import type { Carried } from '~/engine/motion/carriage';
 import type { Point } from '~/engine/track/pointMaker';
 import type { SegmentKind, Turn } from '~/model/run';
-import { byTime } from '~/util/byTime';
+import { byTime, countUntil } from '~/util/byTime';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { ClimbFinder } from './climbFinder';
 import { REST_MS, settleDoubts } from './context';
@@ -31,8 +31,8 @@ interface Progress {
 const SNAPSHOT_MS = 15 * SECOND_MS;
 /** A part that ended this long ago is beyond late fixes, and beyond any halt that could rejoin it. */
 const SETTLED_MS = LONGEST_HALT_MS + 6 * MINUTE_MS;
-/** How often the parts are judged anew, while the last is in doubt and while it is not. */
-const REVIEW_MS = { doubtful: SECOND_MS, plain: 10 * SECOND_MS };
+/** How often the parts are judged anew, while the last piece is in doubt and while it is not. */
+const REVIEW_MS = { doubtful: 2 * SECOND_MS, plain: 20 * SECOND_MS };
 
 /**
  * Divides a recording, a lesson, a hall visit or an import into descents, lifts, walks, vehicles
@@ -70,8 +70,7 @@ export class Segmenter {
   }
 
   /** The last reading at or before `t`. */
-  readingAt = (t: number): Reading =>
-    this.readings[byTime.right(this.readings, t) - 1] ?? this.first;
+  readingAt = (t: number): Reading => this.readings[countUntil(this.readings, t) - 1] ?? this.first;
 
   /**
    * Catches up with the points, of which those before `fixedT` will never be revised. Gives the
@@ -106,9 +105,7 @@ export class Segmenter {
 
   /** Judges the parts if that is due, and gives the time from which they have changed. */
   review(now: number, turned: boolean): number {
-    const { kind, sure } = this.parts[this.parts.length - 1]!;
-    const everyMs = sure || kind === 'stop' ? REVIEW_MS.plain : REVIEW_MS.doubtful;
-    const due = now - this.reviewT >= everyMs || (turned && kind !== 'descent');
+    const due = now >= this.reviewT || (turned && this.parts.at(-1)!.kind !== 'descent');
     return due ? this.judge(now, true) : Infinity;
   }
 
@@ -146,11 +143,12 @@ export class Segmenter {
       readingAt: this.readingAt,
     };
     const pieces = piecesOf(sources, this.pendingFrom, last, Math.max(now, last.t + 1));
+    const { kind, sure } = pieces[pieces.length - 1]!;
+    this.reviewT = now + (sure || kind === 'stop' ? REVIEW_MS.plain : REVIEW_MS.doubtful);
     settleDoubts(pieces, this.before, open);
     const pending = partsOf(pieces);
     pending[pending.length - 1]!.endT = Infinity;
     const changedT = firstDifferenceT(this.pending, pending);
-    this.reviewT = now;
     this.pending = pending;
     if (open) this.settleBefore(now - SETTLED_MS);
     this.parts = joined(this.settled, this.pending);

@@ -43,6 +43,7 @@ export const SURE_S = { direct: 60, indirect: 180 };
 
 /** More than a standing receiver drifts, and half of the way back. */
 const RETURN = { leastM: 20, share: 0.5, longestS: 300, skiedS: 15, maxGrade: 0.3 };
+const BEGINNER_MPS = 4;
 /** Nobody skates faster than this for long. */
 const SKATING_MPS = 6;
 
@@ -87,6 +88,7 @@ export function judgeSteps(e: Evidence): Verdict {
   const { seconds, dropM, noiseM } = e;
   const sinks = dropM >= noiseM && dropM > SINKING_MPS * seconds;
   if (sinks || linksTurns(e)) return verdict('descent', sinks);
+  if (!e.onFoot) return judgeTravel(e);
   return verdict(seconds < LEAST_WALK_S ? 'stop' : 'walk', seconds >= SURE_S.direct);
 }
 
@@ -132,7 +134,7 @@ export function judgeTurns(e: Evidence): Verdict {
 export function judgeTravel(e: Evidence): Verdict {
   const { seconds, dropM, noiseM, grade } = e;
   if (!(e.metres > 0) && !(dropM >= noiseM / 2)) return verdict('stop', false);
-  if (e.calm) return judgeRide(e);
+  if (e.calm && !mayBeBeginner(e)) return judgeRide(e);
 
   const level = Math.abs(grade) < GLIDING_GRADE;
   if (!e.lively && e.turns === 0 && isOnCable(e, CHAIR_MPS) && !isAtWalkingPace(e)) {
@@ -156,6 +158,19 @@ export function judgeTravel(e: Evidence): Verdict {
     return verdict('walk', seconds >= SURE_S.indirect && !(grade >= GLIDING_GRADE));
   }
   return verdict('descent', false);
+}
+
+/** A slow snowplough on smooth snow hardly stirs a jacket. No ride is both this slow and this short. */
+function mayBeBeginner(e: Evidence): boolean {
+  const slow = Number.isNaN(e.speedMs)
+    ? e.dropM < SINKING_MPS * e.seconds
+    : e.speedMs < BEGINNER_MPS;
+  return (
+    slow &&
+    e.dropM > 0 &&
+    !(e.grade < GLIDING_GRADE) &&
+    (e.seconds < SURE_S.indirect || e.turns >= SERIES_TURNS)
+  );
 }
 
 /** The body is at rest while it travels, so something carries it, or the snow is very smooth. */

@@ -1,4 +1,4 @@
-import { byTime } from '~/util/byTime';
+import { byTime, countUntil } from '~/util/byTime';
 import { DECIMALS } from '~/model/run';
 import { round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
@@ -40,9 +40,7 @@ export class Seconds {
   /** The pressure at the last second before `t`. */
   pressureBefore(t: number): number | null {
     if (t > this.nextT) return this.currentHpa(this.lastBefore(t));
-    const { list } = this;
-    const last = list[list.length - 1];
-    return (last && last.t < t ? last : list[byTime.left(list, t) - 1])?.hPa ?? null;
+    return this.list[countUntil(this.list, t - 1) - 1]?.hPa ?? null;
   }
 
   between(fromT: number, toT: number): Second[] {

@@ -1,4 +1,4 @@
-import { byTime } from '~/util/byTime';
+import { byTime, countUntil } from '~/util/byTime';
 import type { Fix } from '~/model/sample';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { FIX_GAP_MS, HINDSIGHT_POINTS, isAccurate } from './limits';
@@ -64,8 +64,7 @@ export class Track {
   fix(fix: Fix): void {
     const { fixes, points } = this;
     if (!isAccurate(fix) || fix.t <= this.snapshots[0]!.t) return;
-    const onTime = fixes.length === 0 || fix.t > fixes[fixes.length - 1]!.t;
-    const at = onTime ? fixes.length : byTime.left(fixes, fix.t);
+    const at = countUntil(fixes, fix.t - 1);
     const twin = fixes[at]?.t === fix.t ? fixes[at] : null;
     if (twin && !isBetter(fix, twin)) return;
     fixes.splice(at, twin ? 1 : 0, fix);
@@ -101,8 +100,13 @@ export class Track {
     this.seconds.forgetBefore(oldestT - SECOND_MS);
   }
 
-  finish(now: number): void {
-    if (this.inGap(now) || !this.points.length) this.addBlanks(now);
+  /** `endT` is the last sample's time. Ticks since then leave no mark, however late Stop came. */
+  finish(endT: number): void {
+    if (endT - FIX_GAP_MS > this.snapshots[0]!.t || this.snapshots[0]!.points.length === 0) {
+      this.rewindBefore(endT - FIX_GAP_MS);
+      this.useFixes();
+    }
+    if (this.inGap(endT) || !this.points.length) this.addBlanks(endT);
   }
 
   private inGap(t: number): boolean {

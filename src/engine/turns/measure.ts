@@ -1,4 +1,3 @@
-import { mean } from 'd3-array';
 import { markShape } from '~/engine/score/marks';
 import { SKIING_MPS } from '~/engine/track/limits';
 import type { Point } from '~/engine/track/pointMaker';
@@ -30,6 +29,13 @@ function between(points: readonly Point[], fromT: number, toT: number): Point[] 
   return points.slice(byTime.left(points, fromT), byTime.right(points, toT));
 }
 
+function meanSpeed(points: readonly Point[], leastMps: number): number | null {
+  const speeds = points.filter(({ speedMs }) => speedMs !== null && speedMs >= leastMps);
+  return speeds.length
+    ? speeds.reduce((sum, { speedMs }) => sum + speedMs!, 0) / speeds.length
+    : null;
+}
+
 /** The least-squares slope of a reading, each second; `null` with fewer than three readings. */
 function trend(points: readonly Point[], key: 'speedMs' | 'pressureHpa'): number | null {
   let n = 0;
@@ -54,7 +60,7 @@ function trend(points: readonly Point[], key: 'speedMs' | 'pressureHpa'): number
 /** The track can vouch for a gentle turn, but never speak against one: its speed may freeze at 0. */
 function vouches(during: readonly Point[], around: readonly Point[]): boolean {
   return (
-    (mean(during, point => point.speedMs) ?? 0) >= SKIING_MPS ||
+    (meanSpeed(during, 0) ?? 0) >= SKIING_MPS ||
     (trend(around, 'pressureHpa') ?? 0) >= DESCENT_HPA_S
   );
 }
@@ -80,7 +86,7 @@ export function measureTurn(
   const around = between(points, startT - TREND_LEAD_MS, endT);
   if (!shape.onSkis && !vouches(during, around)) return null;
 
-  const speedMs = mean(during, point => (isFrozen(point) ? null : point.speedMs)) ?? null;
+  const speedMs = meanSpeed(during, FROZEN_MPS);
   const turningS = Math.min(seconds, (seconds - shape.straightS) / TURNING_SHARE);
   const arcDeg = arcOf(shape, speedMs);
   const radiusM = speedMs && (speedMs * Math.max(turningS, seconds / 4)) / (arcDeg * RAD_PER_DEG);

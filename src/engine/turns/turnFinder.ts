@@ -15,7 +15,7 @@ const LEAST = { sweptDeg: 10, edgeDeg: 8, sideG: 0.15 };
 /** Ticks run ahead of samples that are still on their way. */
 const SILENCE_MS = 3000;
 /** A phone that has hardly rotated for this long has ended its last turn, so the finder sleeps. */
-const ASLEEP = { afterMs: 5000, underRadS: 5 * RAD_PER_DEG };
+const ASLEEP = { afterMs: 5000, underRadS2: (5 * RAD_PER_DEG) ** 2 };
 
 /** Finds turns in the gyroscope's and accelerometer's means. */
 export class TurnFinder {
@@ -34,7 +34,7 @@ export class TurnFinder {
   moment(t: number, ms: number | null, gyro: Vector, accel: Vector): boolean {
     this.momentT = t;
     if (ms === null) this.finish();
-    if (!this.reading || gyro.dot(gyro) > ASLEEP.underRadS ** 2) this.rotatedT = t;
+    if (!this.reading || gyro.dot(gyro) > ASLEEP.underRadS2) this.rotatedT = t;
     else if (t - this.rotatedT > ASLEEP.afterMs) return false;
     this.reading ??= { steering: new Steering(), swings: new Swings(swing => this.found(swing)) };
     const seconds = (ms ?? MOMENT_MS) / SECOND_MS;

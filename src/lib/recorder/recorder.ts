@@ -21,7 +21,7 @@ const MAX_WATCH_MS = 8 * HOUR_MS;
 /** Longer than the bus from one lift to another. */
 const DRIVE_HOME_MS = 30 * MINUTE_MS;
 /** While nothing is recorded and no alert is up, nothing is urgent, and hours of it cost battery. */
-const IDLE_STEP_MS = 3 * SECOND_MS;
+const IDLE_STEP_MS = 5 * SECOND_MS;
 /** A skier is under way this long before the speed or the height shows it. */
 const PUSH_OFF_MS = 3 * SECOND_MS;
 
@@ -52,9 +52,8 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   private state: State = { status: 'idle' };
   private held: Hold | null = null;
   private soundedT = -Infinity;
-  /** The whole second that has been dealt with. */
-  private second = NaN;
   private advancedT = -Infinity;
+  private announcedT = -Infinity;
   private readonly presses = pLimit(1);
   private readonly allowance: Allowance;
   private readonly tempo: TempoPoll;
@@ -169,15 +168,14 @@ export class Recorder extends EventEmitter<RecorderEvents> {
 
   private onTick(now: number): void {
     this.emit('tick', now, this.sensors.spell?.engine.receiver.position ?? null);
-    // The rest is done on the recording's whole seconds, so that the elapsed time steps evenly.
-    const startT = this.state.status === 'recording' ? this.state.outing.whole.startT : 0;
-    const second = Math.floor((now - startT) / SECOND_MS);
-    if (second === this.second) return;
-    this.second = second;
-    // A fix moves everything on at once, so with one a second only the clock is left to show.
-    const everyMs = this.state.status === 'recording' || this.held ? SECOND_MS : IDLE_STEP_MS;
-    if (now - this.advancedT >= everyMs) this.advance(now);
-    else if (this.state.status === 'recording') this.announce(now);
+    const { state } = this;
+    const recording = state.status === 'recording';
+    const stepMs = recording || this.held ? SECOND_MS : IDLE_STEP_MS;
+    if (now - this.advancedT >= stepMs) return this.advance(now);
+    // Each fix moves everything on, but the elapsed time must step on its own whole seconds.
+    if (recording && (now - state.outing.whole.startT) % SECOND_MS < now - this.announcedT) {
+      this.announce(now);
+    }
   }
 
   private onFall({ t, peakG }: Fall): void {
@@ -214,6 +212,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   }
 
   private announce(now: number): void {
+    this.announcedT = now;
     const { state, plan } = this;
     const sensors = this.sensors.spell;
     const outing = state.status === 'recording' ? state.outing : null;
