@@ -59,7 +59,7 @@ test.describe('after ten minutes without motion', () => {
   });
 
   test('the run is saved, and Stop leads to its summary', async ({ app }) => {
-    await expect(app.text('Run saved after 10 minutes')).toBeVisible();
+    await expect(app.text('Run ended after 10 minutes')).toBeVisible();
     await expect(app.byId('run-row')).toContainText('8 turns');
     await app.stop();
     await expect(app.byId('stats')).toContainText(/Time0:[23]\d/);

@@ -3,7 +3,7 @@ import { test } from './support/app';
 import { skiWeek, tour } from './support/tour';
 import { installVoices } from './support/voices';
 
-const SHOWN = ['home', 'live', 'summary', 'summary-descents', 'summary-track', 'alert-unanswered'];
+const SHOWN = ['home', 'live', 'summary', 'summary-descents', 'alert-unanswered'];
 
 test('screenshots', async ({ app, page }) => {
   await installVoices(page, ['en-GB']);

@@ -9,6 +9,7 @@ import type { MotionListener } from './motion/motionSums';
 import type { Slice } from './motion/slice';
 import type { Course } from './run/runBuilder';
 import { Segmenter } from './segments/segmenter';
+import { SKIING_MPS } from './track/limits';
 import { Track } from './track/track';
 import { TurnFinder } from './turns/turnFinder';
 import { TurnList } from './turns/turnList';
@@ -37,7 +38,7 @@ export class Trail implements MotionListener, Course {
   readonly segmenter: Segmenter;
   readonly deliveries: Deliveries;
   readonly indoor: boolean;
-  private readonly carriage = new Carriage();
+  private readonly carriage = new Carriage(t => this.track.speedMs(t)! > 2 * SKIING_MPS);
   private readonly turnFinder: TurnFinder;
   private readonly turnList: TurnList;
   private forgottenT: number;

@@ -36,6 +36,9 @@ export class Carriage {
   private gaitT = -Infinity;
   private walking = false;
 
+  /** `outrunsSteps` says that the speed at a time rules steps out, which spares looking for them. */
+  constructor(private readonly outrunsSteps: (t: number) => boolean) {}
+
   add(slice: Slice): void {
     if (slice.afterGap) {
       this.slices = [];
@@ -106,6 +109,7 @@ export class Carriage {
     const tipRadS = spins ? Math.sqrt(Math.max(0, spinSquares - yawSquares) / spins) : shakeG;
     const quiet = shakeG / LIVELY.shakeG + tipRadS / LIVELY.tipRadS < 1;
     if (quiet && spinSquares <= spins * LIVELY_SPIN_RAD_S ** 2) return 'calm';
+    if (this.outrunsSteps(t)) return 'lively';
     if (t - this.gaitT >= GAIT_EVERY_MS) {
       this.gaitT = t;
       const loadsG = slices.slice(-GAIT_TENTHS).map(({ accel }) => accel.length());

@@ -28,7 +28,7 @@ export interface MotionListener {
 }
 
 /** Where a reader of one stream's running sums last stood. */
-class Mark {
+class Cursor {
   private count = 0;
   private x = 0;
   private y = 0;
@@ -66,8 +66,8 @@ export class MotionSums {
   private gyroY = 0;
   private gyroZ = 0;
 
-  private readonly sliceAccel = new Mark();
-  private readonly sliceGyro = new Mark();
+  private readonly sliceAccel = new Cursor();
+  private readonly sliceGyro = new Cursor();
   private accelsBefore = 0;
   private fromT = -Infinity;
   private toT = -Infinity;
@@ -77,8 +77,8 @@ export class MotionSums {
   private afterGap = false;
 
   private listener: MotionListener | null = null;
-  private readonly momentAccel = new Mark();
-  private readonly momentGyro = new Mark();
+  private readonly momentAccel = new Cursor();
+  private readonly momentGyro = new Cursor();
   /** Without an accelerometer, the phone is taken to lie flat. */
   private readonly meanAccel = new Vector(0, 0, 1);
   private readonly mean = new Vector();

@@ -57,7 +57,7 @@ export class DescentTally {
       card,
       scoring: run,
       descentCount: before.descentCount + 1,
-      last: { kind: 'descent', startT, endT, ...figures, ...own },
+      last: Object.assign({ kind: 'descent' as const, startT, endT }, figures, own),
     };
   }
 }

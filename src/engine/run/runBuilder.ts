@@ -1,6 +1,7 @@
 import type { Reading } from '~/engine/segments/gauge';
 import type { Part } from '~/engine/segments/parts';
 import { byMiddle } from '~/engine/segments/pieces';
+import { metresBetween } from '~/engine/track/located';
 import type { Interlude, Phase, Segment, SegmentKind, TrackPoint, Turn } from '~/model/run';
 import { byTime, countUntil } from '~/util/byTime';
 import { DescentTally, noTotals, type Totals } from './descentTally';
@@ -173,11 +174,13 @@ function interludeOf(
   to: Reading,
 ): Interlude {
   const moved = kind !== 'stop';
+  // A carpet is too slow for the receiver's speed, but its ends show how far it went.
+  const lineM = from.place && to.place ? metresBetween(from.place, to.place) : 0;
   return {
     kind,
     startT,
     endT,
-    distanceM: moved ? Math.round(to.metres - from.metres) : 0,
+    distanceM: moved ? Math.round(Math.max(to.metres - from.metres, lineM)) : 0,
     verticalM: moved ? Math.round(Math.abs(to.heightM - from.heightM)) : 0,
     measured: { speed: to.locatedS > from.locatedS, vertical: to.heightKnown, turns: false },
   };

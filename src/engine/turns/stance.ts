@@ -23,11 +23,15 @@ export class Stance {
     const direction = this.direction.setDirection(accel);
     const present = this.present.approach(direction, seconds / (PRESENT_S + seconds));
     const usual = this.usual.approach(direction, seconds / USUAL_S);
+    const along = present.dot(usual);
+    const upAlong = up.dot(usual);
+    // Both are shorter than 1, so nearly every moment of skiing is settled here.
+    if (along > LOST_COS && upAlong > 0) return false;
     const agreement = present.length();
     const usualLength = usual.length();
     return (
-      (agreement > LEAST_AGREEMENT && present.dot(usual) < LOST_COS * agreement * usualLength) ||
-      up.dot(usual) < OVERTURNED_COS * usualLength
+      (agreement > LEAST_AGREEMENT && along < LOST_COS * agreement * usualLength) ||
+      upAlong < OVERTURNED_COS * usualLength
     );
   }
 }

@@ -1,3 +1,5 @@
+import { NO_FIGURES } from '~/engine/run/sums';
+import { UNSCORED } from '~/engine/score/scoreCard';
 import type { AlertState } from '~/lib/alert/state';
 import type { FeedStatus } from '~/lib/ports/sensorFeed';
 import type { RecorderStatus, RunPlan } from '~/lib/recorder/events';
@@ -44,18 +46,7 @@ export const IDLE: LiveState = {
   speedMs: null,
   recentSpeeds: [],
   doing: 'stop',
-  totals: {
-    distanceM: 0,
-    verticalM: 0,
-    maxSpeedMs: 0,
-    avgSpeedMs: 0,
-    movingS: 0,
-    turnCount: 0,
-    measured: { speed: false, vertical: false, turns: false },
-    score: null,
-    subscores: null,
-    scoreVersion: null,
-  },
+  totals: { ...NO_FIGURES, ...UNSCORED },
   descentCount: 0,
   descent: null,
   runCount: 0,

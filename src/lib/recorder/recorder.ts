@@ -92,7 +92,11 @@ export class Recorder extends EventEmitter<RecorderEvents> {
       const loaded = this.allowance.load(this.now());
       if (!this.options.isPro()) await loaded;
       if (!this.allowance.allowsRunAt(this.now())) return 'limitReached';
-      if (this.state.status === 'waiting') this.enterWatching(this.now());
+      if (this.state.status === 'waiting') {
+        // The wait is over even if the feed then fails, and listeners can tell this from a resume.
+        this.enterWatching(this.now());
+        this.announce(this.now());
+      }
       await this.sensors.during({ indoor: plan.facility !== null }, ({ engine, status }) => {
         const startT = this.now();
         const trail = engine.follow(startT, () => this.tempo.bpm);
