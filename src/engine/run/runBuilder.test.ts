@@ -23,7 +23,7 @@ const days = fc.record({
 });
 
 /** Follows a day second by second. `watch` gets the builder's lists before and after each update. */
-function follow({ acts, missing, lateS }, watch = (..._) => {}) {
+function follow({ acts, missing, lateS, sleep = null, forgets = false }, watch = (..._) => {}) {
   const rates = { accel: 10, gyro: 10, ...Object.fromEntries(missing.map(name => [name, 0])) };
   const dueT = ([kind, t]) => (kind === 'fix' ? t + 1000 * lateS : t);
   let now = T0;
@@ -36,12 +36,17 @@ function follow({ acts, missing, lateS }, watch = (..._) => {}) {
   });
   const trail = engine.follow(T0, () => 100);
   const builder = new RunBuilder(trail, T0);
+  const [sleepT, wakeT] = sleep
+    ? [T0 + 1000 * sleep.atS, T0 + 1000 * (sleep.atS + sleep.forS)]
+    : [];
   for (const sample of samplesOf(acts, { rates }).sort((a, b) => dueT(a) - dueT(b))) {
+    if (dueT(sample) > sleepT && dueT(sample) < wakeT) continue;
     while (dueT(sample) >= now + 1000) {
       const lists = [builder.segments, builder.points, builder.turns];
       const before = lists.map(list => list.slice());
-      now += 1000;
+      now = now === sleepT ? wakeT - 1000 : now + 1000;
       builder.update(now, trail.update(now).revisedT);
+      if (forgets) trail.forgetSettled();
       watch(before, lists);
     }
     deliver(sample, engine.input);
@@ -61,6 +66,22 @@ test('following a day ends on the run that reading it whole gives', () => {
       expect(live.totals.figures).toEqual(whole.totals.figures);
     }),
     { numRuns: 60 },
+  );
+});
+
+test('letting go of what has settled changes nothing, even when the app sleeps', () => {
+  const longDays = fc.record({
+    acts: fc.array(fc.oneof(act, fc.constant(stand(1100))), { minLength: 8, maxLength: 14 }),
+    missing: fc.subarray(['fix', 'baro', 'gyro']),
+    lateS: fc.constantFrom(0, 3),
+    sleep: fc.option(
+      fc.record({ atS: fc.integer({ min: 60, max: 900 }), forS: fc.constantFrom(30, 1200) }),
+    ),
+  });
+  const rowsOf = ({ segments, points, turns }) => JSON.stringify([segments, points, turns]);
+  fc.assert(
+    fc.property(longDays, day => rowsOf(follow({ ...day, forgets: true })) === rowsOf(follow(day))),
+    { numRuns: 8 },
   );
 });
 

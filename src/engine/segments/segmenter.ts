@@ -150,7 +150,8 @@ export class Segmenter {
     pending[pending.length - 1]!.endT = Infinity;
     const changedT = firstDifferenceT(this.pending, pending);
     this.pending = pending;
-    if (open) this.settleBefore(now - SETTLED_MS);
+    // After the app has slept, even old points may still be open to a late fix.
+    if (open) this.settleBefore(Math.min(now - SETTLED_MS, this.snapshots[0]!.t));
     this.parts = joined(this.settled, this.pending);
     return changedT;
   }

@@ -2,7 +2,7 @@ import type EventEmitter from 'eventemitter3';
 
 import { RunBuilder } from '~/engine/run/runBuilder';
 import { isClosed, type Part } from '~/engine/segments/parts';
-import { type FallEvent, isDescent, isKept, type RunRecord } from '~/model/run';
+import { type FallEvent, isDescent, isKept, MIN_RUN_S, type RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import type { Allowance } from './allowance';
 import type { RecorderEvents } from './events';
@@ -115,13 +115,11 @@ export class Outing {
     const { parts } = trail.segmenter;
     const closed: (RunRecord | null)[] = [];
     while (!this.limitReached) {
-      const index = parts.findIndex(
-        part => part.kind === 'descent' && part.startT >= this.closedT && part.startT < now,
-      );
+      const index = parts.findIndex(part => this.isUnrecorded(part, now));
       const descent = parts[index];
       if (!descent) break;
       const falls = this.open?.falls ?? [];
-      const startT = Math.min(descent.startT, falls[0]?.t ?? Infinity);
+      const startT = Math.min(Math.max(descent.startT, this.closedT), falls[0]?.t ?? Infinity);
       const endT = Math.min(now, Math.max(descent.endT, falls.at(-1)?.t ?? -Infinity));
       this.open ??= new OpenRun(this.context, new RunBuilder(trail, startT), this.closedT);
       if (this.open.builder.startT !== startT) this.open.builder = new RunBuilder(trail, startT);
@@ -133,6 +131,12 @@ export class Outing {
     }
     if (this.open) closed.push(this.closeVanished(this.open, revisedT));
     return closed;
+  }
+
+  /** Hindsight may undo what closed a run. The skiing since is then a run of its own. */
+  private isUnrecorded({ kind, startT, endT }: Part, now: number): boolean {
+    if (kind !== 'descent' || startT >= now) return false;
+    return startT >= this.closedT || Math.min(endT, now) - this.closedT >= MIN_RUN_S * SECOND_MS;
   }
 
   /** What seemed to be a descent was something else. A fall in it must still be kept. */

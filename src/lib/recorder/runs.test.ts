@@ -151,6 +151,18 @@ describe('in a lesson', () => {
     expect(await distanceOf(late)).toEqual([expect.closeTo(onTimeM, -1.5)]);
   });
 
+  test('no skiing is lost when late fixes undo the lift that closed a run', async () => {
+    const rise = { kind: 'straight', seconds: 45, speedMs: 5, slopeDeg: -2 };
+    const samples = samplesOf([ski(20), rise, ski(60), stand(70)], { rates: { accel: 0 } });
+    const dueT = ([kind, t]) => (kind === 'fix' ? t + 60_000 : t);
+    const r = await lesson();
+    await r.play(samples.sort((a, b) => dueT(a) - dueT(b)));
+    await r.recorder.stop();
+    const turnCounts = (await r.stored()).map(({ run }) => run.turnCount);
+    // Without an accelerometer, the finder adds a turn where the skiing ends.
+    expect(turnCounts).toEqual([expect.closeTo(20, -0.5), expect.closeTo(60, -0.5)]);
+  });
+
   test('outside a lesson the same day is one run', async () => {
     const r = await recording();
     await r.act([...DESCENT, ...RIDE, ...DESCENT], SLOW);
