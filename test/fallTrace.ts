@@ -22,7 +22,7 @@ export class FallTrace {
   t = START_T;
   private readonly engine = new Engine({
     now: () => this.t,
-    indoor: false,
+    unasked: () => false,
     onFall: fall => this.falls.push(fall),
     onFix() {},
     onTick() {},

@@ -122,8 +122,14 @@ type Skied = ReturnType<typeof skiedOf>;
 export function record(fixes: readonly Fix[], recording: Recording = {}): Skied {
   const { deliver = fix => [fix], pressure, indoor = false, watch } = recording;
   let now = T0;
-  const engine = new Engine({ now: () => now, indoor, onFall() {}, onFix() {}, onTick() {} });
-  const trail = engine.follow(T0, () => null);
+  const engine = new Engine({
+    now: () => now,
+    unasked: () => false,
+    onFall() {},
+    onFix() {},
+    onTick() {},
+  });
+  const trail = engine.follow({ startT: T0, indoor, bpm: () => null });
   const builder = new RunBuilder(trail, T0);
   fixes.forEach((fix, s) => {
     now = T0 + s * SECOND_MS;

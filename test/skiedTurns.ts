@@ -8,12 +8,12 @@ export function turnsIn(samples, bpm = null) {
   let now = DEFAULT_START_T;
   const engine = new Engine({
     now: () => now,
-    indoor: false,
+    unasked: () => false,
     onFall() {},
     onFix() {},
     onTick() {},
   });
-  const trail = engine.follow(now, () => bpm);
+  const trail = engine.follow({ startT: now, indoor: false, bpm: () => bpm });
   for (const sample of samples) {
     // A wild time is the sample's fault, and does not move the clock.
     if (sample[1] > now && sample[1] < now + 60_000) now = sample[1];

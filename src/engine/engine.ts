@@ -2,13 +2,14 @@ import type { Fix } from '~/model/sample';
 import { type Fall, FallDetector } from './falls/fallDetector';
 import { MotionSums } from './motion/motionSums';
 import { Receiver } from './track/receiver';
-import { Trail } from './trail';
+import { Trail, type TrailOptions } from './trail';
 import { Validator } from './validator';
 
 interface Options {
   /** The feed's clock, against which samples are checked. */
   now(): number;
-  indoor: boolean;
+  /** The skier pressed neither Start nor the watch for this, and may have put the phone down. */
+  unasked(): boolean;
   onFall(fall: Fall): void;
   /** After the engine has had it. */
   onFix(): void;
@@ -38,8 +39,8 @@ export class Engine {
   }
 
   /** Begins a new trail, in place of any other. */
-  follow(startT: number, bpm: () => number | null): Trail {
-    this.trail = new Trail({ startT, indoor: this.options.indoor, bpm });
+  follow(options: TrailOptions): Trail {
+    this.trail = new Trail(options);
     this.motion.listen(this.trail);
     return this.trail;
   }
@@ -56,7 +57,6 @@ export class Engine {
   }
 
   private fix(fix: Fix): void {
-    if (this.options.indoor) return;
     this.receiver.add(fix);
     this.trail?.fix(fix);
     this.options.onFix();

@@ -96,6 +96,7 @@ export class Trail implements MotionListener, Course {
   }
 
   fix(fix: Fix): void {
+    if (this.indoor) return;
     if (fix.t >= this.track.startT) this.deliveries.data.add(fix.t);
     this.track.fix(fix);
   }

@@ -29,12 +29,12 @@ function follow({ acts, missing, lateS, sleep = null, forgets = false }, watch =
   let now = T0;
   const engine = new Engine({
     now: () => now,
-    indoor: false,
+    unasked: () => false,
     onFall() {},
     onFix() {},
     onTick() {},
   });
-  const trail = engine.follow(T0, () => 100);
+  const trail = engine.follow({ startT: T0, indoor: false, bpm: () => 100 });
   const builder = new RunBuilder(trail, T0);
   const [sleepT, wakeT] = sleep
     ? [T0 + 1000 * sleep.atS, T0 + 1000 * (sleep.atS + sleep.forS)]

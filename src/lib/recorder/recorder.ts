@@ -65,6 +65,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     this.tempo = new TempoPoll(options.tempo);
     this.sensors = new Sensors(options.feed, {
       wanted: () => (this.state.status === 'idle' ? this.held : { indoor: !!this.plan?.facility }),
+      unasked: () => this.state.status === 'waiting',
       onTick: now => this.onTick(now),
       onFall: fall => this.onFall(fall),
       onFix: () => this.state.status === 'recording' && this.advance(this.now()),
@@ -97,9 +98,10 @@ export class Recorder extends EventEmitter<RecorderEvents> {
         this.enterWatching(this.now());
         this.announce(this.now());
       }
-      await this.sensors.during({ indoor: plan.facility !== null }, ({ engine, status }) => {
+      const indoor = plan.facility !== null;
+      await this.sensors.during({ indoor }, ({ engine, status }) => {
         const startT = this.now();
-        const trail = engine.follow(startT, () => this.tempo.bpm);
+        const trail = engine.follow({ startT, indoor, bpm: () => this.tempo.bpm });
         const expectsMotion = status.accelerometer || status.gyroscope;
         const { utcOffsetMin } = this.options;
         this.tempo.restart(startT);
@@ -230,7 +232,8 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     const { state } = this;
     if ('context' in state) return state.context.trail;
     const engine = this.sensors.spell?.engine;
-    if (engine && this.held?.sounding) return engine.trail ?? engine.follow(now, () => null);
+    if (engine && this.held?.sounding)
+      return engine.trail ?? engine.follow({ startT: now, indoor: false, bpm: () => null });
     if (engine?.trail) engine.unfollow();
     return null;
   }

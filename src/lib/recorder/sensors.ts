@@ -17,6 +17,7 @@ export interface Spell extends Want {
 
 interface Owner {
   wanted(): Want | null;
+  unasked(): boolean;
   onTick(now: number): void;
   onFall(fall: Fall): void;
   onFix(): void;
@@ -107,7 +108,7 @@ export class Sensors {
     const { feed, owner } = this;
     const isOn = () => this.spell?.engine === engine;
     const engine: Engine = new Engine({
-      indoor,
+      unasked: () => owner.unasked(),
       now: () => feed.now(),
       onFall: fall => isOn() && owner.onFall(fall),
       onFix: () => isOn() && owner.onFix(),
