@@ -28,7 +28,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { UIBackgroundModes: ['audio'], RCTAsyncStorageExcludeFromBackup: true },
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      RCTAsyncStorageExcludeFromBackup: true,
+      NSAlarmKitUsageDescription: english.ios.NSAlarmKitUsageDescription,
+    },
     // Lets the fall notification through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
@@ -39,7 +43,7 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOUR,
     },
     allowBackup: false,
-    // expo-task-manager hands each fix over as a persisted job, and crashes without this.
+    // Keeps the scheduled "fall detection is off" notification across a restart of the phone.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: UNUSED_PERMISSIONS,
   },
@@ -47,14 +51,24 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run last to first, so this one sees what the others have added.
     './plugins/withPrivacy',
-    './plugins/withStorageCap',
+    './plugins/withRoomStorage',
+    './plugins/withoutLocationService',
     './plugins/withVoiceInstaller',
+    // Built for iOS 27, an app without the scene life cycle ends at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/images/splash.png', imageWidth: 160, backgroundColor: BRAND_COLOUR },
     ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
-    ['expo-notifications', { icon: './assets/images/notification.png', color: BRAND_COLOUR }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/images/notification.png',
+        color: BRAND_COLOUR,
+        sounds: ['./assets/sounds/alarm2.wav'],
+      },
+    ],
     ['expo-sensors', { motionPermission: english.ios.NSMotionUsageDescription }],
     [
       'expo-location',
@@ -64,7 +78,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: english.ios.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
-        isAndroidForegroundServiceEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
         isAndroidBackgroundLocationEnabled: false,
       },
     ],

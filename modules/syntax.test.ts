@@ -31,6 +31,6 @@ describe.each(sources)('%s', name => {
 
   test('does not parse with an error planted', () => {
     expect(check(source.replace(/}\s*$/, ''))).not.toEqual([]);
-    expect(check(source.replace(/^(\s*(\w+ )*func? \w+)\(/m, '$1(('))).not.toEqual([]);
+    expect(check(source.replace(/^(\s*(\w+ )*func? [\w.]+)\(/m, '$1(('))).not.toEqual([]);
   });
 });

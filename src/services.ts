@@ -1,7 +1,7 @@
 // Wires the device's adapters and the settings into the recorder. It runs before React and without
 // it, because nothing renders while the phone is locked.
-import { AppState } from 'react-native';
-
+import { fileStamp } from '~/formats/timeText';
+import { isSounding } from '~/lib/alert/fallAlert';
 import { assemble } from '~/lib/assemble';
 import { Purchases } from '~/lib/billing/purchases';
 import { Coach } from '~/lib/coaching/coach';
@@ -15,25 +15,35 @@ import { notifier } from '~/lib/device/notifier';
 import { simulator } from '~/lib/device/simulator';
 import { speaker } from '~/lib/device/speaker';
 import { keyValueStore } from '~/lib/device/storage';
+import { traceFile } from '~/lib/device/traceFile';
+import { isVisible, onVisibility } from '~/lib/device/visibility';
+import { vitals } from '~/lib/device/vitals';
+import { PhoneCheck } from '~/lib/diagnosis/phoneCheck';
+import { Taps } from '~/lib/diagnosis/taps';
+import { TraceKeeper } from '~/lib/diagnosis/traceKeeper';
 import { i18n } from '~/lib/i18n';
 import { playingTempo } from '~/lib/rhythm/tempoSources';
 import { Narrator } from '~/lib/speech/narrator';
 import { createArchive } from '~/lib/storage/archive';
 import { finishClearing } from '~/lib/storage/clear';
-import { createAnnouncer } from '~/lib/text/announcer';
+import { Announcer } from '~/lib/text/announcer';
+import { FallPost } from '~/lib/text/fallPost';
 import { createTransfer } from '~/lib/transfer/transfer';
+import { Warden } from '~/lib/watch/warden';
 import { isKept } from '~/model/run';
 import { useCoachingStore } from '~/store/coaching';
+import { useDiagnosisStore } from '~/store/diagnosis';
 import { useLaunchStore } from '~/store/launch';
 import { useLiveStore } from '~/store/live';
 import { showNotice } from '~/store/notice';
 import { runsChanged, useRunsStore } from '~/store/runs';
-import { changeSettings, useSettingsStore } from '~/store/settings';
+import { changeSettings, loadSettings, useSettingsStore } from '~/store/settings';
 import { deviceOffsetMin } from '~/util/time';
 
 const settings = useSettingsStore.getState;
 const narrator = new Narrator(speaker, () => feed.now());
-const announcer = createAnnouncer(notifier, narrator);
+const announcer = new Announcer(notifier, narrator);
+const fallPost = new FallPost(notifier, () => settings().emergencyNumber);
 const coach = new Coach(() => ({
   verbosity: settings().verbosity,
   pro: settings().proUnlocked,
@@ -48,8 +58,10 @@ export const purchases = new Purchases(billing, {
   onRevoke: () => changeSettings({ proUnlocked: false, proReceiptId: null }),
 });
 
+const taps = new Taps(feed);
 const crew = assemble({
-  feed,
+  feed: taps.feed,
+  store: keyValueStore,
   archive,
   alarm,
   tempo: playingTempo(
@@ -60,15 +72,26 @@ const crew = assemble({
   utcOffsetMin: deviceOffsetMin,
 });
 export const { recorder, alerts } = crew;
+const warden = new Warden(recorder, vitals);
 
 recorder.on('turn', turn => {
   const { status, alert } = useLiveStore.getState();
-  const tip = status === 'recording' && !alert ? coach.hear(turn) : null;
+  const tip = status === 'recording' && !isSounding(alert) ? coach.hear(turn) : null;
   if (!tip) return;
   useCoachingStore.setState({ tip });
   if (!useCoachingStore.getState().muted) narrator.say(tip.text[settings().language]);
 });
-recorder.on('notice', notice => showNotice({ tone: 'info', text: announcer.announce(notice) }));
+recorder.on('notice', notice =>
+  showNotice({ tone: 'info', text: announcer.notice(notice, warden.blindness) }),
+);
+
+warden.on('alive', watching => announcer.alive(watching));
+warden.on('blind', blindness => announcer.blind(blindness));
+warden.on('warning', warnings => {
+  const text = announcer.warn(warnings);
+  // That one is over by the time the screen is seen.
+  if (!warnings.includes('lockPauses')) showNotice({ tone: 'error', text });
+});
 
 crew.keeper.on('stored', runsChanged);
 crew.keeper.on('tried', ({ run }) => {
@@ -80,9 +103,10 @@ crew.keeper.on('tried', ({ run }) => {
 
 crew.display.on('changed', state => {
   const before = useLiveStore.getState();
-  announcer.alert(state.alert);
+  announcer.alarm(isSounding(state.alert));
+  if (state.alert !== before.alert) fallPost.follow(state.alert);
   simulator?.holdRealTime(state.alert !== null);
-  if (state.saveFailed && !before.saveFailed) announcer.announce('saveFailed');
+  if (state.saveFailed && !before.saveFailed) announcer.warn(['saveFailed']);
   const began = state.status === 'recording' && before.status !== 'recording';
   // A run that starts by itself carries on the same Start.
   const pressed = began && before.status !== 'waiting';
@@ -95,6 +119,39 @@ crew.display.on('changed', state => {
   if (pressed && before.status === 'watching') simulator?.playFromStart();
 });
 
+export const phoneCheck = new PhoneCheck({
+  recorder,
+  alerts,
+  taps,
+  alarm,
+  vitals,
+  isVisible,
+  say: what => announcer.say(i18n.t(`check.say.${what}`)),
+});
+phoneCheck.on('changed', check => useDiagnosisStore.setState({ check }));
+
+const traceKeeper = new TraceKeeper({
+  recorder,
+  taps,
+  file: traceFile,
+  nameAt: t =>
+    settings().keepNextTrace ? `run-${fileStamp(t, deviceOffsetMin(t))}.trace.jsonl.gz` : null,
+});
+const showTrace = () => useDiagnosisStore.setState({ trace: traceFile.describe() });
+traceKeeper.on('began', () => {
+  changeSettings({ keepNextTrace: false });
+  useDiagnosisStore.setState({ trace: 'writing' });
+});
+traceKeeper.on('ended', whole => {
+  showTrace();
+  if (!whole) showNotice({ tone: 'error', text: i18n.t('trace.cutShort') });
+});
+
+export function removeTrace(): void {
+  traceKeeper.remove();
+  showTrace();
+}
+
 /** Opens the dialler, except in a test, and never dials. The alert shows the number either way. */
 export function callEmergency(): void {
   const real = Boolean(alerts.state?.fall);
@@ -105,8 +162,9 @@ export function callEmergency(): void {
 export async function deleteAllData(): Promise<void> {
   await crew.reset();
   files.clearTemporary();
+  removeTrace();
   await archive.clear();
-  await useSettingsStore.persist.rehydrate();
+  await loadSettings();
   useCoachingStore.setState({ muted: false, tip: null });
   runsChanged();
 }
@@ -131,17 +189,25 @@ function reportUnreadable(error: unknown): undefined {
 export async function launch(): Promise<void> {
   // A "Delete all data" that a kill cut short must end before the settings are read.
   await finishClearing(keyValueStore).catch(reportUnreadable);
-  await useSettingsStore.persist.rehydrate();
+  const settingsKept = await loadSettings();
   catchUp();
-  AppState.addEventListener('change', state => state === 'active' && catchUp());
+  onVisibility(visible => (visible ? catchUp() : warden.hidden()));
   useSettingsStore.subscribe((now, before) => now.language !== before.language && applyLanguage());
   useCoachingStore.subscribe((now, before) => now.muted && !before.muted && narrator.silence());
+  // What the last launch has left on the lock screen is no longer true.
+  announcer.alive(false);
   const recovered = await crew.launch().catch(reportUnreadable);
-  if (recovered?.length) {
-    const text = i18n.t(recovered.some(isKept) ? 'home.recovered' : 'home.recoveredShort');
-    showNotice({ tone: 'info', text });
-  }
+  if (!alerts.state) fallPost.follow(null);
+  const news = [
+    recovered?.length && i18n.t(recovered.some(isKept) ? 'home.recovered' : 'home.recoveredShort'),
+    crew.display.state.status !== 'idle' && i18n.t('home.watchResumed'),
+    !settingsKept && i18n.t('errors.settingsLost'),
+  ].filter(Boolean);
+  if (news.length > 0) showNotice({ tone: settingsKept ? 'info' : 'error', text: news.join(' ') });
+  // The store knows of a purchase that the settings have lost.
+  if (!settingsKept) void purchases.refresh();
   notifier.onFallAction(action => (action === 'ok' ? alerts.answer('ok') : callEmergency()));
   useLaunchStore.setState({ ready: true });
   files.clearTemporary();
+  if (useDiagnosisStore.getState().trace === null) showTrace();
 }

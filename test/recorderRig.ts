@@ -49,6 +49,7 @@ class ManualFeed {
   listener = null;
   indoor = null;
   calls = [];
+  restarts = 0;
   beforeStart = async () => {};
   status = {
     location: 'precise',
@@ -71,6 +72,13 @@ class ManualFeed {
     Object.assign(this, { listener, indoor });
     return this.status;
   }
+
+  async setIndoor(indoor) {
+    this.indoor = indoor;
+    return this.status;
+  }
+
+  restartMotion = async () => void this.restarts++;
 
   async stop() {
     this.calls.push('stop');
@@ -102,6 +110,7 @@ export function rig({
   const [states, events, turns] = [[], [], []];
   const crew = assemble({
     feed,
+    store,
     archive,
     alarm: {
       begin: () => (alarm.sounding = true),
@@ -145,7 +154,7 @@ export function rig({
       for (const sample of samples) {
         for (; sample[1] >= tickT; tickT += 1000) await tick(tickT);
         if (sample[1] > feed.t) feed.t = sample[1];
-        if (feed.listener) deliver(sample, feed.listener);
+        if (feed.listener && !(feed.indoor && sample[0] === 'fix')) deliver(sample, feed.listener);
       }
       await tick(feed.t);
     },

@@ -79,9 +79,18 @@ export async function tour(app, visit) {
   await app.tap('screens.EmergencyNumber');
   await at('emergency-number', page.getByRole('textbox'));
   await leave('common.close');
-  await page.getByRole('checkbox').click();
+  await page.getByRole('checkbox', { name: app.t('settings.music') }).click();
   await at('tempo', app.button('tempo.tap'));
   await leave('common.close');
+  await app.tap('screens.PhoneCheck');
+  await at('check', app.button('check.start'));
+  await app.tap('check.start');
+  await at('check-step', page.getByRole('timer'));
+  await app.simulate('100×');
+  await at('check-question', app.button('check.yes'));
+  while (await app.button('check.yes').isVisible()) await app.tap('check.yes');
+  await at('check-findings', app.button('check.repeat'));
+  await leave();
 
   await app.tab('Home');
   await app.tap('screens.Session');

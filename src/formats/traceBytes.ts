@@ -5,7 +5,7 @@ import { decodeText, firstCharacter } from './text';
 
 /** About ten hours of every stream at the app's own rates. */
 const MAX_TRACE_MB = 256;
-const MAX_TRACE_BYTES = MAX_TRACE_MB * 2 ** 20;
+export const MAX_TRACE_BYTES = MAX_TRACE_MB * 2 ** 20;
 /** Unpacked a little at a time, so that a small file cannot swell far beyond the limit. */
 const SLICE_BYTES = 2 ** 16;
 const GZIP_TRAILER_BYTES = 8;

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { tapFeedback } from '~/lib/device/haptics';
 import { requestPermission } from '~/lib/device/permissions';
-import type { RunPlan } from '~/lib/recorder/events';
+import type { RunPlan } from '~/lib/recorder/duty';
 import { MIN_RUN_S } from '~/model/run';
-import { alerts, recorder } from '~/services';
+import { alerts, phoneCheck, recorder } from '~/services';
 import { useLiveStore } from '~/store/live';
 import { showNotice } from '~/store/notice';
 import { useRunsStore } from '~/store/runs';
@@ -30,6 +30,7 @@ export function useRecording() {
     try {
       // "Allow once" runs out. Where the user has decided for good, nothing is shown.
       await requestPermission('location');
+      await requestPermission('systemAlarm');
       await switchOn();
     } catch (error) {
       showNotice({ tone: 'error', text: t('errors.start'), detail: String(error) });
@@ -67,5 +68,11 @@ export function useRecording() {
     showNotice({ tone: 'info', text });
   };
 
-  return { start, watch, stop, testAlert: () => arm(() => alerts.test()) };
+  return {
+    start,
+    watch,
+    stop,
+    testAlert: () => arm(() => alerts.test()),
+    checkPhone: () => arm(() => phoneCheck.run()),
+  };
 }

@@ -1,26 +1,32 @@
 import { Alerts } from '~/lib/alert/alerts';
 import { Display } from '~/lib/live/display';
 import type { Alarm } from '~/lib/ports/alarm';
+import type { KeyValueStore } from '~/lib/ports/keyValueStore';
+import { type Duty, watchFrom } from '~/lib/recorder/duty';
 import { Recorder, type RecorderOptions } from '~/lib/recorder/recorder';
 import { Keeper } from '~/lib/storage/keeper';
 import type { Archive } from '~/lib/storage/types';
+import { DutyLog } from '~/lib/watch/dutyLog';
 import type { Run } from '~/model/run';
 
 interface Parts extends Omit<RecorderOptions, 'countedOn' | 'saved'> {
   archive: Archive;
+  /** The store under the archive. */
+  store: KeyValueStore;
   alarm: Alarm;
 }
 
 /** The recorder with its listeners, as the app, the command line and the tests all run it. */
-export function assemble({ archive, alarm, ...rest }: Parts) {
+export function assemble({ archive, store, alarm, ...rest }: Parts) {
   const recorder: Recorder = new Recorder({
     ...rest,
     countedOn: day => archive.countedOn(day),
-    saved: () => keeper.tried(),
+    saved: async () => void (await Promise.all([keeper.tried(), dutyLog.tried()])),
   });
   // The alert comes first, so that it hears of a fall before anything else does.
   const alerts = new Alerts(recorder, alarm);
   const keeper: Keeper = new Keeper(archive, recorder, alerts);
+  const dutyLog: DutyLog = new DutyLog(store, recorder);
   const display = new Display(recorder, alerts, keeper);
 
   return {
@@ -29,13 +35,23 @@ export function assemble({ archive, alarm, ...rest }: Parts) {
     keeper,
     display,
 
-    /** Stops leftovers, brings back an alert, and gives the runs that a kill cut off. */
+    /** Stops leftovers, brings back an alert and the watch, and gives the runs that a kill cut off. */
     async launch(): Promise<Run[]> {
-      // The alert is asked for first, so that a slow or failed recovery cannot hold it up.
-      const resumed = archive.alert().then(stored => stored && alerts.resume(stored));
+      // These two are asked for first, so that a slow or failed recovery cannot hold them up.
+      const alerted = archive.alert().then(stored => stored && alerts.resume(stored));
+      const logged = dutyLog.last();
       const opened = archive.open();
-      await Promise.allSettled([recorder.launch(), resumed, opened]);
-      await resumed;
+      const recovered = opened.then(
+        () => true,
+        () => false,
+      );
+      const resume = (duty: Duty | null) => duty && recorder.resume(duty, recovered);
+      await Promise.allSettled([recorder.launch(), alerted, logged.then(resume), recovered]);
+      // A full disk or release 1.0 has logged no duty, but an alert or a cut-off run shows one.
+      const cutOff = await opened.catch(() => []);
+      const lastT = Math.max(alerts.state?.raisedAt ?? 0, ...cutOff.map(run => run.endedAt ?? 0));
+      await resume(watchFrom(lastT));
+      await alerted;
       return opened;
     },
 
@@ -43,7 +59,7 @@ export function assemble({ archive, alarm, ...rest }: Parts) {
     async reset(): Promise<void> {
       await recorder.abandon();
       const closed = alerts.close();
-      await Promise.all([keeper.drop(), closed]);
+      await Promise.all([keeper.drop(), dutyLog.tried(), closed]);
     },
   };
 }

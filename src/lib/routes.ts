@@ -24,4 +24,5 @@ export type StackRoutes = {
   Picker: { setting: PickedSetting };
   EmergencyNumber: undefined;
   Tempo: undefined;
+  PhoneCheck: undefined;
 };

@@ -8,27 +8,45 @@ interface DeviceHints {
   imperial: boolean;
 }
 
-/** Settings from whatever was stored. A missing or damaged one takes its default, alone. */
-export function readSettings(stored: unknown, device: DeviceHints): Settings {
-  const flag = v.fallback(v.boolean(), false);
-  const optionalText = v.fallback(v.nullable(v.string()), null);
-  const schema = v.object({
-    language: v.fallback(
-      v.picklist(LANGUAGES),
-      LANGUAGES.find(code => code === device.languageCode) ?? 'en',
-    ),
-    units: v.fallback(v.picklist(UNITS), device.imperial ? 'imperial' : 'metric'),
-    verbosity: v.fallback(v.picklist(VERBOSITIES), 'key'),
-    emergencyNumber: v.fallback(v.pipe(v.string(), v.nonEmpty()), DEFAULT_EMERGENCY_NUMBER),
-    musicLinkEnabled: flag,
-    musicBpm: v.fallback(v.nullable(v.number()), null),
-    proUnlocked: flag,
-    proReceiptId: optionalText,
-    purchaseAttempted: flag,
-    textScale: v.fallback(v.picklist(TEXT_SCALES), 1),
-    onboarded: flag,
-    facilityCode: v.fallback(v.string(), ''),
-    openSessionId: optionalText,
-  });
-  return v.parse(schema, { ...Object(stored) });
+const FIELDS: { [Name in keyof Settings]: v.GenericSchema<Settings[Name]> } = {
+  language: v.picklist(LANGUAGES),
+  units: v.picklist(UNITS),
+  verbosity: v.picklist(VERBOSITIES),
+  emergencyNumber: v.pipe(v.string(), v.nonEmpty()),
+  musicLinkEnabled: v.boolean(),
+  musicBpm: v.nullable(v.number()),
+  proUnlocked: v.boolean(),
+  proReceiptId: v.nullable(v.string()),
+  purchaseAttempted: v.boolean(),
+  textScale: v.picklist(TEXT_SCALES),
+  onboarded: v.boolean(),
+  facilityCode: v.string(),
+  openSessionId: v.nullable(v.string()),
+  keepNextTrace: v.boolean(),
+};
+
+export function defaultSettings(device: DeviceHints): Settings {
+  return {
+    language: LANGUAGES.find(code => code === device.languageCode) ?? 'en',
+    units: device.imperial ? 'imperial' : 'metric',
+    verbosity: 'key',
+    emergencyNumber: DEFAULT_EMERGENCY_NUMBER,
+    musicLinkEnabled: false,
+    musicBpm: null,
+    proUnlocked: false,
+    proReceiptId: null,
+    purchaseAttempted: false,
+    textScale: 1,
+    onboarded: false,
+    facilityCode: '',
+    openSessionId: null,
+    keepNextTrace: false,
+  };
+}
+
+/** Those of the stored fields that are settings, with a value that they can have. */
+export function soundSettings(stored: object): Partial<Settings> {
+  const sound = ([name, value]: [string, unknown]) =>
+    Object.hasOwn(FIELDS, name) && v.is(FIELDS[name as keyof Settings], value);
+  return Object.fromEntries(Object.entries(stored).filter(sound));
 }

@@ -59,3 +59,13 @@ export function deliver(s: Sample, sink: SampleSink): void {
       });
   }
 }
+
+/** The other way round: a sink that hands on each sample as a value. */
+export function collect(take: (sample: Sample) => void): SampleSink {
+  return {
+    accel: (t, x, y, z) => take(['accel', t, x, y, z]),
+    gyro: (t, x, y, z) => take(['gyro', t, x, y, z]),
+    baro: (t, hPa) => take(['baro', t, hPa]),
+    fix: f => take(['fix', f.t, f.lat, f.lon, f.altM, f.speedMs, f.accuracyM, f.bearingDeg]),
+  };
+}

@@ -30,4 +30,6 @@ export interface Settings {
   facilityCode: string;
   /** The instructor session that Home offers to go on with. */
   openSessionId: string | null;
+  /** The raw samples of the next run are to be kept as a trace file. */
+  keepNextTrace: boolean;
 }

@@ -1,6 +1,6 @@
-import { create } from 'zustand';
-
 import type { CoachTip } from '~/model/tip';
+
+import { createScreenStore } from './screenStore';
 
 interface CoachingState {
   muted: boolean;
@@ -9,8 +9,8 @@ interface CoachingState {
   voiceMissing: boolean;
 }
 
-export const useCoachingStore = create<CoachingState>(() => ({
+export const useCoachingStore = createScreenStore<CoachingState>({
   muted: false,
   tip: null,
   voiceMissing: false,
-}));
+});

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createScreenStore } from './screenStore';
 
 interface Job {
   kind: 'export' | 'import';
@@ -7,4 +7,4 @@ interface Job {
 }
 
 /** The export or import under way. */
-export const useJobStore = create<{ job: Job | null }>(() => ({ job: null }));
+export const useJobStore = createScreenStore<{ job: Job | null }>({ job: null });

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createScreenStore } from './screenStore';
 
 interface Notice {
   tone: 'info' | 'error';
@@ -10,10 +10,10 @@ interface Notice {
 const ARRIVAL_MS = 500;
 
 /** The one message shown under the header. */
-export const useNoticeStore = create<{ notice: Notice | null; shownAt: number }>(() => ({
+export const useNoticeStore = createScreenStore<{ notice: Notice | null; shownAt: number }>({
   notice: null,
   shownAt: 0,
-}));
+});
 
 export function showNotice(notice: Notice | null): void {
   useNoticeStore.setState({ notice, shownAt: Date.now() });

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createScreenStore } from './screenStore';
 
 interface RunsState {
   /** Goes up whenever stored runs or sessions change, so that screens read them again. */
@@ -7,7 +7,7 @@ interface RunsState {
   lastRecordedId: string | null;
 }
 
-export const useRunsStore = create<RunsState>(() => ({ revision: 0, lastRecordedId: null }));
+export const useRunsStore = createScreenStore<RunsState>({ revision: 0, lastRecordedId: null });
 
 export function runsChanged(): void {
   useRunsStore.setState(({ revision }) => ({ revision: revision + 1 }));

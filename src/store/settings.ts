@@ -1,33 +1,29 @@
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { deviceLocale } from '~/lib/device/locale';
 import { keyValueStore } from '~/lib/device/storage';
 import { i18n } from '~/lib/i18n';
-import { readSettings } from '~/lib/settings';
+import { defaultSettings } from '~/lib/settings';
+import { SettingsFile } from '~/lib/settingsFile';
 import type { Settings } from '~/model/settings';
 
 import { showNotice } from './notice';
 
-const storage = createJSONStorage<Settings>(() => ({
-  getItem: key => keyValueStore.getItem(key),
-  removeItem: key => keyValueStore.removeItem(key),
-  setItem: (key, value) =>
-    keyValueStore
-      .setItem(key, value)
-      .catch(() => showNotice({ tone: 'error', text: i18n.t('errors.settings') })),
-}));
+const file = new SettingsFile(keyValueStore, () => defaultSettings(deviceLocale()));
 
-export const useSettingsStore = create<Settings>()(
-  persist(() => readSettings({}, deviceLocale()), {
-    name: 'ski/settings',
-    version: 1,
-    storage,
-    skipHydration: true,
-    merge: stored => readSettings(stored, deviceLocale()),
-  }),
-);
+export const useSettingsStore = create<Settings>(() => file.settings);
+
+const publish = () => useSettingsStore.setState(file.settings);
+
+/** False when stored settings have been lost. */
+export function loadSettings(): Promise<boolean> {
+  return file.load().finally(publish);
+}
 
 export function changeSettings(change: Partial<Settings>): void {
-  useSettingsStore.setState(change);
+  void file
+    .save(change)
+    .catch(() => showNotice({ tone: 'error', text: i18n.t('errors.settings') }))
+    .then(publish);
+  publish();
 }

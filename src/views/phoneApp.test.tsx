@@ -41,7 +41,10 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 });
 jest.mock('~/lib/device/alarm', () => ({ alarm: {} }));
 jest.mock('~/lib/device/speaker', () => ({ speaker: { voices: async () => [] } }));
-jest.mock('~/lib/device/notifier', () => ({ notifier: { onFallAction() {} } }));
+jest.mock('~/lib/device/notifier', () => ({
+  notifier: jest.requireActual('~/lib/device/notifier.web').notifier,
+}));
+jest.mock('~/lib/device/vitals', () => jest.requireActual('~/lib/device/vitals.web'));
 jest.mock('~/lib/device/permissions', () => ({ requestPermission: async () => false }));
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -77,6 +80,9 @@ test('with every permission refused, each tab, a summary and Live Run render', a
   layOutCharts();
   await press('Settings');
   await sees('Delete all data');
+  await press('Check this phone');
+  await sees('Start the check');
+  fireEvent.press(screen.getByLabelText('Back'));
   await press('History');
   await press(/1 fall/);
   await sees('No response');

@@ -1,14 +1,10 @@
 // Stands in for every platform module that the phone adapters import. The adapters themselves are real.
 import { createMemoryStore } from '~/lib/storage/memoryStore';
+import { FakeNotifications } from './fakeNotifications';
 import { FakeOutputs } from './fakeOutputs';
 import { FakePhone, type PhoneOptions } from './fakePhone';
 
 const refuse = (reason: string) => Promise.reject(new Error(reason));
-
-function listen(phone: FakePhone, name: string, listener: never) {
-  phone.listeners.set(name, listener);
-  return { remove: () => void phone.listeners.delete(name) };
-}
 
 function expoLocation(phone: FakePhone) {
   const detail = () => {
@@ -35,8 +31,8 @@ function expoLocation(phone: FakePhone) {
     },
     async watchPositionAsync(options: Record<string, unknown>, listener: never) {
       phone.locationOptions = options;
-      listen(phone, 'watch', listener);
-      return { remove: () => void (phone.locationOptions = null) };
+      const subscription = phone.listen('watch', listener);
+      return { remove: () => (subscription.remove(), void (phone.locationOptions = null)) };
     },
   };
 }
@@ -45,7 +41,10 @@ function expoSensors(phone: FakePhone) {
   const sensor = (stream: string) => ({
     isAvailableAsync: async () => stream !== 'baro' || phone.hasBarometer,
     setUpdateInterval() {},
-    addListener: (listener: never) => listen(phone, stream, listener),
+    addListener(listener: never) {
+      phone.motionSwitchedOn();
+      return phone.listen(stream, listener);
+    },
   });
   const permission = async () => ({
     granted: phone.motionAllowed,
@@ -59,18 +58,28 @@ function expoSensors(phone: FakePhone) {
   };
 }
 
-function lockedRecording(phone: FakePhone, outputs: FakeOutputs) {
+function lockedRecording(phone: FakePhone, outputs: FakeOutputs, notifications: FakeNotifications) {
   return {
     ...outputs.nativeAudio(),
+    ...notifications.nativeFall(),
     sensors: async () => ({ accelRange: 78.4532, gyroscope: true, barometer: phone.hasBarometer }),
-    startSensors: async () => void (phone.sensorsOn = true),
-    stopSensors: async () => void (phone.sensorsOn = false),
-    addListener: (name: string, listener: never) => listen(phone, name, listener),
-    async startService() {
-      if (phone.locked) return refuse('Not from the background');
-      phone.serviceOn = true;
+    async startSensors() {
+      phone.sensorsOn = true;
+      phone.motionSwitchedOn();
     },
-    stopService: async () => void (phone.serviceOn = false),
+    stopSensors: async () => void (phone.sensorsOn = false),
+    addListener: (name: string, listener: never) => phone.listen(name, listener),
+    async startService(_title: string, _body: string, locates: boolean) {
+      if (phone.locked) return refuse('Not from the background');
+      if (locates && phone.permission === 'denied') return refuse('Not allowed');
+      Object.assign(phone, { serviceOn: true, serviceLocates: locates });
+    },
+    stopService: async () => void (phone.serviceOn = phone.serviceLocates = false),
+    async startLocation() {
+      if (phone.permission === 'denied') return refuse('Not allowed');
+      phone.receiverOn = true;
+    },
+    stopLocation: async () => void (phone.receiverOn = false),
   };
 }
 
@@ -78,7 +87,10 @@ function reactNative(phone: FakePhone, outputs: FakeOutputs) {
   return {
     Platform: { OS: phone.os },
     AppState: {
-      addEventListener: (name: string, listener: never) => listen(phone, name, listener),
+      get currentState() {
+        return phone.locked ? 'background' : 'active';
+      },
+      addEventListener: (name: string, listener: never) => phone.listen(name, listener),
     },
     Vibration: { vibrate: (ms: number) => outputs.vibrations.push(ms) },
     Linking: {
@@ -92,15 +104,51 @@ function reactNative(phone: FakePhone, outputs: FakeOutputs) {
   };
 }
 
+function asyncStorage(phone: FakePhone, values: Map<string, string>) {
+  const disk = createMemoryStore(values);
+  return {
+    ...disk,
+    setItem: (key: string, value: string) =>
+      phone.diskFull ? refuse('database or disk is full') : disk.setItem(key, value),
+    multiRemove: (keys: string[]) =>
+      phone.os === 'android' && keys.length > 999
+        ? refuse('too many SQL variables')
+        : disk.multiRemove(keys),
+  };
+}
+
 /** Starts a fresh app on a fresh phone. `require` the adapters afterwards. */
 export function boot(options: PhoneOptions, nativeModules: Record<string, object> = {}) {
   const phone = new FakePhone(options);
-  const outputs = new FakeOutputs();
+  const device = {
+    phone,
+    outputs: new FakeOutputs(),
+    notifications: new FakeNotifications(phone),
+    values: new Map<string, string>(),
+  };
+  return reboot(device, nativeModules);
+}
+
+interface Device {
+  phone: FakePhone;
+  outputs: FakeOutputs;
+  notifications: FakeNotifications;
+  /** What is stored. */
+  values: Map<string, string>;
+}
+
+/** Starts the app anew on a phone that has been used. */
+export function reboot(
+  { phone, outputs, notifications, values }: Device,
+  nativeModules: Record<string, object> = {},
+): Device {
+  phone.open();
   const native: Record<string, object> = { ...nativeModules };
   if (phone.os === 'android' && !phone.expoGo) {
-    native.LockedRecording = lockedRecording(phone, outputs);
+    native.LockedRecording = lockedRecording(phone, outputs, notifications);
+  } else if (!phone.expoGo) {
+    native.SystemAlarm = { ...notifications.nativeAlarms(), mediaVolume: outputs.readMediaVolume };
   }
-  const disk = createMemoryStore();
   const modules = {
     'react-native': reactNative(phone, outputs),
     expo: {
@@ -108,20 +156,22 @@ export function boot(options: PhoneOptions, nativeModules: Record<string, object
       requireOptionalNativeModule: (name: string) => native[name] ?? null,
     },
     'expo-audio': outputs.expoAudio(),
+    'expo-battery': {
+      BatteryState: { CHARGING: 'charging' },
+      getBatteryLevelAsync: async () => phone.battery,
+      getBatteryStateAsync: async () => (phone.charging ? 'charging' : 'unplugged'),
+      isLowPowerModeEnabledAsync: async () => phone.batterySaver,
+    },
     'expo-keep-awake': {
       activateKeepAwakeAsync: async () => void (phone.screenKeptOn = true),
       deactivateKeepAwake: async () => void (phone.screenKeptOn = false),
     },
     'expo-location': expoLocation(phone),
-    'expo-notifications': outputs.expoNotifications(hear => listen(phone, 'response', hear)),
+    'expo-notifications': notifications.expoNotifications(),
     'expo-sensors': expoSensors(phone),
     'expo-speech': outputs.expoSpeech(),
-    'expo-task-manager': { defineTask: (_: string, task: never) => listen(phone, 'task', task) },
-    '@react-native-async-storage/async-storage': {
-      ...disk,
-      setItem: (key: string, value: string) =>
-        phone.diskFull ? refuse('database or disk is full') : disk.setItem(key, value),
-    },
+    'expo-task-manager': { defineTask: (_: string, task: never) => phone.listen('task', task) },
+    '@react-native-async-storage/async-storage': asyncStorage(phone, values),
     '~/lib/device/tones': { TONES: ['alarm0.wav', 'alarm1.wav', 'alarm2.wav'] },
     '~/lib/i18n': { i18n: { t: (key: string) => key } },
   };
@@ -132,5 +182,5 @@ export function boot(options: PhoneOptions, nativeModules: Record<string, object
   // Assigned, as a spy would keep a record of millions of calls.
   Date.now = () => phone.t + phone.wallErrorMs;
   Object.defineProperty(performance, 'now', { value: () => phone.steadyMs, configurable: true });
-  return { phone, outputs };
+  return { phone, outputs, notifications, values };
 }

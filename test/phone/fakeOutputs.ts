@@ -1,4 +1,4 @@
-/** What the phone has played and shown, and how its audio misbehaves. */
+/** What the phone has played, and how its audio misbehaves. */
 export class FakeOutputs {
   /** Tones that could be heard, by file name. */
   readonly tones: string[] = [];
@@ -6,13 +6,21 @@ export class FakeOutputs {
   /** Speech never calls back unless a test does so through these. */
   readonly spoken: { text: string; voice: string; language?: string; end(): void }[] = [];
   readonly intents: string[] = [];
-  readonly notifications = new Map<string, Record<string, unknown>>();
-  readonly channels = new Map<string, Record<string, unknown>>();
-  buttons: { identifier: string; options: object }[] = [];
-  lastResponse: object | null = null;
+  /** From 0 to 1: the player's volume for each of `tones`, on iOS. */
+  readonly toneVolumes: number[] = [];
+  mediaVolume = 1;
   musicDucked = false;
   audioFails = false;
+  private readonly players: { volume: number }[] = [];
   private audioMode: Record<string, unknown> = {};
+
+  /** A call or Siri, after which iOS does not say that playing should resume. */
+  interrupt(): void {
+    for (const player of this.players) player.volume /= 2;
+  }
+
+  /** iOS reports the volume truly only to an active session. */
+  readMediaVolume = async () => (this.musicDucked ? this.mediaVolume : 1);
 
   /** expo-audio, with the silent switch on. */
   expoAudio() {
@@ -24,6 +32,7 @@ export class FakeOutputs {
       },
       createAudioPlayer: (file: string) => {
         const player = {
+          volume: 1,
           currentTime: 0,
           seekTo: async (seconds: number) => void (player.currentTime = seconds),
           pause() {},
@@ -32,9 +41,11 @@ export class FakeOutputs {
             const { playsInSilentMode, shouldPlayInBackground } = this.audioMode;
             const audible = playsInSilentMode && shouldPlayInBackground && player.currentTime === 0;
             if (audible) this.tones.push(file);
+            if (audible) this.toneVolumes.push(player.volume);
             player.currentTime = 1;
           },
         };
+        this.players.push(player);
         return player;
       },
     };
@@ -71,27 +82,6 @@ export class FakeOutputs {
           new Promise<void>(end => this.spoken.push({ text, voice, end })),
       ),
       stopSpeaking: call(() => this.spoken.at(-1)?.end()),
-    };
-  }
-
-  expoNotifications(listen: (listener: never) => void) {
-    return {
-      AndroidAudioUsage: { ALARM: 'alarm' },
-      AndroidImportance: { HIGH: 'high', DEFAULT: 'default' },
-      AndroidNotificationVisibility: { PUBLIC: 'public' },
-      AndroidNotificationPriority: { MAX: 'max' },
-      setNotificationHandler() {},
-      requestPermissionsAsync: async () => ({ granted: this.channels.size > 0 }),
-      setNotificationChannelAsync: async (id: string, channel: Record<string, unknown>) =>
-        void this.channels.set(id, channel),
-      setNotificationCategoryAsync: async (_: string, buttons: FakeOutputs['buttons']) =>
-        void (this.buttons = buttons),
-      scheduleNotificationAsync: async ({ identifier, content, trigger }: Record<string, never>) =>
-        void this.notifications.set(identifier, { ...(content as object), ...(trigger as object) }),
-      dismissNotificationAsync: async (id: string) => void this.notifications.delete(id),
-      addNotificationResponseReceivedListener: listen,
-      getLastNotificationResponse: () => this.lastResponse,
-      clearLastNotificationResponse: () => void (this.lastResponse = null),
     };
   }
 

@@ -39,8 +39,9 @@ export async function expectWholeLockedDay(os: PhoneOptions['os']): Promise<void
   const lengthMs = run.endedAt - run.startedAt;
   expect(lengthMs).toBeGreaterThan(8 * HOUR_MS);
   expect(points.length / (lengthMs / SECOND_MS)).toBeCloseTo(1, 1);
+  expect(points.filter(point => point.lat !== null).length / points.length).toBeGreaterThan(0.99);
   expect(turns.length / (LAPS * TURNS)).toBeCloseTo(1, 1);
   expect(falls).toMatchObject([{ outcome: 'ok', lat: expect.any(Number) }]);
-  expect(phone).toMatchObject({ sensorsOn: false, serviceOn: false, locationOptions: null });
+  expect(phone).toMatchObject({ sensorsOn: false, serviceOn: false, locates: false });
   expect(outputs.musicDucked).toBe(false);
 }

@@ -5,10 +5,12 @@ import type { PhoneOptions } from './fakePhone';
 export async function recorderOn(options: PhoneOptions) {
   const { phone, outputs } = boot(options);
   const { createArchive } = jest.requireActual('~/lib/storage/archive');
-  const archive = createArchive(jest.requireActual('~/lib/device/storage').keyValueStore);
+  const store = jest.requireActual('~/lib/device/storage').keyValueStore;
+  const archive = createArchive(store);
   const crew = jest.requireActual('~/lib/assemble').assemble({
     feed: jest.requireActual('~/lib/device/feed').feed,
     alarm: jest.requireActual('~/lib/device/alarm').alarm,
+    store,
     archive,
     tempo: { currentTempo: async () => null },
     isPro: () => true,

@@ -17,6 +17,12 @@ export class Receiver {
     }
   }
 
+  /** For when the skier goes where no fix follows. */
+  forget(): void {
+    this.position = null;
+    this.accurateT = -Infinity;
+  }
+
   state(now: number): GpsState {
     if (now - this.accurateT <= FRESH_MS) return 'good';
     return this.position && now - this.position.t <= FIX_GAP_MS ? 'weak' : 'searching';

@@ -74,7 +74,10 @@ describe('the stored fall', () => {
   test('between indoor laps has the hall and no position', async () => {
     const r = await recording(INDOOR);
     await r.act([stand(5), ...FALL]);
-    expect(r.state.alert).toMatchObject({ facilityId: 'HALL80', position: null });
+    expect(r.states.find(state => state.alert).alert).toMatchObject({
+      facilityId: 'HALL80',
+      position: null,
+    });
     expect(await r.stored()).toMatchObject([
       { run: { mode: 'indoor', countsTowardLimit: false }, falls: [{ lat: null }] },
     ]);
@@ -145,7 +148,7 @@ describe('the alert', () => {
   test('is back after a kill, ticking, and its answer reaches the recovered run', async () => {
     const r = (await fallen()).relaunch();
     expect(await r.launch()).toMatchObject([{ state: 'finished', fallCount: 1 }]);
-    expect(r.state).toMatchObject({ status: 'watching', alert: { stage: 'countdown' } });
+    expect(r.state).toMatchObject({ status: 'waiting', alert: { stage: 'countdown' } });
     await r.wait(30);
     expect(r.state.alert).toMatchObject({
       stage: 'unanswered',
@@ -154,6 +157,8 @@ describe('the alert', () => {
     expect(r.alarm.pulses).toBeGreaterThan(5);
     r.alerts.answer('ok');
     expect(await outcomes(r)).toEqual(['ok']);
+    expect(r.state.status).toBe('waiting');
+    await r.recorder.stop();
     const next = r.relaunch();
     await next.launch();
     expect(next.state).toEqual(IDLE);

@@ -1,7 +1,7 @@
 import EventEmitter from 'eventemitter3';
 
 import type { Alarm } from '~/lib/ports/alarm';
-import type { Recorder } from '~/lib/recorder/recorder';
+import type { Hold, Recorder } from '~/lib/recorder/recorder';
 import type { Position } from '~/model/live';
 import type { FallOutcome } from '~/model/run';
 import { HOUR_MS } from '~/util/time';
@@ -25,7 +25,7 @@ export class Alerts extends EventEmitter<AlertEvents> {
   private awaiting: FallKey[] = [];
   private quietSinceT = 0;
   /** What was last asked of the recorder, and when it will have followed. */
-  private holding: 'sounding' | 'quiet' | null = null;
+  private holding: Hold | null = null;
   private followed = Promise.resolve();
 
   constructor(
@@ -89,8 +89,7 @@ export class Alerts extends EventEmitter<AlertEvents> {
   }
 
   private raise(fall: AlertState['fall'], position: Position | null): void {
-    const { plan } = this.recorder;
-    const facilityId = (plan ? plan.facility?.code : this.state?.facilityId) ?? null;
+    const facilityId = this.recorder.hall?.code ?? null;
     this.quietSinceT = this.recorder.now();
     this.alert.raise({ now: this.quietSinceT, position, facilityId, fall });
   }
@@ -101,7 +100,7 @@ export class Alerts extends EventEmitter<AlertEvents> {
     const holding = sounding ? 'sounding' : quiet ? 'quiet' : null;
     if (holding !== this.holding) {
       this.holding = holding;
-      this.followed = this.recorder.hold(holding && { sounding, indoor: !!state?.facilityId });
+      this.followed = this.recorder.hold(holding);
     }
     this.emit('changed', state);
   }

@@ -1,30 +1,58 @@
+import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
 export const DEFAULT_EMERGENCY_NUMBER = '112';
 
-export const USUAL_EMERGENCY_NUMBERS: readonly {
-  id: 'europe' | 'austria' | 'switzerland' | 'northAmerica';
-  number: string;
-}[] = [
-  { id: 'europe', number: DEFAULT_EMERGENCY_NUMBER },
-  { id: 'austria', number: '140' },
-  { id: 'switzerland', number: '1414' },
-  { id: 'northAmerica', number: '911' },
-];
+/** `regions` are those in which a phone is offered the number at first launch. */
+export const USUAL_EMERGENCY_NUMBERS = [
+  { id: 'europe', number: DEFAULT_EMERGENCY_NUMBER, regions: [] },
+  { id: 'austria', number: '140', regions: ['AT'] },
+  { id: 'switzerland', number: '1414', regions: ['CH', 'LI'] },
+  { id: 'britain', number: '999', regions: ['GB'] },
+  { id: 'northAmerica', number: '911', regions: ['US', 'CA', 'MX', 'AR'] },
+  { id: 'chile', number: '131', regions: ['CL'] },
+  { id: 'japan', number: '119', regions: ['JP', 'KR'] },
+  { id: 'china', number: '120', regions: ['CN'] },
+  { id: 'australia', number: '000', regions: ['AU'] },
+  { id: 'newZealand', number: '111', regions: ['NZ'] },
+] as const;
 
-/** Spaces, and the invisible direction marks around a number that is copied from Contacts. */
-const BLANKS = /[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
-/** The zero in `+43 (0) 512…` or `+43 (0512)…` is not dialled from abroad, except to Italy, +39. */
-const TRUNK_ZERO = /^(\(?(?:\+|00)(?!39)\d{1,3}\)?)\(0(\d*)\)/;
-const BRACKETED = /\((\+?\d+)\)/g;
-const SEPARATOR = /(\d)[-./\u2010-\u2015](?=\d)/g;
-/** From France's two digits to the fifteen that an international number can have. */
-const DIALABLE = /^(\d{2,15}|\+[1-9]\d{6,14})$/;
+export type UsualNumber = (typeof USUAL_EMERGENCY_NUMBERS)[number];
 
-/** The number as a dialler takes it, or `null` when the text is no phone number. */
-export function parseEmergencyNumber(typed: string): string | null {
-  const number = typed
-    .replace(BLANKS, '')
-    .replace(TRUNK_ZERO, '$1$2')
-    .replace(BRACKETED, '$1')
-    .replace(SEPARATOR, '$1');
-  return DIALABLE.test(number) ? number : null;
+/** The number of a region that has another than the default. */
+export function regionalNumber(region: string | null): UsualNumber | undefined {
+  return USUAL_EMERGENCY_NUMBERS.find(({ regions }) => regions.some(code => code === region));
+}
+
+/** The invisible direction marks around a number that is copied from Contacts. */
+const MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+/** The library knows no short numbers: France's 15, Spain's 061, Australia's 000, Europe's 116117. */
+const SHORT = /^([1-9]\d{1,4}|0[1-9]\d?|000|116\d{3})$/;
+/** Such as `144/1414`, which in a small country could pass for one long number. */
+const TWO_SHORT = /^(000|[1-9]\d{1,3})\D+\d{2,4}$/;
+const SPELLED_OUT = /^\d(\s+\d)+$/;
+/** Fewer could be two short numbers run together. */
+const LEAST_NATIONAL_DIGITS = 7;
+/** A skier abroad may type the piste patrol's number as it stands on the map. */
+const ALPINE_REGIONS = ['AT', 'CH', 'DE', 'FR', 'IT'];
+
+/** The number as a dialler takes it, or `null` when the text is not one phone number. */
+export function parseEmergencyNumber(typed: string, region: string | null): string | null {
+  const text = typed.replace(MARKS, '').trim();
+  const digits = text.replace(/\D/g, '');
+  if (SHORT.test(digits) && (text === digits || SPELLED_OUT.test(text))) return digits;
+  if (TWO_SHORT.test(text) || /[^\d\s\u2010-\u2015+()./-]/.test(text)) return null;
+
+  const parse = (number: string, defaultCountry?: CountryCode) => {
+    const parsed = parsePhoneNumberFromString(number, { defaultCountry, extract: false });
+    return parsed?.isValid() ? parsed : undefined;
+  };
+  const abroad = /^\(?(\+|00)/;
+  if (abroad.test(text)) return parse(text.replace(abroad, '+'))?.number ?? null;
+  if (digits.length < LEAST_NATIONAL_DIGITS) return null;
+  // Kept without a country, so it must be whole as that country dials it: with its trunk zero.
+  const isWholeIn = (code: string) =>
+    parse(text, code as CountryCode)
+      ?.formatNational()
+      .replace(/\D/g, '') === digits;
+  return [...(region ? [region] : []), ...ALPINE_REGIONS].some(isWholeIn) ? digits : null;
 }

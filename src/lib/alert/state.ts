@@ -13,7 +13,7 @@ export interface AlertState {
   /** The feed's clock, to the whole second since `raisedAt`. */
   now: number;
   position: Position | null;
-  /** The hall's code, indoors. */
+  /** The hall's code, for a fall while skiing in one. A position, once there is one, says more. */
   facilityId: string | null;
   /** The stored fall that an answer updates; `null` for a test, which stores nothing and cannot dial. */
   fall: { runId: string; id: string } | null;

@@ -28,6 +28,8 @@ function fromExpo(): Alarm {
     await session;
     players[urgency] ??= createAudioPlayer(TONES[urgency], { keepAudioSessionActive: true });
     const player = players[urgency];
+    // expo-audio halves it when a call or Siri interrupts, and may never put it back.
+    player.volume = 1;
     if (player.currentTime > 0) await player.seekTo(0);
     // This also takes the session back after a phone call or the loss of earbuds.
     if (session) player.play();

@@ -19,6 +19,8 @@ export const feed: SensorFeed = {
   probe: probeStatus,
   start: (listener, { indoor }) =>
     inTurn(() => (session ??= new FeedSession()).start(listener, indoor)),
+  setIndoor: indoor => inTurn(() => session?.setIndoor(indoor) ?? probeStatus()),
+  restartMotion: () => inTurn(async () => session?.startMotion()),
   stop() {
     session?.detach();
     return inTurn(async () => {

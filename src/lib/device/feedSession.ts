@@ -1,5 +1,4 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import type { LocationObject } from 'expo-location';
 import { Platform } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -8,8 +7,9 @@ import type { FeedListener, FeedStatus } from '~/lib/ports/sensorFeed';
 import { SECOND_MS } from '~/util/time';
 import { attempt } from './attempt';
 import { FeedClock } from './feedClock';
-import { FixReader } from './fixes';
+import { FixReader, type PlatformFix } from './fixes';
 import {
+  GIVES_SEA_LEVEL,
   LOCATES_WHEN_LOCKED,
   locationAccess,
   startLocation,
@@ -53,20 +53,31 @@ export class FeedSession {
   readonly clock = new FeedClock();
   private readonly startT = this.clock.now();
   private readonly samples = new BatchReader(motion.gPerUnit);
-  private readonly fixes = new FixReader(this.clock);
+  private readonly fixes = new FixReader(this.clock, GIVES_SEA_LEVEL);
   private target: { listener: FeedListener; indoor: boolean; status: FeedStatus } | null = null;
   private stopMotion: (() => unknown) | null = null;
   /** The use and permission that location was last started with. */
   private locating: string | null = null;
-  private serviceRuns = false;
+  /** What Android's service has been started for. */
+  private service: 'off' | 'motion' | 'location' = 'off';
   private barometerSilent = false;
 
-  /** May be called again, for a new listener or mode, without a break in the samples. */
   async start(listener: FeedListener, indoor: boolean): Promise<FeedStatus> {
-    this.target = null;
-    this.stopMotion ??= await motion.start(rows => this.onBatch(rows));
+    await this.startMotion();
     this.target = { listener, indoor, status: await this.switchOn(indoor) };
     return this.status(this.target.status);
+  }
+
+  async setIndoor(indoor: boolean): Promise<FeedStatus> {
+    const status = await this.switchOn(indoor);
+    if (this.target) Object.assign(this.target, { indoor, status });
+    return this.status(status);
+  }
+
+  /** In place of those that run. */
+  async startMotion(): Promise<void> {
+    await attempt(() => this.stopMotion?.());
+    this.stopMotion = await motion.start(rows => this.onBatch(rows));
   }
 
   /** Follows a change of permissions, and starts what could not start in the background. */
@@ -90,19 +101,22 @@ export class FeedSession {
 
   private async switchOn(indoor: boolean): Promise<FeedStatus> {
     const probed = await probeStatus();
-    await this.startService();
+    await this.startService(locationUse(probed.location, false) !== null);
     const locating = await this.locate(locationUse(probed.location, indoor), probed.location);
-    const survivesLock = this.serviceRuns || (locating && locationKeepsAlive(probed.location));
+    const survivesLock =
+      this.service !== 'off' || (locating && locationKeepsAlive(probed.location));
     await attempt(() => (survivesLock ? deactivateKeepAwake : activateKeepAwakeAsync)(SCREEN_LOCK));
     return { ...probed, survivesLock, locationAsKeepAlive: indoor && locating };
   }
 
-  private async startService(): Promise<void> {
+  /** Also indoors it is started for location, which an alert could not add from the background. */
+  private async startService(mayLocate: boolean): Promise<void> {
     const native = lockedRecording;
     if (!native) return;
-    this.serviceRuns ||= await attempt(() =>
-      native.startService(i18n.t('notify.serviceTitle'), i18n.t('notify.serviceBody')),
-    );
+    const [title, body] = [i18n.t('notify.serviceTitle'), i18n.t('notify.serviceBody')];
+    const start = (locates: boolean) => attempt(() => native.startService(title, body, locates));
+    if (mayLocate && this.service !== 'location' && (await start(true))) this.service = 'location';
+    if (this.service === 'off' && (await start(false))) this.service = 'motion';
   }
 
   /** Resolves to whether location runs. */
@@ -112,7 +126,7 @@ export class FeedSession {
       await stopLocation();
       this.locating = null;
     } else if (wanted !== this.locating) {
-      const started = await attempt(() => startLocation(use, found => this.onLocations(found)));
+      const started = await attempt(() => startLocation(use, found => this.onFixes(found)));
       if (started) this.locating = wanted;
     }
     return this.locating !== null;
@@ -135,7 +149,9 @@ export class FeedSession {
     listener.tick(now);
   }
 
-  private onLocations(locations: LocationObject[]): void {
-    if (this.target && !this.target.indoor) this.fixes.read(locations, this.target.listener);
+  /** A fix ticks too, since the batches may be what has stopped. */
+  private onFixes(fixes: PlatformFix[]): void {
+    if (this.target && !this.target.indoor) this.fixes.read(fixes, this.target.listener);
+    this.target?.listener.tick(this.clock.now());
   }
 }

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { files } from './files';
+import { traceFile } from './traceFile';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(), isAvailableAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -47,4 +48,30 @@ test('clearing removes exports and picked copies, and is harmless when there are
   files.clearTemporary();
   files.clearTemporary();
   expect(left.map(file => file.exists)).toEqual([false, false]);
+});
+
+describe('the trace file', () => {
+  const free = bytes => jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(bytes);
+
+  test('replaces the last, outlasts the clearing at launch, and is shared whole', async () => {
+    free(2 ** 30);
+    for (const name of ['old.gz', 'new.gz']) {
+      traceFile.begin(name);
+      traceFile.append(new Uint8Array([49]));
+      traceFile.append(new Uint8Array([50]));
+    }
+    files.clearTemporary();
+    expect(traceFile.describe()).toEqual({ name: 'new.gz', bytes: 2 });
+    await traceFile.share();
+    expect(await new File(shareAsync.mock.lastCall[0]).text()).toBe('12');
+    traceFile.remove();
+    expect(traceFile.describe()).toBeNull();
+  });
+
+  test('leaves the last of the storage to the run', () => {
+    free(2 ** 20);
+    traceFile.begin('run.gz');
+    expect(() => traceFile.append(new Uint8Array([49]))).toThrow('short');
+    expect(traceFile.describe()).toBeNull();
+  });
 });

@@ -10,10 +10,10 @@ const EXPORTS = 'exports';
 const PICKER_COPIES = 'DocumentPicker';
 
 /** Deleting what is not there throws. */
-const remove = (entry: File | Directory) => void attempt(() => entry.delete());
+export const remove = (entry: File | Directory) => void attempt(() => entry.delete());
 
 /** Through a handle, because on a full iPhone `File.write` with `append` crashes and does not throw. */
-function append(file: File, chunk: string | Uint8Array): void {
+export function append(file: File, chunk: string | Uint8Array): void {
   const handle = file.open(FileMode.Append);
   try {
     handle.writeBytes(typeof chunk === 'string' ? new TextEncoder().encode(chunk) : chunk);

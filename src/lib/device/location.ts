@@ -8,14 +8,15 @@ import {
   stopLocationUpdatesAsync,
   watchPositionAsync,
   type LocationObject,
-  type LocationSubscription,
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
-import { i18n } from '~/lib/i18n';
 import type { FeedStatus } from '~/lib/ports/sensorFeed';
 import { SECOND_MS } from '~/util/time';
 import { attempt } from './attempt';
+import type { PlatformFix } from './fixes';
+import { lockedRecording } from './lockedRecording';
 
 const TASK = 'ski-location';
 
@@ -23,13 +24,16 @@ const TASK = 'ski-location';
 const ACCURACY = { track: Accuracy.BestForNavigation, keepAlive: Accuracy.Balanced };
 
 export type LocationUse = keyof typeof ACCURACY;
-type Listener = (locations: LocationObject[]) => void;
+type Listener = (fixes: PlatformFix[]) => void;
 
-/** Expo Go runs no background tasks. */
+/** Expo Go has neither background tasks nor the app's own module. */
 export const LOCATES_WHEN_LOCKED = !isRunningInExpoGo();
 
+/** Every source measures height from the ellipsoid, but for Expo Go's on iOS. */
+export const GIVES_SEA_LEVEL = !LOCATES_WHEN_LOCKED && Platform.OS === 'ios';
+
 let listener: Listener | null = null;
-let foregroundWatch: LocationSubscription | null = null;
+let subscription: { remove(): void } | null = null;
 
 // While the entry file loads, as the system may start the app for this task alone.
 defineTask<{ locations?: LocationObject[] } | null>(TASK, async ({ data }) => {
@@ -45,34 +49,35 @@ export async function locationAccess(): Promise<FeedStatus['location']> {
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'precise';
 }
 
-/** Starts updates, or changes those that run. On Android it rejects in the background. */
-export async function startLocation(use: LocationUse, onLocations: Listener): Promise<void> {
+/** Starts updates, or changes those that run. */
+export async function startLocation(use: LocationUse, onFixes: Listener): Promise<void> {
   const options = { accuracy: ACCURACY[use], timeInterval: SECOND_MS };
-  listener = onLocations;
-  if (!LOCATES_WHEN_LOCKED) {
-    foregroundWatch?.remove();
-    foregroundWatch = await watchPositionAsync(options, location => listener?.([location]));
-    return;
+  const onFix = (fix: PlatformFix) => listener?.([fix]);
+  listener = onFixes;
+  subscription?.remove();
+  if (lockedRecording) {
+    // expo-location makes a system job of each fix, and Android 16 rations those.
+    subscription = lockedRecording.addListener('fix', onFix);
+    await lockedRecording.startLocation();
+  } else if (LOCATES_WHEN_LOCKED) {
+    await startLocationUpdatesAsync(TASK, {
+      ...options,
+      activityType: ActivityType.Fitness,
+      // Left to its defaults, iOS pauses in a lift queue or after a fall, and suspends the app.
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+    });
+  } else {
+    subscription = await watchPositionAsync(options, onFix);
   }
-  await startLocationUpdatesAsync(TASK, {
-    ...options,
-    activityType: ActivityType.Fitness,
-    // Left to its defaults, iOS pauses in a lift queue or after a fall, and suspends the app.
-    pausesUpdatesAutomatically: false,
-    showsBackgroundLocationIndicator: true,
-    foregroundService: {
-      notificationTitle: i18n.t('notify.serviceTitle'),
-      notificationBody: i18n.t('notify.serviceBody'),
-      killServiceOnDestroy: false,
-    },
-  });
 }
 
-/** Also stops the task that the system restores after a crash. */
+/** Also stops the task that the system restores after a crash, on Android that of release 1.0. */
 export async function stopLocation(): Promise<void> {
   listener = null;
-  foregroundWatch?.remove();
-  foregroundWatch = null;
+  subscription?.remove();
+  subscription = null;
+  await attempt(() => lockedRecording?.stopLocation());
   // Stopping a task that does not run throws.
   await attempt(() => stopLocationUpdatesAsync(TASK));
 }

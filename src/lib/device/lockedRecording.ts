@@ -1,6 +1,8 @@
 import { requireOptionalNativeModule } from 'expo';
 
+import type { FallAction } from '~/lib/ports/notifier';
 import type { Voice } from '~/lib/ports/speaker';
+import type { PlatformFix } from './fixes';
 
 /** The Android module in modules/locked-recording. */
 interface LockedRecording {
@@ -10,9 +12,19 @@ interface LockedRecording {
   startSensors(): Promise<void>;
   stopSensors(): Promise<void>;
   addListener(name: 'batch', listener: (event: { rows: number[] }) => void): { remove(): void };
-  /** Rejects while the app is in the background. */
-  startService(title: string, body: string): Promise<void>;
+  /**
+   * Rejects while the app is in the background. Only with `locates`, which needs the permission, do
+   * fixes go on there. Called again, it changes the running service.
+   */
+  startService(title: string, body: string, locates: boolean): Promise<void>;
   stopService(): Promise<void>;
+  startLocation(): Promise<void>;
+  stopLocation(): Promise<void>;
+  addListener(name: 'fix', listener: (fix: PlatformFix) => void): { remove(): void };
+  /** Until it is dismissed, the app also shows over the lock screen. */
+  showFall(channel: string, title: string, body: string, ok: string, call: string): Promise<void>;
+  dismissFall(): Promise<void>;
+  addListener(name: 'fallButton', listener: (event: { button: FallAction }) => void): unknown;
   beginAlarm(): Promise<void>;
   playTone(file: string): Promise<void>;
   vibrate(ms: number): Promise<void>;

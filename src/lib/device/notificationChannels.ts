@@ -9,7 +9,7 @@ import { Platform } from 'react-native';
 import { i18n } from '~/lib/i18n';
 
 /** Android fixes a channel's sound when it is created, so a new sound needs a new id. */
-export const CHANNELS = { fall: 'fall-1', info: 'info-1' };
+export const CHANNELS = { fall: 'fall-1', warning: 'warning-1', info: 'info-1' };
 
 /** Creates the Android channels, or renames them in today's language. */
 export async function createChannels(): Promise<void> {
@@ -23,6 +23,11 @@ export async function createChannels(): Promise<void> {
     bypassDnd: true,
     // The fall detector is told of the alarm's vibration only.
     enableVibrate: false,
+  });
+  await setNotificationChannelAsync(CHANNELS.warning, {
+    name: i18n.t('notify.warningChannel'),
+    importance: AndroidImportance.HIGH,
+    audioAttributes: { usage: AndroidAudioUsage.ALARM },
   });
   await setNotificationChannelAsync(CHANNELS.info, {
     name: i18n.t('notify.infoChannel'),

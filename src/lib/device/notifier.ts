@@ -2,14 +2,18 @@ import * as Notifications from 'expo-notifications';
 import pLimit from 'p-limit';
 
 import type { Notifier } from '~/lib/ports/notifier';
+import { SECOND_MS } from '~/util/time';
 import { attempt } from './attempt';
+import { fallPoster } from './fallNotification';
 import { CHANNELS, createChannels } from './notificationChannels';
+import { systemAlarm } from './systemAlarm';
 
-const FALL_CATEGORY = 'fall';
+const SCHEDULED = 'scheduled';
+const WARNING = { sound: true, interruptionLevel: 'timeSensitive' } as const;
 
 const queue = pLimit(1);
 /** A dismissal must not overtake the notification that it is for. */
-const inTurn = (call: () => Promise<unknown>) => void attempt(() => queue(call));
+const inTurn = (call: () => unknown) => void attempt(() => queue(call));
 
 // With the app on screen, the alert is too. The list keeps it for when the phone is locked again.
 Notifications.setNotificationHandler({
@@ -21,52 +25,45 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function show(kind: keyof typeof CHANNELS, content: Notifications.NotificationContentInput) {
-  await attempt(createChannels);
+function show(kind: 'info' | 'warning', content: Notifications.NotificationContentInput): void {
+  inTurn(createChannels);
   // A `null` trigger would go to Android's fallback channel.
   const trigger = { channelId: CHANNELS[kind] };
-  await Notifications.scheduleNotificationAsync({ identifier: kind, content, trigger });
+  inTurn(() => Notifications.scheduleNotificationAsync({ identifier: kind, content, trigger }));
 }
 
 export const notifier: Notifier = {
-  showFall(title, body, actions) {
+  showFall(notification) {
+    inTurn(createChannels);
+    inTurn(() => fallPoster.show(notification));
+  },
+  dismissFall: () => inTurn(fallPoster.dismiss),
+  ringIn(ms, title, stop) {
+    notifier.stopRinging();
+    inTurn(() => systemAlarm?.ring(title, stop, ms / SECOND_MS));
+  },
+  stopRinging: () => inTurn(() => systemAlarm?.silence()),
+  showInfo: (title, body) => show('info', { title, body }),
+  showWarning: (title, body) => show('warning', { title, body, ...WARNING }),
+  warnIn(ms, title, body) {
+    inTurn(createChannels);
+    inTurn(() => Notifications.dismissNotificationAsync(SCHEDULED));
+    // Under the same identifier it replaces the last, with no moment at which there is none.
     inTurn(() =>
-      Notifications.setNotificationCategoryAsync(FALL_CATEGORY, [
-        { identifier: 'ok', buttonTitle: actions.ok, options: { opensAppToForeground: false } },
-        { identifier: 'call', buttonTitle: actions.call, options: { opensAppToForeground: true } },
-      ]),
-    );
-    inTurn(() =>
-      show('fall', {
-        title,
-        body,
-        categoryIdentifier: FALL_CATEGORY,
-        sound: true,
-        interruptionLevel: 'timeSensitive',
-        priority: Notifications.AndroidNotificationPriority.MAX,
-        sticky: true,
-        autoDismiss: false,
+      Notifications.scheduleNotificationAsync({
+        identifier: SCHEDULED,
+        content: { title, body, ...WARNING },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+          seconds: ms / SECOND_MS,
+          channelId: CHANNELS.warning,
+        },
       }),
     );
   },
-  dismissFall: () => inTurn(() => Notifications.dismissNotificationAsync('fall')),
-  showInfo: (title, body) => inTurn(() => show('info', { title, body })),
-  onFallAction(listener) {
-    let heard: string | null = null;
-    const hear = (response: Notifications.NotificationResponse | null) => {
-      const action = response?.actionIdentifier;
-      if (!response || (action !== 'ok' && action !== 'call')) return;
-      // Left in place, an old "I'm OK" would answer the alert of a later launch.
-      Notifications.clearLastNotificationResponse();
-      // The press that launched the app may be reported both ways; a second Call must still dial.
-      const press = `${action} ${response.notification.date}`;
-      if (press === heard) heard = null;
-      else listener(action);
-      return press;
-    };
-    void attempt(() => {
-      Notifications.addNotificationResponseReceivedListener(hear);
-      heard = hear(Notifications.getLastNotificationResponse()) ?? null;
-    });
+  cancelWarning() {
+    inTurn(() => Notifications.cancelScheduledNotificationAsync(SCHEDULED));
+    inTurn(() => Notifications.dismissNotificationAsync(SCHEDULED));
   },
+  onFallAction: listener => void attempt(() => fallPoster.onAction(listener)),
 };

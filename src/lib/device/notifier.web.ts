@@ -4,6 +4,11 @@ import type { Notifier } from '~/lib/ports/notifier';
 export const notifier: Notifier = {
   showFall() {},
   dismissFall() {},
+  ringIn() {},
+  stopRinging() {},
   showInfo() {},
+  showWarning() {},
+  warnIn() {},
+  cancelWarning() {},
   onFallAction() {},
 };

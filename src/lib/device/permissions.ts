@@ -5,6 +5,7 @@ import { Linking, Platform } from 'react-native';
 
 import { attempt } from './attempt';
 import { createChannels } from './notificationChannels';
+import { systemAlarm } from './systemAlarm';
 
 const PROMPTS = {
   location: () => requestForegroundPermissionsAsync(),
@@ -15,8 +16,11 @@ const PROMPTS = {
   async notifications() {
     // Android 13 shows its prompt only once the app has a channel.
     await createChannels();
-    return requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    // Critical alerts are offered only in a build that has Apple's entitlement for them.
+    const ios = { allowAlert: true, allowSound: true, allowCriticalAlerts: true };
+    return requestPermissionsAsync({ ios });
   },
+  systemAlarm: async () => ({ granted: (await systemAlarm?.ask()) ?? false }),
 };
 
 /** Prompts if the system still allows it, and resolves to whether the permission is granted. */

@@ -1,5 +1,5 @@
 import type { SampleSink } from '~/model/sample';
-import { SensorClock } from './sensorClock';
+import { SourceClock } from './sourceClock';
 
 // A batch is a flat array of rows: stream, milliseconds on the sensor's clock, x, y, z.
 // Pressure is in x. SensorBatcher.kt writes the same layout.
@@ -10,9 +10,9 @@ const ROW = 5;
 
 /** Turns a platform's batches into samples on the feed's clock, in its units and in order. */
 export class BatchReader {
-  private readonly motionClock = new SensorClock();
+  private readonly motionClock = new SourceClock();
   /** The barometer is another chip, and need not count from the same moment. */
-  private readonly baroClock = new SensorClock();
+  private readonly baroClock = new SourceClock();
   private readonly lastT = [-Infinity, -Infinity, -Infinity];
 
   /** `gPerUnit` is negative where the platform's axis that points up reads below zero. */

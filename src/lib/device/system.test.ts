@@ -35,3 +35,20 @@ test.each([
   jest.doMock('expo-localization', () => ({ getLocales: () => [locale] }));
   expect(jest.requireActual('./locale').deviceLocale()).toMatchObject({ imperial, decimalComma });
 });
+
+describe('Android’s store', () => {
+  test('removes more keys than one statement takes', async () => {
+    const { values } = boot({ os: 'android' });
+    for (let i = 0; i < 2500; i++) values.set(`ski/${i}`, '');
+    await jest.requireActual('./storage').keyValueStore.multiRemove([...values.keys()]);
+    expect(values.size).toBe(0);
+  });
+
+  test('removes the copies of release 1.0’s data with the first deletion after they have been moved', async () => {
+    const removeCopies = jest.fn().mockRejectedValueOnce(new Error('Not moved yet'));
+    boot({ os: 'android' }, { OldStore: { removeCopies } });
+    const { keyValueStore } = jest.requireActual('./storage');
+    for (let i = 0; i < 3; i++) await keyValueStore.removeItem('ski/run/a');
+    expect(removeCopies).toHaveBeenCalledTimes(2);
+  });
+});

@@ -33,13 +33,21 @@ export class Display extends EventEmitter<{ changed(state: LiveState): void }> {
     this.emit('changed', next);
   }
 
-  private stateOf({ now, status, plan, sensors, skiing, runCount }: Standing): LiveState {
+  private stateOf({
+    now,
+    status,
+    plan,
+    sensors,
+    fallWatch,
+    skiing,
+    runCount,
+  }: Standing): LiveState {
     const { saveFailed, alert } = this.state;
     const next: LiveState = { ...IDLE, status, plan, runCount, saveFailed, alert };
     if (sensors && status !== 'idle') {
-      const { accelerometer, accelRangeG } = (next.feed = sensors.status);
-      const { falls, receiver, trail } = sensors.engine;
-      next.fallWatch = accelerometer ? falls.watch(now, accelRangeG) : 'noSensor';
+      const { receiver, trail } = sensors.engine;
+      next.feed = sensors.status;
+      next.fallWatch = fallWatch;
       next.gps = receiver.state(now);
       if (skiing && !plan?.facility) next.speedMs = trail!.track.speedMs(now);
     }

@@ -2,7 +2,8 @@ import { NO_FIGURES } from '~/engine/run/sums';
 import { UNSCORED } from '~/engine/score/scoreCard';
 import type { AlertState } from '~/lib/alert/state';
 import type { FeedStatus } from '~/lib/ports/sensorFeed';
-import type { RecorderStatus, RunPlan } from '~/lib/recorder/events';
+import type { RunPlan } from '~/lib/recorder/duty';
+import type { RecorderStatus } from '~/lib/recorder/events';
 import type { FallWatch, GpsState } from '~/model/live';
 import type { Descent, Figures, Scoring, SegmentKind } from '~/model/run';
 

@@ -26,6 +26,10 @@ export interface SensorFeed {
   probe(): Promise<FeedStatus>;
   /** Delivers nothing before it has resolved. Indoors it delivers no fixes. */
   start(listener: FeedListener, options: { indoor: boolean }): Promise<FeedStatus>;
+  /** Stops or starts the fixes of a running feed, without a break in the other samples. */
+  setIndoor(indoor: boolean): Promise<FeedStatus>;
+  /** Switches a running feed's motion sensors off and on again. */
+  restartMotion(): Promise<void>;
   /** Switches sensors and location off, also those that a crash left on. */
   stop(): Promise<void>;
   /** Epoch milliseconds on the samples' clock, which never jumps while the feed runs. */

@@ -1,16 +1,9 @@
 import type { Engine } from '~/engine/engine';
 import type { RunBuilder } from '~/engine/run/runBuilder';
 import type { FeedStatus } from '~/lib/ports/sensorFeed';
-import type { Facility } from '~/model/facility';
-import type { Position } from '~/model/live';
+import type { FallWatch, Position } from '~/model/live';
 import type { Descent, FallEvent, MeasuredTurn, RunRecord } from '~/model/run';
-
-/** What a press of Start asks for. */
-export interface RunPlan {
-  /** The hall, indoors; `null` outdoors. */
-  facility: Facility | null;
-  sessionId: string | null;
-}
+import type { Duty, RunPlan } from './duty';
 
 /** `watching` looks for falls alone. `waiting` does too, and starts the next run by itself. */
 export type RecorderStatus = 'idle' | 'watching' | 'waiting' | 'recording';
@@ -23,6 +16,8 @@ export type Notice =
   | 'resumed'
   /** A run has closed and the free tier allows no other today: now watching. */
   | 'limitReached'
+  /** The battery is about to give out, and the run has been saved: now watching. */
+  | 'batteryEmpty'
   /** Eight hours of watching or waiting: now idle. */
   | 'watchEnded'
   /** A long ride in a vehicle while waiting: now idle. */
@@ -35,6 +30,9 @@ export interface Standing {
   plan: RunPlan | null;
   /** `null` while the feed is off. */
   sensors: { status: FeedStatus; engine: Engine } | null;
+  fallWatch: FallWatch;
+  /** `null` while idle, also when an alert keeps the sensors on. */
+  duty: Duty | null;
   /** The open run, or in a lesson or a hall all its runs; `null` unless recording. */
   skiing: RunBuilder | null;
   runCount: number;

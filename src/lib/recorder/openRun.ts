@@ -6,7 +6,7 @@ import { wholeCourse } from '~/engine/run/wholeCourse';
 import type { Trail } from '~/engine/trail';
 import { type FallEvent, MIN_RUN_S, type RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
-import type { RunPlan } from './events';
+import type { RunPlan } from './duty';
 
 /** A descent in a hall is a counted lap from this share of the hall's drop. */
 const LAP_SHARE = 0.3;

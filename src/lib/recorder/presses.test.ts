@@ -41,10 +41,13 @@ test('overlapping presses over an unreliable feed leave it on exactly when it is
       await drain();
       const { status, plan } = r.state;
       expect(r.feed.listener !== null).toBe(status !== 'idle');
-      if (status === 'recording') expect(r.feed.indoor).toBe(plan.facility !== null);
+      const inHall = status === 'recording' && plan.facility !== null && !r.state.alert;
+      if (status !== 'idle') expect(r.feed.indoor).toBe(inHall);
       expect(r.feed.calls.join()).not.toContain('start,start');
 
       r.alerts.answer('ok');
+      // The first may only lead back to the watch.
+      await r.recorder.stop();
       await r.recorder.stop();
       await drain();
       expect(r.state).toEqual(IDLE);

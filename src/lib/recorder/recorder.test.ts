@@ -110,7 +110,7 @@ describe('Start and Stop', () => {
     expect(r.feed.listener).toBeNull();
   });
 
-  test('Start from watching keeps the feed, unless it goes indoors', async () => {
+  test('Start from watching keeps the feed, also to go indoors', async () => {
     const r = rig();
     await r.recorder.watch();
     await r.recorder.start(OUTDOOR);
@@ -118,7 +118,7 @@ describe('Start and Stop', () => {
     await Promise.all([r.recorder.stop(), r.recorder.watch()]);
     expect(r.state.status).toBe('watching');
     await r.recorder.start(INDOOR);
-    expect(r.feed.calls).toEqual(['start', 'stop', 'start']);
+    expect(r.feed.calls).toEqual(['start']);
     expect(r.feed.indoor).toBe(true);
   });
 

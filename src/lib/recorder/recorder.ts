@@ -8,16 +8,17 @@ import type { Trail } from '~/engine/trail';
 import type { SensorFeed } from '~/lib/ports/sensorFeed';
 import type { TempoSource } from '~/lib/ports/tempoSource';
 import { TempoPoll } from '~/lib/rhythm/tempoPoll';
+import type { Facility } from '~/model/facility';
 import { DECIMALS, type FallEvent, type RunRecord } from '~/model/run';
 import { round } from '~/util/math';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '~/util/time';
+import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { Allowance, type AllowanceOptions } from './allowance';
-import type { Notice, RecorderEvents, RunPlan } from './events';
+import { type Duty, MAX_WATCH_MS, type RunPlan } from './duty';
+import type { Notice, RecorderEvents } from './events';
 import { type RunContext, runOfFall } from './openRun';
 import { Outing } from './outing';
-import { Sensors, type Want } from './sensors';
+import { Sensors, type Spell } from './sensors';
 
-const MAX_WATCH_MS = 8 * HOUR_MS;
 /** Longer than the bus from one lift to another. */
 const DRIVE_HOME_MS = 30 * MINUTE_MS;
 /** While nothing is recorded and no alert is up, nothing is urgent, and hours of it cost battery. */
@@ -32,10 +33,8 @@ export interface RecorderOptions extends AllowanceOptions {
   saved(): Promise<void>;
 }
 
-/** What an alert asks of the recorder: the feed on, and while it sounds no auto-stop. */
-interface Hold extends Want {
-  sounding: boolean;
-}
+/** What an alert asks of the recorder: the feed on with its fixes, and while it sounds no auto-stop. */
+export type Hold = 'sounding' | 'quiet';
 
 type State =
   | { status: 'idle' }
@@ -44,12 +43,15 @@ type State =
   | { status: 'waiting'; context: RunContext; sinceT: number; untilT: number }
   | { status: 'recording'; context: RunContext; outing: Outing };
 
+type Recording = Extract<State, { status: 'recording' }>;
+
 /**
  * Turns presses and samples into runs, and announces what happens. All its deadlines are checked
- * on the feed's ticks. Listeners reach back only by `hold`, `maskVibration` and `saved`.
+ * on the feed's ticks. Listeners reach back only by `hold`, `maskVibration`, `saved` and `spareBattery`.
  */
 export class Recorder extends EventEmitter<RecorderEvents> {
   private state: State = { status: 'idle' };
+  private watchAsked = false;
   private held: Hold | null = null;
   private soundedT = -Infinity;
   private advancedT = -Infinity;
@@ -64,8 +66,9 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     this.allowance = new Allowance(options);
     this.tempo = new TempoPoll(options.tempo);
     this.sensors = new Sensors(options.feed, {
-      wanted: () => (this.state.status === 'idle' ? this.held : { indoor: !!this.plan?.facility }),
-      unasked: () => this.state.status === 'waiting',
+      wanted: () =>
+        this.state.status === 'idle' && !this.held ? null : { indoor: !!this.hall && !this.held },
+      unasked: () => this.state.status !== 'recording' && !this.watchAsked && !this.held,
       onTick: now => this.onTick(now),
       onFall: fall => this.onFall(fall),
       onFix: () => this.state.status === 'recording' && this.advance(this.now()),
@@ -76,6 +79,11 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   get plan(): RunPlan | null {
     const { state } = this;
     return 'context' in state ? state.context.plan : 'plan' in state ? state.plan : null;
+  }
+
+  /** Only while recording is the skier known to be in it. */
+  get hall(): Facility | null {
+    return this.state.status === 'recording' ? this.state.context.plan.facility : null;
   }
 
   now(): number {
@@ -98,14 +106,9 @@ export class Recorder extends EventEmitter<RecorderEvents> {
         this.enterWatching(this.now());
         this.announce(this.now());
       }
-      const indoor = plan.facility !== null;
-      await this.sensors.during({ indoor }, ({ engine, status }) => {
+      await this.sensors.during({ indoor: plan.facility !== null }, spell => {
         const startT = this.now();
-        const trail = engine.follow({ startT, indoor, bpm: () => this.tempo.bpm });
-        const expectsMotion = status.accelerometer || status.gyroscope;
-        const { utcOffsetMin } = this.options;
-        this.tempo.restart(startT);
-        this.enterRecording({ trail, plan, expectsMotion, utcOffsetMin }, startT);
+        this.enterRecording(this.follow(spell, plan, startT), startT);
       });
       return 'started';
     });
@@ -114,39 +117,70 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   /** Watches for falls without recording. Rejects when the feed fails to start. */
   watch(): Promise<void> {
     const enter = async () => {
-      const before = this.state;
-      if (before.status === 'idle' || before.status === 'watching') this.enterWatching(this.now());
+      const { state, watchAsked } = this;
+      this.watchAsked = true;
+      if (state.status === 'idle' || state.status === 'watching') this.enterWatching(this.now());
       const entered = this.state;
       await this.sensors.require(() => {
-        if (this.state === entered) this.state = before;
+        if (this.state === entered) Object.assign(this, { state, watchAsked });
       });
     };
     // Only a Stop can come before it. A Start may be waiting for storage, which a watch must not.
     return this.state.status === 'recording' ? this.presses(enter) : enter();
   }
 
-  /** Ends all but an alert. Gives the runs that it closed, once saving them has been tried. */
+  /**
+   * After a kill. It watches at once, and waits for the next run once `recovered` says that runs can
+   * be stored and that the one cut off has been counted. A feed that fails to start is tried again.
+   */
+  async resume({ plan, watchAsked, untilT }: Duty, recovered: Promise<boolean>): Promise<void> {
+    if (this.state.status !== 'idle' || this.now() >= untilT) return;
+    const watching: State = (this.state = { status: 'watching', plan, untilT });
+    this.watchAsked = watchAsked;
+    await this.sensors.settle();
+    if (!plan || !(await recovered)) return;
+    await this.allowance.load(this.now());
+    const { spell } = this.sensors;
+    const sinceT = this.now();
+    if (this.state !== watching || !spell || !this.allowance.allowsRunAt(sinceT)) return;
+    this.state = { status: 'waiting', context: this.follow(spell, plan, sinceT), sinceT, untilT };
+    this.advance(sinceT);
+  }
+
+  /**
+   * Ends all but an alert, and but a watch from before the run. Gives the runs that it closed, once
+   * saving them has been tried.
+   */
   async stop(): Promise<RunRecord[]> {
-    if (this.state.status !== 'recording') this.state = { status: 'idle' };
+    if (this.state.status !== 'recording') this.enterIdle();
     const { closed, saving } = await this.presses(() => {
-      const { state } = this;
-      if (state.status !== 'recording') return { closed: [], saving: this.sensors.settle() };
-      this.state = { status: 'idle' };
-      const { trail } = state.context;
-      this.sensors.spell!.engine.unfollow();
-      const endT = Math.round(trail.deliveries.data.lastT);
-      const closed = state.outing.end(endT, trail.finish(endT).revisedT);
-      this.advance(this.now());
-      return { closed, saving: this.sensors.release(this.options.saved) };
+      if (this.state.status !== 'recording') return { closed: [], saving: this.sensors.settle() };
+      return {
+        closed: this.finish(this.state, this.watchAsked),
+        saving: this.sensors.release(this.options.saved),
+      };
     });
     await saving;
     return closed;
   }
 
+  /** Saves the run while the battery still allows it, and goes on watching. */
+  spareBattery(): void {
+    if (this.state.status !== 'recording') return;
+    this.finish(this.state, true);
+    this.emit('notice', 'batteryEmpty');
+    void this.sensors.settle();
+  }
+
+  /** Keeps the feed on, outdoors, while `work` runs. Rejects when the feed fails to start. */
+  withSensors<T>(work: (spell: Spell) => Promise<T>): Promise<T> {
+    return this.sensors.during(null, work);
+  }
+
   /** Goes idle without closing a run, and forgets the day's count. */
   abandon(): Promise<void> {
     return this.presses(() => {
-      this.state = { status: 'idle' };
+      this.enterIdle();
       this.allowance.reset();
       return this.sensors.settle();
     });
@@ -161,6 +195,29 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   /** The phone's own motor runs between these times. */
   maskVibration(fromT: number, toT: number): void {
     this.sensors.spell?.engine.falls.ignoreVibration(fromT, toT);
+  }
+
+  private follow({ engine, status }: Spell, plan: RunPlan, startT: number): RunContext {
+    const indoor = plan.facility !== null;
+    const trail = engine.follow({ startT, indoor, bpm: () => this.tempo.bpm });
+    const expectsMotion = status.accelerometer || status.gyroscope;
+    this.tempo.restart(startT);
+    return { trail, plan, expectsMotion, utcOffsetMin: this.options.utcOffsetMin };
+  }
+
+  private finish({ context: { trail }, outing }: Recording, watchOn: boolean): RunRecord[] {
+    this.state = { status: 'idle' };
+    if (watchOn) this.enterWatching(this.now());
+    this.sensors.spell!.engine.unfollow();
+    const endT = Math.round(trail.deliveries.data.lastT);
+    const closed = outing.end(endT, trail.finish(endT).revisedT);
+    this.advance(this.now());
+    return closed;
+  }
+
+  private enterIdle(): void {
+    this.state = { status: 'idle' };
+    this.watchAsked = false;
   }
 
   private enterRecording(context: RunContext, startT: number): void {
@@ -197,7 +254,11 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     };
     let runId = state.status === 'recording' ? state.outing.addFall(fall) : null;
     if (runId === null) {
-      const record = runOfFall(fall, this.plan, this.options.utcOffsetMin(fall.t));
+      const record = runOfFall(
+        fall,
+        this.plan && { ...this.plan, facility: this.hall },
+        this.options.utcOffsetMin(fall.t),
+      );
       runId = record.run.id;
       this.emit('runClosed', record);
     }
@@ -207,12 +268,15 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   /** Catches up with the samples, takes whatever step is due, and announces how things stand. */
   private advance(now: number): void {
     this.advancedT = now;
-    if (this.held?.sounding) this.soundedT = now;
+    if (this.held === 'sounding') this.soundedT = now;
+    const { state } = this;
     const trail = this.followedTrail(now);
     const news = trail?.update(now);
     const notice = this.step(now, news?.revisedT ?? Infinity);
     trail?.forgetSettled();
     this.announce(now);
+    // Fixes are off only while a hall is being skied.
+    if (this.state !== state && this.plan?.facility) void this.sensors.settle();
     if (notice) this.emit('notice', notice);
     if (news?.turns.length) for (const turn of news.turns) this.emit('turn', turn);
   }
@@ -223,8 +287,18 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     const sensors = this.sensors.spell;
     const outing = state.status === 'recording' ? state.outing : null;
     const status = state.status === 'idle' && this.held && sensors ? 'watching' : state.status;
-    const runCount = outing?.runCount ?? 0;
-    this.emit('changed', { now, status, plan, sensors, skiing: outing?.whole ?? null, runCount });
+    const untilT = 'untilT' in state ? state.untilT : now + MAX_WATCH_MS;
+    const duty = { plan: 'context' in state ? plan : null, watchAsked: this.watchAsked, untilT };
+    this.emit('changed', {
+      now,
+      status,
+      plan,
+      sensors,
+      fallWatch: this.sensors.check(now),
+      duty: state.status === 'idle' ? null : duty,
+      skiing: outing?.whole ?? null,
+      runCount: outing?.runCount ?? 0,
+    });
   }
 
   /** Watching needs no trail, but for the turns that show a fallen skier to be up again. */
@@ -232,7 +306,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     const { state } = this;
     if ('context' in state) return state.context.trail;
     const engine = this.sensors.spell?.engine;
-    if (engine && this.held?.sounding)
+    if (engine && this.held === 'sounding')
       return engine.trail ?? engine.follow({ startT: now, indoor: false, bpm: () => null });
     if (engine?.trail) engine.unfollow();
     return null;
@@ -256,7 +330,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   }
 
   private stepRecording(
-    { context, outing }: Extract<State, { status: 'recording' }>,
+    { context, outing }: Recording,
     now: number,
     revisedT: number,
   ): Notice | null {
@@ -279,7 +353,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   }
 
   private leave(notice: Notice): Notice {
-    this.state = { status: 'idle' };
+    this.enterIdle();
     void this.sensors.release(this.options.saved);
     return notice;
   }

@@ -3,9 +3,14 @@ import pLimit from 'p-limit';
 import { Engine } from '~/engine/engine';
 import type { Fall } from '~/engine/falls/fallDetector';
 import type { FeedStatus, SensorFeed } from '~/lib/ports/sensorFeed';
+import type { FallWatch } from '~/model/live';
 import { SECOND_MS } from '~/util/time';
 
+/** How often silent motion sensors are switched off and on again. */
+const RESTART_MS = 10 * SECOND_MS;
+
 export interface Want {
+  /** Without fixes. */
   indoor: boolean;
 }
 
@@ -33,6 +38,7 @@ export class Sensors {
   private leftOn = false;
   /** `null` takes the feed as it is, indoors or out. */
   private readonly claims: (Want | null)[] = [];
+  private restartedT = -Infinity;
   private readonly inTurn = pLimit(1);
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -79,13 +85,26 @@ export class Sensors {
   async settle(): Promise<void> {
     await this.sync().catch(() => {});
     clearTimeout(this.timer);
-    if (this.leftOn || (!this.spell && this.wanted())) {
+    if (this.leftOn || this.spell?.indoor !== this.wanted()?.indoor) {
       this.timer = setTimeout(() => {
         this.owner.onTick(Math.round(this.feed.now()));
         void this.settle();
       }, SECOND_MS);
     }
     this.owner.onChange();
+  }
+
+  /** Whether the accelerometer can see a fall. One that has fallen silent is restarted. */
+  check(now: number): FallWatch {
+    if (!this.spell) return 'starting';
+    const { engine, status } = this.spell;
+    if (!status.accelerometer) return 'noSensor';
+    const fallWatch = engine.falls.watch(now, status.accelRangeG);
+    if (fallWatch === 'noSensor' && now - this.restartedT >= RESTART_MS) {
+      this.restartedT = now;
+      this.feed.restartMotion().catch(() => {});
+    }
+    return fallWatch;
   }
 
   private wanted(): Want | null {
@@ -96,10 +115,10 @@ export class Sensors {
 
   private sync(): Promise<Spell | null> {
     return this.inTurn(async () => {
-      const unwanted = this.spell && this.spell.indoor !== this.wanted()?.indoor;
-      if (unwanted || this.leftOn) await this.switchOff();
+      if ((this.spell && !this.wanted()) || this.leftOn) await this.switchOff();
       const wanted = this.wanted();
       if (wanted && !this.spell) await this.switchOn(wanted.indoor);
+      else if (wanted && this.spell) await this.move(this.spell, wanted.indoor);
       return this.spell;
     });
   }
@@ -129,6 +148,14 @@ export class Sensors {
     }
     engine.input.started(feed.now());
     this.leftOn = false;
+  }
+
+  /** The engine goes on, so that neither a run nor a fall under way is lost. */
+  private async move(spell: Spell, indoor: boolean): Promise<void> {
+    if (spell.indoor === indoor) return;
+    spell.status = await this.feed.setIndoor(indoor);
+    spell.indoor = indoor;
+    if (indoor) spell.engine.receiver.forget();
   }
 
   private async switchOff(): Promise<void> {

@@ -1,6 +1,6 @@
 import { assemble } from '~/lib/assemble';
 import type { Alarm } from '~/lib/ports/alarm';
-import type { RunPlan } from '~/lib/recorder/events';
+import type { RunPlan } from '~/lib/recorder/duty';
 import { fixedTempo } from '~/lib/rhythm/tempoSources';
 import { createArchive } from '~/lib/storage/archive';
 import { createMemoryStore } from '~/lib/storage/memoryStore';
@@ -32,9 +32,11 @@ export async function replay(
   { indoorDropM, bpm }: ReplayOptions = {},
 ): Promise<RunRecord[]> {
   const feed = new ReplayFeed(samples);
+  const store = createMemoryStore();
   const { recorder, reset } = assemble({
     feed,
-    archive: createArchive(createMemoryStore()),
+    store,
+    archive: createArchive(store),
     alarm: SILENT,
     tempo: fixedTempo(bpm ?? null),
     isPro: () => true,

@@ -45,6 +45,14 @@ export class ReplayFeed implements SensorFeed {
     return this.status;
   }
 
+  async setIndoor(indoor: boolean): Promise<FeedStatus> {
+    this.indoor = indoor;
+    return this.status;
+  }
+
+  /** What a trace has missed stays missed. */
+  async restartMotion(): Promise<void> {}
+
   async stop(): Promise<void> {
     this.listener = null;
   }

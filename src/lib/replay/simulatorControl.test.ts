@@ -19,8 +19,10 @@ const withoutIds = records => JSON.parse(JSON.stringify(records).replace(/"id":"
 /** The browser's wiring, with a picker that gives `text`. */
 function browser(text = '', bpm = null) {
   const { simulator, feed } = createSimulator(async () => new File([text], 'day.trace.jsonl'));
-  const archive = createArchive(createMemoryStore());
+  const store = createMemoryStore();
+  const archive = createArchive(store);
   const { recorder, alerts, display } = assemble({
+    store,
     feed,
     archive,
     alarm: { begin() {}, pulse() {}, end() {} },

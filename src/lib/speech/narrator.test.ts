@@ -84,6 +84,15 @@ describe('while something plays', () => {
     expect(log).toEqual(['english: one', 'stop', 'english: two']);
   });
 
+  test('a second notice does not cost the first', async () => {
+    const { narrator, log, ends } = await speaking();
+    narrator.say('Two.', { urgent: true });
+    narrator.say('Three.', { urgent: true });
+    ends[2]();
+    narrator.say('Four.', { urgent: true });
+    expect(log.slice(-2)).toEqual(['english: Two. Three.', 'english: Four.']);
+  });
+
   test('silence is immediate', async () => {
     const { narrator, log } = await speaking();
     narrator.silence();

@@ -12,7 +12,7 @@ const MS_PER_CHARACTER = 100;
 export class Narrator {
   private language: Language | null = null;
   private voices: readonly Voice[] = [];
-  private utterance: { fromT: number; toT: number } | null = null;
+  private utterance: { fromT: number; toT: number; notice: string | null } | null = null;
 
   constructor(
     private readonly speaker: Speaker,
@@ -30,13 +30,15 @@ export class Narrator {
     return offlineVoice(this.voices, language) !== null;
   }
 
-  /** A tip is dropped while something else plays, as it would come too late. `urgent` interrupts. */
+  /** A tip is dropped while something else plays, as it would come too late. An `urgent` notice interrupts, and begins with any notice that it cuts short. */
   say(text: string, { urgent } = { urgent: false }): void {
     const voice = this.language && offlineVoice(this.voices, this.language);
     const now = this.now();
     if (!voice || (!urgent && this.isSpeaking(now))) return;
+    if (this.isSpeaking(now) && this.utterance?.notice) text = `${this.utterance.notice} ${text}`;
     this.silence();
-    const utterance = { fromT: now, toT: now + START_UP_MS + text.length * MS_PER_CHARACTER };
+    const toT = now + START_UP_MS + text.length * MS_PER_CHARACTER;
+    const utterance = { fromT: now, toT, notice: urgent ? text : null };
     this.utterance = utterance;
     this.speaker.speak(text, voice, () => {
       if (this.utterance === utterance) this.utterance = null;

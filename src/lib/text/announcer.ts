@@ -1,43 +1,69 @@
-import { decimalDegrees } from '~/lib/alert/coordinates';
-import { COUNTDOWN_S, type AlertState } from '~/lib/alert/state';
 import { i18n } from '~/lib/i18n';
-import { findFacility } from '~/lib/indoor/facilities';
 import type { Notifier } from '~/lib/ports/notifier';
 import type { Notice } from '~/lib/recorder/events';
 import type { Narrator } from '~/lib/speech/narrator';
+import { ROUND_MS, type Warning } from '~/lib/watch/warden';
+import type { Blindness } from '~/model/live';
 
-function whereabouts({ position, facilityId }: AlertState): string {
-  if (position) return decimalDegrees(position).join(', ');
-  return (facilityId && findFacility(facilityId)?.name) || i18n.t('alert.noPosition');
-}
+/** Three rounds may be missed before the app counts as ended. */
+const ENDED_AFTER_MS = 4 * ROUND_MS;
+/** After these, a skier may wonder whether they are still watched. */
+const RUN_ENDINGS: readonly Notice[] = ['autoStopped', 'limitReached', 'batteryEmpty'];
 
-/** Tells a skier whose phone is locked in a pocket what the screen would. */
-export function createAnnouncer(notifier: Notifier, narrator: Narrator) {
-  let posted: string | null = null;
+const blindText = (blindness: Blindness) => i18n.t(`live.fallWatch.${blindness}`);
 
-  return {
-    alert(alert: AlertState | null): void {
-      // A position that creeps by metres must not post again, as each post sounds.
-      const key = alert && `${alert.raisedAt} ${alert.stage} ${alert.position !== null}`;
-      if (key === posted) return;
-      posted = key;
-      if (!alert || alert.stage === 'called') return notifier.dismissFall();
-      // The last notification stays. A new one would sound just as the alarm should stop.
-      if (alert.stage === 'recovered') return;
-      narrator.silence();
-      notifier.showFall(
-        i18n.t(alert.fall ? 'alert.title' : 'alert.testTitle'),
-        `${i18n.t(`notify.fall.${alert.stage}`, { seconds: COUNTDOWN_S })}\n${whereabouts(alert)}`,
-        { ok: i18n.t('alert.ok'), call: i18n.t('alert.call') },
-      );
-    },
+/** Tells a skier whose phone is locked in a pocket what the screen would, by voice and notification. */
+export class Announcer {
+  /** What waits to be said until the alarm is quiet. `null` while it is. */
+  private heldBack: string[] | null = null;
 
-    /** Gives the text, for the screen. */
-    announce(what: Notice | 'saveFailed'): string {
-      const text = i18n.t(`notify.${what}`);
-      notifier.showInfo(i18n.t('app.name'), text);
-      if (posted === null) narrator.say(text, { urgent: true });
-      return text;
-    },
-  };
+  constructor(
+    private readonly notifier: Notifier,
+    private readonly narrator: Narrator,
+  ) {}
+
+  alarm(sounding: boolean): void {
+    const { heldBack } = this;
+    if (sounding === (heldBack !== null)) return;
+    this.heldBack = sounding ? [] : null;
+    if (sounding) this.narrator.silence();
+    else if (heldBack?.length) this.say(heldBack.join(' '));
+  }
+
+  /** Gives the text, for the screen. */
+  notice(notice: Notice, blindness: Blindness | null): string {
+    const watch = blindness
+      ? blindText(blindness)
+      : RUN_ENDINGS.includes(notice) && i18n.t('notify.staysOn');
+    const text = [i18n.t(`notify.${notice}`), watch].filter(Boolean).join(' ');
+    this.notifier.showInfo(i18n.t('app.name'), text);
+    return this.say(text);
+  }
+
+  /** Gives the text, for the screen. */
+  warn(warnings: readonly (Warning | 'saveFailed')[]): string {
+    return this.warning(warnings.map(warning => i18n.t(`notify.${warning}`)).join(' '));
+  }
+
+  blind(blindness: Blindness | null): void {
+    this.warning(blindness ? blindText(blindness) : i18n.t('notify.seeing'));
+  }
+
+  /** An app that the system has ended can say nothing, so this is scheduled beforehand. */
+  alive(watching: boolean): void {
+    if (!watching) return this.notifier.cancelWarning();
+    this.notifier.warnIn(ENDED_AFTER_MS, i18n.t('notify.endedTitle'), i18n.t('notify.ended'));
+  }
+
+  private warning(text: string): string {
+    this.notifier.showWarning(i18n.t('app.name'), text);
+    return this.say(text);
+  }
+
+  /** By voice alone. */
+  say(text: string): string {
+    if (this.heldBack) this.heldBack.push(text);
+    else this.narrator.say(text, { urgent: true });
+    return text;
+  }
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRouter } from '~/hooks/useRouter';
 import { useTheme } from '~/hooks/useTheme';
+import { blindnessOf } from '~/model/live';
 import { useLiveStore } from '~/store/live';
 import { SPACE } from '~/util/theme';
 import { Icon } from '~/views/components/icon';
@@ -16,6 +17,7 @@ export function LiveStrip() {
   const router = useRouter();
   const colors = useTheme();
   const status = useLiveStore(state => state.status);
+  const blind = useLiveStore(state => blindnessOf(state.fallWatch) !== null);
   if (status === 'idle') return null;
 
   return (
@@ -26,7 +28,7 @@ export function LiveStrip() {
       <Line style={{ flexGrow: 1, paddingHorizontal: SPACE.l }}>
         <LiveDot color="onBrand" />
         <AppText weight="bold" color="onBrand" maxScale={1.15} style={{ flex: 1 }}>
-          {t(`live.status.${status}`)}
+          {t(`live.status.${blind && status !== 'recording' ? 'blind' : status}`)}
         </AppText>
         <Icon name="chevron-forward" color="onBrand" />
       </Line>

@@ -13,6 +13,7 @@ import { LiveScene } from '~/views/scenes/live';
 import { NewSessionScene } from '~/views/scenes/newSession';
 import { PaywallScene } from '~/views/scenes/paywall';
 import { PermissionsScene } from '~/views/scenes/permissions';
+import { PhoneCheckScene } from '~/views/scenes/phoneCheck';
 import { PickerScene } from '~/views/scenes/picker';
 import { SessionScene } from '~/views/scenes/session';
 import { SummaryScene } from '~/views/scenes/summary';
@@ -63,6 +64,7 @@ export function Router() {
               getId={({ params }) => params.sessionId}
             />
             <Stack.Screen name="Comparison" component={ComparisonScene} />
+            <Stack.Screen name="PhoneCheck" component={PhoneCheckScene} />
             <Stack.Group screenOptions={MODAL}>
               <Stack.Screen name="Paywall" component={PaywallScene} />
               <Stack.Screen

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { blindnessOf } from '~/model/live';
 import { useLiveStore } from '~/store/live';
 import { Empty } from '~/views/components/page/empty';
 
@@ -9,13 +10,16 @@ import { LastRun } from './lastRun';
 export function NotRecording() {
   const { t } = useTranslation();
   const watching = useLiveStore(state => state.status === 'watching');
+  const blind = useLiveStore(state => blindnessOf(state.fallWatch) !== null);
 
   return (
     <>
-      <Empty
-        icon={watching ? 'shield-checkmark' : 'moon-outline'}
-        text={t(watching ? 'live.watching' : 'live.idle')}
-      />
+      {!blind && (
+        <Empty
+          icon={watching ? 'shield-checkmark' : 'moon-outline'}
+          text={t(watching ? 'live.watching' : 'live.idle')}
+        />
+      )}
       <LastRun />
     </>
   );

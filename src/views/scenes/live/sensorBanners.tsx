@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { openSystemSettings } from '~/lib/device/permissions';
+import { blindnessOf } from '~/model/live';
 import { useLiveStore } from '~/store/live';
 import { Banner } from '~/views/components/banner';
 
@@ -8,17 +9,17 @@ import { Banner } from '~/views/components/banner';
 export function SensorBanners() {
   const { t } = useTranslation();
   const feed = useLiveStore(state => state.feed);
-  const fallWatch = useLiveStore(state => state.fallWatch);
-  const indoor = useLiveStore(state => Boolean(state.plan?.facility));
+  const blindness = useLiveStore(state => blindnessOf(state.fallWatch));
+  const indoor = useLiveStore(
+    state => Boolean(state.plan?.facility) && state.status === 'recording',
+  );
   const status = useLiveStore(state => state.status);
   if (!feed || status === 'idle') return null;
 
   const fix = { label: t('live.openSettings'), onPress: openSystemSettings };
   return (
     <>
-      {fallWatch !== 'on' && fallWatch !== 'starting' && (
-        <Banner icon="warning-outline" text={t(`live.fallWatch.${fallWatch}`)} />
-      )}
+      {blindness && <Banner icon="warning-outline" text={t(`live.fallWatch.${blindness}`)} />}
       {!indoor && feed.location !== 'precise' && (
         <Banner
           icon="location-outline"

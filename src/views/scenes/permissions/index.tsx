@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { requestPermission } from '~/lib/device/permissions';
 import { changeSettings } from '~/store/settings';
@@ -14,6 +15,7 @@ const PERMISSIONS = [
   { kind: 'location', icon: 'location-outline' },
   { kind: 'motion', icon: 'pulse-outline' },
   { kind: 'notifications', icon: 'notifications-outline' },
+  ...(Platform.OS === 'ios' ? ([{ kind: 'systemAlarm', icon: 'alarm-outline' }] as const) : []),
 ] as const;
 
 export function PermissionsScene() {

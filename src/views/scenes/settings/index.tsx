@@ -19,6 +19,7 @@ import { VoiceBanner } from '~/views/components/voiceBanner';
 import { MusicRows } from './musicRows';
 import { ProRows } from './proRows';
 import { TextSizeRow } from './textSizeRow';
+import { TraceRows } from './traceRows';
 
 export function SettingsScene() {
   const { t } = useTranslation();
@@ -53,12 +54,19 @@ export function SettingsScene() {
         detail={t('settings.testAlertHint')}
         onPress={testAlert}
       />
+      <LinkItem
+        lead="phone-portrait-outline"
+        title={t('screens.PhoneCheck')}
+        detail={t('check.hint')}
+        onPress={() => router.navigate('PhoneCheck')}
+      />
 
       <SectionTitle title={t('screens.Paywall')} />
       <ProRows />
 
       <SectionTitle title={t('settings.data')} />
       <ListItem lead="share-outline" title={t('files.exportAll')} onPress={() => exportRuns()} />
+      <TraceRows />
       <ListItem
         lead="trash-outline"
         color="danger"

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRouter } from '~/hooks/useRouter';
 import { changeSettings, useSettingsStore } from '~/store/settings';
-import { Icon } from '~/views/components/icon';
-import { ListItem } from '~/views/components/list/item';
+import { CheckItem } from '~/views/components/list/check';
 import { LinkItem } from '~/views/components/list/link';
 
 export function MusicRows() {
@@ -18,13 +17,11 @@ export function MusicRows() {
 
   return (
     <>
-      <ListItem
-        role="checkbox"
-        aria-checked={on}
+      <CheckItem
+        checked={on}
         lead="musical-notes-outline"
         title={t('settings.music')}
         detail={t('settings.musicHint')}
-        trail={<Icon name={on ? 'checkbox' : 'square-outline'} color={on ? 'accent' : 'muted'} />}
         onPress={toggle}
       />
       {on && (

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRouter } from '~/hooks/useRouter';
+import { regionalNumber, USUAL_EMERGENCY_NUMBERS } from '~/lib/alert/emergencyNumber';
+import { deviceLocale } from '~/lib/device/locale';
+import { changeSettings } from '~/store/settings';
 import { Button } from '~/views/components/button';
+import { EmergencyOptions } from '~/views/components/emergencyOptions';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Page } from '~/views/components/page';
 import { Inset } from '~/views/components/page/inset';
@@ -11,6 +15,7 @@ import { AppText } from '~/views/components/text';
 export function WelcomeScene() {
   const { t } = useTranslation();
   const router = useRouter();
+  const regional = regionalNumber(deviceLocale().regionCode);
 
   return (
     <Page
@@ -29,6 +34,13 @@ export function WelcomeScene() {
       <SettingOptions setting="language" />
       <SectionTitle title={t('settings.units')} />
       <SettingOptions setting="units" />
+      {regional && (
+        <EmergencyOptions
+          title={t('emergency.label')}
+          numbers={[USUAL_EMERGENCY_NUMBERS[0], regional]}
+          onChoose={emergencyNumber => changeSettings({ emergencyNumber })}
+        />
+      )}
     </Page>
   );
 }
