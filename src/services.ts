@@ -1,5 +1,5 @@
 // Wires the device's adapters and the settings into the recorder. It runs before React and without
-// it, because nothing renders while the phone is locked.
+// it, because the screen hears nothing while the phone is locked.
 import { fileStamp } from '~/formats/timeText';
 import { isSounding } from '~/lib/alert/fallAlert';
 import { assemble } from '~/lib/assemble';

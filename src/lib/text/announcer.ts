@@ -30,14 +30,15 @@ export class Announcer {
     else if (heldBack?.length) this.say(heldBack.join(' '));
   }
 
-  /** Gives the text, for the screen. */
+  /** Gives the text for the screen, which shows the state of the watch by itself. */
   notice(notice: Notice, blindness: Blindness | null): string {
     const watch = blindness
       ? blindText(blindness)
       : RUN_ENDINGS.includes(notice) && i18n.t('notify.staysOn');
     const text = [i18n.t(`notify.${notice}`), watch].filter(Boolean).join(' ');
     this.notifier.showInfo(i18n.t('app.name'), text);
-    return this.say(text);
+    this.say(text);
+    return i18n.t(`notify.${notice}`);
   }
 
   /** Gives the text, for the screen. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRouter } from '~/hooks/useRouter';
 import { useTheme } from '~/hooks/useTheme';
+import { dotted } from '~/lib/text/format';
 import { blindnessOf } from '~/model/live';
 import { useLiveStore } from '~/store/live';
 import { SPACE } from '~/util/theme';
@@ -28,7 +29,10 @@ export function LiveStrip() {
       <Line style={{ flexGrow: 1, paddingHorizontal: SPACE.l }}>
         <LiveDot color="onBrand" />
         <AppText weight="bold" color="onBrand" maxScale={1.15} style={{ flex: 1 }}>
-          {t(`live.status.${blind && status !== 'recording' ? 'blind' : status}`)}
+          {dotted([
+            !(blind && status === 'watching') && t(`live.status.${status}`),
+            blind && t('live.status.blind'),
+          ])}
         </AppText>
         <Icon name="chevron-forward" color="onBrand" />
       </Line>
