@@ -44,12 +44,14 @@ export function faultyStore(values = new Map<string, string>()) {
       }
       change();
       state.charsWritten += value.length;
+      state.unreadable.delete(key);
       values.set(key, value);
     },
     // One key at a time, as on iOS and the web.
     async multiRemove(keys) {
       for (const key of keys) {
         change();
+        state.unreadable.delete(key);
         values.delete(key);
       }
     },
@@ -60,3 +62,15 @@ export function faultyStore(values = new Map<string, string>()) {
 export function sizeOf(values: Map<string, string>): number {
   return [...values.values()].reduce((chars, value) => chars + value.length, 0);
 }
+
+/** The ways in which one value can go bad. Writing or removing it ends each. */
+export const HARMS = {
+  'cut short': (disk, key) => disk.values.set(key, disk.values.get(key).slice(0, 9)),
+  'one digit off': (disk, key) =>
+    disk.values.set(
+      key,
+      disk.values.get(key).replace(/(?<=.{8})\d/, digit => String(+digit ^ 1)),
+    ),
+  unreadable: (disk, key) => disk.unreadable.add(key),
+  missing: (disk, key) => disk.values.delete(key),
+};

@@ -1,5 +1,5 @@
 import { type Column, type Columns, POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
-import type { RunRecord, Segment, Turn } from '~/model/run';
+import type { RunRecord, Turn } from '~/model/run';
 import type { Session } from '~/model/session';
 import { SECOND_MS } from '~/util/time';
 
@@ -50,14 +50,15 @@ function turnCells(turns: readonly Turn[], dialect: CsvDialect): (t: number) => 
 
 /** Likewise for the segment. A point describes the way to it, so a boundary goes with the earlier. */
 function segmentCells(
-  segments: readonly Segment[],
+  { run, segments, holes }: RunRecord,
   { separator: s }: CsvDialect,
 ): (t: number) => Lasting {
-  const all = numbered(segments).map(({ segment, descent }, i) => ({
-    cells: segment.kind + s + (descent ?? ''),
-    untilT: i < segments.length - 1 ? segment.endT : Infinity,
-  }));
-  all.push({ cells: s, untilT: Infinity });
+  const all = numbered(segments).flatMap(({ segment, descent }, i) => {
+    const own = { cells: segment.kind + s + (descent ?? ''), untilT: segment.endT };
+    const afterHole = holes && segment.startT > (segments[i - 1]?.endT ?? run.startedAt);
+    return afterHole ? [{ cells: s, untilT: segment.startT }, own] : own;
+  });
+  all.push({ cells: holes ? s : (all.at(-1)?.cells ?? s), untilT: Infinity });
   let at = 0;
   return t => {
     while (t > all[at]!.untilT) at++;
@@ -67,15 +68,16 @@ function segmentCells(
 
 /** One row a track point. */
 export function* csvChunks(
-  { run, segments, points, turns }: RunRecord,
+  record: RunRecord,
   session: Session | null,
   dialect: CsvDialect,
 ): Generator<string> {
+  const { run, points, turns } = record;
   const { separator: s, decimals } = dialect;
   const utc = isoTimes();
   const local = localTimes(run.utcOffsetMin);
   const turnAt = turnCells(turns, dialect);
-  const segmentAt = segmentCells(segments, dialect);
+  const segmentAt = segmentCells(record, dialect);
   const pupil = textCell(session?.pupilLabel ?? null);
   const names = POINT_NUMBERS.map(({ name }) => name);
   const count = names.length;

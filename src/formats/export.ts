@@ -46,6 +46,7 @@ export function exportRun(
     throw new FileError('export', 'noPositions');
   }
   const { extension, mimeType, write } = WRITERS[format];
-  const name = `run-${fileStamp(record.run.startedAt, record.run.utcOffsetMin)}.${extension}`;
+  const stamp = fileStamp(record.run.startedAt, record.run.utcOffsetMin);
+  const name = `run-${stamp}${record.holes ? '-partial' : ''}.${extension}`;
   return { name, mimeType, chunks: write(record, session) };
 }

@@ -1,5 +1,5 @@
 import { POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
-import type { FallEvent, Run, RunRecord, TrackPoint, Turn } from '~/model/run';
+import type { FallEvent, RunRecord, TrackPoint, Turn } from '~/model/run';
 import type { Session } from '~/model/session';
 
 import { ROWS_PER_CHUNK } from './chunks';
@@ -17,9 +17,19 @@ function turnId(runId: string, index: number): string {
   return group.toString(16).padStart(8, '0') + runId.slice(8);
 }
 
-function summaryToJson(run: Run) {
-  const endedAt = run.endedAt === null ? null : isoTime(run.endedAt);
-  return { ...run, startedAt: isoTime(run.startedAt), endedAt };
+function summaryToJson({ run, holes }: RunRecord) {
+  return {
+    ...run,
+    startedAt: isoTime(run.startedAt),
+    endedAt: run.endedAt === null ? null : isoTime(run.endedAt),
+    ...(holes && {
+      holes: holes.map(hole => ({
+        ...hole,
+        startT: isoTime(hole.startT),
+        endT: isoTime(hole.endT),
+      })),
+    }),
+  };
 }
 
 /** Gives a stretch of each list, from row `from` on, ISO times and the fields that storage omits. */
@@ -53,7 +63,7 @@ function listsToJson({ run: { id: runId }, segments }: RunRecord) {
 export function runToJson(record: RunRecord) {
   const { points, turns, falls, segments } = listsToJson(record);
   return {
-    ...summaryToJson(record.run),
+    ...summaryToJson(record),
     points: points(record.points),
     turns: turns(record.turns, 0),
     falls: falls(record.falls),
@@ -78,7 +88,7 @@ export function* jsonChunks(record: RunRecord, session: Session | null): Generat
     format: JSON_FORMAT,
     version: JSON_VERSION,
     session: session && { ...session, startedAt: isoTime(session.startedAt) },
-    run: summaryToJson(record.run),
+    run: summaryToJson(record),
   };
   // The run and the file stay open for the lists.
   yield JSON.stringify(head).slice(0, -'}}'.length);

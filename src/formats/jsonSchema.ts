@@ -10,6 +10,7 @@ import {
 } from '~/model/columns';
 import {
   FALL_OUTCOMES,
+  LOSSES,
   NO_SCORE_REASONS,
   RUN_MODES,
   SEGMENT_KINDS,
@@ -147,6 +148,7 @@ const RunSchema = v.object({
   descentCount: Count,
   ...PROVENANCE,
   segments: v.array(SegmentSchema),
+  holes: v.optional(v.array(v.object({ lost: v.picklist(LOSSES), startT: Time, endT: Time }))),
 });
 
 const SessionSchema = v.object({

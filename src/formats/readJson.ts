@@ -59,14 +59,15 @@ function toRecord(file: Checked): RunRecord {
     refuse(contradiction({ run, ...lists }, file.session));
     return upgradeRecord({ run, ...lists });
   }
-  const { points, turns, falls, segments: listed, ...run } = file.run;
+  const { points, turns, falls, segments: listed, holes, ...run } = file.run;
   const segments = listed.map((segment): Segment => {
     if (segment.kind !== 'descent') return segment;
     const { number, ...descent } = segment;
     return descent;
   });
-  refuse(contradiction({ run, ...lists }, file.session) ?? segmentContradiction(run, segments));
-  return { run, segments, ...lists };
+  const record = { run, segments, ...lists, ...(holes && { holes }) };
+  refuse(contradiction(record, file.session) ?? segmentContradiction(record));
+  return record;
 }
 
 /** Reads the JSON export back. `null` for a file that some other program wrote. */

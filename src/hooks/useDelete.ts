@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { errorText } from '~/lib/text/errorText';
 import { archive, deleteAllData } from '~/services';
 import { showNotice } from '~/store/notice';
 import { runsChanged, useRunsStore } from '~/store/runs';
@@ -14,7 +15,11 @@ export function useDelete() {
   const confirm = (title: string, message: string, label: string, remove: () => Promise<void>) => {
     const onPress = () =>
       remove().catch(error =>
-        showNotice({ tone: 'error', text: t('errors.delete'), detail: String(error) }),
+        showNotice({
+          tone: 'error',
+          text: errorText(error, 'errors.delete'),
+          detail: String(error),
+        }),
       );
     choose({ title, message }, [{ label, destructive: true, onPress }]);
   };

@@ -8,7 +8,7 @@ import { useRunsStore } from '~/store/runs';
 export interface Stored<T> {
   /** `undefined` until the first read ends. The last value stays while the next one loads. */
   data?: T;
-  failed: boolean;
+  failed: Error | false;
 }
 
 /** Reads from the archive, and again when it changes. `read` must keep its identity between renders. */
@@ -22,7 +22,7 @@ export function useStored<T>(read: (archive: Archive) => Promise<T>): Stored<T> 
     let wanted = true;
     read(archive).then(
       data => wanted && setStored({ data, failed: false }),
-      () => wanted && setStored({ failed: true }),
+      (error: Error) => wanted && setStored({ failed: error }),
     );
     return () => {
       wanted = false;
@@ -30,4 +30,10 @@ export function useStored<T>(read: (archive: Archive) => Promise<T>): Stored<T> 
   }, [read, revision, focused]);
 
   return stored;
+}
+
+/** Whether a run is in memory only, waiting to be saved. */
+export function useUnsaved(runId: string): boolean {
+  // The store's revision goes up whenever the answer may have changed.
+  return useRunsStore(() => archive.isHeld(runId));
 }

@@ -2,15 +2,25 @@ import { useTranslation } from 'react-i18next';
 
 import { FileError } from '~/formats/errors';
 import type { ExportFormat } from '~/formats/export';
+import { errorText } from '~/lib/text/errorText';
 import type { Job } from '~/lib/transfer/job';
 import { transfer } from '~/services';
 import { useJobStore } from '~/store/job';
 import { showNotice } from '~/store/notice';
 import { runsChanged } from '~/store/runs';
 
+const OUTCOMES = ['imported', 'repaired', 'partial', 'skipped'] as const;
+type Outcome = (typeof OUTCOMES)[number];
+
 /** Runs exports and imports under the header's progress bar, and reports how they ended. */
 export function useTransfer() {
   const { t } = useTranslation();
+
+  /** A sentence for each outcome that any run had. */
+  const tell = (counts: Partial<Record<Outcome, number>>) =>
+    OUTCOMES.filter(outcome => counts[outcome])
+      .map(outcome => t(`files.${outcome}`, { count: counts[outcome] }))
+      .join(' ');
 
   async function run(kind: 'export' | 'import', work: (job: Job) => Promise<void>) {
     if (useJobStore.getState().job) return;
@@ -28,7 +38,7 @@ export function useTransfer() {
               text: t(`files.failed.${error.kind}`),
               detail: t(`files.reason.${error.reason}`),
             }
-          : { tone: 'error', text: t('errors.write'), detail: String(error) },
+          : { tone: 'error', text: errorText(error, 'errors.write'), detail: String(error) },
       );
     } finally {
       useJobStore.setState({ job: null });
@@ -39,19 +49,18 @@ export function useTransfer() {
     /** Without a run's id, all runs. */
     share: (format: ExportFormat, runId?: string) =>
       run('export', async job => {
-        const { skipped } = await (runId
+        const { skipped, partial } = await (runId
           ? transfer.shareRun(runId, format, job)
           : transfer.shareAll(format, job));
-        if (skipped) showNotice({ tone: 'error', text: t('files.skipped', { count: skipped }) });
+        const text = tell({ skipped, partial });
+        if (text) showNotice({ tone: 'error', text });
       }),
 
     importFile: () =>
       run('import', async job => {
-        const { status, added } = await transfer.importPicked(job).finally(runsChanged);
+        const { status, added, repaired } = await transfer.importPicked(job).finally(runsChanged);
         if (status !== 'imported') return;
-        const text = added.length
-          ? t('files.imported', { count: added.length })
-          : t('files.duplicate');
+        const text = tell({ imported: added.length, repaired }) || t('files.duplicate');
         showNotice({ tone: 'info', text });
       }),
   };

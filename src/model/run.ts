@@ -15,6 +15,7 @@ export const SUBSCORES = [
 ] as const;
 export const INDOOR_SUBSCORES = ['edgeControl', 'turnQuality'] as const;
 export const NO_SCORE_REASONS = ['noTurns', 'noGyroscope', 'imported'] as const;
+export const LOSSES = ['points', 'turns', 'segments', 'summary'] as const;
 
 export type RunMode = (typeof RUN_MODES)[number];
 export type SegmentKind = (typeof SEGMENT_KINDS)[number];
@@ -181,13 +182,25 @@ export interface FallEvent {
   lon: number | null;
 }
 
-/** A whole run. Each list is in time order, and the segments cover it from start to end. */
+/** A time of which damage in storage has cost one list, or the summary with the falls. */
+export interface Hole {
+  lost: (typeof LOSSES)[number];
+  startT: number;
+  endT: number;
+}
+
+/** A run. Each list is in time order, and the segments cover it from start to end. */
 export interface RunRecord {
   run: Run;
   segments: Segment[];
   points: TrackPoint[];
   turns: Turn[];
   falls: FallEvent[];
+  /**
+   * Only on a damaged run, whose lists need not cover it or add up to its summary. It is empty
+   * when the damage has cost no more than revisions of rows.
+   */
+  holes?: Hole[];
 }
 
 /** A recording with less data than this is discarded. */

@@ -31,7 +31,11 @@ export function upgradeSummary(run: FirstReleaseRun): Run {
   };
 }
 
-export function upgradeRecord({ points, turns, falls, run: old }: FirstReleaseRecord): RunRecord {
+/** Of a `partial` run, the descents have only what its remaining rows give them. */
+export function upgradeRecord(
+  { points, turns, falls, run: old }: FirstReleaseRecord,
+  { partial = false } = {},
+): RunRecord {
   const run = upgradeSummary(old);
   const endT = run.endedAt ?? run.startedAt;
   const course = wholeCourse(run.startedAt, points, [], run.mode === 'indoor');
@@ -42,9 +46,11 @@ export function upgradeRecord({ points, turns, falls, run: old }: FirstReleaseRe
   const descents = segments.filter(isDescent);
   for (const turn of turns) {
     const t = middleOf(turn);
-    least(descents, ({ startT, endT }) => Math.max(0, startT - t, t - endT))!.turnCount++;
+    const nearest = least(descents, ({ startT, endT }) => Math.max(0, startT - t, t - endT));
+    if (nearest) nearest.turnCount++;
   }
-  shareOut(run, descents);
+  if (!partial) shareOut(run, descents);
+  descents.forEach(descent => label(descent, run));
   return { run: { ...run, descentCount: descents.length }, segments, points, turns, falls };
 }
 
@@ -80,14 +86,17 @@ function shareOut(run: Run, descents: Descent[]): void {
     largest[key] = run[key] - sum(others, descent => descent[key]);
   }
   const fastest = greatest(descents, descent => descent.maxSpeedMs)!;
-  const { score, subscores, scoreVersion } = run;
   for (const descent of descents) {
     descent.maxSpeedMs =
       descent === fastest ? run.maxSpeedMs : Math.min(descent.maxSpeedMs, run.maxSpeedMs);
     descent.avgSpeedMs = averageSpeed(descent.distanceM, descent.movingS, descent.maxSpeedMs);
-    descent.measured = run.measured;
-    // Those turns did not keep what a score needs, so only a run's one descent can have one.
-    const alone = descent.turnCount === run.turnCount;
-    Object.assign(descent, alone ? { score, subscores, scoreVersion } : UNSCORED);
   }
+}
+
+function label(descent: Descent, run: Run): void {
+  const { score, subscores, scoreVersion } = run;
+  descent.measured = run.measured;
+  // Those turns did not keep what a score needs, so only a run's one descent can have one.
+  const alone = descent.turnCount === run.turnCount;
+  Object.assign(descent, alone ? { score, subscores, scoreVersion } : UNSCORED);
 }

@@ -4,32 +4,28 @@ import type { AlertState } from '~/lib/alert/state';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
 import { Pages } from './catalog/pages';
-import { days, lastScored, newest } from './catalog/queries';
+import { countedOn, days, lastScored, newest } from './catalog/queries';
 import { withCatalog } from './catalog/rebuild';
-import {
-  checkNumbers,
-  checkpoint,
-  convert,
-  dropCheckpoint,
-  recover,
-  remove,
-  save,
-  setFallOutcome,
-} from './changes';
+import { answerFalls, checkNumbers, checkpoint, dropCheckpoint, save } from './changes';
 import { clearStore, finishClearing } from './clear';
+import { NewerFormatError } from './errors';
 import { FormatGuard } from './format';
-import { type Head, readSummary } from './heads';
+import { findHead } from './heads';
+import { Held } from './held';
 import { Journal } from './journal';
-import { ALERT_KEY, headKey } from './keys';
-import { overviewOf, readOverview, readRecord, readTurns } from './runs';
+import { ALERT_KEY } from './keys';
+import { Reader } from './reader';
+import { recover } from './recovery';
 import { readSession, saveSession } from './sessions';
 import type { Archive } from './types';
-import { erase, ifDamaged, need, read, write } from './values';
+import { erase, readOrNull, write } from './values';
 
 export function createArchive(unguarded: KeyValueStore): Archive {
   const format = new FormatGuard(unguarded);
   const { store } = format;
   const pages = new Pages(store);
+  const held = new Held(pages);
+  const reader = new Reader(pages, held);
   const oneAtATime = pLimit(1);
   /** The recordings under way, as of the latest call made rather than the latest carried out. */
   const journals = new Map<string, Journal>();
@@ -47,18 +43,22 @@ export function createArchive(unguarded: KeyValueStore): Archive {
 
   const query = <T>(job: () => Promise<T>) => call(() => withCatalog(pages, job));
 
-  const reading = <T>(id: string, job: (head: Head) => Promise<T>) =>
-    call(async () => job(await need<Head>(store, headKey(id))));
-
   function ending(id: string, job: () => Promise<void>): Promise<void> {
     journals.delete(id);
     return call(job);
   }
 
   return {
+    async ready() {
+      // Once the number is known, Start need not wait for other calls.
+      if (format.checked) return;
+      await call(async () => {}).catch((error: unknown) => {
+        if (error instanceof NewerFormatError) throw error;
+      });
+    },
     open() {
       const live = [...journals.keys()];
-      return call(() => recover(pages, live));
+      return call(() => recover(pages, held, live));
     },
 
     async checkpoint(record) {
@@ -71,11 +71,19 @@ export function createArchive(unguarded: KeyValueStore): Archive {
     },
     dropCheckpoint: id => ending(id, () => dropCheckpoint(pages, id)),
     save: record => ending(record.run.id, () => save(pages, record)),
+    hold: record => held.add(record),
+    saveHeld: id => ending(id, () => held.save(id)),
+    isHeld: id => held.get(id) !== undefined,
     setFallOutcome: (runId, fallId, outcome) =>
-      call(() => setFallOutcome(pages, runId, fallId, outcome)),
-    remove: id => ending(id, () => remove(pages, id)),
+      call(() => {
+        const outcomeOf = (id: string) => (id === fallId ? outcome : undefined);
+        held.answer(runId, outcomeOf);
+        return answerFalls(pages, runId, outcomeOf);
+      }),
+    remove: id => ending(id, () => held.remove(id)),
     clear() {
       journals.clear();
+      held.clear();
       return oneAtATime(() => {
         format.forget();
         pages.forget();
@@ -83,28 +91,21 @@ export function createArchive(unguarded: KeyValueStore): Archive {
       });
     },
 
-    has: id => call(async () => (await readSummary(store, id)) !== null),
-    read: id =>
-      reading(id, head =>
-        head.segments === undefined ? convert(pages, head) : readRecord(store, head),
-      ),
-    overview: id =>
-      reading(id, async head =>
-        head.segments === undefined
-          ? overviewOf(await convert(pages, head))
-          : readOverview(store, head),
-      ),
-    turns: (id, from, count) => reading(id, head => readTurns(store, head, from, count)),
-    newest: count => query(() => newest(pages, count)),
+    has: id => call(async () => Boolean(held.get(id) ?? (await findHead(store, id)))),
+    read: id => call(() => reader.record(id)),
+    overview: id => call(() => reader.overview(id)),
+    inspect: id => call(() => reader.inspect(id)),
+    turns: (id, from, count) => call(() => reader.turns(id, Math.max(0, from), from + count)),
+    newest: count => query(() => newest(pages, held, count)),
     lastScored: () => query(() => lastScored(pages)),
     days: firstDay => query(() => days(pages, firstDay)),
-    countedOn: day => query(async () => (await pages.day(day)).counted.length),
+    countedOn: day => query(() => countedOn(pages, held, day)),
 
     saveSession: session => call(() => saveSession(pages, session)),
-    session: id => call(() => readSession(pages, id)),
+    session: id => call(() => readSession(pages, held, id)),
 
     saveAlert: alert =>
       call(() => (alert ? write(store, ALERT_KEY, alert) : erase(store, [ALERT_KEY]))),
-    alert: () => call(() => ifDamaged(read<AlertState>(store, ALERT_KEY), null)),
+    alert: () => call(() => readOrNull<AlertState>(store, ALERT_KEY)),
   };
 }

@@ -3,17 +3,27 @@ import { type FallEvent, type FallOutcome, isKept, type Run, type RunRecord } fr
 
 import type { Pages } from './catalog/pages';
 import { rebuild, withCatalog } from './catalog/rebuild';
-import { flag, list, unlist } from './catalog/update';
-import { eraseCheckpoint, readCheckpoint } from './checkpoints';
-import { findHead, type Head, summaryOf } from './heads';
+import { count, flag, list, unlist } from './catalog/update';
+import { eraseCheckpoint } from './checkpoints';
+import { DamagedRecordError } from './errors';
+import {
+  eraseHead,
+  findHead,
+  type FoundHead,
+  isPinned,
+  replaceHead,
+  summaryOf,
+  usable,
+  writeHead,
+} from './heads';
 import type { Journal } from './journal';
-import { checkpointKey, headKey } from './keys';
-import { eraseDetail, readRecord, writeRun } from './runs';
-import { erase, ifDamaged, read, write } from './values';
+import { checkpointKey, headKey, RECORDING, spareCheckpointKey } from './keys';
+import { eraseDetail, writeRun } from './runs';
+import { readOrNull, write } from './values';
 
-const rootOf = (pages: Pages) => withCatalog(pages, () => pages.root());
+export const rootOf = (pages: Pages) => withCatalog(pages, () => pages.root());
 const beginChange = (pages: Pages) => withCatalog(pages, () => pages.beginChange());
-const isRecording = async (pages: Pages, id: string) =>
+export const isRecording = async (pages: Pages, id: string) =>
   (await rootOf(pages)).recording.includes(id);
 
 /** JSON would turn NaN into `null`, which no reader of a summary expects. */
@@ -25,11 +35,6 @@ export function checkNumbers(run: Run): void {
   }
 }
 
-async function savedGeneration(pages: Pages, id: string): Promise<number> {
-  const head = await findHead(pages.store, id);
-  return head && head !== 'damaged' ? head.generation : 0;
-}
-
 export async function checkpoint(pages: Pages, journal: Journal): Promise<void> {
   const { id } = journal;
   if (!(await isRecording(pages, id))) {
@@ -38,7 +43,7 @@ export async function checkpoint(pages: Pages, journal: Journal): Promise<void> 
     await beginChange(pages);
     await flag(pages, 'recording', id, true);
   }
-  await journal.write(await savedGeneration(pages, id));
+  await journal.write();
 }
 
 async function endRecording(pages: Pages, id: string): Promise<void> {
@@ -54,17 +59,13 @@ export async function dropCheckpoint(pages: Pages, id: string): Promise<void> {
   await endRecording(pages, id);
 }
 
-async function put(pages: Pages, record: RunRecord, found: Head | null | 'damaged'): Promise<void> {
-  const replaced = found === 'damaged' ? null : found;
-  await writeRun(pages.store, record, replaced);
-  // Only a rebuild can find the entry and the detail that a damaged head pointed to.
-  if (found === 'damaged') await rebuild(pages);
-  await withCatalog(pages, async () => {
-    if (replaced) await unlist(pages, summaryOf(replaced));
-    await list(pages, record.run);
-  });
-  if (replaced) await eraseDetail(pages.store, replaced);
+export async function reportDamaged(pages: Pages, id: string): Promise<void> {
+  await beginChange(pages);
+  await flag(pages, 'damaged', id, true);
 }
+
+/** Only a rebuild can find all that a damaged head pointed to, or a recording with sheets missing. */
+const needsRebuild = (found: FoundHead) => found === 'damaged' || isPinned(found);
 
 export async function save(pages: Pages, record: RunRecord): Promise<void> {
   const { run } = record;
@@ -72,68 +73,58 @@ export async function save(pages: Pages, record: RunRecord): Promise<void> {
   await beginChange(pages);
   if (!isKept(run)) return found ? remove(pages, run.id) : endRecording(pages, run.id);
   checkNumbers(run);
-  await put(pages, record, found);
+  await writeRun(pages.store, record, found);
+  const replaced = usable(found);
+  await withCatalog(pages, async () => {
+    if (replaced) await unlist(pages, summaryOf(replaced));
+    await list(pages, run);
+  });
+  if (replaced) await eraseDetail(pages.store, replaced);
   await endRecording(pages, run.id);
+  if (needsRebuild(found)) await rebuild(pages);
 }
 
-/** Reads a run of format 1, and stores it as format 2 so that the next read is quick. */
-export async function convert(pages: Pages, head: Head): Promise<RunRecord> {
-  const record = await readRecord(pages.store, head);
-  // A new generation would make the run's checkpoint obsolete.
-  if (await isRecording(pages, head.run.id)) return record;
+/** Lists a damaged recording, and leaves its values where they are: a later read may succeed. */
+export async function pin(pages: Pages, { run, falls }: RunRecord): Promise<void> {
+  const found = await findHead(pages.store, run.id);
   await beginChange(pages);
-  // Without room the run stays as it was, and is converted again at its next read.
-  await put(pages, record, head).catch(() => {});
-  return record;
+  const head = { run, falls, generation: RECORDING, points: 0, turns: 0, segments: 0 };
+  await replaceHead(pages.store, head, found);
+  await withCatalog(pages, () => list(pages, run));
+  await flag(pages, 'damaged', run.id, false);
 }
 
-export async function remove(pages: Pages, id: string): Promise<void> {
+/** `unsaved` is the run as it is held in memory. It goes on counting toward the limit. */
+export async function remove(pages: Pages, id: string, unsaved?: Run): Promise<void> {
   await beginChange(pages);
+  if (unsaved) await withCatalog(pages, () => count(pages, unsaved));
   await endRecording(pages, id);
-  const head = await findHead(pages.store, id);
-  await erase(pages.store, [headKey(id)]);
-  if (!head || head === 'damaged') return rebuild(pages);
+  const head = usable(await findHead(pages.store, id));
+  await eraseHead(pages.store, id);
+  if (!head || needsRebuild(head)) return rebuild(pages);
   await withCatalog(pages, () => unlist(pages, summaryOf(head)));
   await eraseDetail(pages.store, head);
 }
 
-/**
- * Ends each run left recording, but for those in `live`. One whose checkpoint is damaged stays, to
- * be listed as such.
- */
-export async function recover(pages: Pages, live: readonly string[]): Promise<Run[]> {
-  const cutOff: Run[] = [];
-  const unkept: string[] = [];
-  for (const id of (await rootOf(pages)).recording) {
-    if (live.includes(id)) continue;
-    const generation = await savedGeneration(pages, id);
-    const record = await ifDamaged(readCheckpoint(pages.store, id, generation), 'damaged');
-    if (record === 'damaged' && generation === 0) {
-      await beginChange(pages);
-      await flag(pages, 'damaged', id, true);
-      continue;
-    }
-    const whole = record === 'damaged' ? null : record;
-    if (whole) cutOff.push(whole.run);
-    if (whole && isKept(whole.run)) await save(pages, whole);
-    else unkept.push(id);
-  }
-  // Last, so that a save that finds no room does not cost the word about these.
-  for (const id of unkept) await dropCheckpoint(pages, id);
-  return cutOff;
+export function answered<Owner extends { falls: FallEvent[] }>(
+  owner: Owner,
+  outcomeOf: (fallId: string) => FallOutcome | undefined,
+): Owner {
+  const falls = owner.falls.map(fall => ({ ...fall, outcome: outcomeOf(fall.id) ?? fall.outcome }));
+  return { ...owner, falls };
 }
 
-/** Answers the fall in the saved run and in its checkpoint, whichever there is. */
-export async function setFallOutcome(
+/** Answers falls in the saved run and in its checkpoint, whichever there is. */
+export async function answerFalls(
   { store }: Pages,
   runId: string,
-  fallId: string,
-  outcome: FallOutcome,
+  outcomeOf: (fallId: string) => FallOutcome | undefined,
 ): Promise<void> {
-  for (const key of [headKey(runId), checkpointKey(runId)]) {
-    const stored = await read<{ falls: FallEvent[] }>(store, key);
-    if (!stored) continue;
-    const falls = stored.falls.map(fall => (fall.id === fallId ? { ...fall, outcome } : fall));
-    await write(store, key, { ...stored, falls });
+  const head = await findHead(store, runId);
+  if (head === 'damaged') throw new DamagedRecordError(headKey(runId));
+  if (head) await writeHead(store, answered(head, outcomeOf));
+  for (const key of [checkpointKey(runId), spareCheckpointKey(runId)]) {
+    const stored = await readOrNull<{ falls: FallEvent[] }>(store, key);
+    if (stored) await write(store, key, answered(stored, outcomeOf));
   }
 }

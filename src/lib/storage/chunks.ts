@@ -1,10 +1,11 @@
 import { range } from 'd3-array';
 
+import type { Gappy } from '~/engine/run/holes';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
 import { chunkKey } from './keys';
 import type { Chunk, Table } from './tables';
-import { need, readEach, write } from './values';
+import { readEach, readOrNull, write } from './values';
 
 /** The numbered chunks that hold one table of one generation of a run. */
 export class Chunks<Row> {
@@ -28,12 +29,23 @@ export class Chunks<Row> {
     }
   }
 
-  async read(from: number, to: number): Promise<Row[]> {
-    const parts = await readEach(this.holding(from, to), async chunk =>
-      this.table.decode(await need<Chunk>(this.store, this.key(chunk))),
-    );
-    const skipped = from % this.table.chunkRows;
+  /** Every row of a chunk that cannot be read is `null`. */
+  async read(from: number, to: number): Promise<Gappy<Row>> {
+    const { table } = this;
+    const parts = await readEach(this.holding(from, to), async (number): Promise<Gappy<Row>> => {
+      const chunk = await readOrNull<Chunk>(this.store, this.key(number));
+      return chunk ? table.decode(chunk) : new Array<null>(table.chunkRows).fill(null);
+    });
+    const skipped = from % table.chunkRows;
     return parts.flat().slice(skipped, skipped + to - from);
+  }
+
+  /** For when nothing says how many rows there are: up to the last chunk among `keys`. */
+  readAmong(keys: readonly string[]): Promise<Gappy<Row>> {
+    const present = new Set(keys);
+    // With no more than half of the keys missing, no number is higher.
+    const numbers = range(2 * keys.length).filter(number => present.has(this.key(number)));
+    return this.read(0, ((numbers.at(-1) ?? -1) + 1) * this.table.chunkRows);
   }
 
   private key(chunk: number): string {

@@ -20,5 +20,9 @@ export async function clearStore(store: KeyValueStore): Promise<void> {
 }
 
 export async function finishClearing(store: KeyValueStore): Promise<void> {
-  if ((await store.getItem(CLEARING_KEY)) !== null) await clearStore(store);
+  const marked = await store.getItem(CLEARING_KEY).then(
+    mark => mark !== null,
+    async () => (await store.getAllKeys()).includes(CLEARING_KEY),
+  );
+  if (marked) await clearStore(store);
 }

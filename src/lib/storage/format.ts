@@ -4,6 +4,7 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
 import { NewerFormatError } from './errors';
 import { FORMAT_KEY } from './keys';
+import { ifDamaged, readText } from './values';
 
 const FORMAT = 2;
 
@@ -17,7 +18,7 @@ export class FormatGuard {
     this.store = {
       getItem: key => inner.getItem(key),
       setItem: async (key, value) => {
-        if (this.state !== 'stated') await this.stateFormat();
+        if (this.state === 'readable') await this.stateFormat();
         return inner.setItem(key, value);
       },
       removeItem: key => inner.removeItem(key),
@@ -31,7 +32,9 @@ export class FormatGuard {
   }
 
   async check(): Promise<void> {
-    const text = await this.inner.getItem(FORMAT_KEY);
+    const text = await ifDamaged(readText(this.inner, FORMAT_KEY), undefined);
+    // It may be a newer one, so it is not overwritten, and each call looks again.
+    if (text === undefined) return;
     const format = text !== null && /^[1-9]\d*$/.test(text) ? Number(text) : 0;
     if (format > FORMAT) throw new NewerFormatError(format);
     this.state = format === FORMAT ? 'stated' : 'readable';

@@ -1,27 +1,71 @@
-// A saved run is a head and its detail. It exists from the one write of its head, which comes last.
+// A saved run is a head and its detail. It exists from the one write of its head, which follows the
+// detail. A spare copy stands in for a head that cannot be read.
 import { upgradeSummary } from '~/engine/run/upgrade';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { FirstReleaseRun } from '~/model/firstRelease';
-import type { FallEvent, Run } from '~/model/run';
+import type { Run, RunRecord } from '~/model/run';
 
-import { headKey } from './keys';
-import { ifDamaged, read } from './values';
+import { headKey, RECORDING, spareHeadKey } from './keys';
+import { erase, ifDamaged, read, write } from './values';
 
-/** `points`, `turns` and `segments` count the rows of the detail. Format 1 has no segments. */
-export type Head = { falls: FallEvent[]; generation: number; points: number; turns: number } & (
-  { run: Run; segments: number } | { run: FirstReleaseRun; segments?: undefined }
-);
+/**
+ * `points`, `turns` and `segments` count the rows of the detail. Format 1 has no segments. `holes`
+ * are those that the run came with, from a backup.
+ */
+export type Head = Pick<RunRecord, 'falls' | 'holes'> & {
+  generation: number;
+  points: number;
+  turns: number;
+} & ({ run: Run; segments: number } | { run: FirstReleaseRun; segments?: undefined });
+
+export type FoundHead = Head | null | 'damaged';
+
+export const usable = (found: FoundHead) => (found === 'damaged' ? null : found);
+
+/** The head of a damaged recording, which stays as it was left and is read afresh each time. */
+export const isPinned = (found: FoundHead) => usable(found)?.generation === RECORDING;
 
 export function summaryOf(head: Head): Run {
   return head.segments === undefined ? upgradeSummary(head.run) : head.run;
 }
 
-export function findHead(store: KeyValueStore, id: string): Promise<Head | null | 'damaged'> {
-  return ifDamaged(read<Head>(store, headKey(id)), 'damaged');
+export async function findHead(store: KeyValueStore, id: string): Promise<FoundHead> {
+  const head = await ifDamaged(read<Head>(store, headKey(id)), 'damaged');
+  if (usable(head)) return head;
+  return (await ifDamaged(read<Head>(store, spareHeadKey(id)), 'damaged')) ?? head;
 }
 
 /** `null` for a run that is missing or damaged. */
 export async function readSummary(store: KeyValueStore, id: string): Promise<Run | null> {
-  const head = await findHead(store, id);
-  return head && head !== 'damaged' ? summaryOf(head) : null;
+  const head = usable(await findHead(store, id));
+  return head && summaryOf(head);
+}
+
+export async function writeHead(store: KeyValueStore, head: Head): Promise<void> {
+  await write(store, headKey(head.run.id), head);
+  // The run is whole without it.
+  await write(store, spareHeadKey(head.run.id), head).catch(() => {});
+}
+
+export function eraseHead(store: KeyValueStore, id: string): Promise<void> {
+  return erase(store, [spareHeadKey(id), headKey(id)]);
+}
+
+/** Puts `head` in the place of `found`, which a failure leaves. */
+export async function replaceHead(
+  store: KeyValueStore,
+  head: Head,
+  found: FoundHead,
+): Promise<void> {
+  const { id } = head.run;
+  try {
+    // A spare must not outlive the detail that it points to.
+    if (found) await erase(store, [spareHeadKey(id)]);
+    await writeHead(store, head);
+  } catch (error) {
+    // iOS answers reads from memory, and there a write takes effect even when the disk refuses it.
+    if (!found) await eraseHead(store, id);
+    else if (found !== 'damaged') await writeHead(store, found).catch(() => {});
+    throw error;
+  }
 }

@@ -1,9 +1,11 @@
 // A recording is its sheets, each written once, and one checkpoint value that counts them and has
 // what changed since the last. The write of that value takes it from one whole state to the next.
+// A spare copy of it, renewed with each sheet and each fall, stands in when it cannot be read.
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
-import type { FallEvent, Run, RunRecord } from '~/model/run';
+import { type FallEvent, isKept, type Run, type RunRecord } from '~/model/run';
 
-import { checkpointKey, chunkKey, RECORDING } from './keys';
+import { findHead, usable } from './heads';
+import { checkpointKey, chunkKey, RECORDING, spareCheckpointKey } from './keys';
 import { Follower, type Patch } from './patches';
 import { POINTS, SEGMENTS, TURNS } from './tables';
 import { write } from './values';
@@ -25,9 +27,14 @@ export const SHEET = 'sheet';
  * Each checkpoint writes its unsealed rows again, and each new key makes iOS rewrite its manifest.
  * This is a sheet a minute, and must stay within every table's `chunkRows`.
  */
-const SHEET_ROWS = 64;
+export const SHEET_ROWS = 64;
 
 export const sheetKey = (id: string, sheet: number) => chunkKey(id, RECORDING, SHEET, sheet);
+
+/** What the spare checkpoint must not be behind in. */
+function gistOf({ run, falls, sheets }: Checkpoint): string {
+  return isKept(run) ? `${sheets} ${run.state} ${falls.map(fall => fall.outcome).join()}` : '';
+}
 
 /** Writes the checkpoints of one recording. */
 export class Journal {
@@ -38,6 +45,8 @@ export class Journal {
   };
   private summary!: Pick<RunRecord, 'run' | 'falls'>;
   private sheets: number | null = null;
+  private afterGeneration: number | null = null;
+  private sparedGist = '';
 
   constructor(
     private readonly store: KeyValueStore,
@@ -55,13 +64,16 @@ export class Journal {
   /** For when the sheets written so far may have been removed. */
   startOver(): void {
     this.sheets = null;
+    this.sparedGist = '';
     for (const list of LISTS) this.lists[list].unsealFrom(0);
   }
 
   /** Stores the run as it was last followed, which may happen again between two writes. */
-  async write(afterGeneration: number): Promise<void> {
+  async write(): Promise<void> {
     const { store, id } = this;
     const { points, turns, segments } = this.lists;
+    // A save ends the journal, so this cannot change.
+    this.afterGeneration ??= usable(await findHead(store, id))?.generation ?? 0;
     // Sheets that are already there may belong to the stored checkpoint.
     this.sheets ??= (await recordedKeys(store, id, SHEET)).length;
     while (points.unsealed + turns.unsealed + segments.unsealed >= SHEET_ROWS) {
@@ -81,8 +93,16 @@ export class Journal {
       turns: turns.patch(),
       segments: segments.patch(),
     };
-    const checkpoint: Checkpoint = { ...this.summary, afterGeneration, sheets: this.sheets, tail };
+    const { summary, afterGeneration, sheets } = this;
+    const checkpoint: Checkpoint = { ...summary, afterGeneration, sheets, tail };
     await write(store, checkpointKey(id), checkpoint);
+    const gist = gistOf(checkpoint);
+    if (gist === this.sparedGist) return;
+    await write(store, spareCheckpointKey(id), checkpoint).then(
+      () => (this.sparedGist = gist),
+      // The recording is whole without it, and the next checkpoint tries again.
+      () => {},
+    );
   }
 }
 

@@ -46,7 +46,7 @@ describe('a failed write', () => {
     await pass(4);
     expect(await r.stored()).toEqual(closed);
     expect(r.state.saveFailed).toBe(false);
-    expect(r.events.map(event => event.type)).toEqual(['runClosed', 'stored']);
+    expect(r.events.map(event => event.type)).toEqual(['runClosed', 'stored', 'stored']);
     expect(jest.getTimerCount()).toBe(0);
   });
 

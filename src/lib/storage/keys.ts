@@ -5,6 +5,7 @@ export const CLEARING_KEY = 'ski/clearing';
 export const ALERT_KEY = 'ski/alert';
 
 export const HEAD_PREFIX = 'ski/run/';
+export const SPARE_PREFIX = 'ski/spare/';
 export const CHECKPOINT_PREFIX = 'ski/checkpoint/';
 export const DETAIL_PREFIX = 'ski/detail/';
 export const SESSION_PREFIX = 'ski/session/';
@@ -17,12 +18,14 @@ export const DAY_PREFIX = `${CATALOG_PREFIX}day/`;
 export const RECORDING = 0;
 
 export const headKey = (id: string) => HEAD_PREFIX + id;
+export const spareHeadKey = (id: string) => SPARE_PREFIX + id;
 export const checkpointKey = (id: string) => CHECKPOINT_PREFIX + id;
 export const sessionKey = (id: string) => SESSION_PREFIX + id;
 export const detailKey = (id: string, generation: number, part: string) =>
   `${DETAIL_PREFIX}${generation}.${part}/${id}`;
 export const chunkKey = (id: string, generation: number, name: string, chunk: number) =>
   detailKey(id, generation, `${name}.${chunk}`);
+export const spareCheckpointKey = (id: string) => detailKey(id, RECORDING, 'spare');
 
 export const blockKey = (block: number) => `${CATALOG_PREFIX}block/${block}`;
 export const dayKey = (day: number) => DAY_PREFIX + day;
@@ -32,6 +35,10 @@ export const lessonKey = (sessionId: string) => `${CATALOG_PREFIX}lesson/${sessi
 export function ownerOf(key: string): { id: string; generation: number } {
   const rest = key.slice(DETAIL_PREFIX.length);
   return { id: rest.slice(rest.indexOf('/') + 1), generation: parseInt(rest, 10) };
+}
+
+export function detailOf(id: string, keys: readonly string[]): string[] {
+  return keys.filter(key => key.startsWith(DETAIL_PREFIX) && ownerOf(key).id === id);
 }
 
 /** What follows `prefix` in each key that has it. */

@@ -1,12 +1,16 @@
 // A list that grows at its end and is sometimes revised, stored as a sequence of patches.
+import type { Gappy } from '~/engine/run/holes';
+
 import type { Chunk, Table } from './tables';
 
 /** Cuts a list to `from` rows, and appends the chunk's. */
 export type Patch = [from: number, chunk: Chunk];
 
-export function applyPatches<Row>(table: Table<Row>, patches: readonly Patch[]): Row[] {
-  const rows: Row[] = [];
+/** Rows that only a missing patch had are `null`. Those that it revised stay as they were before. */
+export function applyPatches<Row>(table: Table<Row>, patches: readonly Patch[]): Gappy<Row> {
+  const rows: Gappy<Row> = [];
   for (const [from, chunk] of patches) {
+    while (rows.length < from) rows.push(null);
     rows.length = from;
     rows.push(...table.decode(chunk));
   }

@@ -1,15 +1,17 @@
 // A saved run's detail.
-import { upgradeRecord } from '~/engine/run/upgrade';
+import { max } from 'd3-array';
+
+import { isWhole, recordFrom } from '~/engine/run/holes';
 import { downsample } from '~/engine/track/downsample';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { RunRecord, Turn } from '~/model/run';
 
 import { Chunks } from './chunks';
-import type { Head } from './heads';
-import { detailKey, headKey } from './keys';
+import { type FoundHead, type Head, replaceHead } from './heads';
+import { detailKey, detailOf, ownerOf } from './keys';
 import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from './tables';
 import type { RunOverview } from './types';
-import { erase, ifDamaged, read, write } from './values';
+import { erase, readEach, readOrNull, write } from './values';
 
 interface StoredOverview {
   points: Chunk;
@@ -19,55 +21,71 @@ interface StoredOverview {
  * An overview with more than this share of the points is not stored. It would be much of a second
  * copy, and so short a run is quick to go through.
  */
-const MAX_OVERVIEW_SHARE = 1 / 3;
+const MAX_OVERVIEW_SHARE = 1 / 5;
 
 const overviewKey = (head: Head) => detailKey(head.run.id, head.generation, 'overview');
 const chunksOf = <Row>(store: KeyValueStore, head: Head, table: Table<Row>) =>
   new Chunks(store, table, head.run.id, head.generation);
 const readPoints = (store: KeyValueStore, head: Head) =>
   chunksOf(store, head, POINTS).read(0, head.points);
+const chunkKeys = (store: KeyValueStore, head: Head) => [
+  ...chunksOf(store, head, POINTS).keys(head.points),
+  ...chunksOf(store, head, TURNS).keys(head.turns),
+  ...chunksOf(store, head, SEGMENTS).keys(head.segments ?? 0),
+];
 
-export function readTurns(
-  store: KeyValueStore,
-  head: Head,
-  from = 0,
-  count = Infinity,
-): Promise<Turn[]> {
-  return chunksOf(store, head, TURNS).read(Math.max(0, from), Math.min(from + count, head.turns));
-}
-
+/** All that can be read. */
 export async function readRecord(store: KeyValueStore, head: Head): Promise<RunRecord> {
   const points = await readPoints(store, head);
-  const turns = await readTurns(store, head);
-  const { falls } = head;
-  if (head.segments === undefined) return upgradeRecord({ run: head.run, points, turns, falls });
+  const turns = await chunksOf(store, head, TURNS).read(0, head.turns);
+  const rest = { points, turns, falls: head.falls, holes: head.holes };
+  if (head.segments === undefined) return recordFrom({ run: head.run, ...rest });
   const segments = await chunksOf(store, head, SEGMENTS).read(0, head.segments);
-  return { run: head.run, segments, points, turns, falls };
+  return recordFrom({ run: head.run, segments, ...rest });
 }
 
-export function overviewOf({ run, segments, points, falls }: RunRecord): RunOverview {
-  return { run, segments, points: downsample(points), falls };
-}
-
-export async function readOverview(
+/** `null` when it meets damage. */
+export async function readTurns(
   store: KeyValueStore,
-  head: Extract<Head, { segments: number }>,
-): Promise<RunOverview> {
-  const stored = await ifDamaged(read<StoredOverview>(store, overviewKey(head)), null);
-  const points = stored ? POINTS.decode(stored.points) : downsample(await readPoints(store, head));
+  head: Head,
+  from: number,
+  to: number,
+): Promise<Turn[] | null> {
+  const turns = await chunksOf(store, head, TURNS).read(from, Math.min(to, head.turns));
+  return isWhole(turns) ? turns : null;
+}
+
+/** `null` when it takes the whole record: for a run of format 1, or one with holes. */
+export async function readOverview(store: KeyValueStore, head: Head): Promise<RunOverview | null> {
+  if (head.segments === undefined || head.holes) return null;
+  const stored = await readOrNull<StoredOverview>(store, overviewKey(head));
+  const points = stored ? POINTS.decode(stored.points) : await readPoints(store, head);
   const segments = await chunksOf(store, head, SEGMENTS).read(0, head.segments);
-  return { run: head.run, segments, points, falls: head.falls };
+  if (!isWhole(points) || !isWhole(segments)) return null;
+  const { run, falls } = head;
+  return { run, segments, points: stored ? points : downsample(points), falls };
+}
+
+/** Checks every chunk, and unpacks none. */
+export async function isIntact(store: KeyValueStore, head: Head): Promise<boolean> {
+  const readable = async (key: string) => (await readOrNull(store, key)) !== null;
+  return (await readEach(chunkKeys(store, head), readable)).every(Boolean);
+}
+
+async function lastGeneration(store: KeyValueStore, id: string, found: FoundHead): Promise<number> {
+  if (found !== 'damaged') return found?.generation ?? 0;
+  return max(detailOf(id, await store.getAllKeys()), key => ownerOf(key).generation) ?? 0;
 }
 
 /** Writes the run beside the one it replaces. A failure leaves that one, and nothing of this. */
 export async function writeRun(
   store: KeyValueStore,
-  { run, segments, points, turns, falls }: RunRecord,
-  replaced: Head | null,
+  { run, segments, points, turns, falls, holes }: RunRecord,
+  found: FoundHead,
 ): Promise<void> {
-  const generation = (replaced?.generation ?? 0) + 1;
+  const generation = (await lastGeneration(store, run.id, found)) + 1;
   const counts = { points: points.length, turns: turns.length, segments: segments.length };
-  const head: Head = { run, falls, generation, ...counts };
+  const head: Head = { run, falls, holes, generation, ...counts };
   try {
     await chunksOf(store, head, POINTS).write(points);
     await chunksOf(store, head, TURNS).write(turns);
@@ -77,21 +95,13 @@ export async function writeRun(
       const stored: StoredOverview = { points: POINTS.encode(drawn) };
       await write(store, overviewKey(head), stored);
     }
-    await write(store, headKey(run.id), head);
+    await replaceHead(store, head, found);
   } catch (error) {
-    // iOS answers reads from memory, and there a write takes effect even when the disk refuses it.
-    if (replaced) await write(store, headKey(run.id), replaced).catch(() => {});
-    else await erase(store, [headKey(run.id)]);
     await eraseDetail(store, head);
     throw error;
   }
 }
 
 export function eraseDetail(store: KeyValueStore, head: Head): Promise<void> {
-  return erase(store, [
-    ...chunksOf(store, head, POINTS).keys(head.points),
-    ...chunksOf(store, head, TURNS).keys(head.turns),
-    ...chunksOf(store, head, SEGMENTS).keys(head.segments ?? 0),
-    overviewKey(head),
-  ]);
+  return erase(store, [...chunkKeys(store, head), overviewKey(head)]);
 }

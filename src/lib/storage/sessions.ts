@@ -3,7 +3,9 @@ import type { Session } from '~/model/session';
 
 import type { Pages } from './catalog/pages';
 import { withCatalog } from './catalog/rebuild';
+import { byStart, lessonOf } from './catalog/update';
 import { readSummary } from './heads';
+import type { Held } from './held';
 import { lessonKey, sessionKey } from './keys';
 import { ifDamaged, read, readEach, write } from './values';
 
@@ -22,13 +24,17 @@ export async function saveSession(
 
 export async function readSession(
   pages: Pages,
+  held: Held,
   id: string,
 ): Promise<{ session: Session; runs: Run[] } | null> {
   const stored = await ifDamaged(read<StoredSession>(pages.store, sessionKey(id)), 'damaged');
   if (!stored) return null;
   const entries = await withCatalog(pages, () => pages.lesson(id));
   const summaries = await readEach(entries, ([runId]) => readSummary(pages.store, runId));
-  const runs = summaries.filter(run => run !== null);
+  const runs = held
+    .among(summaries.filter(run => run !== null))
+    .filter(run => lessonOf(run) === id)
+    .sort(byStart);
   // A damaged session costs its label, not its runs.
   const session =
     stored === 'damaged'

@@ -21,20 +21,22 @@ export interface RunPage {
   runs: Run[];
   /** Whether older runs exist. */
   more: boolean;
-  /** Stored runs whose summary could not be read. `remove` accepts them. */
+  /** Stored runs of which nothing could be read. `remove` accepts them. */
   damagedIds: string[];
 }
 
 /**
  * Stored runs and sessions. Calls take effect in the order made. A failed write rejects and leaves
- * what was stored whole. A read of a missing or damaged run rejects with `DamagedRecordError`.
- * On a store that a later release wrote, every call but `clear` rejects with `NewerFormatError`.
+ * what was stored whole. A damaged run is read as far as it can be, and has `holes`. A read of one
+ * that is missing, or of which nothing is left, rejects with `DamagedRecordError`. On a store that
+ * a later release wrote, every promise but that of `clear` rejects with `NewerFormatError`.
  */
 export interface Archive {
+  /** Rejects with `NewerFormatError`, and for no other cause. */
+  ready(): Promise<void>;
   /**
    * Clears up after a kill, and ends each run that it cut off. Resolves to all of them, also those
-   * that `isKept` leaves out of the store. When one cannot be saved it rejects, and the run waits
-   * for the next `open`; every other call still works.
+   * that `isKept` leaves out of the store. One that cannot be saved is held, for `saveHeld`.
    */
   open(): Promise<Run[]>;
 
@@ -53,16 +55,28 @@ export interface Archive {
    * and the day's count. One that `isKept` leaves out only ends its recording.
    */
   save(record: RunRecord): Promise<void>;
+  /**
+   * Takes an ended run into memory at once. Until it is saved or removed it is listed, read and
+   * counted like a stored one, but for `lastScored` and `days`.
+   */
+  hold(record: RunRecord): void;
+  /** Does nothing for a run that is no longer held. */
+  saveHeld(id: string): Promise<void>;
+  isHeld(id: string): boolean;
   setFallOutcome(runId: string, fallId: string, outcome: FallOutcome): Promise<void>;
   remove(id: string): Promise<void>;
   /** Removes everything in the store. */
   clear(): Promise<void>;
 
-  /** False for a run whose summary is damaged, so that a backup can replace it. */
+  /** Also true of a damaged run. */
   has(id: string): Promise<boolean>;
   /** Like `overview`, it converts a run of format 1, whose `descentCount` may then change. */
   read(id: string): Promise<RunRecord>;
+  /** Quick, because it leaves most chunks of a long run unread, and so may miss damage. */
   overview(id: string): Promise<RunOverview>;
+  /** Checks the chunks that `overview` may have left. Gives the true overview if any is damaged. */
+  inspect(id: string): Promise<RunOverview | null>;
+  /** Of the turns that can be read. */
   turns(id: string, from: number, count: number): Promise<Turn[]>;
   /** The newest `count` runs; `Infinity` gives all. */
   newest(count: number): Promise<RunPage>;

@@ -36,23 +36,28 @@ export async function write(store: KeyValueStore, key: string, value: unknown): 
   await store.setItem(key, text);
 }
 
+/** Asks twice before it takes a key for unreadable. */
+export function readText(store: KeyValueStore, key: string): Promise<string | null> {
+  return store.getItem(key).catch(() =>
+    // A file that is no longer text makes the store itself fail.
+    store.getItem(key).catch((cause: unknown) => {
+      throw new DamagedRecordError(key, { cause });
+    }),
+  );
+}
+
 /** `null` when there is no such key. A value that passes its checksum has the type it was given. */
 export async function read<T>(store: KeyValueStore, key: string): Promise<T | null> {
-  // A file that is no longer text makes the store itself fail.
-  const text = await store.getItem(key).catch((cause: unknown) => {
-    throw new DamagedRecordError(key, { cause });
-  });
+  const text = await readText(store, key);
   if (text === null) return null;
   const json = text.slice(CHECKSUM_CHARS).trimEnd();
   if (!text.startsWith(checksum(key + json))) throw new DamagedRecordError(key);
   return JSON.parse(json) as T;
 }
 
-/** Reads a value that has to be there. */
-export async function need<T>(store: KeyValueStore, key: string): Promise<T> {
-  const value = await read<T>(store, key);
-  if (value === null) throw new DamagedRecordError(key);
-  return value;
+/** `null` for a value that is missing, damaged or unreadable. */
+export function readOrNull<T>(store: KeyValueStore, key: string): Promise<T | null> {
+  return ifDamaged(read<T>(store, key), null);
 }
 
 /** `fallback` in place of what a damaged record spoils. */

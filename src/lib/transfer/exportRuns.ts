@@ -20,6 +20,13 @@ export interface TransferParts {
   utcOffsetMin: (t: number) => number;
 }
 
+export interface Exported {
+  /** Stored runs of which nothing could be read, and which are missing from the zip. */
+  skipped: number;
+  /** Runs that went without their damaged part. */
+  partial: number;
+}
+
 /** `null` in place of a record that is damaged. Any other failure ends the export. */
 function unlessDamaged<T>(reading: Promise<T>): Promise<T | null> {
   return orFail('export', 'damagedRun', () => ifDamaged(reading, null));
@@ -67,13 +74,14 @@ export async function exportOne(
   id: string,
   format: ExportFormat,
   step: Step,
-): Promise<void> {
+): Promise<Exported> {
   const record = await orFail('export', 'damagedRun', () => archive.read(id));
   const file = exportRun(record, await sessionReader(archive)(record.run), format);
   await shareFile(files, file, async append => {
     await write(file.chunks, record.points.length, append, step);
     await step(1);
   });
+  return { skipped: 0, partial: record.holes ? 1 : 0 };
 }
 
 /** A run without positions goes into a GPX zip as CSV, so that the zip still holds every run. */
@@ -81,12 +89,11 @@ function formatFor({ points }: RunRecord, format: ExportFormat): ExportFormat {
   return format === 'gpx' && !hasPositions(points) ? 'csv' : format;
 }
 
-/** Resolves to the number of damaged runs left out. */
 export async function exportAll(
   { archive, files, utcOffsetMin }: TransferParts,
   format: ExportFormat,
   step: Step,
-): Promise<number> {
+): Promise<Exported> {
   const { runs, damagedIds } = await orFail('export', 'damagedRun', () => archive.newest(Infinity));
   const damaged = damagedIds.length;
   if (runs.length === 0) throw new FileError('export', damaged > 0 ? 'damagedRun' : 'noRuns');
@@ -98,12 +105,14 @@ export async function exportAll(
     const sessionOf = sessionReader(archive);
     const distinct = distinctNames();
     const rows: SummaryRow[] = [];
+    let partial = 0;
     const parts = runs.length + 1;
 
     for (const run of [...runs].reverse()) {
       const record = await unlessDamaged(archive.read(run.id));
       const session = await sessionOf(run);
       let file = null;
+      if (record?.holes) partial++;
       if (record) {
         const exported = exportRun(record, session, formatFor(record, format));
         file = distinct(exported.name);
@@ -128,6 +137,6 @@ export async function exportAll(
     }
     await zip.end();
     await step(1);
-    return damaged + rows.filter(row => row.file === null).length;
+    return { skipped: damaged + rows.filter(row => row.file === null).length, partial };
   });
 }

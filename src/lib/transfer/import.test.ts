@@ -45,7 +45,12 @@ describe('a GPX file', () => {
     const rig = transferRig();
     await rig.importBytes(GPX);
     const again = Buffer.from(`\uFEFF${textOf(RECORDS[0], 'gpx')}`, 'utf16le');
-    expect(await rig.importBytes(again)).toEqual({ status: 'imported', added: [], duplicates: 1 });
+    expect(await rig.importBytes(again)).toEqual({
+      status: 'imported',
+      added: [],
+      duplicates: 1,
+      repaired: 0,
+    });
   });
 
   test("is not taken for a friend's track of the same seconds", async () => {
@@ -164,7 +169,7 @@ test.each([
 
 test('closing the picker does nothing', async () => {
   const result = await transferRig().transfer.importPicked(quietJob());
-  expect(result).toEqual({ status: 'cancelled', added: [], duplicates: 0 });
+  expect(result).toEqual({ status: 'cancelled', added: [], duplicates: 0, repaired: 0 });
 });
 
 test.each([0, 0.3, 0.8])('a restore cancelled at %f stores no run', async fraction => {

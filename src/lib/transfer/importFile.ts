@@ -6,18 +6,30 @@ import { firstCharacter, HEAD_BYTES } from '~/formats/text';
 import { isZip } from '~/formats/zipReader';
 import type { PickedFile } from '~/lib/ports/files';
 import type { Archive } from '~/lib/storage/types';
-import type { Run } from '~/model/run';
+import { ifDamaged } from '~/lib/storage/values';
+import type { Run, RunRecord } from '~/model/run';
 
 import { importGpx } from './importGpx';
 import { orFail, part, type Step } from './job';
+import { mend } from './mend';
 
 export interface Imported {
   added: Run[];
   /** Runs of the file that were stored already, and are left as they were. */
   duplicates: number;
+  /** Damaged runs to which the file has added. */
+  repaired: number;
 }
 
-/** Stores the runs that are new. If anything fails, it takes them out again. */
+/** Whether the backup had anything that the stored run lacks. */
+async function repair(archive: Archive, backup: RunRecord): Promise<boolean> {
+  const stored = await ifDamaged(archive.read(backup.run.id), null);
+  const mended = stored ? stored.holes && mend(stored, backup) : backup;
+  if (mended) await archive.save(mended);
+  return Boolean(mended);
+}
+
+/** Stores the runs that are new, and repairs damaged ones. A failure takes the new ones out again. */
 async function store(
   archive: Archive,
   kind: FileErrorKind,
@@ -26,10 +38,13 @@ async function store(
   const added: Run[] = [];
   const sessionIds = new Set<string>();
   let duplicates = 0;
+  let repaired = 0;
 
   async function take({ record, session }: RunFile): Promise<void> {
-    if (await archive.has(record.run.id)) {
-      duplicates++;
+    const run = { ...record.run, countsTowardLimit: false };
+    if (await archive.has(run.id)) {
+      if (await repair(archive, { ...record, run })) repaired++;
+      else duplicates++;
       return;
     }
     // The session first, so that a kill never leaves a run without it.
@@ -37,7 +52,6 @@ async function store(
       if (!(await archive.session(session.id))) await archive.saveSession(session);
       sessionIds.add(session.id);
     }
-    const run = { ...record.run, countsTowardLimit: false };
     // Before the save, since one that fails late has stored the run.
     added.push(run);
     await archive.save({ ...record, run });
@@ -49,7 +63,7 @@ async function store(
     for (const run of added) await orFail(kind, 'diskFull', () => archive.remove(run.id));
     throw error;
   }
-  return { added, duplicates };
+  return { added, duplicates, repaired };
 }
 
 async function restoreZip(archive: Archive, zip: Uint8Array, step: Step): Promise<Imported> {

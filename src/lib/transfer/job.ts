@@ -1,4 +1,5 @@
 import { FileError, type FileErrorKind, type FileErrorReason } from '~/formats/errors';
+import { NewerFormatError } from '~/lib/storage/errors';
 
 /** The screen's hold on a long piece of work. */
 export interface Job {
@@ -33,7 +34,7 @@ export function part(step: Step, index: number, count: number): Step {
   return fraction => step((index + fraction) / count);
 }
 
-/** Runs a call to the device or the archive, and names its failure by the likely cause. */
+/** Calls the device or the archive, and names a failure of unknown cause by the likely one. */
 export async function orFail<T>(
   kind: FileErrorKind,
   reason: FileErrorReason,
@@ -42,6 +43,7 @@ export async function orFail<T>(
   try {
     return await call();
   } catch (error) {
+    if (error instanceof NewerFormatError) throw error;
     throw new FileError(kind, reason, (error as Error).message);
   }
 }

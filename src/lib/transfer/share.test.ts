@@ -35,6 +35,7 @@ test('one run goes to the share sheet with its session', async () => {
   expect(await transfer.shareRun(idOf(0), 'gpx', quietJob())).toEqual({
     status: 'shared',
     skipped: 0,
+    partial: 0,
   });
   const [file] = device.created;
   expect(file).toMatchObject({ name: 'run-20260110-0900.gpx', state: 'shared' });
@@ -132,11 +133,16 @@ test('damaged runs are counted and do not stop the others', async () => {
   damage(rig, idOf(0), 'points');
   damage(rig, idOf(1), '');
 
-  expect(await rig.transfer.shareAll('json', quietJob())).toEqual({ status: 'shared', skipped: 2 });
+  expect(await rig.transfer.shareAll('json', quietJob())).toEqual({
+    status: 'shared',
+    skipped: 1,
+    partial: 1,
+  });
   const files = textsIn(rig.device.created[0].bytes());
-  expect(Object.keys(files)).toEqual(['run-20260110-0902.json', 'summary.csv', 'descents.csv']);
-  expect(summaryOf(files).map(row => row.file)).toEqual(['', 'run-20260110-0902.json']);
-  await expect(rig.transfer.shareRun(idOf(0), 'csv', quietJob())).rejects.toMatchObject({
+  const names = ['run-20260110-0900-partial.json', 'run-20260110-0902.json'];
+  expect(Object.keys(files)).toEqual([...names, 'summary.csv', 'descents.csv']);
+  expect(summaryOf(files).map(row => row.file)).toEqual(names);
+  await expect(rig.transfer.shareRun(idOf(1), 'csv', quietJob())).rejects.toMatchObject({
     kind: 'export',
     reason: 'damagedRun',
   });

@@ -1,21 +1,19 @@
 import { FileError } from '~/formats/errors';
 import type { ExportFormat } from '~/formats/export';
 
-import { exportAll, exportOne, type TransferParts } from './exportRuns';
+import { exportAll, type Exported, exportOne, type TransferParts } from './exportRuns';
 import { type Imported, importFile } from './importFile';
 import { Cancelled, type Job, orFail, type Step, stepsOf } from './job';
 
-interface ShareResult {
+interface ShareResult extends Exported {
   status: 'shared' | 'cancelled' | 'busy';
-  /** Stored runs that could not be read, and are missing from the zip. */
-  skipped: number;
 }
 
 interface ImportResult extends Imported {
   status: 'imported' | 'cancelled' | 'busy';
 }
 
-/** Moves runs in and out as files, one job at a time. A failure rejects with `FileError`. */
+/** Moves runs in and out, one job at a time. It rejects with `FileError` or `NewerFormatError`. */
 interface Transfer {
   shareRun(id: string, format: ExportFormat, job: Job): Promise<ShareResult>;
   shareAll(format: ExportFormat, job: Job): Promise<ShareResult>;
@@ -40,15 +38,15 @@ export function createTransfer(parts: TransferParts): Transfer {
     }
   }
 
-  async function share(job: Job, write: (step: Step) => Promise<number>): Promise<ShareResult> {
+  async function share(job: Job, write: (step: Step) => Promise<Exported>): Promise<ShareResult> {
     const outcome = await alone(async () => {
       const canShare = await orFail('export', 'noShareSheet', () => files.canShare());
       if (!canShare) throw new FileError('export', 'noShareSheet');
       return write(stepsOf(job));
     });
     return typeof outcome === 'string'
-      ? { status: outcome, skipped: 0 }
-      : { status: 'shared', skipped: outcome };
+      ? { status: outcome, skipped: 0, partial: 0 }
+      : { status: 'shared', ...outcome };
   }
 
   async function importPicked(job: Job): Promise<ImportResult> {
@@ -64,13 +62,12 @@ export function createTransfer(parts: TransferParts): Transfer {
       }
     });
     return typeof outcome === 'string'
-      ? { status: outcome, added: [], duplicates: 0 }
+      ? { status: outcome, added: [], duplicates: 0, repaired: 0 }
       : { status: 'imported', ...outcome };
   }
 
   return {
-    shareRun: (id, format, job) =>
-      share(job, step => exportOne(parts, id, format, step).then(() => 0)),
+    shareRun: (id, format, job) => share(job, step => exportOne(parts, id, format, step)),
     shareAll: (format, job) => share(job, step => exportAll(parts, format, step)),
     importPicked,
   };

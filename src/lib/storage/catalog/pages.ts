@@ -100,7 +100,8 @@ export class Pages {
   /** Until a root is set again, every read asks for a rebuild. */
   async dropRoot(): Promise<void> {
     this.unwritten.delete(ROOT_KEY);
-    await erase(this.store, [ROOT_KEY]);
+    // A disk too full for this takes no page either, and its runs must still be listed.
+    await erase(this.store, [ROOT_KEY]).catch(() => {});
   }
 
   replaceWith(rebuilt: Pages): void {

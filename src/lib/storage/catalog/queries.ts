@@ -1,11 +1,14 @@
 import type { Run } from '~/model/run';
 
 import { DamagedRecordError } from '../errors';
+import { readHeadless } from '../headless';
 import { readSummary } from '../heads';
+import type { Held } from '../held';
 import { ROOT_KEY } from '../keys';
 import type { DayTotals, RunPage } from '../types';
 import { readEach } from '../values';
 import { blockOf, type Pages } from './pages';
+import { byStart, dayOf, isCounted } from './update';
 
 const reversed = <T>(items: readonly T[]) => [...items].reverse();
 
@@ -22,7 +25,7 @@ async function newestIds(pages: Pages, count: number): Promise<string[]> {
   return ids;
 }
 
-export async function newest(pages: Pages, count: number): Promise<RunPage> {
+export async function newest(pages: Pages, held: Held, count: number): Promise<RunPage> {
   const { damaged } = await pages.root();
   // A read may have failed only once. A rebuild puts such a run back in its place.
   const mended = await readEach(damaged, id => readSummary(pages.store, id));
@@ -30,13 +33,25 @@ export async function newest(pages: Pages, count: number): Promise<RunPage> {
 
   const found = await newestIds(pages, count + 1);
   const ids = found.slice(0, count);
-  const runs = await readEach(ids, id => readSummary(pages.store, id));
-  const damagedIds = [...damaged, ...ids.filter((_, i) => !runs[i])];
+  const listed = await readEach(ids, id => readSummary(pages.store, id));
+  const headless = [...damaged, ...ids.filter((_, i) => !listed[i])].filter(id => !held.get(id));
+  const salvaged = await readEach(headless, async id => (await readHeadless(pages.store, id))?.run);
+  const runs = listed.filter(run => run !== null);
+  const others = salvaged.filter(run => run !== undefined);
+  const all = held.among([...runs, ...others]);
+  if (others.length + held.runs().length > 0) {
+    all.sort((a, b) => dayOf(b) - dayOf(a) || byStart(b, a));
+  }
   return {
-    runs: runs.filter(run => run !== null),
-    more: found.length > count,
-    damagedIds,
+    runs: all.slice(0, count),
+    more: Math.max(found.length, all.length) > count,
+    damagedIds: headless.filter((_, i) => !salvaged[i]),
   };
+}
+
+export async function countedOn(pages: Pages, held: Held, day: number): Promise<number> {
+  const unsaved = held.runs().filter(run => dayOf(run) === day && isCounted(run));
+  return new Set([...(await pages.day(day)).counted, ...unsaved.map(run => run.id)]).size;
 }
 
 export async function lastScored(pages: Pages): Promise<Run | null> {

@@ -2,7 +2,7 @@ import { group } from 'd3-array';
 
 import type { Run } from '~/model/run';
 
-import { findHead, summaryOf } from '../heads';
+import { findHead, isPinned, summaryOf } from '../heads';
 import {
   CATALOG_PREFIX,
   CHECKPOINT_PREFIX,
@@ -16,6 +16,7 @@ import {
   RECORDING,
   ROOT_KEY,
   SESSION_PREFIX,
+  SPARE_PREFIX,
 } from '../keys';
 import { createMemoryStore } from '../memoryStore';
 import { erase, ifDamaged, readEach } from '../values';
@@ -42,9 +43,10 @@ export async function rebuild(pages: Pages): Promise<void> {
   const { store } = pages;
   await pages.dropRoot();
   const keys = await store.getAllKeys();
-  const recording = namesUnder(CHECKPOINT_PREFIX, keys);
-  const ids = namesUnder(HEAD_PREFIX, keys);
+  const ids = [...new Set([...namesUnder(HEAD_PREFIX, keys), ...namesUnder(SPARE_PREFIX, keys)])];
   const heads = new Map(await readEach(ids, async id => [id, await findHead(store, id)] as const));
+  const pinned = ids.filter(id => isPinned(heads.get(id)!));
+  const recording = [...new Set([...namesUnder(CHECKPOINT_PREFIX, keys), ...pinned])];
   const runs = [...heads.values()].flatMap(head =>
     head && head !== 'damaged' ? summaryOf(head) : [],
   );
@@ -73,11 +75,12 @@ export async function rebuild(pages: Pages): Promise<void> {
     if (key.startsWith(CATALOG_PREFIX)) return !current.has(key);
     if (!key.startsWith(DETAIL_PREFIX)) return false;
     const { id, generation } = ownerOf(key);
-    if (generation === RECORDING) return !recording.includes(id);
     const head = heads.get(id);
-    return head !== 'damaged' && head?.generation !== generation;
+    if (head === 'damaged') return false;
+    return generation === RECORDING ? !recording.includes(id) : head?.generation !== generation;
   };
-  await erase(store, keys.filter(isLeftover));
+  // A full disk may refuse even this. Leftovers cost only room, until the next rebuild.
+  await erase(store, keys.filter(isLeftover)).catch(() => {});
   pages.replaceWith(fresh);
 }
 

@@ -18,6 +18,7 @@ export function entryOf(run: Run): Entry {
 
 /** Ids break a tie, so that a rebuild gives the same order. */
 export const oldestFirst = (a: Entry, b: Entry) => a[1] - b[1] || (a[0] < b[0] ? -1 : 1);
+export const byStart = (a: Run, b: Run) => oldestFirst(entryOf(a), entryOf(b));
 
 function sumsOf(day: number, entries: readonly Entry[]): DaySums {
   const own = entries.flatMap(entry => (entry[2] ? [entry[2]] : []));
@@ -62,6 +63,8 @@ async function change(pages: Pages, run: Run, edit: typeof without, counts: bool
 
 export const list = (pages: Pages, run: Run) => change(pages, run, including, isCounted(run));
 export const unlist = (pages: Pages, run: Run) => change(pages, run, without, false);
+/** Counts a run toward its day's limit, and lists it nowhere. */
+export const count = (pages: Pages, run: Run) => change(pages, run, without, isCounted(run));
 
 /** Puts a run on one of the root's lists, or takes it off. */
 export async function flag(pages: Pages, as: 'recording' | 'damaged', id: string, on: boolean) {

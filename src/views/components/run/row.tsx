@@ -3,6 +3,7 @@ import type { PressableProps } from 'react-native';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
+import { useUnsaved } from '~/hooks/useStored';
 import { dotted } from '~/lib/text/format';
 import { known, type Run } from '~/model/run';
 
@@ -19,10 +20,12 @@ export function RunRow({ run, ...rest }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const router = useRouter();
+  const unsaved = useUnsaved(run.id);
   const { distanceM, verticalM, turnCount } = known(run);
   const counted = run.state === 'finished';
   const skied = run.descentCount > 0;
   const details = [
+    unsaved && t('run.unsaved'),
     !counted && t('run.uncounted'),
     counted && !skied && t('descent.none'),
     run.descentCount > 1 && t('descent.count', { count: run.descentCount }),

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
-import { useLiveStore } from '~/store/live';
 import { Page } from '~/views/components/page';
 import { Pending } from '~/views/components/page/pending';
 
@@ -17,14 +16,12 @@ const TURNS_PER_PAGE = 100;
 export function SummaryScene({ route: { params } }: SceneProps<'Summary'>) {
   const { runId } = params;
   const { bottom } = useSafeAreaInsets();
-  const saveFailed = useLiveStore(state => state.saveFailed);
   const [wanted, setWanted] = useState(TURNS_PER_PAGE);
   const overview = useStored(useCallback(archive => archive.overview(runId), [runId]));
   const turns = useStored(useCallback(archive => archive.turns(runId, 0, wanted), [runId, wanted]));
 
   if (!overview.data) {
-    // A run that waits for room to be saved is not damaged, and the header says so.
-    const failed = overview.failed && !saveFailed;
+    const { failed } = overview;
     return (
       <Page rows footer={failed && <DeleteButton runId={runId} />}>
         <Pending failed={failed} />
@@ -36,8 +33,8 @@ export function SummaryScene({ route: { params } }: SceneProps<'Summary'>) {
     <FlashList
       data={turns.data}
       renderItem={({ item, index }) => <TurnRow turn={item} index={index} />}
-      ListHeaderComponent={<Overview overview={overview.data} />}
-      ListFooterComponent={turns.failed ? <Pending failed /> : null}
+      ListHeaderComponent={<Overview quick={overview.data} />}
+      ListFooterComponent={turns.failed ? <Pending failed={turns.failed} /> : null}
       contentContainerStyle={{ paddingBottom: bottom }}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => wanted < turnCount && setWanted(wanted * 2)}

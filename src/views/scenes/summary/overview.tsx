@@ -1,6 +1,8 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasPositions } from '~/formats/export';
+import { useStored } from '~/hooks/useStored';
 import type { RunOverview } from '~/lib/storage/types';
 import { isDescent } from '~/model/run';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
@@ -11,17 +13,22 @@ import { Descents } from './descents';
 import { Falls } from './falls';
 import { ScoreCard } from './scoreCard';
 import { StatsCard } from './statsCard';
+import { StorageBanners } from './storageBanners';
 import { TrackCard } from './trackCard';
 
 /** Everything above the turn list. */
-export function Overview({ overview }: { overview: RunOverview }) {
+export function Overview({ quick }: { quick: RunOverview }) {
   const { t } = useTranslation();
+  const { id } = quick.run;
+  // Looking for damage reads the whole run, so the screen is drawn first.
+  const overview = useStored(useCallback(archive => archive.inspect(id), [id])).data ?? quick;
   const { run, points, segments, falls } = overview;
   const placed = hasPositions(points);
 
   return (
     <>
       <Inset>
+        <StorageBanners overview={overview} />
         <ScoreCard run={run} />
         <StatsCard run={run} />
         <Descents run={run} descents={segments.filter(isDescent)} />

@@ -1,0 +1,78 @@
+// Fills the holes of a stored run from a backup, which may have holes of its own.
+import { sum } from 'd3-array';
+
+import { endOf, startOf } from '~/engine/run/holes';
+import { contradiction, segmentContradiction } from '~/formats/contradictions';
+import type { Hole, RunRecord, TrackPoint, Turn } from '~/model/run';
+import { SECOND_MS } from '~/util/time';
+
+/** The holes of neighbouring chunks overlap between two points, where nothing is missing. */
+const LEAST_HOLE_MS = 2 * SECOND_MS;
+
+const holesIn = ({ holes = [] }: RunRecord, list: Hole['lost']) =>
+  holes.filter(({ lost }) => lost === list);
+const coveredMs = ({ segments }: RunRecord) => sum(segments, ({ startT, endT }) => endT - startT);
+const lacksSummary = (record: RunRecord) => holesIn(record, 'summary').length > 0;
+
+/** The rows at a hole's edges are taken too, since the one after it is marked as such. */
+function filled<Row extends TrackPoint | Turn>(rows: Row[], holes: Hole[], source: Row[]): Row[] {
+  const found = source.filter(row =>
+    holes.some(({ startT, endT }) => endOf(row) >= startT && startOf(row) <= endT),
+  );
+  const starts = new Set(found.map(startOf));
+  return [...rows.filter(row => !starts.has(startOf(row))), ...found].sort(
+    (a, b) => startOf(a) - startOf(b),
+  );
+}
+
+function inBoth(a: RunRecord, b: RunRecord, lost: Hole['lost']): Hole[] {
+  return holesIn(a, lost)
+    .flatMap(one =>
+      holesIn(b, lost).map(other => ({
+        lost,
+        startT: Math.max(one.startT, other.startT),
+        endT: Math.min(one.endT, other.endT),
+      })),
+    )
+    .filter(({ startT, endT }) => endT - startT >= LEAST_HOLE_MS);
+}
+
+function merged(base: RunRecord, other: RunRecord): RunRecord {
+  const { run, falls } = base;
+  const points = filled(base.points, holesIn(base, 'points'), other.points);
+  const turns = filled(base.turns, holesIn(base, 'turns'), other.turns);
+  // Descents are measured whole, so two lists of segments are never mixed.
+  const segmented = coveredMs(other) > coveredMs(base) ? other : base;
+  const record = { run, segments: segmented.segments, points, turns, falls };
+  const holes = [
+    ...inBoth(base, other, 'summary'),
+    ...inBoth(base, other, 'points'),
+    ...(turns.length < run.turnCount ? inBoth(base, other, 'turns') : []),
+    ...holesIn(segmented, 'segments'),
+  ];
+  const whole = holes.length === 0 && !contradiction(record, null) && !segmentContradiction(record);
+  return whole ? record : { ...record, holes };
+}
+
+/** The damaged run with all that the backup adds. `null` when it adds nothing. */
+export function mend(stored: RunRecord, backup: RunRecord): RunRecord | null {
+  const saysMore = lacksSummary(stored)
+    ? !lacksSummary(backup)
+    : !lacksSummary(backup) && backup.run.endedAt! > stored.run.endedAt!;
+  const record = !backup.holes
+    ? backup
+    : saysMore
+      ? merged(backup, stored)
+      : merged(stored, backup);
+  const gains =
+    !backup.holes ||
+    saysMore ||
+    record.points.length > stored.points.length ||
+    record.turns.length > stored.turns.length ||
+    coveredMs(record) > coveredMs(stored);
+  if (!gains) return null;
+  // A fall may have been answered since the backup was made.
+  const falls = record.falls.map(fall => stored.falls.find(({ id }) => id === fall.id) ?? fall);
+  const { countsTowardLimit } = stored.run;
+  return { ...record, run: { ...record.run, countsTowardLimit }, falls };
+}

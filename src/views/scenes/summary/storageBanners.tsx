@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '~/hooks/useFormat';
+import { useUnsaved } from '~/hooks/useStored';
+import type { RunOverview } from '~/lib/storage/types';
+import { dotted } from '~/lib/text/format';
+import type { Hole } from '~/model/run';
+import { MINUTE_MS } from '~/util/time';
+import { Banner } from '~/views/components/banner';
+
+/** The heading under which each is shown. Points are the run itself, and need none. */
+const LOST = {
+  turns: 'run.turnCount',
+  segments: 'summary.descents',
+  summary: 'summary.falls',
+} as const;
+
+/** Says that the run is not saved yet, or which part of it is damaged. */
+export function StorageBanners({ overview: { run, holes } }: { overview: RunOverview }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const unsaved = useUnsaved(run.id);
+
+  const line = ({ lost, startT, endT }: Hole) =>
+    dotted([
+      lost !== 'points' && t(LOST[lost]),
+      t('summary.hole', {
+        from: format.clock(startT, run.utcOffsetMin),
+        to: format.clock(Math.ceil(endT / MINUTE_MS) * MINUTE_MS, run.utcOffsetMin),
+      }),
+    ]);
+
+  return (
+    <>
+      {unsaved && <Banner icon="warning-outline" text={t('summary.unsaved')} />}
+      {holes && (
+        <Banner
+          icon="warning-outline"
+          text={t('summary.damaged')}
+          detail={holes.map(line).join('\n') || undefined}
+        />
+      )}
+    </>
+  );
+}
