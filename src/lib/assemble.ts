@@ -33,7 +33,7 @@ export function assemble({ archive, alarm, ...rest }: Parts) {
     async launch(): Promise<Run[]> {
       // The alert is asked for first, so that a slow or failed recovery cannot hold it up.
       const resumed = archive.alert().then(stored => stored && alerts.resume(stored));
-      const opened = archive.open();
+      const opened = keeper.recover();
       await Promise.allSettled([recorder.launch(), resumed, opened]);
       await resumed;
       return opened;
