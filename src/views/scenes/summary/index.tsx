@@ -33,7 +33,7 @@ export function SummaryScene({ route: { params } }: SceneProps<'Summary'>) {
     <FlashList
       data={turns.data}
       renderItem={({ item, index }) => <TurnRow turn={item} index={index} />}
-      ListHeaderComponent={<Overview quick={overview.data} />}
+      ListHeaderComponent={<Overview runId={runId} quick={overview.data} />}
       ListFooterComponent={turns.failed ? <Pending failed={turns.failed} /> : null}
       contentContainerStyle={{ paddingBottom: bottom }}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -17,11 +17,11 @@ import { StorageBanners } from './storageBanners';
 import { TrackCard } from './trackCard';
 
 /** Everything above the turn list. */
-export function Overview({ quick }: { quick: RunOverview }) {
+export function Overview({ runId, quick }: { runId: string; quick: RunOverview }) {
   const { t } = useTranslation();
-  const { id } = quick.run;
   // Looking for damage reads the whole run, so the screen is drawn first.
-  const overview = useStored(useCallback(archive => archive.inspect(id), [id])).data ?? quick;
+  const inspected = useStored(useCallback(archive => archive.inspect(runId), [runId]));
+  const overview = inspected.data ?? quick;
   const { run, points, segments, falls } = overview;
   const placed = hasPositions(points);
 

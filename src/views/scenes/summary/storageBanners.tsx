@@ -21,14 +21,18 @@ export function StorageBanners({ overview: { run, holes } }: { overview: RunOver
   const format = useFormat();
   const unsaved = useUnsaved(run.id);
 
-  const line = ({ lost, startT, endT }: Hole) =>
-    dotted([
-      lost !== 'points' && t(LOST[lost]),
-      t('summary.hole', {
-        from: format.clock(startT, run.utcOffsetMin),
-        to: format.clock(Math.ceil(endT / MINUTE_MS) * MINUTE_MS, run.utcOffsetMin),
-      }),
-    ]);
+  const times = ({ startT, endT }: Hole) =>
+    t('summary.hole', {
+      from: format.clock(startT, run.utcOffsetMin),
+      to: format.clock(Math.ceil(endT / MINUTE_MS) * MINUTE_MS, run.utcOffsetMin),
+    });
+  const ofPoints = (holes ?? []).filter(({ lost }) => lost === 'points').map(times);
+  // A recording loses all its lists at once, which needs saying only once.
+  const ofOthers = (holes ?? []).flatMap(hole =>
+    hole.lost === 'points' || ofPoints.includes(times(hole))
+      ? []
+      : dotted([t(LOST[hole.lost]), times(hole)]),
+  );
 
   return (
     <>
@@ -37,7 +41,7 @@ export function StorageBanners({ overview: { run, holes } }: { overview: RunOver
         <Banner
           icon="warning-outline"
           text={t('summary.damaged')}
-          detail={holes.map(line).join('\n') || undefined}
+          detail={[...ofPoints, ...ofOthers].join('\n') || undefined}
         />
       )}
     </>
