@@ -46,7 +46,7 @@ function gather<Row extends TrackPoint | Turn>(
     holes.push({ lost, startT: Math.min(last ? endOf(last) : startedAt, endT), endT });
   };
   let broken = false;
-  for (const row of inOrder(found, (a, b) => startOf(a) <= startOf(b))) {
+  for (const row of inOrder(found, (a, b) => startOf(a) < startOf(b))) {
     if (row && broken) addHole(startOf(row));
     if (row) rows.push(broken ? resumed(row) : row);
     broken = !row;

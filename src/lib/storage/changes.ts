@@ -1,4 +1,5 @@
 // Each change to a run, in the order that keeps the store whole wherever a kill comes.
+import type { Fields } from '~/model/columns';
 import { type FallEvent, type FallOutcome, isKept, type Run, type RunRecord } from '~/model/run';
 
 import type { Pages } from './catalog/pages';
@@ -28,7 +29,9 @@ export const isRecording = async (pages: Pages, id: string) =>
 
 /** JSON would turn NaN into `null`, which no reader of a summary expects. */
 export function checkNumbers(run: Run): void {
-  for (const [name, value] of Object.entries({ ...run, ...run.subscores })) {
+  const fields: Fields = { ...run, ...run.subscores };
+  for (const name in fields) {
+    const value = fields[name];
     if (typeof value === 'number' && !Number.isFinite(value)) {
       throw new RangeError(`The run cannot be stored: its ${name} is ${value}.`);
     }

@@ -37,7 +37,8 @@ export class Chunks<Row> {
       return chunk ? table.decode(chunk) : new Array<null>(table.chunkRows).fill(null);
     });
     const skipped = from % table.chunkRows;
-    return parts.flat().slice(skipped, skipped + to - from);
+    // Many times quicker than `flat`.
+    return ([] as Gappy<Row>).concat(...parts).slice(skipped, skipped + to - from);
   }
 
   /** For when nothing says how many rows there are: up to the last chunk among `keys`. */

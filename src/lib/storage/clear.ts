@@ -8,13 +8,14 @@ export async function clearStore(store: KeyValueStore): Promise<void> {
   // A full store has no room for the mark. Then the order below still leaves each run whole or gone.
   await store.setItem(CLEARING_KEY, '1').catch(() => {});
   await erase(store, [ROOT_KEY]);
-  const keys = (await store.getAllKeys()).filter(key => key !== FORMAT_KEY && key !== CLEARING_KEY);
-  const isDetail = (key: string) => key.startsWith(DETAIL_PREFIX);
-  await erase(
-    store,
-    keys.filter(key => !isDetail(key)),
-  );
-  await erase(store, keys.filter(isDetail));
+  const detail: string[] = [];
+  const others: string[] = [];
+  for (const key of await store.getAllKeys()) {
+    if (key.startsWith(DETAIL_PREFIX)) detail.push(key);
+    else if (key !== FORMAT_KEY && key !== CLEARING_KEY) others.push(key);
+  }
+  await erase(store, others);
+  await erase(store, detail);
   await erase(store, [FORMAT_KEY]);
   await erase(store, [CLEARING_KEY]);
 }

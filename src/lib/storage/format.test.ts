@@ -9,7 +9,7 @@ import { FIRST_DAY, makeRecord, makeTurn, MORNING, withFall } from '~test/stored
 
 import { createArchive } from './archive';
 import { NewerFormatError } from './errors';
-import { CLEARING_KEY, FORMAT_KEY, headKey, ownerOf, ROOT_KEY } from './keys';
+import { CLEARING_KEY, FORMAT_KEY, HEAD_PREFIX, headKey, ownerOf, ROOT_KEY } from './keys';
 import { read, write } from './values';
 
 /** Frozen: never make the files anew. They are what their releases wrote, less the padding. */
@@ -221,8 +221,11 @@ describe('format 1', () => {
   });
 });
 
-test('a store of format 2 opens with all that it held', async () => {
-  const archive = createArchive(storeOf(FORMAT_2).store);
+test.each([
+  ['', () => true],
+  [', also from its spare heads', ([key]) => !key.startsWith(HEAD_PREFIX)],
+])('a store of format 2 opens with all that it held%s', async (_, kept) => {
+  const archive = createArchive(faultyStore(new Map(Object.entries(FORMAT_2).filter(kept))).store);
   const recording = makeRecord('recording', 200, { startedAt: MORNING + 3_600_000, score: 80 });
   expect(await archive.open()).toEqual([recording.run]);
   expect(await archive.read('recording')).toEqual(recording);
