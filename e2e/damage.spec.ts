@@ -36,6 +36,7 @@ for (const language of ['en', 'de']) {
     const chart = page.getByRole('img', { name: /km\/h/ });
     const strokes = async () => (await chart.locator('path').first().getAttribute('d')).match(/M/g);
     expect(await strokes()).toHaveLength(2);
+    await expect(chart.locator('circle')).toHaveCount(0);
     await chart.scrollIntoViewIfNeeded();
     await picture(page, `damaged-track-${language}`);
 

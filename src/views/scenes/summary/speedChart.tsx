@@ -31,7 +31,7 @@ export function SpeedChart({ overview, picked, onPick }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useTheme();
-  const { run, segments, falls } = overview;
+  const { run, segments, falls, holes } = overview;
   const [from, to] = framedTimes(overview);
   const points = overview.points.filter(point => point.t >= from && point.t <= to);
   const spanS = (to - from) / SECOND_MS;
@@ -40,6 +40,8 @@ export function SpeedChart({ overview, picked, onPick }: Props) {
     points.filter(point => point.phase === 'skiing'),
     point => point.speedMs ?? 0,
   );
+  // The run's fastest moment may lie in a hole.
+  const showsMax = !holes || (peak?.speedMs ?? 0) >= run.maxSpeedMs;
   const { maxSpeedMs, avgSpeedMs } = known(run);
   const speeds = {
     max: format.speed(peak ? maxSpeedMs : null),
@@ -86,15 +88,17 @@ export function SpeedChart({ overview, picked, onPick }: Props) {
             <Stroke stroke={colors.muted} strokeWidth={1} spots={spotsOf(() => true)} />
             <Stroke stroke={colors.accent} spots={spotsOf(point => !isPassage(point.phase))} />
             {peak && (
+              <Line
+                x1={x(from)}
+                x2={x(to)}
+                y1={level(run.avgSpeedMs)}
+                y2={level(run.avgSpeedMs)}
+                stroke={colors.text}
+                strokeDasharray="2 3"
+              />
+            )}
+            {peak && showsMax && (
               <>
-                <Line
-                  x1={x(from)}
-                  x2={x(to)}
-                  y1={level(run.avgSpeedMs)}
-                  y2={level(run.avgSpeedMs)}
-                  stroke={colors.text}
-                  strokeDasharray="2 3"
-                />
                 <Circle cx={x(peak.t)} cy={level(run.maxSpeedMs)} r={4} fill={colors.accent} />
                 <Caption
                   x={x(peak.t)}
