@@ -28,6 +28,7 @@ async function relaunched({ recorder, store }) {
   const crew = real('assemble').assemble({
     feed: real('device/feed').feed,
     alarm: real('device/alarm').alarm,
+    store,
     archive,
     tempo: { currentTempo: async () => null },
     isPro: () => true,
