@@ -27,6 +27,7 @@ import { Narrator } from '~/lib/speech/narrator';
 import { createArchive } from '~/lib/storage/archive';
 import { finishClearing } from '~/lib/storage/clear';
 import { Announcer } from '~/lib/text/announcer';
+import { errorText } from '~/lib/text/errorText';
 import { FallPost } from '~/lib/text/fallPost';
 import { createTransfer } from '~/lib/transfer/transfer';
 import { Warden } from '~/lib/watch/warden';
@@ -183,7 +184,7 @@ function catchUp(): void {
 }
 
 function reportUnreadable(error: unknown): undefined {
-  showNotice({ tone: 'error', text: i18n.t('errors.read'), detail: String(error) });
+  showNotice({ tone: 'error', text: errorText(error, 'errors.read'), detail: String(error) });
 }
 
 export async function launch(): Promise<void> {
@@ -199,7 +200,10 @@ export async function launch(): Promise<void> {
   const recovered = await crew.launch().catch(reportUnreadable);
   if (!alerts.state) fallPost.follow(null);
   const news = [
-    recovered?.length && i18n.t(recovered.some(isKept) ? 'home.recovered' : 'home.recoveredShort'),
+    // A run that found no room has the banner that says so.
+    recovered?.length &&
+      !recovered.some(({ id }) => archive.isHeld(id)) &&
+      i18n.t(recovered.some(isKept) ? 'home.recovered' : 'home.recoveredShort'),
     crew.display.state.status !== 'idle' && i18n.t('home.watchResumed'),
     !settingsKept && i18n.t('errors.settingsLost'),
   ].filter(Boolean);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { tapFeedback } from '~/lib/device/haptics';
 import { requestPermission } from '~/lib/device/permissions';
 import type { RunPlan } from '~/lib/recorder/duty';
+import { errorText } from '~/lib/text/errorText';
 import { MIN_RUN_S } from '~/model/run';
 import { alerts, phoneCheck, recorder } from '~/services';
 import { useLiveStore } from '~/store/live';
@@ -33,7 +34,7 @@ export function useRecording() {
       await requestPermission('systemAlarm');
       await switchOn();
     } catch (error) {
-      showNotice({ tone: 'error', text: t('errors.start'), detail: String(error) });
+      showNotice({ tone: 'error', text: errorText(error, 'errors.start'), detail: String(error) });
     }
   };
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 
+import { errorText } from '~/lib/text/errorText';
 import { archive } from '~/services';
 import { showNotice } from '~/store/notice';
 import { changeSettings } from '~/store/settings';
@@ -14,7 +14,6 @@ export function useSession(id: string) {
 }
 
 export function useBeginSession() {
-  const { t } = useTranslation();
   const router = useRouter();
 
   return async (pupil: string) => {
@@ -26,7 +25,11 @@ export function useBeginSession() {
         pupilLabel: pupil.trim() || null,
       });
     } catch (error) {
-      return showNotice({ tone: 'error', text: t('errors.write'), detail: String(error) });
+      return showNotice({
+        tone: 'error',
+        text: errorText(error, 'errors.write'),
+        detail: String(error),
+      });
     }
     changeSettings({ openSessionId: sessionId });
     router.replace('Session', { sessionId });

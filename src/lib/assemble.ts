@@ -9,7 +9,7 @@ import type { Archive } from '~/lib/storage/types';
 import { DutyLog } from '~/lib/watch/dutyLog';
 import type { Run } from '~/model/run';
 
-interface Parts extends Omit<RecorderOptions, 'countedOn' | 'saved'> {
+interface Parts extends Omit<RecorderOptions, 'countedOn' | 'saved' | 'refusal'> {
   archive: Archive;
   /** The store under the archive. */
   store: KeyValueStore;
@@ -18,15 +18,19 @@ interface Parts extends Omit<RecorderOptions, 'countedOn' | 'saved'> {
 
 /** The recorder with its listeners, as the app, the command line and the tests all run it. */
 export function assemble({ archive, store, alarm, ...rest }: Parts) {
+  /** Why no run can be stored. It is learned at launch, so that Start need not wait for storage. */
+  let refusal: unknown = null;
   const recorder: Recorder = new Recorder({
     ...rest,
     countedOn: day => archive.countedOn(day),
+    refusal: () => refusal,
     saved: async () => void (await Promise.all([keeper.tried(), dutyLog.tried()])),
   });
   // The alert comes first, so that it hears of a fall before anything else does.
   const alerts = new Alerts(recorder, alarm);
   const keeper: Keeper = new Keeper(archive, recorder, alerts);
   const dutyLog: DutyLog = new DutyLog(store, recorder);
+  keeper.on('tried', () => keeper.holdsUnsaved && recorder.stayOnUntil(keeper.written()));
   const display = new Display(recorder, alerts, keeper);
 
   return {
@@ -40,7 +44,8 @@ export function assemble({ archive, store, alarm, ...rest }: Parts) {
       // These two are asked for first, so that a slow or failed recovery cannot hold them up.
       const alerted = archive.alert().then(stored => stored && alerts.resume(stored));
       const logged = dutyLog.last();
-      const opened = archive.open();
+      const opened = keeper.recover();
+      void archive.ready().catch((error: unknown) => (refusal = error));
       const recovered = opened.then(
         () => true,
         () => false,
@@ -57,6 +62,7 @@ export function assemble({ archive, store, alarm, ...rest }: Parts) {
 
     /** Goes idle and drops all that is unsaved, so that the archive can be cleared for good. */
     async reset(): Promise<void> {
+      refusal = null;
       await recorder.abandon();
       const closed = alerts.close();
       await Promise.all([keeper.drop(), dutyLog.tried(), closed]);

@@ -247,6 +247,27 @@ describe.each(PLATFORMS)('on %s', os => {
     expect(timesTold(app, app.t('notify.lockPauses'))).toEqual(os === 'ios' ? ONCE : NEVER);
   });
 
+  test('the app stays alive for a run that a full disk has left in memory, until it is saved', async () => {
+    const app = await lockedApp(os);
+    app.phone.diskFull = true;
+    await app.act(RUN);
+    const [{ run }] = await app.recorder.stop();
+    await app.act([stand(60)]);
+    expect(app.phone.runsApp).toBe(true);
+    app.phone.diskFull = false;
+    await app.act([stand(15)]);
+    expect(app.values.has(`ski/run/${run.id}`)).toBe(true);
+    expect(app.phone).toMatchObject({ runsApp: false, locates: false });
+  });
+
+  test('with runs in a newer format, Start is refused for that reason, and the watch works', async () => {
+    const app = await appOn(os, ({ values }) => values.set('ski/format', '99'));
+    expect(app.useNoticeStore.getState().notice.text).toBe(app.t('errors.newerFormat'));
+    await expect(app.recorder.start(OUTDOOR)).rejects.toThrow('needs a newer version');
+    await app.recorder.watch();
+    await expectWatched(await app.relaunch());
+  });
+
   describe('settings', () => {
     async function used() {
       const app = await appOn(os);

@@ -31,6 +31,8 @@ export interface RecorderOptions extends AllowanceOptions {
   tempo: TempoSource;
   /** Resolves once what has been announced has been written, or tried. */
   saved(): Promise<void>;
+  /** The error that a run would meet however much room there is, or `null`. */
+  refusal(): unknown;
 }
 
 /** What an alert asks of the recorder: the feed on with its fixes, and while it sounds no auto-stop. */
@@ -47,7 +49,7 @@ type Recording = Extract<State, { status: 'recording' }>;
 
 /**
  * Turns presses and samples into runs, and announces what happens. All its deadlines are checked
- * on the feed's ticks. Listeners reach back only by `hold`, `maskVibration`, `saved` and `spareBattery`.
+ * on the feed's ticks. Listeners reach back only by `hold`, `maskVibration`, `saved` with `stayOnUntil`, and `spareBattery`.
  */
 export class Recorder extends EventEmitter<RecorderEvents> {
   private state: State = { status: 'idle' };
@@ -94,10 +96,11 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     return this.sensors.launch();
   }
 
-  /** Rejects when the feed fails to start. */
+  /** Rejects when the feed fails to start, or the run could not be stored. */
   start(plan: RunPlan): Promise<'started' | 'limitReached'> {
     return this.presses(async () => {
       if (this.state.status === 'recording') return 'started';
+      if (this.options.refusal()) throw this.options.refusal();
       const loaded = this.allowance.load(this.now());
       if (!this.options.isPro()) await loaded;
       if (!this.allowance.allowsRunAt(this.now())) return 'limitReached';
@@ -190,6 +193,11 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   hold(hold: Hold | null): Promise<void> {
     this.held = hold;
     return this.sensors.settle();
+  }
+
+  /** For a run that is in memory alone: without the feed, the system may end the app. */
+  stayOnUntil(written: Promise<void>): void {
+    void this.sensors.release(() => written);
   }
 
   /** The phone's own motor runs between these times. */

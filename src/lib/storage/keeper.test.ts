@@ -31,7 +31,7 @@ describe('a failed write', () => {
     expect(await r.relaunch().launch()).toMatchObject([{ state: 'finished', turnCount: 14 }]);
   });
 
-  test('is retried after Stop with the feed off, for as long as it takes', async () => {
+  test('is retried after Stop for as long as it takes, and keeps the feed on until then', async () => {
     const r = await recording();
     await r.act([ski(12)]);
     r.fillDisk();
@@ -41,12 +41,13 @@ describe('a failed write', () => {
     };
     await pass(60);
     expect(r.state).toMatchObject({ status: 'idle', saveFailed: true });
-    expect(r.feed.listener).toBeNull();
+    expect(r.feed.listener).not.toBeNull();
     r.freeDisk();
     await pass(4);
+    expect(r.feed.listener).toBeNull();
     expect(await r.stored()).toEqual(closed);
     expect(r.state.saveFailed).toBe(false);
-    expect(r.events.map(event => event.type)).toEqual(['runClosed', 'stored']);
+    expect(r.events.map(event => event.type)).toEqual(['runClosed', 'stored', 'stored']);
     expect(jest.getTimerCount()).toBe(0);
   });
 
