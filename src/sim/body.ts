@@ -47,7 +47,7 @@ export class Body {
   /** Writes the pose at `s`, a moment at or just after the one advanced to. */
   pose(s: number, pose: Pose): Pose {
     const inS = s - this.moveStartS;
-    pose.speedMs = pose.climbMps = pose.pitch = pose.roll = pose.shakeG = 0;
+    pose.speedMs = pose.climbMps = pose.pitch = pose.roll = pose.shakeG = pose.unpocketed = 0;
     pose.yaw = pose.course = this.course;
     this.move.shape(inS, pose);
     if (inS < this.speedChangeS) {

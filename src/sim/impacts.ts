@@ -2,9 +2,12 @@
 import { GRAVITY_MPS2 } from '~/util/math';
 import { ease, EASE_PEAK_SLOPE } from './noise';
 import { LYING_ROLL, type Move, type Pose, RESTING_SHAKE_G, SEATED_PITCH } from './pose';
-import type { Wipeout } from './script';
+import type { Sit, Wipeout } from './script';
 
-const IMPACT_S = 0.1;
+/** How long a seat takes to stop the body. */
+const SEAT_BLOW_S = 0.1;
+/** Three in four staged falls land faster than this. */
+const FALL_LANDING_MPS = 2.6;
 /** A body that topples or sits down never quite falls freely. */
 const DROP_G = 0.8;
 const SLIDE_BRAKING_MPS2 = 0.7 * GRAVITY_MPS2;
@@ -13,18 +16,23 @@ const SLIDE_SHAKE_G = 0.3;
 const TUMBLE = { rollsPerS: 1, heaveMps: 1.2 };
 const TAKE_OFF_S = 0.3;
 
-/** A drop, ended by a blow that reads `peakG`. */
-function drop(peakG: number) {
-  const hitMps = ((peakG - 1) * GRAVITY_MPS2 * IMPACT_S) / EASE_PEAK_SLOPE;
-  const dropS = (EASE_PEAK_SLOPE * hitMps) / (DROP_G * GRAVITY_MPS2);
+/** How long a blow that reads `peakG` takes to stop `mps`. The softer the ground, the longer. */
+export const blowSeconds = (peakG: number, mps: number) =>
+  (EASE_PEAK_SLOPE * mps) / ((peakG - 1) * GRAVITY_MPS2);
+
+/** A drop that reaches `landingMps`, ended by a blow that reads `peakG`. */
+function drop(peakG: number, landingMps: number) {
+  const dropS = (EASE_PEAK_SLOPE * landingMps) / (DROP_G * GRAVITY_MPS2);
+  const blowS = blowSeconds(peakG, landingMps);
   return {
     dropS,
-    climbMps: (s: number) => hitMps * (ease((s - dropS) / IMPACT_S) - ease(s / dropS)),
+    downS: dropS + blowS,
+    climbMps: (s: number) => landingMps * (ease((s - dropS) / blowS) - ease(s / dropS)),
   };
 }
 
-export function sitting(seconds: number, peakG = 2.2): Move {
-  const { dropS, climbMps } = drop(peakG);
+export function sitting({ seconds, peakG = 2.2, landingMps }: Sit): Move {
+  const { dropS, climbMps } = drop(peakG, landingMps ?? SEAT_BLOW_S / blowSeconds(peakG, 1));
   return {
     seconds,
     shape(s, pose) {
@@ -36,10 +44,9 @@ export function sitting(seconds: number, peakG = 2.2): Move {
 }
 
 export function falling(fall: Wipeout, from: Pose): Move {
-  const { peakG = 5, tumbleS = 0 } = fall;
+  const { peakG = 5, landingMps = FALL_LANDING_MPS, tumbleS = 0 } = fall;
   const { slideS = Math.max(0, from.speedMs / SLIDE_BRAKING_MPS2 - tumbleS) } = fall;
-  const { dropS, climbMps } = drop(peakG);
-  const downS = dropS + IMPACT_S;
+  const { dropS, downS, climbMps } = drop(peakG, landingMps);
   const stopS = Math.max(SHORTEST_STOP_S, tumbleS + slideS);
   const rolls = Math.ceil(tumbleS * TUMBLE.rollsPerS);
   const shakeG = tumbleS + slideS > SHORTEST_STOP_S ? SLIDE_SHAKE_G : RESTING_SHAKE_G;
@@ -60,7 +67,7 @@ export function falling(fall: Wipeout, from: Pose): Move {
 
 export function jumping(from: Pose, airS = 0.7, peakG = 5): Move {
   const upMps = (GRAVITY_MPS2 * airS) / 2;
-  const landS = (EASE_PEAK_SLOPE * upMps) / ((peakG - 1) * GRAVITY_MPS2);
+  const landS = blowSeconds(peakG, upMps);
   return {
     seconds: TAKE_OFF_S + airS + landS,
     shape(s, pose) {

@@ -29,8 +29,9 @@ export class Inertial {
   private readonly next = restingPose(0);
   private readonly v = new Vector();
   private readonly scale: number;
-  private movedToS = NaN;
-  private shifted = false;
+  private movedToS = -Infinity;
+  /** The phone was moving against the body when it was last placed. */
+  private turning = false;
 
   constructor(
     private readonly body: Body,
@@ -90,15 +91,16 @@ export class Inertial {
 
   private moveTo(s: number): void {
     if (s === this.movedToS) return;
+    const fromS = this.movedToS;
     this.movedToS = s;
     this.wobble(s, this.body.pose(s, this.now));
     this.wobble(s + INSTANT_S, this.body.pose(s + INSTANT_S, this.next));
     this.bodyFrame.set(this.now, this.next, INSTANT_S);
     const { shift } = this.script;
-    if (shift && !this.shifted && s >= shift.atS) {
-      this.placePhone(s);
-      this.shifted = s >= shift.atS + SHIFT_S;
-    }
+    const turning = this.next.unpocketed !== this.now.unpocketed;
+    const shifting = shift !== undefined && s >= shift.atS && fromS < shift.atS + SHIFT_S;
+    if (turning || this.turning || shifting) this.placePhone(s);
+    this.turning = turning;
   }
 
   private wobble(s: number, pose: Pose): void {
@@ -111,12 +113,12 @@ export class Inertial {
 
   private placePhone(s: number): void {
     const { phone = IN_A_POCKET, shift = { atS: 0, to: phone } } = this.script;
-    const anglesAt = (atS: number): Angles => {
+    const anglesAt = (atS: number, { unpocketed }: Pose): Angles => {
       const done = ease((atS - shift.atS) / SHIFT_S);
       const angle = (key: keyof Orientation) =>
-        (phone[key] + (shift.to[key] - phone[key]) * done) * RAD_PER_DEG;
+        (phone[key] + (shift.to[key] - phone[key]) * done) * (1 - unpocketed) * RAD_PER_DEG;
       return { yaw: angle('yawDeg'), pitch: angle('pitchDeg'), roll: angle('rollDeg') };
     };
-    this.phoneFrame.set(anglesAt(s), anglesAt(s + INSTANT_S), INSTANT_S);
+    this.phoneFrame.set(anglesAt(s, this.now), anglesAt(s + INSTANT_S, this.next), INSTANT_S);
   }
 }

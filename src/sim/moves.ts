@@ -14,6 +14,7 @@ import {
 } from './pose';
 import type { Act, Lift, Walk } from './script';
 import { skiing } from './skiing';
+import { onTable } from './table';
 
 const WALK = { speedMs: 1.1, strideHz: 0.9, heaveMps: 0.25, shakeG: 0.1 };
 /** How far the thigh swings in a stride. */
@@ -111,7 +112,9 @@ export function moveOf(act: Act, from: Pose, noise: Noise): Move {
     case 'lift':
       return riding(act);
     case 'sit':
-      return sitting(act.seconds, act.peakG);
+      return sitting(act);
+    case 'table':
+      return onTable(act, from);
     case 'jump':
       return jumping(from, act.airS, act.peakG);
     case 'fall':

@@ -17,6 +17,8 @@ export interface Pose extends Angles {
   course: number;
   /** The spread of the vibration on each axis. */
   shakeG: number;
+  /** From 0 in the pocket to 1 out of it, where the pose is the phone's own. */
+  unpocketed: number;
 }
 
 /** A stretch of motion. */
@@ -27,7 +29,16 @@ export interface Move {
 }
 
 export function restingPose(course: number): Pose {
-  return { speedMs: 0, climbMps: 0, course, yaw: course, pitch: 0, roll: 0, shakeG: 0 };
+  return {
+    speedMs: 0,
+    climbMps: 0,
+    course,
+    yaw: course,
+    pitch: 0,
+    roll: 0,
+    shakeG: 0,
+    unpocketed: 0,
+  };
 }
 
 /** Snow shakes a pocket by about 0.4 g at a carver's speed. */

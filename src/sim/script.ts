@@ -76,10 +76,29 @@ export interface Walk {
   riseM?: number;
 }
 
+/** Drops onto a seat with a bump, and stays. */
+export interface Sit {
+  kind: 'sit';
+  seconds: number;
+  peakG?: number;
+  /** By default, what a blow of a tenth of a second stops. Real sits of 2 to 3 g show 0.5 to 2.1. */
+  landingMps?: number;
+}
+
+/** The phone is taken out and put on a table, lies there for `seconds`, and is pocketed again. */
+export interface Table {
+  kind: 'table';
+  seconds: number;
+  /** The click as it meets the table, 3 s into the act. */
+  peakG?: number;
+  faceDown?: boolean;
+}
+
 /** Ends on the ground and at rest. Follow it with `lie` to stay down. */
 export interface Wipeout {
   kind: 'fall';
   peakG?: number;
+  landingMps?: number;
   tumbleS?: number;
   /** By default, as long as the snow takes to stop the skier. */
   slideS?: number;
@@ -91,13 +110,13 @@ export type Act =
   | Lift
   | Drive
   | Walk
+  | Sit
+  | Table
   | Wipeout
   | ({ kind: 'straight'; seconds: number; speedMs: number } & Gradient)
   | { kind: 'stand' | 'lie'; seconds: number }
   /** Sits down gently, and stays nearly still. */
   | { kind: 'rest'; seconds: number }
-  /** Drops onto a seat with a bump, and stays. */
-  | { kind: 'sit'; seconds: number; peakG?: number }
   | { kind: 'jump'; airS?: number; peakG?: number };
 
 /** The phone against the body. At zero it lies flat: x forward, y left, z up. */

@@ -75,6 +75,7 @@ describe('one motion behind every sensor', () => {
         { kind: 'rest', seconds: 3 },
       ],
     ],
+    ['a phone put on a table', [{ kind: 'table', seconds: 1, faceDown: true }, stand(1)]],
     [
       'a walk to a lift',
       [
@@ -151,6 +152,16 @@ describe('one motion behind every sensor', () => {
 });
 
 describe('magnitudes', () => {
+  test.each([
+    [false, 1],
+    [true, -1],
+  ])('a phone on a table lies level, and goes back as it was (face down: %s)', (faceDown, z) => {
+    const acts = [stand(1), { kind: 'table', seconds: 4, faceDown }, stand(1)];
+    const readings = only('accel', run({ acts, noise: 0 })).map(sample => sample.slice(2));
+    expect(dot(readings[600], [0, 0, z])).toBeCloseTo(1, 5);
+    expect(dot(readings[0], readings.at(-1))).toBeCloseTo(1, 5);
+  });
+
   test('skiing shakes the phone about ten times as much as standing, and lying hardly at all', () => {
     const spread = act => deviation(only('accel', run({ acts: [act] })), size);
     expect(Math.abs(spread({ kind: 'ski', turns: 10 }) - 0.45)).toBeLessThan(0.1);
@@ -163,6 +174,8 @@ describe('magnitudes', () => {
     { kind: 'fall', peakG: 3 },
     { kind: 'jump', peakG: 6 },
     { kind: 'sit', seconds: 2, peakG: 2.5 },
+    { kind: 'sit', seconds: 2, peakG: 2.7, landingMps: 1.8 },
+    { kind: 'table', seconds: 1, peakG: 4.2 },
   ])('a $kind peaks at $peakG g', act => {
     const samples = run({ acts: [stand(1), act], rates: { accel: 500 }, noise: 0 });
     expect(peakG(samples)).toBeCloseTo(act.peakG, 1);
