@@ -62,10 +62,10 @@ describe('the Android module', () => {
     );
   });
 
-  test('packs the three tones', () => {
+  test('packs the three tones and the chime', () => {
     const [sounds] = all(read(folder, 'build.gradle'), /assets\.srcDirs \+= '(.+)'/g);
-    for (const urgency of [0, 1, 2]) {
-      expect(existsSync(resolve(folder, sounds, `alarm${urgency}.wav`))).toBe(true);
+    for (const name of ['alarm0', 'alarm1', 'alarm2', 'chime']) {
+      expect(existsSync(resolve(folder, sounds, `${name}.wav`))).toBe(true);
     }
   });
 });

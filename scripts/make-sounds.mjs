@@ -1,4 +1,4 @@
-// Writes the alarm's three tones to assets/sounds. Run it with `node scripts/make-sounds.mjs`.
+// Writes the alarm's three tones and a drill's chime to assets/sounds. Run it with `node scripts/make-sounds.mjs`.
 import { Buffer } from 'node:buffer';
 import { writeFileSync } from 'node:fs';
 
@@ -42,7 +42,12 @@ function wav(samples) {
   return file;
 }
 
-TONES.forEach((tone, urgency) => {
-  const path = new URL(`../assets/sounds/alarm${urgency}.wav`, import.meta.url);
-  writeFileSync(path, wav(samplesOf(tone)));
-});
+/** A rising fifth, well below the alarm's pitches. */
+const CHIME = { level: 0.5, beepS: 0.07, pauseS: 0, pitchesHz: [880, 1320] };
+
+function save(name, tone) {
+  writeFileSync(new URL(`../assets/sounds/${name}.wav`, import.meta.url), wav(samplesOf(tone)));
+}
+
+TONES.forEach((tone, urgency) => save(`alarm${urgency}`, tone));
+save('chime', CHIME);

@@ -4,7 +4,7 @@ import { fileStamp } from '~/formats/timeText';
 import { isSounding } from '~/lib/alert/fallAlert';
 import { assemble } from '~/lib/assemble';
 import { Purchases } from '~/lib/billing/purchases';
-import { Coach } from '~/lib/coaching/coach';
+import { Coaching } from '~/lib/coaching/coaching';
 import { alarm } from '~/lib/device/alarm';
 import { billing } from '~/lib/device/billing';
 import { dial } from '~/lib/device/dialer';
@@ -28,7 +28,9 @@ import { createArchive } from '~/lib/storage/archive';
 import { finishClearing } from '~/lib/storage/clear';
 import { Announcer } from '~/lib/text/announcer';
 import { errorText } from '~/lib/text/errorText';
+import { createCoachText } from '~/lib/text/coachText';
 import { FallPost } from '~/lib/text/fallPost';
+import { createFormat } from '~/lib/text/format';
 import { createTransfer } from '~/lib/transfer/transfer';
 import { Warden } from '~/lib/watch/warden';
 import { isKept } from '~/model/run';
@@ -45,11 +47,6 @@ const settings = useSettingsStore.getState;
 const narrator = new Narrator(speaker, () => feed.now());
 const announcer = new Announcer(notifier, narrator);
 const fallPost = new FallPost(notifier, () => settings().emergencyNumber);
-const coach = new Coach(() => ({
-  verbosity: settings().verbosity,
-  pro: settings().proUnlocked,
-  indoor: Boolean(useLiveStore.getState().plan?.facility),
-}));
 
 export const archive = createArchive(keyValueStore);
 export const transfer = createTransfer({ archive, files, utcOffsetMin: deviceOffsetMin });
@@ -75,13 +72,6 @@ const crew = assemble({
 export const { recorder, alerts } = crew;
 const warden = new Warden(recorder, vitals);
 
-recorder.on('turn', turn => {
-  const { status, alert } = useLiveStore.getState();
-  const tip = status === 'recording' && !isSounding(alert) ? coach.hear(turn) : null;
-  if (!tip) return;
-  useCoachingStore.setState({ tip });
-  if (!useCoachingStore.getState().muted) narrator.say(tip.text[settings().language]);
-});
 recorder.on('notice', notice =>
   showNotice({ tone: 'info', text: announcer.notice(notice, warden.blindness) }),
 );
@@ -108,16 +98,30 @@ crew.display.on('changed', state => {
   if (state.alert !== before.alert) fallPost.follow(state.alert);
   simulator?.holdRealTime(state.alert !== null);
   if (state.saveFailed && !before.saveFailed) announcer.warn(['saveFailed']);
-  const began = state.status === 'recording' && before.status !== 'recording';
   // A run that starts by itself carries on the same Start.
-  const pressed = began && before.status !== 'waiting';
-  if (began) {
-    coach.reset();
-    useCoachingStore.setState({ tip: null });
-  }
+  const pressed =
+    state.status === 'recording' && before.status !== 'recording' && before.status !== 'waiting';
   if (pressed) useRunsStore.setState({ lastRecordedId: null });
   useLiveStore.setState(state);
   if (pressed && before.status === 'watching') simulator?.playFromStart();
+});
+
+export const coaching = new Coaching({
+  recorder,
+  store: keyValueStore,
+  settings: () => ({ verbosity: settings().verbosity, pro: settings().proUnlocked }),
+  alarmSounds: () => isSounding(alerts.state),
+});
+const coachIsHeard = () => !settings().muted && settings().verbosity !== 'off';
+coaching.on('changed', view => useCoachingStore.setState(view));
+coaching.on('goodTurn', () => coachIsHeard() && speaker.chime());
+coaching.on('tip', ({ text }) => {
+  if (coachIsHeard() && !settings().liftsOnly) narrator.say(text[settings().language]);
+});
+coaching.on('debrief', debrief => {
+  const { language, units } = settings();
+  const text = createCoachText(i18n.t, createFormat(language, units), language);
+  if (coachIsHeard()) announcer.say(text.debrief(debrief).join(' ').trim());
 });
 
 export const phoneCheck = new PhoneCheck({
@@ -162,11 +166,12 @@ export function callEmergency(): void {
 
 export async function deleteAllData(): Promise<void> {
   await crew.reset();
+  await coaching.drop();
   files.clearTemporary();
   removeTrace();
   await archive.clear();
   await loadSettings();
-  useCoachingStore.setState({ muted: false, tip: null });
+  await coaching.load();
   runsChanged();
 }
 
@@ -193,8 +198,12 @@ export async function launch(): Promise<void> {
   const settingsKept = await loadSettings();
   catchUp();
   onVisibility(visible => (visible ? catchUp() : warden.hidden()));
-  useSettingsStore.subscribe((now, before) => now.language !== before.language && applyLanguage());
-  useCoachingStore.subscribe((now, before) => now.muted && !before.muted && narrator.silence());
+  await coaching.load();
+  useSettingsStore.subscribe((now, before) => {
+    if (now.language !== before.language) void applyLanguage();
+    if (now.muted && !before.muted) narrator.silence();
+    if (now.proUnlocked !== before.proUnlocked) coaching.owner.followTier();
+  });
   // What the last launch has left on the lock screen is no longer true.
   announcer.alive(false);
   const recovered = await crew.launch().catch(reportUnreadable);

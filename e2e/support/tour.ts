@@ -73,6 +73,12 @@ export async function tour(app, visit) {
 
   await app.tab('Settings');
   await at('settings', app.button('settings.language'));
+  await app.tap('settings.coach');
+  await at('coach-empty', app.byId('drill-row').first());
+  await app.byId('drill-row').nth(6).click();
+  await at('drill', app.button('drill.start'));
+  await leave();
+  await leave();
   await app.tap('settings.verbosity');
   await at('picker', page.getByRole('radiogroup'));
   await leave('common.close');
@@ -104,7 +110,10 @@ export async function tour(app, visit) {
   await at('live-lift', app.text(new RegExp(`^${app.t('segment.lift')}$`)));
   await app.elapsed(450);
   await app.simulate('1×');
-  await at('live', app.byId('tip'));
+  await at('live', app.byId('focus').or(app.byId('tip')));
+  await app.byId('focus').or(app.byId('tip')).click();
+  await at('coach', app.byId('focus-card'));
+  await leave();
   await app.play('eightTurns', 1000);
   await expect(app.byId('now')).toHaveText(app.t('live.waiting.title'));
   await app.simulate('1×');

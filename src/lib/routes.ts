@@ -25,4 +25,6 @@ export type StackRoutes = {
   EmergencyNumber: undefined;
   Tempo: undefined;
   PhoneCheck: undefined;
+  Coach: undefined;
+  Drill: { drillId: string };
 };

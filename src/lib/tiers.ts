@@ -1,6 +1,6 @@
 // Everything that differs between the free tier and Pro. Fall detection does not.
 import type { SubscoreName } from '~/model/run';
-import type { CoachTip } from '~/model/tip';
+import type { Level } from '~/model/tip';
 
 export const FREE_RUNS_PER_DAY = 3;
 
@@ -12,8 +12,9 @@ export function showsSubscore(pro: boolean, name: SubscoreName): boolean {
   return pro || name === 'edgeControl' || name === 'turnQuality';
 }
 
-export function givesTip(pro: boolean, tip: CoachTip): boolean {
-  return pro || tip.level === 'basic';
+/** For tips and drills. */
+export function gives(pro: boolean, { level }: { level: Level }): boolean {
+  return pro || level === 'basic';
 }
 
 export function allowsExport(pro: boolean, what: { json: boolean; allRuns: boolean }): boolean {

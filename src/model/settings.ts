@@ -15,6 +15,9 @@ export interface Settings {
   language: Language;
   units: Units;
   verbosity: Verbosity;
+  /** The coach speaks the debrief, and no tip on the slope. */
+  liftsOnly: boolean;
+  muted: boolean;
   emergencyNumber: string;
   musicLinkEnabled: boolean;
   /** The tempo that the skier tapped or typed. */

@@ -1,16 +1,8 @@
-import type { CoachTip } from '~/model/tip';
+import { type CoachingView, NO_COACHING } from '~/lib/coaching/coaching';
 
 import { createScreenStore } from './screenStore';
 
-interface CoachingState {
-  muted: boolean;
-  /** The last tip of this recording. */
-  tip: CoachTip | null;
-  voiceMissing: boolean;
-}
-
-export const useCoachingStore = createScreenStore<CoachingState>({
-  muted: false,
-  tip: null,
+export const useCoachingStore = createScreenStore<CoachingView & { voiceMissing: boolean }>({
+  ...NO_COACHING,
   voiceMissing: false,
 });

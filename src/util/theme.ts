@@ -64,6 +64,7 @@ export const TEXT_SIZES = {
   title: 20,
   figure: 28,
   display: 44,
+  smallHero: 62,
   hero: 120,
 };
 

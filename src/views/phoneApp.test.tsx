@@ -83,6 +83,11 @@ test('with every permission refused, each tab, a summary and Live Run render', a
   await press('Check this phone');
   await sees('Start the check');
   fireEvent.press(screen.getByLabelText('Back'));
+  await press('Stage, focus and drills');
+  await press('Tap the tail');
+  await sees('To pass');
+  fireEvent.press(screen.getAllByLabelText('Back').at(-1));
+  fireEvent.press(screen.getByLabelText('Back'));
   await press('History');
   await press(/1 fall/);
   await sees('No response');
@@ -92,6 +97,6 @@ test('with every permission refused, each tab, a summary and Live Run render', a
   fireEvent.press(screen.getByLabelText('Back'));
   await press('Home');
   await press('Start Run');
-  await sees('Open Settings');
+  expect(await screen.findByLabelText('Open Settings')).toBeTruthy();
   await sees('Hold to stop');
 });

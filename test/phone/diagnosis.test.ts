@@ -39,20 +39,20 @@ describe.each(PLATFORMS)('on %s', os => {
       await phone.setLocked(false);
       await hold(1);
       await running;
-      const { evidence } = app.useDiagnosisStore.getState().check;
-      const flaws = (heard = HEARD) => findings(evidence, heard).flatMap(({ flaw }) => flaw ?? []);
-      return { app, evidence, flaws };
+      const { report } = app.useDiagnosisStore.getState().check;
+      const flaws = (heard = HEARD) => findings(report, heard).flatMap(({ flaw }) => flaw ?? []);
+      return { app, report, flaws };
     }
 
     test('measures a sound phone, speaks and sounds while it is locked, and leaves nothing on', async () => {
-      const { app, evidence, flaws } = await check();
+      const { app, report, flaws } = await check();
       expect(flaws()).toEqual([]);
-      expect(evidence.hz.accel).toBeCloseTo(50, 0);
-      expect(evidence.hz.fix).toBeCloseTo(1, 1);
-      expect(evidence.longestGapS).toBeLessThan(0.5);
-      expect(evidence.fixDelayS).toBeLessThan(0.2);
-      expect(Math.abs(evidence.leftDeg - 90)).toBeLessThan(6);
-      expect(Math.abs(evidence.rightDeg + 90)).toBeLessThan(6);
+      expect(report.hz.accel).toBeCloseTo(50, 0);
+      expect(report.hz.fix).toBeCloseTo(1, 1);
+      expect(report.longestGapS).toBeLessThan(0.5);
+      expect(report.fixDelayS).toBeLessThan(0.2);
+      expect(Math.abs(report.leftDeg - 90)).toBeLessThan(6);
+      expect(Math.abs(report.rightDeg + 90)).toBeLessThan(6);
       const order = ['left', 'right', 'locked', 'voice', 'done'];
       expect(app.said()).toHaveLength(order.length);
       order.forEach((what, i) => expect(app.said()[i]).toContain(app.t(`check.say.${what}`)));

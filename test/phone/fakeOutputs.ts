@@ -75,6 +75,7 @@ export class FakeOutputs {
       beginAlarm: call(() => (this.musicDucked = true)),
       endAlarm: call(() => (this.musicDucked = false)),
       playTone: call((file: string) => this.tones.push(file)),
+      playChime: call((file: string) => this.tones.push(file)),
       vibrate: async (ms: number) => void this.vibrations.push(ms),
       voices: call(() => [{ id: 'anna', language: 'de-DE', offline: true }]),
       speak: call(

@@ -1,4 +1,5 @@
 import { SCENARIOS } from '~/sim/scenarios';
+import { simulate } from '~/sim/simulate';
 import { FALL, INDOOR, lie, ski, stand } from '~test/recorderRig';
 import tips from '../../assets/tips.json';
 import { appOn, lockedApp, PLATFORMS } from './appOn';
@@ -9,14 +10,15 @@ const COORDINATES = /\d+\.\d{5}° N, \d+\.\d{5}° E/;
 describe.each(PLATFORMS)('on a locked %s phone', os => {
   test('tips are spoken in the phone’s language, though speech never calls back', async () => {
     const { phone, outputs } = await lockedApp(os, { verbosity: 'detailed' });
-    await phone.play(SCENARIOS.beginner(START_T));
+    await phone.play(simulate({ startT: START_T, acts: [ski(50, { faults: ['weakLeft'] })] }));
     expect(outputs.spoken.length).toBeGreaterThan(1);
     for (const { text } of outputs.spoken) expect(tips.map(tip => tip.text.de)).toContain(text);
   });
 
   test('a fall sounds through the mute, and is answered from its notification', async () => {
-    const { phone, outputs, notifications, recorder, archive } = await lockedApp(os);
-    jest.requireActual('~/store/coaching').useCoachingStore.setState({ muted: true });
+    const { phone, outputs, notifications, recorder, archive } = await lockedApp(os, {
+      muted: true,
+    });
     await phone.play(SCENARIOS.fall(START_T));
     expect(outputs.tones.length).toBeGreaterThan(20);
     await notifications.press('ok');
@@ -110,7 +112,7 @@ describe.each(PLATFORMS)('on a locked %s phone', os => {
   test('after an alert is skied away, tips and notices are spoken again', async () => {
     const app = await lockedApp(os, { verbosity: 'detailed' });
     await app.act([stand(5), ...FALL]);
-    await app.phone.play(SCENARIOS.beginner(app.phone.t));
+    await app.act([stand(2), ski(24, { faults: ['weakLeft'] })]);
     expect(app.live().alert.stage).toBe('recovered');
     expect(app.said().length).toBeGreaterThan(0);
     expect(app.notifications.ringing).toBeNull();

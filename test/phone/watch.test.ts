@@ -1,6 +1,6 @@
 // A skier who believes that they are watched is watched, or has been told otherwise.
 import { HOUR_MS, MINUTE_MS } from '~/util/time';
-import { FALL, LESSON, lie, lift, OUTDOOR, ski, stand } from '~test/recorderRig';
+import { LESSON, lie, lift, OUTDOOR, ski, stand } from '~test/recorderRig';
 import { appOn, lockedApp, PLATFORMS } from './appOn';
 
 const RUN = [stand(3), ski(14, { dropM: 80 }), stand(3)];

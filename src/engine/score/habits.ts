@@ -1,118 +1,101 @@
 import type { MeasuredTurn } from '~/model/run';
-import { along, octavesLate, type Scale } from './marks';
-import { Means } from './means';
+import { type Fault, FAULT_NAMES, FAULTS, isWeakSide, leadOver } from './faults';
+import { type Sign, SIGN_UNITS, SignReader, type Signs } from './signs';
 
-/**
- * The mean of each sign at which an instructor would speak of it, and at which it is severe.
- * The names are the triggers of the coaching tips.
- */
-const FAULTS = {
-  lowEdge: [18, 0],
-  weakLeft: [0.78, 0.4],
-  weakRight: [0.78, 0.4],
-  lateEdging: [0.59, 0.68],
-  unsteadyEdge: [0.25, 1.5],
-  skidding: [0.5, -0.5],
-  zShaped: [0.52, 0.7],
-  unfinished: [40, 15],
-  traverses: [0.38, 0.6],
-  unevenCadence: [0.35, 0.7],
-  noisyBody: [0.11, 0.3],
-  runaway: [0.19, 0.3],
-  behindBeat: [0.15, 1],
-  aheadOfBeat: [-0.15, -1],
-} as const satisfies Record<string, Scale>;
+/** What a series of turns shows of one fault. */
+export interface Showing {
+  value: number;
+  /** The standard error of `value`. */
+  error: number;
+  /** Each side's mean edge angle, for a weak side. */
+  sides: { left: number; right: number } | null;
+}
 
-export type Fault = keyof typeof FAULTS;
-export const FAULT_NAMES = Object.keys(FAULTS) as Fault[];
-const OUTDOORS_ONLY: readonly Fault[] = ['runaway', 'behindBeat', 'aheadOfBeat'];
-
-/** As a share of the way from named to severe. */
-const CLEAR_MARGIN = 0.12;
-/** One or two odd turns are no habit. */
-const FEWEST_TURNS = 3;
-/** With less lean there is no edge to be late or unsteady on, and no ratio to trust. */
-export const EDGED_DEG = 8;
-/** Until a skier leans this much, more edge comes before a cleaner carve. */
-const CARVABLE_DEG = FAULTS.lowEdge[0];
+/** Standard errors beyond the mark from which a fault is evident: chance gives that once in 40. */
+export const EVIDENT = 2;
+/** Fewer turns, of each side for a weak one, say nothing of their own spread. */
+const FEWEST_TURNS = 4;
 /** Short turns stay near the fall line by design. */
 const SHORT_TURN_S = 1.6;
-/** Capped, so that a push-off is no runaway: most turns have to gain speed. */
-const MOST_GAIN_MPS2 = FAULTS.runaway[1];
-/** Turns further apart are not one rhythm. */
-export const LINKED_MS = 1000;
+/** Indoors there is neither a speed nor a rhythm subscore. */
+const OUTDOORS_ONLY: readonly Sign[] = ['gain', 'late'];
 
-type Sign = Exclude<Fault, 'weakLeft' | 'weakRight'> | 'leftEdge' | 'rightEdge';
+const SIGNS = Object.keys(SIGN_UNITS) as Sign[];
+const [LEFT, RIGHT] = [SIGNS.length, SIGNS.length + 1];
 
-/** What a series of turns shows a skier to do wrong. */
+/** What a series of turns shows a skier to do wrong, and how surely. */
 export class Habits {
-  private signs = new Means<Sign>();
-  private last: MeasuredTurn | null = null;
+  private readonly reader = new SignReader();
 
-  add(turn: MeasuredTurn): void {
-    const { side, edgeAngleDeg: edgeDeg, measures } = turn;
-    const { seconds, arcDeg, gainMps2, beats } = measures;
-    const before = this.last && turn.startT - this.last.endT < LINKED_MS ? this.last : null;
-    const late = beats === null ? null : octavesLate(beats);
-    this.signs.add({
-      lowEdge: edgeDeg,
-      leftEdge: side === 'left' ? edgeDeg : null,
-      rightEdge: side === 'right' ? edgeDeg : null,
-      lateEdging: edgeDeg >= EDGED_DEG ? measures.centre : null,
-      unsteadyEdge: edgeDeg >= CARVABLE_DEG ? measures.waver : null,
-      skidding: edgeDeg >= CARVABLE_DEG ? measures.leanPerYawS : null,
-      zShaped: measures.pivot,
-      unfinished: seconds > SHORT_TURN_S ? arcDeg : null,
-      traverses: measures.straightS / seconds,
-      unevenCadence: before && Math.abs(Math.log(seconds / before.measures.seconds)),
-      noisyBody: edgeDeg >= EDGED_DEG ? measures.jolt : null,
-      runaway: gainMps2 === null ? null : Math.min(gainMps2, MOST_GAIN_MPS2),
-      behindBeat: late,
-      aheadOfBeat: late,
-    });
-    this.last = turn;
+  /** `sums` is plain data: a count, a sum and a sum of squares for each sign, and then each side's edge. */
+  constructor(readonly sums: number[] = new Array<number>(3 * (RIGHT + 1)).fill(0)) {}
+
+  static of(turns: readonly MeasuredTurn[]): Habits {
+    const habits = new Habits();
+    for (const turn of turns) habits.add(turn);
+    return habits;
   }
 
-  /** The mean edge angle of left turns over that of right turns; `null` without enough of each. */
-  leftOverRight(): number | null {
-    const left = this.signs.of('leftEdge', FEWEST_TURNS);
-    const right = this.signs.of('rightEdge', FEWEST_TURNS);
-    if (left === null || right === null) return null;
-    return Math.max(EDGED_DEG / 2, left) / Math.max(EDGED_DEG / 2, right);
-  }
-
-  /** Clearly absent, and not just under the mark at which it would be named. */
-  isRidOf(fault: Fault): boolean {
-    const sign = this.signOf(fault);
-    const [named, severe] = FAULTS[fault];
-    return sign !== null && (sign - named) / (severe - named) <= -CLEAR_MARGIN;
-  }
-
-  /** Worst first. */
-  faults(indoor: boolean): Fault[] {
-    return FAULT_NAMES.filter(fault => !(indoor && OUTDOORS_ONLY.includes(fault)))
-      .map(fault => ({ fault, severity: this.severity(fault) }))
-      .filter(({ severity }) => severity > 0)
-      .sort((a, b) => b.severity - a.severity)
-      .map(({ fault }) => fault);
+  /** `signs` are for a turn that has been read as part of a longer series. */
+  add(turn: MeasuredTurn, signs: Signs = this.reader.read(turn)): void {
+    for (let i = 0; i < SIGNS.length; i++) {
+      const sign = SIGNS[i]!;
+      const value = signs[sign];
+      if (value !== null && (sign !== 'arc' || signs.turnTime! > SHORT_TURN_S))
+        this.count(i, value);
+    }
+    this.count(turn.side === 'left' ? LEFT : RIGHT, turn.edgeAngleDeg);
   }
 
   /** The habits of both series of turns together. */
   plus(other: Habits): Habits {
-    const both = new Habits();
-    both.signs = this.signs.plus(other.signs);
-    return both;
+    const sums = this.sums.slice();
+    for (let i = 0; i < sums.length; i++) sums[i]! += other.sums[i]!;
+    return new Habits(sums);
   }
 
-  /** From 0 (absent, or these turns cannot tell) to 1 (severe). */
-  private severity(fault: Fault): number {
-    const sign = this.signOf(fault);
-    return sign === null ? 0 : along(sign, FAULTS[fault]);
+  /** `null` when these turns cannot tell. */
+  showing(fault: Fault): Showing | null {
+    if (!isWeakSide(fault)) return this.mean(SIGNS.indexOf(FAULTS[fault].sign));
+    const [left, right] = [this.mean(LEFT), this.mean(RIGHT)];
+    if (!left || !right) return null;
+    return {
+      value: (fault === 'weakLeft' ? 1 : -1) * (right.value - left.value),
+      error: Math.hypot(left.error, right.error),
+      sides: { left: left.value, right: right.value },
+    };
   }
 
-  private signOf(fault: Fault): number | null {
-    if (fault !== 'weakLeft' && fault !== 'weakRight') return this.signs.of(fault, FEWEST_TURNS);
-    const ratio = this.leftOverRight();
-    return ratio && (fault === 'weakLeft' ? ratio : 1 / ratio);
+  /** Those that are past their mark, and short of their target by more than the noise. Worst first. */
+  faults(indoor: boolean, errors = EVIDENT): Fault[] {
+    const found: { fault: Fault; steps: number }[] = [];
+    for (const fault of FAULT_NAMES) {
+      const { sign, named, target } = FAULTS[fault];
+      const shown = !(indoor && OUTDOORS_ONLY.includes(sign)) && this.showing(fault);
+      if (!shown || leadOver(fault, shown.value, named) > 0) continue;
+      const shortBy = -leadOver(fault, shown.value, target) - errors * shown.error;
+      if (shortBy > 0) found.push({ fault, steps: shortBy / Math.abs(target - named) });
+    }
+    return found.sort((a, b) => b.steps - a.steps).map(({ fault }) => fault);
+  }
+
+  leftOverRight(): number | null {
+    const sides = this.showing('weakLeft')?.sides;
+    return sides ? Math.max(4, sides.left) / Math.max(4, sides.right) : null;
+  }
+
+  private count(index: number, value: number): void {
+    const { sums } = this;
+    sums[3 * index]!++;
+    sums[3 * index + 1]! += value;
+    sums[3 * index + 2]! += value * value;
+  }
+
+  private mean(index: number): Showing | null {
+    const count = this.sums[3 * index]!;
+    if (count < FEWEST_TURNS) return null;
+    const value = this.sums[3 * index + 1]! / count;
+    const variance = Math.max(0, this.sums[3 * index + 2]! - count * value * value) / (count - 1);
+    return { value, error: Math.sqrt(variance / count), sides: null };
   }
 }

@@ -1,5 +1,5 @@
 import { bisector } from 'd3-array';
-import { middleOf, type Turn } from '~/model/run';
+import { type MeasuredTurn, middleOf, type Turn } from '~/model/run';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import type { Climb } from './climbFinder';
 import type { Cut } from './cutter';
@@ -44,6 +44,16 @@ const JUDGES: Record<Movement | 'climb', (evidence: Evidence) => Verdict> = {
 };
 
 export const byMiddle = bisector((turn: Turn, t: number) => middleOf(turn) - t);
+
+/** The turns of a stretch, but for any that no sensor measured. */
+export function measuredIn(
+  { startT, endT }: { startT: number; endT: number },
+  turns: readonly Turn[],
+): MeasuredTurn[] {
+  return turns
+    .slice(byMiddle.left(turns, startT), byMiddle.left(turns, endT))
+    .filter((turn): turn is MeasuredTurn => turn.measures !== null);
+}
 
 /** The time from `from` on, in order: the climbs, and what lies between them cut by movement. */
 export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: number): Piece[] {

@@ -1,5 +1,5 @@
 // What one stretch is, by its own evidence. Skiing is the default: any other kind needs a reason.
-import { EDGED_DEG, LINKED_MS } from '~/engine/score/habits';
+import { EDGED_DEG, LINKED_MS } from '~/engine/score/signs';
 import { metresBetween } from '~/engine/track/located';
 import type { SegmentKind, Turn } from '~/model/run';
 import { MAX_LIFT_MPS } from './climbFinder';

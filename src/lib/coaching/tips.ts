@@ -1,17 +1,37 @@
-import { givesTip } from '~/lib/tiers';
-import type { Run } from '~/model/run';
-import type { CoachTip } from '~/model/tip';
+import type { Fault } from '~/engine/score/faults';
+import { gives } from '~/lib/tiers';
+import type { CoachTip, Stage } from '~/model/tip';
 import bundled from '../../../assets/tips.json';
+import { rungOf } from './ladder';
 
 const TIPS = bundled as readonly CoachTip[];
 
-/** The wordings of a trigger that this tier gets. */
-export function tipsFor(trigger: string, pro: boolean): CoachTip[] {
-  return TIPS.filter(tip => tip.trigger === trigger && givesTip(pro, tip));
-}
+/** The trigger of the praise for mending each fault. */
+export const PRAISE: Record<Fault, string> = {
+  lowEdge: 'betterEdging',
+  lateEdging: 'betterEdging',
+  unsteadyEdge: 'betterEdging',
+  skidding: 'betterEdging',
+  wedge: 'betterMatching',
+  weakLeft: 'betterSymmetry',
+  weakRight: 'betterSymmetry',
+  zShaped: 'betterShape',
+  unfinished: 'betterShape',
+  slowTurns: 'betterFlow',
+  traverses: 'betterFlow',
+  unevenCadence: 'betterFlow',
+  noisyBody: 'betterCalm',
+  runaway: 'betterSpeed',
+  behindBeat: 'betterRhythm',
+  aheadOfBeat: 'betterRhythm',
+};
 
-/** The one thing to work on after a run; `null` for a run without a score. */
-export function nextFocus(run: Run, pro: boolean): CoachTip | null {
-  if (run.score === null) return null;
-  return [...run.workOn, 'nextStep'].flatMap(trigger => tipsFor(trigger, pro))[0] ?? null;
+/** The wordings of a trigger that suit this stage, and that this tier gets. */
+export function tipsFor(trigger: string, stage: Stage, pro: boolean): CoachTip[] {
+  return TIPS.filter(
+    tip =>
+      tip.trigger === trigger &&
+      gives(pro, tip) &&
+      (!tip.from || rungOf(tip.from) <= rungOf(stage)),
+  );
 }

@@ -1,10 +1,10 @@
-import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { Vibration } from 'react-native';
 
 import type { Alarm, Urgency } from '~/lib/ports/alarm';
 import { attempt } from './attempt';
 import { audioSession } from './audioSession';
 import { lockedRecording } from './lockedRecording';
+import { Sound } from './sound';
 import { TONES } from './tones';
 
 const VIBRATION_MS: Record<Urgency, number> = { 0: 250, 1: 450, 2: 600 };
@@ -20,19 +20,13 @@ const fromModule = (native: NonNullable<typeof lockedRecording>): Alarm => ({
 });
 
 function fromExpo(): Alarm {
-  const players: Partial<Record<Urgency, AudioPlayer>> = {};
+  const tones = [new Sound(TONES[0]), new Sound(TONES[1]), new Sound(TONES[2])] as const;
   /** `null` while no alarm is on. */
   let session: Promise<void> | null = null;
 
   async function play(urgency: Urgency): Promise<void> {
     await session;
-    players[urgency] ??= createAudioPlayer(TONES[urgency], { keepAudioSessionActive: true });
-    const player = players[urgency];
-    // expo-audio halves it when a call or Siri interrupts, and may never put it back.
-    player.volume = 1;
-    if (player.currentTime > 0) await player.seekTo(0);
-    // This also takes the session back after a phone call or the loss of earbuds.
-    if (session) player.play();
+    await tones[urgency].play(() => session !== null);
   }
 
   return {
@@ -46,7 +40,7 @@ function fromExpo(): Alarm {
     },
     end() {
       session = null;
-      for (const player of Object.values(players)) void attempt(() => player.pause());
+      for (const tone of tones) void attempt(() => tone.pause());
       audioSession.release('alarm');
     },
   };

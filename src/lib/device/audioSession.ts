@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { attempt } from './attempt';
 
-type User = 'alarm' | 'speech' | 'volume';
+type User = 'alarm' | 'speech' | 'chime' | 'volume';
 
 const users = new Set<User>();
 const inTurn = pLimit(1);

@@ -32,6 +32,7 @@ interface LockedRecording {
   voices(): Promise<Voice[]>;
   /** Settles when the speech has ended, however it did. */
   speak(text: string, voiceId: string): Promise<void>;
+  playChime(file: string): Promise<void>;
   stopSpeaking(): Promise<void>;
 }
 

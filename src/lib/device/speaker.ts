@@ -6,10 +6,14 @@ import { SECOND_MS } from '~/util/time';
 import { attempt } from './attempt';
 import { audioSession } from './audioSession';
 import { lockedRecording } from './lockedRecording';
+import { Sound } from './sound';
+import { CHIME } from './tones';
 import VOICE_INSTALLERS from './voiceInstallers.json';
 
 /** Longer than anything that the app says. */
-const LONGEST_SPEECH_MS = 20 * SECOND_MS;
+const LONGEST_SPEECH_MS = 30 * SECOND_MS;
+/** Longer than most turns, so that the music does not come and go with each. */
+const CHIME_HOLD_MS = 4 * SECOND_MS;
 
 async function openInstaller(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
@@ -24,12 +28,16 @@ const fromModule = (native: NonNullable<typeof lockedRecording>): Speaker => ({
   voices: () => native.voices().catch(() => []),
   speak: (text, voice, onDone) => void attempt(() => native.speak(text, voice.id)).then(onDone),
   stop: () => void attempt(() => native.stopSpeaking()),
+  chime: () => void attempt(() => native.playChime('chime.wav')),
   openInstaller,
 });
 
 function fromExpo(): Speaker {
   /** Stands for the utterance under way, and gives the music back if iOS never reports its end. */
   let current: ReturnType<typeof setTimeout> | undefined;
+
+  const chime = new Sound(CHIME);
+  let chiming: ReturnType<typeof setTimeout> | undefined;
 
   function release(): void {
     clearTimeout(current);
@@ -65,6 +73,11 @@ function fromExpo(): Speaker {
     stop() {
       void attempt(() => Speech.stop());
       release();
+    },
+    chime() {
+      clearTimeout(chiming);
+      chiming = setTimeout(() => audioSession.release('chime'), CHIME_HOLD_MS);
+      void attempt(() => audioSession.hold('chime').then(() => chime.play(() => true)));
     },
     openInstaller,
   };

@@ -1,5 +1,9 @@
+import { Asset } from 'expo-asset';
+
 import type { Speaker } from '~/lib/ports/speaker';
 import { SECOND_MS } from '~/util/time';
+import { attempt } from './attempt';
+import { CHIME } from './tones';
 
 /** A browser without voices never says that its list is ready. */
 const VOICES_TIMEOUT_MS = SECOND_MS;
@@ -13,6 +17,9 @@ function voicesLoaded(): Promise<unknown> {
     setTimeout(resolve, VOICES_TIMEOUT_MS);
   });
 }
+
+// Loaded with the page, which may be offline by the time of a drill.
+const chime = new Audio(Asset.fromModule(CHIME).uri);
 
 export const speaker: Speaker = {
   async voices() {
@@ -33,5 +40,6 @@ export const speaker: Speaker = {
     speechSynthesis.speak(utterance);
   },
   stop: () => speechSynthesis.cancel(),
+  chime: () => void attempt(() => chime.play()),
   openInstaller: async () => false,
 };

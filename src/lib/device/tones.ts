@@ -6,3 +6,5 @@ export const TONES: Record<Urgency, number> = {
   1: require('../../../assets/sounds/alarm1.wav'),
   2: require('../../../assets/sounds/alarm2.wav'),
 };
+
+export const CHIME: number = require('../../../assets/sounds/chime.wav');

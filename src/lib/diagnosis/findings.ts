@@ -4,10 +4,10 @@ import type { Setup } from '~/lib/ports/vitals';
 import { setupFlaws } from '~/lib/watch/warden';
 import type { Blindness } from '~/model/live';
 import { SECOND_MS } from '~/util/time';
-import type { Measured } from './measurement';
+import type { Delivered } from './measurement';
 
 /** The rates, the gap and the delay are those of the locked step. */
-export interface Evidence extends Omit<Measured, 'turnedDeg'> {
+export interface CheckReport extends Omit<Delivered, 'turnedDeg'> {
   leftDeg: number;
   rightDeg: number;
   lockedS: number;
@@ -33,8 +33,8 @@ const LONGEST_DELAY_S = FRESH_MS / SECOND_MS - 1;
 const LEAST_TURN_DEG = 30;
 
 /** For each topic, the first flaw that applies. */
-function flawsOf(evidence: Evidence, heard: Heard) {
-  const { longestGapS, fixDelayS, leftDeg, rightDeg, lockedS, blindness, feed, setup } = evidence;
+function flawsOf(report: CheckReport, heard: Heard) {
+  const { longestGapS, fixDelayS, leftDeg, rightDeg, lockedS, blindness, feed, setup } = report;
   const stopped = longestGapS > LONGEST_GAP_S;
   const turned = (sign: number) => Math.min(sign * leftDeg, -sign * rightDeg) >= LEAST_TURN_DEG;
   const setupHas = setupFlaws(setup);
@@ -74,8 +74,8 @@ export type Topic = keyof Flaws;
 export type Flaw = NonNullable<Flaws[Topic]>;
 
 /** Every topic, those that need something changed first. */
-export function findings(evidence: Evidence, heard: Heard): { topic: Topic; flaw: Flaw | null }[] {
-  const flaws = flawsOf(evidence, heard);
+export function findings(report: CheckReport, heard: Heard): { topic: Topic; flaw: Flaw | null }[] {
+  const flaws = flawsOf(report, heard);
   return (Object.keys(flaws) as Topic[])
     .map(topic => ({ topic, flaw: flaws[topic] }))
     .sort((a, b) => Number(!a.flaw) - Number(!b.flaw));

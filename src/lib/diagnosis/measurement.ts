@@ -10,7 +10,7 @@ const UP_SHARE = 0.1;
 /** A longer step between two gyroscope samples is a gap, in which nothing is known to have turned. */
 const LONGEST_STEP_MS = SECOND_MS / 2;
 
-export interface Measured {
+export interface Delivered {
   hz: Record<Sample[0], number>;
   longestGapS: number;
   /** The median; `null` without a fix. */
@@ -51,7 +51,7 @@ export class Measurement {
     this.gyroT = t;
   }
 
-  until(endT: number): Measured {
+  until(endT: number): Delivered {
     const seconds = (endT - this.startT) / SECOND_MS;
     const { accel, gyro, baro, fix } = this.counts;
     const delayMs = median(this.fixDelaysMs);

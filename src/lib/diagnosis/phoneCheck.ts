@@ -8,20 +8,22 @@ import type { Recorder } from '~/lib/recorder/recorder';
 import type { Spell } from '~/lib/recorder/sensors';
 import { blindnessOf } from '~/model/live';
 import { SECOND_MS } from '~/util/time';
-import type { Evidence } from './findings';
-import { type Measured, Measurement } from './measurement';
+import type { CheckReport } from './findings';
+import { type Delivered, Measurement } from './measurement';
 import type { Taps } from './taps';
 
 /** The steps, with their seconds. */
 const STEPS = { left: 8, right: 8, locked: 44 };
-export type Step = keyof typeof STEPS;
+export type CheckStep = keyof typeof STEPS;
 
 /** When the phone should be locked in a pocket, in seconds from that step's start. */
 const VOICE_S = 18;
 const TONES_S = [28, 30, 32];
 
 export type CheckState =
-  { stage: 'idle' } | { stage: Step; secondsLeft: number } | { stage: 'done'; evidence: Evidence };
+  | { stage: 'idle' }
+  | { stage: CheckStep; secondsLeft: number }
+  | { stage: 'done'; report: CheckReport };
 
 interface Options {
   recorder: Recorder;
@@ -30,7 +32,7 @@ interface Options {
   alarm: Alarm;
   vitals: Vitals;
   isVisible(): boolean;
-  say(what: Step | 'voice' | 'done'): void;
+  say(what: CheckStep | 'voice' | 'done'): void;
 }
 
 /** A minute's guided test of the sensors, the voice and the alarm. It goes by the feed's ticks. */
@@ -46,9 +48,9 @@ export class PhoneCheck extends EventEmitter<{ changed(state: CheckState): void 
   async run(): Promise<void> {
     this.cancel();
     const { signal } = (this.running = new AbortController());
-    const evidence = await this.options.recorder.withSensors(spell => this.gather(spell, signal));
-    if (signal.aborted || !evidence) return;
-    this.emit('changed', { stage: 'done', evidence });
+    const report = await this.options.recorder.withSensors(spell => this.gather(spell, signal));
+    if (signal.aborted || !report) return;
+    this.emit('changed', { stage: 'done', report });
     this.options.say('done');
   }
 
@@ -57,7 +59,7 @@ export class PhoneCheck extends EventEmitter<{ changed(state: CheckState): void 
     this.emit('changed', { stage: 'idle' });
   }
 
-  private async gather(spell: Spell, signal: AbortSignal): Promise<Evidence | null> {
+  private async gather(spell: Spell, signal: AbortSignal): Promise<CheckReport | null> {
     const { recorder, alerts, alarm, vitals, say } = this.options;
     const cues = new Map(TONES_S.map(second => [second, () => this.tone()]));
     cues.set(VOICE_S, () => say('voice'));
@@ -80,10 +82,10 @@ export class PhoneCheck extends EventEmitter<{ changed(state: CheckState): void 
 
   /** A cue whose second passes while the app is suspended is not made up, since it tests just that. */
   private measure(
-    stage: Step,
+    stage: CheckStep,
     signal: AbortSignal,
     cues?: Map<number, () => void>,
-  ): Promise<Measured | null> {
+  ): Promise<Delivered | null> {
     if (signal.aborted) return Promise.resolve(null);
     const { recorder, taps, isVisible, say } = this.options;
     const startT = recorder.now();
@@ -92,7 +94,7 @@ export class PhoneCheck extends EventEmitter<{ changed(state: CheckState): void 
     let last = { t: startT, second: -1 };
     say(stage);
     return new Promise(resolve => {
-      const end = (measured: Measured | null) => {
+      const end = (measured: Delivered | null) => {
         untap();
         recorder.off('tick', tick);
         signal.removeEventListener('abort', abort);

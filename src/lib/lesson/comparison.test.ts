@@ -17,6 +17,7 @@ test('first against last goes by time, with a row for each subscore', () => {
   last.subscores = { ...last.subscores, edgeControl: 60, rhythm: 80 };
   expect(compareRuns([last, first, middle], 'ends')).toEqual({
     runsEachSide: 1,
+    scalesDiffer: false,
     rows: [
       { name: 'score', before: 50, after: 62, delta: 12 },
       { name: 'edgeControl', before: 72, after: 60, delta: -12 },
@@ -43,4 +44,17 @@ test('thirds are averaged without the runs that have no score', () => {
     after: 63,
     delta: 23,
   });
+});
+
+test('no change is claimed across a change of the scales', () => {
+  const [first, last] = lesson(50, 62);
+  const { scalesDiffer, rows } = compareRuns(
+    [
+      { ...first, scoreVersion: 1 },
+      { ...last, scoreVersion: 2 },
+    ],
+    'ends',
+  );
+  expect(scalesDiffer).toBe(true);
+  expect(rows[0]).toEqual({ name: 'score', before: 50, after: 62, delta: null });
 });

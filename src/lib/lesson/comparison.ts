@@ -15,6 +15,8 @@ interface ComparisonRow {
 
 interface Comparison {
   runsEachSide: number;
+  /** The runs were scored on different scales, so no row has a `delta`. */
+  scalesDiffer: boolean;
   rows: ComparisonRow[];
 }
 
@@ -34,15 +36,12 @@ export function compareRuns(runs: readonly Run[], split: 'ends' | 'thirds'): Com
   if (finished.length < MIN_RUNS) return null;
 
   const runsEachSide = split === 'ends' ? 1 : Math.max(1, Math.floor(finished.length / 3));
+  const [first, last] = [finished.slice(0, runsEachSide), finished.slice(-runsEachSide)];
+  const scalesDiffer = new Set([...first, ...last].flatMap(run => run.scoreVersion ?? [])).size > 1;
   const rows = (['score', ...SUBSCORES] as const).map(name => {
-    const before = meanOf(finished.slice(0, runsEachSide), name);
-    const after = meanOf(finished.slice(-runsEachSide), name);
-    return {
-      name,
-      before,
-      after,
-      delta: before === null || after === null ? null : after - before,
-    };
+    const [before, after] = [meanOf(first, name), meanOf(last, name)];
+    const delta = scalesDiffer || before === null || after === null ? null : after - before;
+    return { name, before, after, delta };
   });
-  return { runsEachSide, rows };
+  return { runsEachSide, scalesDiffer, rows };
 }

@@ -44,10 +44,10 @@ export class Display extends EventEmitter<{ changed(state: LiveState): void }> {
   }: Standing): LiveState {
     const { saveFailed, alert } = this.state;
     const next: LiveState = { ...IDLE, status, plan, runCount, saveFailed, alert };
+    if (status !== 'idle') next.fallWatch = fallWatch;
     if (sensors && status !== 'idle') {
       const { receiver, trail } = sensors.engine;
       next.feed = sensors.status;
-      next.fallWatch = fallWatch;
       next.gps = receiver.state(now);
       if (skiing && !plan?.facility) next.speedMs = trail!.track.speedMs(now);
     }

@@ -12,6 +12,8 @@ export interface Speaker {
   /** `onDone` may never be called. */
   speak(text: string, voice: Voice, onDone: () => void): void;
   stop(): void;
+  /** A short, friendly sound. */
+  chime(): void;
   /** Opens the system's page for installing voices. False where there is none. */
   openInstaller(): Promise<boolean>;
 }

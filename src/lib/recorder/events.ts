@@ -46,7 +46,7 @@ export interface RecorderEvents {
   tick(now: number, position: Position | null): void;
   /** As soon as it ends, by what is known then. The run's own list is revised in hindsight. */
   turn(turn: MeasuredTurn): void;
-  descentClosed(descent: Descent): void;
+  descentClosed(descent: Descent, turns: MeasuredTurn[]): void;
   liftBoarded(t: number): void;
   fall(fall: FallEvent, where: { runId: string; position: Position | null }): void;
   /** The open run is worth keeping safe. `read` gives it as it would be if it ended then. */

@@ -1,10 +1,13 @@
 import { v4 as uuid } from 'uuid';
 
+import type { Fall } from '~/engine/falls/fallDetector';
 import { recordOf, type RunLabel } from '~/engine/run/record';
 import { RunBuilder } from '~/engine/run/runBuilder';
 import { wholeCourse } from '~/engine/run/wholeCourse';
 import type { Trail } from '~/engine/trail';
-import { type FallEvent, MIN_RUN_S, type RunRecord } from '~/model/run';
+import type { Position } from '~/model/live';
+import { DECIMALS, type FallEvent, MIN_RUN_S, type RunRecord } from '~/model/run';
+import { round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import type { RunPlan } from './duty';
 
@@ -54,6 +57,17 @@ export class OpenRun {
     };
     return recordOf(builder, label, this.falls.slice());
   }
+}
+
+export function fallEventOf({ t, peakG }: Fall, position: Position | null): FallEvent {
+  return {
+    id: uuid(),
+    t: Math.round(t),
+    peakG: round(peakG, 2),
+    outcome: 'noResponse',
+    lat: position && round(position.lat, DECIMALS.lat),
+    lon: position && round(position.lon, DECIMALS.lon),
+  };
 }
 
 /** The uncounted run that carries a fall from outside any run. */

@@ -2,6 +2,7 @@ import type EventEmitter from 'eventemitter3';
 
 import { RunBuilder } from '~/engine/run/runBuilder';
 import { isClosed, type Part } from '~/engine/segments/parts';
+import { measuredIn } from '~/engine/segments/pieces';
 import { type FallEvent, isDescent, isKept, MIN_RUN_S, type RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import type { Allowance } from './allowance';
@@ -101,7 +102,8 @@ export class Outing {
         const descent = this.whole.segments
           .filter(isDescent)
           .find(found => found.startT === startT);
-        if (descent) this.events.emit('descentClosed', descent);
+        if (descent)
+          this.events.emit('descentClosed', descent, measuredIn(descent, this.whole.turns));
       } else {
         continue;
       }

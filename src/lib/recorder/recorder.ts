@@ -1,30 +1,24 @@
 import EventEmitter from 'eventemitter3';
 import pLimit from 'p-limit';
-import { v4 as uuid } from 'uuid';
 
 import type { Fall } from '~/engine/falls/fallDetector';
-import { LONGEST_HALT_MS, type Part } from '~/engine/segments/parts';
+import { LONGEST_HALT_MS } from '~/engine/segments/parts';
 import type { Trail } from '~/engine/trail';
 import type { SensorFeed } from '~/lib/ports/sensorFeed';
 import type { TempoSource } from '~/lib/ports/tempoSource';
 import { TempoPoll } from '~/lib/rhythm/tempoPoll';
 import type { Facility } from '~/model/facility';
-import { DECIMALS, type FallEvent, type RunRecord } from '~/model/run';
-import { round } from '~/util/math';
-import { MINUTE_MS, SECOND_MS } from '~/util/time';
+import type { RunRecord } from '~/model/run';
+import { SECOND_MS } from '~/util/time';
 import { Allowance, type AllowanceOptions } from './allowance';
-import { type Duty, MAX_WATCH_MS, type RunPlan } from './duty';
+import { type Duty, hasDrivenAway, MAX_WATCH_MS, nextRunT, type RunPlan } from './duty';
 import type { Notice, RecorderEvents } from './events';
-import { type RunContext, runOfFall } from './openRun';
+import { fallEventOf, type RunContext, runOfFall } from './openRun';
 import { Outing } from './outing';
 import { Sensors, type Spell } from './sensors';
 
-/** Longer than the bus from one lift to another. */
-const DRIVE_HOME_MS = 30 * MINUTE_MS;
 /** While nothing is recorded and no alert is up, nothing is urgent, and hours of it cost battery. */
 const IDLE_STEP_MS = 5 * SECOND_MS;
-/** A skier is under way this long before the speed or the height shows it. */
-const PUSH_OFF_MS = 3 * SECOND_MS;
 
 export interface RecorderOptions extends AllowanceOptions {
   feed: SensorFeed;
@@ -249,17 +243,10 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     }
   }
 
-  private onFall({ t, peakG }: Fall): void {
+  private onFall(detected: Fall): void {
     const { state } = this;
     const { position } = this.sensors.spell!.engine.receiver;
-    const fall: FallEvent = {
-      id: uuid(),
-      t: Math.round(t),
-      peakG: round(peakG, 2),
-      outcome: 'noResponse',
-      lat: position && round(position.lat, DECIMALS.lat),
-      lon: position && round(position.lon, DECIMALS.lon),
-    };
+    const fall = fallEventOf(detected, position);
     let runId = state.status === 'recording' ? state.outing.addFall(fall) : null;
     if (runId === null) {
       const record = runOfFall(
@@ -365,18 +352,4 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     void this.sensors.release(this.options.saved);
     return notice;
   }
-}
-
-/** Where the next run begins: at the first sure lift or descent after the last. */
-function nextRunT(parts: readonly Part[], sinceT: number): number | null {
-  const part = parts.find(
-    ({ kind, sure, endT }) => sure && endT > sinceT && (kind === 'lift' || kind === 'descent'),
-  );
-  return part ? Math.max(part.startT - PUSH_OFF_MS, sinceT) : null;
-}
-
-function hasDrivenAway(parts: readonly Part[], now: number): boolean {
-  return parts.some(
-    ({ kind, startT, endT }) => kind === 'vehicle' && Math.min(endT, now) - startT >= DRIVE_HOME_MS,
-  );
 }

@@ -96,9 +96,8 @@ export class Sensors {
 
   /** Whether the accelerometer can see a fall. One that has fallen silent is restarted. */
   check(now: number): FallWatch {
-    if (!this.spell) return 'starting';
+    if (!this.spell?.status.accelerometer) return 'noSensor';
     const { engine, status } = this.spell;
-    if (!status.accelerometer) return 'noSensor';
     const fallWatch = engine.falls.watch(now, status.accelRangeG);
     if (fallWatch === 'noSensor' && now - this.restartedT >= RESTART_MS) {
       this.restartedT = now;

@@ -127,11 +127,11 @@ describe('days', () => {
     await archive.save(at('hall', 24, { ...without('speed'), score: null, turnCount: 4 }));
     await archive.save(at('noGyroscope', 48, { ...unturned, ...without('turns') }));
     const later = [
-      { day: FIRST_DAY + 1, avgScore: null, turnsPerRun: 4, maxSpeedMs: null },
-      { day: FIRST_DAY + 2, avgScore: null, turnsPerRun: null, maxSpeedMs: 9 },
+      { day: FIRST_DAY + 1, avgScore: null, scoreVersion: null, turnsPerRun: 4, maxSpeedMs: null },
+      { day: FIRST_DAY + 2, avgScore: null, scoreVersion: null, turnsPerRun: null, maxSpeedMs: 9 },
     ];
     expect(await archive.days(FIRST_DAY)).toEqual([
-      { day: FIRST_DAY, avgScore: 70.5, turnsPerRun: 10, maxSpeedMs: 15 },
+      { day: FIRST_DAY, avgScore: 70.5, scoreVersion: 1, turnsPerRun: 10, maxSpeedMs: 15 },
       ...later,
     ]);
     expect(await archive.days(FIRST_DAY + 1)).toEqual(later);

@@ -73,6 +73,7 @@ const saved = fc
     hours: fc.oneof(fc.nat(40), fc.integer({ min: -3000, max: 3000 })),
     utcOffsetMin: fc.constantFrom(60, -420),
     score: fc.option(fc.nat(100), { freq: 2 }),
+    scoreVersion: fc.constantFrom(1, 2),
     turnCount: fc.nat(50),
     maxSpeedMs: fc.nat(30),
     measured: fc.record({ speed: fc.boolean(), vertical: fc.boolean(), turns: fc.boolean() }),
@@ -95,9 +96,12 @@ const average = values => (values.length ? values.reduce((a, b) => a + b) / valu
 
 function totalsOf(day, runs) {
   const speeds = runs.filter(run => run.measured.speed).map(run => run.maxSpeedMs);
+  const scored = runs.filter(run => run.score !== null);
+  const newest = scored.length ? Math.max(...scored.map(run => run.scoreVersion)) : null;
   return {
     day,
-    avgScore: average(runs.map(run => run.score).filter(score => score !== null)),
+    avgScore: average(scored.filter(run => run.scoreVersion === newest).map(run => run.score)),
+    scoreVersion: newest,
     turnsPerRun: average(
       runs.filter(run => run.measured.turns && run.descentCount).map(run => run.turnCount),
     ),

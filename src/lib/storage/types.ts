@@ -7,6 +7,8 @@ export interface DayTotals {
   day: number;
   /** `null` when no run of the day has a score. */
   avgScore: number | null;
+  /** The scales behind `avgScore`: the newest that the day has, and it averages no others. */
+  scoreVersion: number | null;
   /** Over the runs that have a descent and whose turns were measured; `null` without one. */
   turnsPerRun: number | null;
   /** `null` when no run of the day measured speed. */

@@ -61,7 +61,7 @@ export class Warden extends EventEmitter<WardenEvents> {
   }
 
   private follow(standing: Standing): void {
-    const { now, duty, sensors, fallWatch } = standing;
+    const { now, duty, fallWatch } = standing;
     const before = this.standing;
     this.standing = standing;
     if (!duty) {
@@ -72,7 +72,7 @@ export class Warden extends EventEmitter<WardenEvents> {
     }
     const pressed = standing.status === 'recording' && before?.status === 'watching';
     if (pressed || !before?.duty) void this.checkSetup();
-    this.followSight(sensors ? blindnessOf(fallWatch) : 'noSensor', now);
+    this.followSight(blindnessOf(fallWatch), now);
     if (Math.abs(now - this.roundT) < ROUND_MS) return;
     this.roundT = now;
     this.emit('alive', true);

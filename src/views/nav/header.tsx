@@ -63,7 +63,7 @@ export function Header({ title, onBack, modal }: Props) {
       </Line>
       {route.name !== 'Live' && <LiveStrip />}
       {focused && <JobBar />}
-      {focused && <Notices />}
+      {focused && <Notices tight={route.name === 'Live'} />}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { showNotice, useNoticeStore } from '~/store/notice';
 import { Banner } from '~/views/components/banner';
 import { IconButton } from '~/views/components/button/iconButton';
 
-export function Notices() {
+export function Notices({ tight }: { tight?: boolean }) {
   const { t } = useTranslation();
   const notice = useNoticeStore(state => state.notice);
   const saveFailed = useLiveStore(state => state.saveFailed);
@@ -18,9 +18,10 @@ export function Notices() {
 
   return (
     <>
-      {saveFailed && <Banner icon="warning-outline" text={t('notify.saveFailed')} />}
+      {saveFailed && <Banner tight={tight} icon="warning-outline" text={t('notify.saveFailed')} />}
       {notice && (
         <Banner
+          tight={tight}
           icon={notice.tone === 'error' ? 'warning-outline' : undefined}
           text={notice.text}
           detail={notice.detail}

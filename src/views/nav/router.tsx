@@ -6,7 +6,9 @@ import { useTheme } from '~/hooks/useTheme';
 import type { StackRoutes } from '~/lib/routes';
 import { dismissReadNotice } from '~/store/notice';
 import { useSettingsStore } from '~/store/settings';
+import { CoachScene } from '~/views/scenes/coach';
 import { ComparisonScene } from '~/views/scenes/comparison';
+import { DrillScene } from '~/views/scenes/drill';
 import { EmergencyNumberScene } from '~/views/scenes/emergencyNumber';
 import { IndoorSetupScene } from '~/views/scenes/indoorSetup';
 import { LiveScene } from '~/views/scenes/live';
@@ -64,6 +66,8 @@ export function Router() {
               getId={({ params }) => params.sessionId}
             />
             <Stack.Screen name="Comparison" component={ComparisonScene} />
+            <Stack.Screen name="Coach" component={CoachScene} />
+            <Stack.Screen name="Drill" component={DrillScene} />
             <Stack.Screen name="PhoneCheck" component={PhoneCheckScene} />
             <Stack.Group screenOptions={MODAL}>
               <Stack.Screen name="Paywall" component={PaywallScene} />

@@ -29,13 +29,20 @@ export type DaySums = [
   maxSpeedMs: number | null,
   /** The runs that `turns` is the sum of. */
   turned: number,
+  /** The newest scales of the day. `scored` and `scoreSum` leave out the scores of older ones. */
+  scoreVersion: number | null,
 ];
 
 export type Entry = [
   id: string,
   startedAt: number,
   /** Only for a finished run of the owner's. */
-  own?: [score: number | null, turns: number | null, maxSpeedMs: number | null],
+  own?: [
+    score: number | null,
+    turns: number | null,
+    maxSpeedMs: number | null,
+    scoreVersion: number | null,
+  ],
 ];
 
 export interface Day {

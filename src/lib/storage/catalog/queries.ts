@@ -76,9 +76,10 @@ export async function days(pages: Pages, firstDay: number): Promise<DayTotals[]>
   return (await readEach(blocks, ([block]) => pages.block(block)))
     .flat()
     .filter(([day, runs]) => day >= firstDay && runs > 0)
-    .map(([day, , turns, scored, scoreSum, maxSpeedMs, turned]) => ({
+    .map(([day, , turns, scored, scoreSum, maxSpeedMs, turned, scoreVersion]) => ({
       day,
       avgScore: scored > 0 ? scoreSum / scored : null,
+      scoreVersion,
       turnsPerRun: turned > 0 ? turns / turned : null,
       maxSpeedMs,
     }));

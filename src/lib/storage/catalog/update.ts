@@ -13,7 +13,11 @@ export const lessonOf = (run: Run) => (run.state === 'finished' ? run.sessionId 
 export function entryOf(run: Run): Entry {
   if (run.state !== 'finished' || run.sessionId !== null) return [run.id, run.startedAt];
   const { turnCount, maxSpeedMs } = known(run);
-  return [run.id, run.startedAt, [run.score, run.descentCount > 0 ? turnCount : null, maxSpeedMs]];
+  return [
+    run.id,
+    run.startedAt,
+    [run.score, run.descentCount > 0 ? turnCount : null, maxSpeedMs, run.scoreVersion],
+  ];
 }
 
 /** Ids break a tie, so that a rebuild gives the same order. */
@@ -22,10 +26,21 @@ export const byStart = (a: Run, b: Run) => oldestFirst(entryOf(a), entryOf(b));
 
 function sumsOf(day: number, entries: readonly Entry[]): DaySums {
   const own = entries.flatMap(entry => (entry[2] ? [entry[2]] : []));
-  const scores = own.flatMap(([score]) => score ?? []);
+  const version =
+    max(own, ([score, , , scales]) => (score === null ? null : scales) ?? undefined) ?? null;
+  const scores = own.flatMap(([score, , , scales]) => (scales === version ? (score ?? []) : []));
   const turns = own.flatMap(([, turnCount]) => turnCount ?? []);
   const maxSpeedMs = max(own, ([, , speedMps]) => speedMps ?? undefined) ?? null;
-  return [day, own.length, sum(turns), scores.length, sum(scores), maxSpeedMs, turns.length];
+  return [
+    day,
+    own.length,
+    sum(turns),
+    scores.length,
+    sum(scores),
+    maxSpeedMs,
+    turns.length,
+    version,
+  ];
 }
 
 /** `rows` in order, with `row` or nothing in the place of `key`. */

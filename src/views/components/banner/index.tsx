@@ -14,6 +14,8 @@ interface Props {
   icon?: IconName;
   action?: { label: string; onPress(): void };
   trail?: ReactNode;
+  /** For where it must leave room for other things. */
+  tight?: boolean;
 }
 
 /** Something the user should know, with the way to fix it where there is one. */
@@ -23,11 +25,12 @@ export function Banner({
   icon = 'information-circle-outline',
   action,
   trail,
+  tight,
 }: Props) {
   const look = {
     backgroundColor: useTheme().accentSoft,
     borderRadius: SIZES.corner,
-    padding: SPACE.m,
+    padding: tight ? SPACE.s : SPACE.m,
   };
 
   return (
@@ -35,7 +38,11 @@ export function Banner({
       <Line role="alert">
         <Icon name={icon} />
         <Column grow>
-          <AppText weight={detail ? 'bold' : 'regular'} maxScale={1.3}>
+          <AppText
+            size={tight ? 'small' : 'body'}
+            weight={detail ? 'bold' : 'regular'}
+            maxScale={1.3}
+          >
             {text}
           </AppText>
           {detail && (

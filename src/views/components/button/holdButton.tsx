@@ -12,10 +12,18 @@ import Animated, {
 import { useTheme } from '~/hooks/useTheme';
 
 import { Icon, type IconName } from '../icon';
+import { Column } from '../stack';
 import { AppText } from '../text';
 import { buttonStyles } from '.';
 
 const HOLD_MS = 1200;
+const TEXT = {
+  maxScale: 1.15,
+  weight: 'bold',
+  color: 'onBrand',
+  centered: true,
+  selectable: false,
+} as const;
 
 interface Props {
   label: string;
@@ -57,16 +65,16 @@ export function HoldButton({ label, icon, onHeld, style }: Props) {
     >
       <Animated.View style={[styles.fill, { backgroundColor: colors.brandDeep }, fill]} />
       <Icon name={icon} color="onBrand" />
-      <AppText
-        size="title"
-        maxScale={1.15}
-        weight="bold"
-        color="onBrand"
-        centered
-        selectable={false}
-      >
-        {tapped ? t('common.keepHolding') : label}
-      </AppText>
+      <Column style={{ flexShrink: 1 }}>
+        <AppText {...TEXT} size="title">
+          {label}
+        </AppText>
+        {tapped && (
+          <AppText {...TEXT} size="small">
+            {t('common.keepHolding')}
+          </AppText>
+        )}
+      </Column>
     </Pressable>
   );
 }

@@ -11,11 +11,13 @@ interface Props {
   children: ReactNode;
   /** Rows run from edge to edge; cards have a margin. */
   rows?: boolean;
+  /** With less room between the cards, for a page that should not need scrolling. */
+  tight?: boolean;
   /** Stays in view under the scrolling part. */
   footer?: ReactNode;
 }
 
-export function Page({ children, rows, footer }: Props) {
+export function Page({ children, rows, tight, footer }: Props) {
   const { bottom } = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const end = { paddingBottom: SPACE.m + (aboveTabs ? 0 : bottom) };
@@ -29,6 +31,7 @@ export function Page({ children, rows, footer }: Props) {
         contentContainerStyle={[
           { flexGrow: 1 },
           !rows && { padding: SPACE.m, gap: SPACE.m },
+          tight && { paddingVertical: SPACE.s, gap: SPACE.s },
           !footer && end,
         ]}
       >

@@ -7,7 +7,7 @@ import { useLiveStore } from '~/store/live';
 import { SIZES } from '~/util/theme';
 
 import { Button } from '../button';
-import { Segments } from '../segments';
+import { Toggle } from '../toggle';
 
 const MODES = ['outdoor', 'indoor'] as const;
 
@@ -34,7 +34,7 @@ export function Starter({ sessionId }: { sessionId: string | null }) {
     );
   return (
     <>
-      <Segments
+      <Toggle
         label={t('home.mode')}
         options={MODES}
         chosen={mode}

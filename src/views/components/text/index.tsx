@@ -9,6 +9,7 @@ import { FONTS, TEXT_SIZES, type ColorName } from '~/util/theme';
 /** Figures that fill the screen follow the phone's size, not the text size. */
 const PHONE_SCALES: Partial<Record<keyof typeof TEXT_SIZES, number>> = {
   display: Math.min(1, scale(1)),
+  smallHero: Math.min(1, scale(1)),
   hero: clamp(Math.min(verticalScale(1) ** 2, 1.1 * scale(1)), 0.75, 1.3),
 };
 
@@ -44,7 +45,7 @@ export function AppText({
       style={[
         { color: colors[color], fontFamily: FONTS[weight], fontSize, flexShrink: 1 },
         // Digits have no descenders, so the room kept for those can go to other figures.
-        size === 'hero' && { lineHeight: fontSize },
+        (size === 'hero' || size === 'smallHero') && { lineHeight: fontSize },
         centered && { textAlign: 'center' },
         tabular && { fontVariant: ['tabular-nums'] },
         style,

@@ -7,41 +7,43 @@ import type { SceneProps } from '~/hooks/useRouter';
 import { useSession } from '~/hooks/useSession';
 import { compareRuns } from '~/lib/lesson/comparison';
 import { showsSubscore } from '~/lib/tiers';
+import { Banner } from '~/views/components/banner';
 import { Button } from '~/views/components/button';
 import { ListItem } from '~/views/components/list/item';
 import { Page } from '~/views/components/page';
 import { Empty } from '~/views/components/page/empty';
 import { Inset } from '~/views/components/page/inset';
 import { Pending } from '~/views/components/page/pending';
-import { Segments } from '~/views/components/segments';
+import { Toggle } from '~/views/components/toggle';
 import { AppText } from '~/views/components/text';
 
-const SPANS = ['ends', 'thirds'] as const;
+const SPLITS = ['ends', 'thirds'] as const;
 
 export function ComparisonScene({ route }: SceneProps<'Comparison'>) {
   const { t } = useTranslation();
   const format = useFormat();
   const pro = usePro();
   const offerPro = useOfferPro();
-  const [span, setSpan] = useState<(typeof SPANS)[number]>('ends');
+  const [split, setSplit] = useState<(typeof SPLITS)[number]>('ends');
   const { data, failed } = useSession(route.params.sessionId);
   if (!data) return <Pending failed={failed || data === null} />;
 
-  const comparison = compareRuns(data.runs, span);
+  const comparison = compareRuns(data.runs, split);
   if (!comparison) return <Empty icon="git-compare-outline" text={t('comparison.tooFew')} />;
   const rows = comparison.rows.filter(({ name }) => name === 'score' || showsSubscore(pro, name));
 
   return (
     <Page rows>
       <Inset>
-        <Segments
+        <Toggle
           label={t('session.compare')}
-          options={SPANS}
-          chosen={span}
+          options={SPLITS}
+          chosen={split}
           nameOf={name => t(`comparison.${name}`)}
-          onChoose={setSpan}
+          onChoose={setSplit}
         />
         <AppText color="muted">{t('comparison.basis', { count: comparison.runsEachSide })}</AppText>
+        {comparison.scalesDiffer && <Banner text={t('comparison.scalesDiffer')} />}
       </Inset>
       {rows.map(({ name, before, after, delta }) => (
         <ListItem

@@ -8,8 +8,8 @@ import { useToday } from '~/hooks/useToday';
 import type { Archive } from '~/lib/storage/types';
 import { FREE_RUNS_PER_DAY } from '~/lib/tiers';
 import { Card } from '~/views/components/card';
+import { FocusRow } from '~/views/components/coach/focus';
 import { Figure, FigureRow } from '~/views/components/figure';
-import { Focus } from '~/views/components/run/focus';
 
 const readLastScored = (archive: Archive) => archive.lastScored();
 
@@ -32,7 +32,7 @@ export function Today() {
           value={pro ? used : `${used}/${FREE_RUNS_PER_DAY}`}
         />
       </FigureRow>
-      {last && <Focus run={last} />}
+      <FocusRow sessionId={null} />
     </Card>
   );
 }

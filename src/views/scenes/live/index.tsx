@@ -6,6 +6,7 @@ import { HoldButton } from '~/views/components/button/holdButton';
 import { Page } from '~/views/components/page';
 import { Line } from '~/views/components/stack';
 
+import { CoachCard } from './coachCard';
 import { FiguresCard } from './figuresCard';
 import { LapCard } from './lapCard';
 import { MuteButton } from './muteButton';
@@ -14,7 +15,6 @@ import { NowBand } from './nowBand';
 import { SensorBanners } from './sensorBanners';
 import { SpeedCard } from './speedCard';
 import { StatusLine } from './statusLine';
-import { TipCard } from './tipCard';
 import { Waiting } from './waiting';
 
 export function LiveScene() {
@@ -22,33 +22,32 @@ export function LiveScene() {
   const { stop } = useRecording();
   const status = useLiveStore(state => state.status);
   const facility = useLiveStore(state => state.plan?.facility);
-  const located = useLiveStore(state => state.feed?.location === 'precise');
   const recording = status === 'recording';
 
   const controls = (
-    <Line>
-      {recording && <MuteButton />}
-      <HoldButton
-        icon="stop"
-        label={t(status === 'watching' ? 'live.switchOff' : 'live.stop')}
-        onHeld={stop}
-        style={{ flex: 1 }}
-      />
-    </Line>
+    <>
+      {recording && <CoachCard />}
+      <Line>
+        {recording && <MuteButton />}
+        <HoldButton
+          icon="stop"
+          label={t(status === 'watching' ? 'live.switchOff' : 'live.stop')}
+          onHeld={stop}
+          style={{ flex: 1 }}
+        />
+      </Line>
+    </>
   );
 
   return (
-    <Page footer={status !== 'idle' && controls}>
+    <Page tight footer={status !== 'idle' && controls}>
       {status !== 'idle' && <StatusLine />}
       {(recording || status === 'waiting') && <NowBand />}
       <SensorBanners />
       {recording ? (
         <>
-          {facility ? <LapCard facility={facility} /> : located && <SpeedCard />}
+          {facility ? <LapCard facility={facility} /> : <SpeedCard />}
           <FiguresCard />
-          <TipCard />
-          {/* With no speed to show, the figures that do work come first. */}
-          {!facility && !located && <SpeedCard />}
         </>
       ) : status === 'waiting' ? (
         <Waiting />

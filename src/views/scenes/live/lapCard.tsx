@@ -7,10 +7,12 @@ import { useLiveStore } from '~/store/live';
 import { AppText } from '~/views/components/text';
 
 import { Hero, HeroCard } from './hero';
+import { useRoom } from './useRoom';
 
 export function LapCard({ facility }: { facility: Facility }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const room = useRoom();
   const runCount = useLiveStore(state => state.runCount);
 
   return (
@@ -18,7 +20,7 @@ export function LapCard({ facility }: { facility: Facility }) {
       <AppText weight="bold" centered>
         {facilityName(facility, t, format)}
       </AppText>
-      <Hero label={t('live.runs')} value={format.number(runCount)} />
+      <Hero label={t('live.runs')} value={format.number(runCount)} small={!room} />
     </HeroCard>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '~/hooks/useTheme';
-import { useCoachingStore } from '~/store/coaching';
+import { changeSettings, useSettingsStore } from '~/store/settings';
 import { SIZES } from '~/util/theme';
 import { buttonStyles } from '~/views/components/button';
 import { Icon } from '~/views/components/icon';
@@ -10,7 +10,7 @@ import { Tappable } from '~/views/components/tappable';
 export function MuteButton() {
   const { t } = useTranslation();
   const colors = useTheme();
-  const muted = useCoachingStore(state => state.muted);
+  const muted = useSettingsStore(state => state.muted);
   const look = {
     width: SIZES.glove,
     borderColor: colors.accent,
@@ -20,7 +20,7 @@ export function MuteButton() {
   return (
     <Tappable
       aria-label={t(muted ? 'live.unmute' : 'live.mute')}
-      onPress={() => useCoachingStore.setState({ muted: !muted })}
+      onPress={() => changeSettings({ muted: !muted })}
       style={[buttonStyles.button, buttonStyles.huge, look]}
     >
       <Icon name={muted ? 'volume-mute' : 'volume-high'} size={SIZES.icon * 1.4} />

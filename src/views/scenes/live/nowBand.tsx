@@ -17,6 +17,8 @@ const LOOKS: Record<SegmentKind | 'waiting', [IconName, ColorName]> = {
   stop: ['pause', 'muted'],
   waiting: ['hourglass', 'muted'],
 };
+/** A longer name would leave no room for a time of hours. */
+const LONG_NAME = 11;
 const TEXT = { size: 'figure', maxScale: 1, weight: 'heavy', color: 'surface' } as const;
 
 /** What is happening now, by colour, icon and word. */
@@ -25,6 +27,10 @@ export function NowBand() {
   const now = useLiveStore(state => (state.status === 'waiting' ? state.status : state.doing));
   const number = useLiveStore(state => state.descentCount || 1);
   const [icon, color] = LOOKS[now];
+  const name =
+    now === 'descent'
+      ? t('descent.numbered', { number })
+      : t(now === 'waiting' ? 'live.waiting.title' : `segment.${now}`);
   const look = {
     backgroundColor: useTheme()[color],
     borderRadius: SIZES.corner,
@@ -35,10 +41,13 @@ export function NowBand() {
   return (
     <Line style={look}>
       <Icon name={icon} color="surface" size={SIZES.icon * 1.2} />
-      <AppText {...TEXT} testID="now" style={{ flex: 1 }}>
-        {now === 'descent'
-          ? t('descent.numbered', { number })
-          : t(now === 'waiting' ? 'live.waiting.title' : `segment.${now}`)}
+      <AppText
+        {...TEXT}
+        size={name.length > LONG_NAME ? 'title' : 'figure'}
+        testID="now"
+        style={{ flex: 1 }}
+      >
+        {name}
       </AppText>
       {now !== 'waiting' && <Elapsed />}
     </Line>

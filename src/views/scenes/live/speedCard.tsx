@@ -5,9 +5,11 @@ import type { LiveState } from '~/lib/live/state';
 import { known } from '~/model/run';
 import { useLiveStore } from '~/store/live';
 import { Figure, FigureRow } from '~/views/components/figure';
+import { Line } from '~/views/components/stack';
 
 import { Hero, HeroCard } from './hero';
 import { Sparkline } from './sparkline';
+import { useRoom } from './useRoom';
 
 /** A max stays marked as new for this many seconds. */
 const NEW_MAX_S = 5;
@@ -21,27 +23,40 @@ function isNewMax({ totals: { maxSpeedMs }, recentSpeeds, doing }: LiveState): b
 
 // Each figure selects its own text, so a fix renders only those whose digits changed.
 export function SpeedCard() {
+  // With no speed to show, the room goes to the figures that do work.
+  const located = useLiveStore(state => state.feed?.location === 'precise');
+  if (!useRoom() || !located) {
+    return (
+      <HeroCard>
+        <Line>
+          <CurrentSpeed small />
+          <MaxSpeed />
+          <AverageSpeed />
+        </Line>
+      </HeroCard>
+    );
+  }
   return (
     <HeroCard>
       <CurrentSpeed />
       <Sparkline />
       <FigureRow>
-        <MaxSpeed />
-        <AverageSpeed />
+        <MaxSpeed large />
+        <AverageSpeed large />
       </FigureRow>
     </HeroCard>
   );
 }
 
-function CurrentSpeed() {
+function CurrentSpeed({ small }: { small?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const value = useLiveStore(state => format.speedFigure(state.speedMs));
 
-  return <Hero label={t('live.speed')} value={value} unit={format.speedUnit} />;
+  return <Hero label={t('live.speed')} value={value} unit={format.speedUnit} small={small} />;
 }
 
-function MaxSpeed() {
+function MaxSpeed({ large }: { large?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const value = useLiveStore(state => format.speedFigure(known(state.totals).maxSpeedMs));
@@ -49,7 +64,7 @@ function MaxSpeed() {
 
   return (
     <Figure
-      large
+      large={large}
       label={t(isNew ? 'live.newMax' : 'live.max')}
       value={value}
       unit={format.speedUnit}
@@ -58,10 +73,10 @@ function MaxSpeed() {
   );
 }
 
-function AverageSpeed() {
+function AverageSpeed({ large }: { large?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const value = useLiveStore(state => format.speedFigure(known(state.totals).avgSpeedMs));
 
-  return <Figure large label={t('live.average')} value={value} unit={format.speedUnit} />;
+  return <Figure large={large} label={t('live.average')} value={value} unit={format.speedUnit} />;
 }

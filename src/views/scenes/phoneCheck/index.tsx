@@ -23,7 +23,7 @@ export function PhoneCheckScene() {
 
   useEffect(() => () => phoneCheck.cancel(), []);
 
-  if (check.stage === 'done') return <Outcome evidence={check.evidence} onRepeat={checkPhone} />;
+  if (check.stage === 'done') return <Outcome report={check.report} onRepeat={checkPhone} />;
   if (check.stage !== 'idle')
     return <StepPage step={check.stage} secondsLeft={check.secondsLeft} />;
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import { openSystemSettings } from '~/lib/device/permissions';
-import { type Evidence, findings, type Heard, type Topic } from '~/lib/diagnosis/findings';
+import { type CheckReport, findings, type Heard, type Topic } from '~/lib/diagnosis/findings';
 import { useCoachingStore } from '~/store/coaching';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -17,7 +17,7 @@ import { AppText } from '~/views/components/text';
 const QUESTIONS = ['voice', 'alarm'] as const;
 
 interface Props {
-  evidence: Evidence;
+  report: CheckReport;
   onRepeat(): void;
 }
 
@@ -47,12 +47,12 @@ export function Outcome(props: Props) {
   );
 }
 
-function Findings({ evidence, heard, onRepeat }: Props & { heard: Heard }) {
+function Findings({ report, heard, onRepeat }: Props & { heard: Heard }) {
   const { t } = useTranslation();
   const { number, signed } = useFormat();
-  const found = findings(evidence, heard);
+  const found = findings(report, heard);
   const count = found.filter(({ flaw }) => flaw).length;
-  const { hz, longestGapS, fixDelayS, leftDeg, rightDeg } = evidence;
+  const { hz, longestGapS, fixDelayS, leftDeg, rightDeg } = report;
   const figures: Partial<Record<Topic, string | false>> = {
     motion: t('check.figure.motion', { accel: number(hz.accel), gyro: number(hz.gyro) }),
     locked: t('check.figure.locked', { seconds: number(longestGapS, 1) }),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Step } from '~/lib/diagnosis/phoneCheck';
+import type { CheckStep } from '~/lib/diagnosis/phoneCheck';
 import { phoneCheck } from '~/services';
 import { SIZES } from '~/util/theme';
 import { Button } from '~/views/components/button';
@@ -9,13 +9,13 @@ import { Page } from '~/views/components/page';
 import { Column } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
-export const STEP_ICONS: Record<Step, IconName> = {
+export const STEP_ICONS: Record<CheckStep, IconName> = {
   left: 'arrow-undo',
   right: 'arrow-redo',
   locked: 'lock-closed',
 };
 
-export function StepPage({ step, secondsLeft }: { step: Step; secondsLeft: number }) {
+export function StepPage({ step, secondsLeft }: { step: CheckStep; secondsLeft: number }) {
   const { t } = useTranslation();
 
   return (

@@ -7,7 +7,7 @@ import { useToday } from '~/hooks/useToday';
 import { Page } from '~/views/components/page';
 import { Empty } from '~/views/components/page/empty';
 import { Pending } from '~/views/components/page/pending';
-import { Segments } from '~/views/components/segments';
+import { Toggle } from '~/views/components/toggle';
 
 import { LEAST_DAYS, TrendCard } from './trendCard';
 
@@ -28,7 +28,7 @@ export function ProgressScene() {
 
   return (
     <Page>
-      <Segments
+      <Toggle
         label={t('progress.period')}
         options={PERIODS}
         chosen={period}
@@ -46,6 +46,7 @@ export function ProgressScene() {
             title={t('progress.score')}
             unit={t('run.score')}
             read={day => day.avgScore}
+            scaleOf={day => day.scoreVersion}
             yMax={100}
           />
           <TrendCard

@@ -1,5 +1,6 @@
 import { max } from 'd3-array';
 import { useTranslation } from 'react-i18next';
+import { Line } from 'react-native-svg';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useTheme } from '~/hooks/useTheme';
@@ -20,14 +21,30 @@ interface Props {
   /** A day that gives `null` is a gap in the line. */
   read(day: DayTotals): number | null;
   yMax?: number;
+  /** Days on different scales are not joined, and not set against each other. */
+  scaleOf?(day: DayTotals): number | null;
 }
 
-export function TrendCard({ title, unit, days, firstDay, lastDay, read, yMax }: Props) {
+/** For each day, whether its scale differs from that of the last day that had one. */
+function scaleChanges(scales: (number | null)[]): boolean[] {
+  let last: number | null = null;
+  return scales.map(scale => {
+    const changed = scale !== null && last !== null && scale !== last;
+    last = scale ?? last;
+    return changed;
+  });
+}
+
+export function TrendCard({ title, unit, days, firstDay, lastDay, read, yMax, scaleOf }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useTheme();
   const readings = days.map(read);
   const values = readings.filter(value => value !== null);
+  const changed = scaleChanges(days.map(day => scaleOf?.(day) ?? null));
+  const alike = readings
+    .slice(Math.max(0, changed.lastIndexOf(true)))
+    .filter(value => value !== null);
 
   return (
     <Card title={title}>
@@ -37,8 +54,8 @@ export function TrendCard({ title, unit, days, firstDay, lastDay, read, yMax }: 
         <Plot
           label={t('progress.chart', {
             title,
-            first: format.number(values[0]!),
-            last: format.number(values.at(-1)!),
+            first: format.number(alike[0]!),
+            last: format.number(alike.at(-1)!),
           })}
           xRange={[firstDay, lastDay]}
           xTicks={[0, 1, 2, 3].map(third =>
@@ -48,13 +65,33 @@ export function TrendCard({ title, unit, days, firstDay, lastDay, read, yMax }: 
           yMax={yMax ?? max(values)!}
           yUnit={unit}
         >
-          {({ x, y }) => {
+          {({ x, y, top, bottom }) => {
             const spots = readings.map((value, i) =>
               value === null ? null : ([x(days[i]!.day), y(value)] as const),
             );
             return (
               <>
-                <Stroke stroke={colors.accent} spots={spots} />
+                {days.map(({ day }, i) => {
+                  const at = changed[i] && (x(day) + x(days[i - 1]!.day)) / 2;
+                  return (
+                    at && (
+                      <Line
+                        key={day}
+                        testID="scale-mark"
+                        x1={at}
+                        x2={at}
+                        y1={top}
+                        y2={bottom}
+                        stroke={colors.muted}
+                        strokeDasharray="4 4"
+                      />
+                    )
+                  );
+                })}
+                <Stroke
+                  stroke={colors.accent}
+                  spots={spots.flatMap((spot, i) => (changed[i] ? [null, spot] : [spot]))}
+                />
                 <Stroke
                   stroke={colors.accent}
                   strokeWidth={7}
@@ -64,6 +101,11 @@ export function TrendCard({ title, unit, days, firstDay, lastDay, read, yMax }: 
             );
           }}
         </Plot>
+      )}
+      {changed.includes(true) && (
+        <AppText size="small" color="muted">
+          {t('progress.scalesChanged')}
+        </AppText>
       )}
     </Card>
   );

@@ -6,8 +6,9 @@ import { useRecording } from '~/hooks/useRecording';
 import { useRouter } from '~/hooks/useRouter';
 import { useSettingName } from '~/hooks/useSettingName';
 import type { PickedSetting } from '~/lib/routes';
-import { useSettingsStore } from '~/store/settings';
+import { changeSettings, useSettingsStore } from '~/store/settings';
 import type { IconName } from '~/views/components/icon';
+import { CheckItem } from '~/views/components/list/check';
 import { ListItem } from '~/views/components/list/item';
 import { LinkItem } from '~/views/components/list/link';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
@@ -28,6 +29,8 @@ export function SettingsScene() {
   const { deleteAll } = useDelete();
   const exportRuns = useExport();
   const emergencyNumber = useSettingsStore(state => state.emergencyNumber);
+  const verbosity = useSettingsStore(state => state.verbosity);
+  const liftsOnly = useSettingsStore(state => state.liftsOnly);
 
   return (
     <Page rows>
@@ -37,7 +40,21 @@ export function SettingsScene() {
       <TextSizeRow />
 
       <SectionTitle title={t('settings.coaching')} />
+      <LinkItem
+        lead="flag-outline"
+        title={t('settings.coach')}
+        onPress={() => router.navigate('Coach')}
+      />
       <PickerRow setting="verbosity" icon="chatbubble-ellipses-outline" />
+      {verbosity !== 'off' && (
+        <CheckItem
+          lead="trending-up-outline"
+          title={t('settings.liftsOnly')}
+          detail={t('settings.liftsOnlyHint')}
+          checked={liftsOnly}
+          onPress={() => changeSettings({ liftsOnly: !liftsOnly })}
+        />
+      )}
       <VoiceBanner />
       <MusicRows />
 

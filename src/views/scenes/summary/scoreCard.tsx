@@ -7,7 +7,7 @@ import type { Run } from '~/model/run';
 import { localDay } from '~/util/time';
 import { Badge } from '~/views/components/badge';
 import { Card } from '~/views/components/card';
-import { Focus } from '~/views/components/run/focus';
+import { FocusRow } from '~/views/components/coach/focus';
 import { Column, Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
@@ -42,7 +42,7 @@ export function ScoreCard({ run }: { run: Run }) {
         </Column>
       </Line>
       {caveat && <AppText color="muted">{t(`summary.noScore.${caveat}`)}</AppText>}
-      <Focus run={run} />
+      {run.score !== null && <FocusRow sessionId={run.sessionId} />}
       {run.subscores && <SubscoreList subscores={run.subscores} indoor={run.mode === 'indoor'} />}
     </Card>
   );

@@ -15,7 +15,7 @@ interface Props<T> {
 }
 
 /** Two or three choices side by side. */
-export function Segments<T extends string | number>({
+export function Toggle<T extends string | number>({
   label,
   options,
   chosen,
@@ -37,7 +37,7 @@ export function Segments<T extends string | number>({
           aria-checked={option === chosen}
           onPress={() => onChoose(option)}
           style={[
-            styles.segment,
+            styles.option,
             { backgroundColor: option === chosen ? colors.brand : colors.surface },
           ]}
         >
@@ -57,5 +57,5 @@ export function Segments<T extends string | number>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderWidth: 2, borderRadius: SIZES.corner, overflow: 'hidden' },
-  segment: { flex: 1, justifyContent: 'center', padding: SPACE.xs },
+  option: { flex: 1, justifyContent: 'center', padding: SPACE.xs },
 });
