@@ -11,14 +11,12 @@ export interface Moment {
   loadG: number;
   /** About the vertical. */
   yawRate: number;
-  /** The yaw rate with a little lean mixed in, which steadies it. Not smoothed. */
+  /** The yaw rate with the lean counted in. */
   turnRate: number;
-  /** The sum of `turnRate`, smoothed. Its extremes tell when one turn gives way to the next. */
-  headingDeg: number;
-  /** The yaw rate with as much lean as this skier's turns show, smoothed. */
+  /** The same, smoothed. */
   steerRate: number;
-  /** The sum of `steerRate`. Its swings tell whether there is a turn. */
+  /** The sum of `steerRate`. One turn gives way to the next at each of its extremes. */
   steerDeg: number;
-  /** Degrees of lean for each °/s of yaw, lately: high when carving, near 0 in a snowplough. */
+  /** Degrees of lean for each °/s of yaw, lately: about 1 when carving, near 0 in a snowplough. */
   leanPerYawS: number;
 }

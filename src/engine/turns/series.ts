@@ -15,6 +15,8 @@ const PATIENCE_MS = 15_000;
  */
 export class Series {
   private held: TurnShape[] = [];
+  /** How many turns running have looked like skiing. */
+  private linked = 0;
   private proven = false;
   private lastEndT = -Infinity;
 
@@ -24,8 +26,8 @@ export class Series {
     if (shape.startT - this.lastEndT > LINK_MS) this.end();
     this.lastEndT = shape.endT;
     this.held.push(shape);
-    this.proven ||=
-      shape.beyondDoubt || this.held.filter(turn => turn.onSkis).length >= LEAST_LINKED;
+    this.linked = shape.onSkis ? this.linked + 1 : 0;
+    this.proven ||= shape.beyondDoubt || this.linked >= LEAST_LINKED;
     if (this.proven || this.held.length >= MOST_HELD) this.release();
   }
 
@@ -35,6 +37,7 @@ export class Series {
 
   end(): void {
     this.release();
+    this.linked = 0;
     this.proven = false;
   }
 

@@ -1,37 +1,31 @@
 import { RAD_PER_DEG } from '~/util/math';
-import type { Moment } from './moment';
 import { Vector } from '~/util/vector';
+import type { Moment } from './moment';
 
+/** About as long as going down takes, and as several turns. */
 const PRESENT_S = 0.7;
 const USUAL_S = 8;
 /** However far a skier leans, the load stays along the body. On the ground it comes from aside. */
 const LOST_COS = Math.cos(55 * RAD_PER_DEG);
 /** Hard chatter scatters the load's direction, and a short mean of it says nothing. */
 const LEAST_AGREEMENT = 0.6;
-/** Only a tumble turns the phone this far over. */
-const OVERTURNED_COS = Math.cos(135 * RAD_PER_DEG);
 
 /** Notices a skier going down or getting up, and a phone being taken out. */
 export class Stance {
-  private readonly direction = new Vector();
   private readonly present = new Vector();
   private readonly usual = new Vector();
+  private readonly direction = new Vector();
 
   /** Takes each moment in turn. */
-  isLost({ accel, up, seconds }: Moment): boolean {
+  isLost({ accel, seconds }: Moment): boolean {
     // Directions only, so that no single jolt outweighs the rest.
     const direction = this.direction.setDirection(accel);
     const present = this.present.approach(direction, seconds / (PRESENT_S + seconds));
     const usual = this.usual.approach(direction, seconds / USUAL_S);
     const along = present.dot(usual);
-    const upAlong = up.dot(usual);
     // Both are shorter than 1, so nearly every moment of skiing is settled here.
-    if (along > LOST_COS && upAlong > 0) return false;
+    if (along > LOST_COS) return false;
     const agreement = present.length();
-    const usualLength = usual.length();
-    return (
-      (agreement > LEAST_AGREEMENT && along < LOST_COS * agreement * usualLength) ||
-      upAlong < OVERTURNED_COS * usualLength
-    );
+    return agreement > LEAST_AGREEMENT && along < LOST_COS * agreement * usual.length();
   }
 }

@@ -3,19 +3,29 @@ import { RAD_PER_DEG } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { Series } from './series';
 import { shapeOf, type TurnShape } from './shape';
-import { Steering } from './steering';
-import { type Swing, Swings } from './swings';
+import { Steering, STRAIGHT_RATE } from './steering';
+import { MIN_TURN_MS, type Swing, Swings, WOBBLE_MS } from './swings';
 import type { Vector } from '~/util/vector';
 
-export type { TurnShape };
+export { MIN_TURN_MS, type TurnShape };
 
-export const MIN_TURN_MS = 600;
-/** A turn changes the phone's heading, or else leans against a side force. Braking does neither. */
-const LEAST = { sweptDeg: 10, edgeDeg: 8, sideG: 0.15 };
+/** A turn yaws or leans the body at least this far. Running out of the last one does neither. */
+const LEAST_TURN_DEG = 8;
 /** Ticks run ahead of samples that are still on their way. */
 const SILENCE_MS = 3000;
 /** A phone that has hardly rotated for this long has ended its last turn, so the finder sleeps. */
-const ASLEEP = { afterMs: 5000, underRadS2: (5 * RAD_PER_DEG) ** 2 };
+const ASLEEP = {
+  afterMs: WOBBLE_MS + 2 * SECOND_MS,
+  underRadS2: (STRAIGHT_RATE * RAD_PER_DEG) ** 2,
+};
+
+function rotates({ sign, moments }: Swing): boolean {
+  let yawedDeg = 0;
+  for (let i = 1; i < moments.length; i++) yawedDeg += moments[i]!.yawRate * moments[i]!.seconds;
+  if (sign * yawedDeg >= LEAST_TURN_DEG) return true;
+  const upright = moments[0]!.up.clone().add(moments.at(-1)!.up, 1);
+  return moments[moments.length >> 1]!.up.angleDegTo(upright) >= LEAST_TURN_DEG;
+}
 
 /** Finds turns in the gyroscope's and accelerometer's means. */
 export class TurnFinder {
@@ -48,21 +58,15 @@ export class TurnFinder {
   }
 
   finish(): void {
-    this.reading?.swings.close();
+    this.reading?.swings.finish();
     this.reading = null;
     this.series.end();
   }
 
   private found(swing: Swing): void {
-    const { startT, endT, seconds, moments } = swing;
-    // The skis' lag can stretch a flick of the leg past the minimum, so the yaw's own time counts too.
-    const ms = Math.min(endT - startT, seconds * SECOND_MS + MOMENT_MS / 4);
-    if (ms < MIN_TURN_MS || moments.length < 2) return;
-    if (startT < this.lastEndT) return;
-    const shape = shapeOf(swing);
-    const leans = shape.edgeDeg >= LEAST.edgeDeg && shape.sideG >= LEAST.sideG;
-    if (shape.sweptDeg < LEAST.sweptDeg && !leans) return;
+    const { startT, endT } = swing;
+    if (startT < this.lastEndT || !rotates(swing)) return;
     this.lastEndT = endT;
-    this.series.add(shape);
+    this.series.add(shapeOf(swing));
   }
 }
