@@ -55,9 +55,15 @@ export class Swings {
   private open: OpenSwing | null = null;
   private steeredT = -Infinity;
   private toppledT = -Infinity;
+  /** No swing reaches back past the last that was closed. */
   private closedT = -Infinity;
 
   constructor(private readonly onSwing: (swing: Swing) => void) {}
+
+  /** When the swing that is under way began. */
+  get openT(): number | undefined {
+    return this.open?.startT;
+  }
 
   add(moment: Moment): void {
     const { t, steerRate } = moment;
@@ -101,7 +107,6 @@ export class Swings {
     while (i > 0 && open.sign * moments[i]!.turnRate < STRAIGHT_RATE) i--;
     if (i < fall) this.emit(open, moments[i]!.t, this.skisFollowAt(moments[i]!.t));
     this.open = null;
-    // What is left must not be taken for the start of the next.
     this.closedT = moments.at(-1)!.t;
   }
 
@@ -109,11 +114,12 @@ export class Swings {
   private depart(now: Moment): void {
     const { moments } = this;
     const sign = Math.sign(now.steerRate);
+    const first = byTime.left(moments, this.closedT);
     let i = moments.length - 1;
-    while (i > 0 && moments[i]!.t > this.closedT && sign * moments[i]!.turnRate > STRAIGHT_RATE)
-      i--;
+    while (i > first && sign * moments[i]!.turnRate > STRAIGHT_RATE) i--;
     const { t } = moments[i]!;
     this.open = { sign, fromT: t, startT: t, extreme: now };
+    this.forgetBefore(t);
   }
 
   private reverse(open: OpenSwing, now: Moment): void {

@@ -53,7 +53,7 @@ export class TurnFinder {
   }
 
   tick(now: number): void {
-    this.series.tick(now);
+    this.series.tick(this.reading?.swings.openT ?? this.momentT);
     if (now - this.momentT > SILENCE_MS) this.finish();
   }
 
