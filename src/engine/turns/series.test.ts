@@ -35,3 +35,7 @@ test('one or two swings on their own are left for the track to vouch for', () =>
 test('a turn beyond doubt counts alone, and bears out the one before it', () => {
   expect(verdicts([0], [2, { beyondDoubt: true }])).toEqual([true, true]);
 });
+
+test('a swing that is not skiing breaks a series that is still unproven', () => {
+  expect(verdicts([0], [2], [4, { onSkis: false }], [6], [8])).toEqual(Array(5).fill(false));
+});

@@ -29,6 +29,7 @@ interface OpenSwing {
   extreme: Moment;
 }
 
+/** Skis cannot be put on edge and taken off it again any faster. */
 export const MIN_TURN_MS = 600;
 /**
  * A wobble in a slow snowplough is larger than a whole short turn. So to end a swing, the skier must
@@ -36,7 +37,7 @@ export const MIN_TURN_MS = 600;
  */
 const WOBBLE_RATE = 6;
 /** No wobble lasts longer. So the bar stops rising here, and going straight this long ends a swing. */
-export const WOBBLE_MS = 3000;
+const WOBBLE_MS = 3000;
 /** Steering within this of its extreme is the skis running flat between two turns. */
 const FLAT_DEG = 6;
 /** Tipping a leg on edge twists it ahead of the ski. The skis follow this late in a full carve. */

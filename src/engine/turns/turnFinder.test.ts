@@ -2,7 +2,9 @@ import * as fc from 'fast-check';
 
 import { DEFAULT_START_T as START_T, simulate } from '~/sim/simulate';
 import { TECHNIQUES } from '~/sim/skiing';
+import { Vector } from '~/util/vector';
 import { turnsIn, turnsOf } from '~test/skiedTurns';
+import { TurnFinder } from './turnFinder';
 
 const sides = turns => turns.map(turn => turn.side[0]).join('');
 const angle = fc.integer({ min: -180, max: 180 });
@@ -46,6 +48,34 @@ test.each(Object.keys(TECHNIQUES))('%s turns are counted with their sides in any
       'lr'.repeat(5),
     );
   fc.assert(fc.property(orientation, fc.nat(1000), check), { numRuns: 10 });
+});
+
+test('standing up out of the last carve is no further turn', () => {
+  expect(turnsOf({ turns: 8, leanDeg: 42, speedMs: 12 })).toHaveLength(8);
+});
+
+/** The swings in a flat, shaken phone's yaw, given in °/s at each time, with the finder ticked. */
+function turnsInYaw(seconds, rateAt) {
+  const turns = [];
+  const finder = new TurnFinder(shape => turns.push(shape));
+  for (let i = 0; i <= 10 * seconds; i++) {
+    const gyro = new Vector(0, 0, (rateAt(i / 10) * Math.PI) / 180);
+    finder.moment(100 * i, 100, gyro, new Vector(0, 0, 1 + 0.3 * Math.sin(i * i)));
+    finder.tick(100 * i);
+  }
+  finder.finish();
+  return turns;
+}
+
+test('turns of 16 s each still make a series', () => {
+  const turns = turnsInYaw(64, s => 20 * Math.sin((Math.PI * s) / 16));
+  expect(sides(turns.filter(turn => turn.onSkis))).toBe('lrlr');
+});
+
+test('a wobble does not split a slow turn, though a quick turn of its size counts', () => {
+  const wobbling = s => (s % 16 < 8 ? 1 : -1) * (s % 8 >= 4 && s % 8 < 5 ? -20 : 20);
+  expect(sides(turnsInYaw(32, wobbling))).toBe('lrlr');
+  expect(sides(turnsInYaw(4, s => (s % 2 < 1 ? 20 : -20)))).toBe('lrlr');
 });
 
 test('a phone that slips in the pocket loses no turn', () => {

@@ -4,7 +4,7 @@ import { SECOND_MS } from '~/util/time';
 import { Series } from './series';
 import { shapeOf, type TurnShape } from './shape';
 import { Steering, STRAIGHT_RATE } from './steering';
-import { MIN_TURN_MS, type Swing, Swings, WOBBLE_MS } from './swings';
+import { MIN_TURN_MS, type Swing, Swings } from './swings';
 import type { Vector } from '~/util/vector';
 
 export { MIN_TURN_MS, type TurnShape };
@@ -13,11 +13,8 @@ export { MIN_TURN_MS, type TurnShape };
 const LEAST_TURN_DEG = 8;
 /** Ticks run ahead of samples that are still on their way. */
 const SILENCE_MS = 3000;
-/** A phone that has hardly rotated for this long has ended its last turn, so the finder sleeps. */
-const ASLEEP = {
-  afterMs: WOBBLE_MS + 2 * SECOND_MS,
-  underRadS2: (STRAIGHT_RATE * RAD_PER_DEG) ** 2,
-};
+/** Once a phone has hardly rotated for so long that its last swing has ended, the finder sleeps. */
+const ASLEEP = { afterMs: 5000, underRadS2: (STRAIGHT_RATE * RAD_PER_DEG) ** 2 };
 
 function rotates({ sign, moments }: Swing): boolean {
   let yawedDeg = 0;
