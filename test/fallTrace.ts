@@ -10,19 +10,21 @@ export type Xyz = readonly [number, number, number];
 export const START_T = Date.UTC(2027, 0, 9, 10);
 /** A phone on its side in the pocket of someone upright. */
 export const UPRIGHT: Xyz = [1, 0, 0];
+/** Toward a posture that is neither flat nor on end. */
 export const tilted = (deg: number): Xyz => [
   Math.cos((deg * Math.PI) / 180),
-  0,
-  -Math.sin((deg * Math.PI) / 180),
+  0.6 * Math.sin((deg * Math.PI) / 180),
+  -0.8 * Math.sin((deg * Math.PI) / 180),
 ];
 export const LYING = tilted(90);
 
 export class FallTrace {
   falls: Fall[] = [];
   t = START_T;
+  unasked = false;
   private readonly engine = new Engine({
     now: () => this.t,
-    unasked: () => false,
+    unasked: () => this.unasked,
     onFall: fall => this.falls.push(fall),
     onFix() {},
     onTick() {},
@@ -59,6 +61,11 @@ export class FallTrace {
   /** A blow of a single sample. */
   hit(g: number): this {
     return this.weigh(1 / this.hz, g);
+  }
+
+  /** A blow that stops `mps`. */
+  land(g: number, mps = 2): this {
+    return this.weigh(mps / ((g - 1) * 9.81), g);
   }
 
   move(seconds: number, up = this.up, { g = 0.45, hz = 3.1 } = {}): this {

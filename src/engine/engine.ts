@@ -1,4 +1,5 @@
 import type { Fix } from '~/model/sample';
+import { activityAt } from './falls/activity';
 import { type Fall, FallDetector } from './falls/fallDetector';
 import { MotionSums } from './motion/motionSums';
 import { Receiver } from './track/receiver';
@@ -26,8 +27,12 @@ export class Engine {
   private readonly motion: MotionSums;
 
   constructor(private readonly options: Options) {
-    const falls = (this.falls = new FallDetector(options.onFall));
-    this.motion = new MotionSums(falls);
+    this.falls = new FallDetector(options.onFall, {
+      unasked: () => options.unasked(),
+      activityAt: (impactT, now) =>
+        this.trail && activityAt(this.trail, impactT, now, options.unasked()),
+    });
+    this.motion = new MotionSums(this.falls);
     this.input = new Validator(options.now, this.motion, {
       baro: (t, hPa) => this.trail?.baro(t, hPa),
       fix: fix => this.fix(fix),

@@ -30,7 +30,8 @@ describe("the alarm's vibration", () => {
   test('adds nothing to a knock', () => {
     const trace = moving();
     trace.detector.ignoreVibration(trace.t, trace.t + 1000);
-    expect(trace.hit(3.1).still(9, LYING).falls).toEqual([]);
+    expect(trace.land(2.6).still(9, LYING).falls).toEqual([]);
+    expect(moving().land(2.6).still(9, LYING).falls).toHaveLength(1);
   });
 
   test('does not hide a hard impact', () => {
@@ -48,12 +49,12 @@ describe('one fall gives one alert', () => {
   });
 
   test('and a later fall gives another', () => {
-    const trace = moving().hit(6).still(3, LYING).move(6, UPRIGHT).hit(3.5).still(3, LYING);
+    const trace = moving().hit(6).still(3, LYING).move(12, UPRIGHT).land(3.5).still(5, LYING);
     expect(
       trace
         .hit(5)
         .still(3)
-        .falls.map(fall => fall.peakG),
+        .falls.map(fall => +fall.peakG.toFixed(1)),
     ).toEqual([6, 3.5, 5]);
   });
 });

@@ -1,12 +1,14 @@
 import { greatest } from 'd3-array';
 import type { FallWatch } from '~/model/live';
+import { isEveryday, RECALL_MS } from './everyday';
+import { BOUNCE } from './impact';
 import { postureBefore } from './posture';
-import { BOUNCE_MS, type Rule, RULES, type Scene, SOFTEST_G } from './rules';
+import { type Rule, RULES, SLUMP_NEEDS } from './rules';
+import type { Circumstances, Scene } from './scene';
 import { sensorHealth } from './sensorHealth';
 import { between, type Slice, SLICE_MS } from '~/engine/motion/slice';
 import { isSteady, keeps, stillPosture } from './stillness';
-import { STOWING_MS } from './stowing';
-import { MINUTE_MS } from '~/util/time';
+import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import type { Vector } from '~/util/vector';
 
 export interface Fall {
@@ -18,13 +20,15 @@ export interface Fall {
 /** From an impact to its report. */
 const LONGEST_FALL_MS = Math.max(...RULES.map(rule => rule.settleMs + rule.stillMs));
 /** As far back as any rule looks. */
-const KEPT_SLICES = (LONGEST_FALL_MS + STOWING_MS) / SLICE_MS;
+const KEPT_SLICES = (LONGEST_FALL_MS + RECALL_MS.walk) / SLICE_MS;
+/** The trail can change its mind, so an impact that was explained away is judged this often. */
+const REJUDGE_MS = 2 * SECOND_MS;
 
 /** Finds falls in slices of motion. A gyroscope helps, but is not needed. */
 export class FallDetector {
   private slices: Slice[] = [];
-  /** The posture of each rule's stillness, once that has been judged. */
-  private readonly held = new Map<Rule, Vector | null>();
+  /** The posture of each rule's stillness, and until when the verdict on it holds. */
+  private readonly held = new Map<Rule, { posture: Vector; untilT: number }>();
   private steadyFromT = -Infinity;
   /** The end of the newest slice with an impact in it. */
   private impactT = -Infinity;
@@ -32,7 +36,10 @@ export class FallDetector {
   private watchingFromT: number | null = null;
   private buzzes: { fromT: number; toT: number }[] = [];
 
-  constructor(private readonly onFall: (fall: Fall) => void) {}
+  constructor(
+    private readonly onFall: (fall: Fall) => void,
+    private readonly circumstances: Circumstances,
+  ) {}
 
   /** The phone's own motor runs between these times. */
   ignoreVibration(fromT: number, toT: number): void {
@@ -51,14 +58,14 @@ export class FallDetector {
   add(slice: Slice): void {
     if (this.buzzes.length > 0) slice.buzzing = this.buzzedDuring(slice);
     if (this.slices.push(slice) > 2 * KEPT_SLICES) this.slices = this.slices.slice(-KEPT_SLICES);
-    if (slice.peakG >= SOFTEST_G) this.impactT = slice.toT;
+    if (slice.peakG >= SLUMP_NEEDS.peakG) this.impactT = slice.toT;
 
-    if (!isSteady(slice)) this.steadyFromT = slice.toT;
     // Nearly every slice of a day fails one of these two, which keeps the watch cheap.
-    if (slice.toT > this.steadyFromT && slice.toT - this.impactT <= LONGEST_FALL_MS) {
+    if (slice.toT - this.impactT <= LONGEST_FALL_MS && isSteady(slice)) {
       for (const rule of RULES) this.follow(rule, slice);
-    } else if (this.held.size > 0) {
-      this.held.clear();
+    } else {
+      this.steadyFromT = slice.toT;
+      if (this.held.size > 0) this.held.clear();
     }
   }
 
@@ -67,30 +74,34 @@ export class FallDetector {
     return this.buzzes.some(buzz => buzz.fromT <= toT && buzz.toT >= fromT);
   }
 
-  /** Judges a rule once for each stillness, as soon as that has lasted long enough. */
+  /** Judges a rule as soon as a stillness has lasted long enough. */
   private follow(rule: Rule, slice: Slice): void {
     // A stillness begins part-way through a slice, so it fills one slice less than its length.
     const fromT = slice.toT - rule.stillMs + SLICE_MS;
     if (fromT < this.steadyFromT || fromT - this.impactT > rule.settleMs + SLICE_MS) return;
     const held = this.held.get(rule);
-    if (held && keeps(slice, held, rule.swayG)) return;
+    if (held && slice.toT < held.untilT && keeps(slice, held.posture, rule.swayG)) return;
     const rest = between(this.slices, fromT, slice.toT);
     const posture = stillPosture(rest, rule.swayG);
-    this.held.set(rule, posture);
-    if (posture) this.judge(rule, rest[0]!.fromT, slice.toT, posture);
+    if (!posture) return void this.held.delete(rule);
+    const final = this.judge(rule, rest[0]!.fromT, slice.toT, posture);
+    this.held.set(rule, { posture, untilT: final ? Infinity : slice.toT + REJUDGE_MS });
   }
 
-  private judge(rule: Rule, restFromT: number, now: number, posture: Vector): void {
-    const { slices, lastFall } = this;
-    const scene = { slices, posture, lastFall };
-    const impact = this.unreported(restFromT - rule.settleMs, restFromT).find(slice =>
+  /** Reports a fall if there is one. False when one was explained away, which may not last. */
+  private judge(rule: Rule, restFromT: number, now: number, posture: Vector): boolean {
+    const { slices, circumstances, lastFall } = this;
+    const scene = { slices, posture, circumstances, lastFall };
+    const impacts = this.unreported(restFromT - rule.settleMs, restFromT).filter(slice =>
       rule.isFall(slice, scene),
     );
-    if (!impact) return;
-    const peak = greatest(this.unreported(impact.toT - BOUNCE_MS, restFromT), s => s.peakG)!;
+    const impact = impacts.find(slice => !isEveryday(slice, scene));
+    if (!impact) return impacts.length === 0;
+    const peak = greatest(this.unreported(impact.toT - BOUNCE.ms, restFromT), s => s.peakG)!;
     this.lastFall = { t: now, upright: postureBefore(slices, impact) };
     this.impactT = -Infinity;
     this.onFall({ t: peak.peakT, peakG: peak.peakG });
+    return true;
   }
 
   /** What came before the last report belongs to that fall. */

@@ -2,7 +2,6 @@
 import { RAD_PER_DEG } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { between, meanAccel, type Slice, stretches } from '~/engine/motion/slice';
-import { stillPosture } from './stillness';
 import { Vector } from '~/util/vector';
 
 /** How long a body takes to go down. Its posture is read before that. */
@@ -19,42 +18,22 @@ export function postureBefore(slices: readonly Slice[], impact: Slice): Vector |
     : between(slices, fallingFromT, impact.fromT)[0]?.accel;
 }
 
-/** From a skier's crouch to standing. */
+/** More than a jump's landing or a hard sit turns the trunk. */
 const SAME_POSTURE_DEG = 30;
 
 export function samePosture(a: Vector, b: Vector): boolean {
   return a.angleDegTo(b) <= SAME_POSTURE_DEG;
 }
 
+/** Whether no second since the impact was spent in the old posture, riding it out or getting up. */
+export function stayedDown(after: readonly Slice[], upright: Vector): boolean {
+  return !stretches(after, SECOND_MS).some(second => samePosture(meanAccel(second), upright));
+}
+
 /** Long enough to be no rebound, short enough to follow a roll. */
 const GLIMPSE_MS = 300;
 /** In the air the reading is too weak to have a direction. */
 const AIRBORNE_G = 0.5;
-
-function glimpses(slices: readonly Slice[]): Vector[] {
-  return stretches(slices, GLIMPSE_MS)
-    .map(meanAccel)
-    .filter(up => up.length() > AIRBORNE_G);
-}
-
-const TOPPLE_MS = 3 * SECOND_MS;
-
-/** Whether the posture gave way with the impact, and not only some time later. */
-export function toppled(slices: readonly Slice[], impact: Slice, upright: Vector): boolean {
-  const soonAfter = between(slices, impact.toT, impact.toT + TOPPLE_MS);
-  return glimpses(soonAfter).some(up => !samePosture(up, upright));
-}
-
-const STANDING_SWAY_G = 0.15;
-
-/** Whether the skier has since stood calmly in the old posture, having ridden the impact out. */
-export function stoodAgain(after: readonly Slice[], upright: Vector): boolean {
-  return stretches(after, SECOND_MS).some(second => {
-    const posture = stillPosture(second, STANDING_SWAY_G);
-    return posture !== null && samePosture(posture, upright);
-  });
-}
-
 /** Nearly upside down: further than a leg swings, a skier leans or a chattering ski can fake. */
 const OVERTURNED_DEG = 135;
 /** Half a roll within two seconds. */
@@ -72,5 +51,7 @@ export function tumbled(after: readonly Slice[], upright: Vector): boolean {
     const spun = turned.dot(upright) ** 2 / upright.dot(upright);
     return turned.dot(turned) - spun > (ROLL.deg * RAD_PER_DEG) ** 2;
   });
-  return rolled || glimpses(after).some(up => up.angleDegTo(upright) > OVERTURNED_DEG);
+  const overturned = (up: Vector) =>
+    up.length() > AIRBORNE_G && up.angleDegTo(upright) > OVERTURNED_DEG;
+  return rolled || stretches(after, GLIMPSE_MS).map(meanAccel).some(overturned);
 }

@@ -1,21 +1,10 @@
 // Every rule is an impact followed by stillness. The softer the impact, the more else it needs.
-import { MINUTE_MS, SECOND_MS } from '~/util/time';
-import { stoppedSpeedMps } from './impact';
-import { postureBefore, samePosture, stoodAgain, toppled, tumbled } from './posture';
-import { between, HARD_G, type Slice, SLICE_MS } from '~/engine/motion/slice';
-import { BUZZ_G } from './stillness';
-import { stowed } from './stowing';
-import type { Vector } from '~/util/vector';
-
-/** What is known when a stillness has lasted long enough. */
-export interface Scene {
-  /** The recent past, up to now. */
-  slices: readonly Slice[];
-  /** Which way is up, now that the phone is still. */
-  posture: Vector;
-  /** When the last fall was reported, and which way was up before it. */
-  lastFall: { t: number; upright: Vector | undefined } | null;
-}
+import { between, type Slice, SLICE_MS } from '~/engine/motion/slice';
+import { SECOND_MS } from '~/util/time';
+import { isHard, landingMps } from './impact';
+import { postureBefore, stayedDown, tumbled } from './posture';
+import type { Scene } from './scene';
+import { BUZZ_G, SWAY_G } from './stillness';
 
 export interface Rule {
   /** The stillness starts within this long of the impact. */
@@ -27,81 +16,53 @@ export interface Rule {
   isFall(impact: Slice, scene: Scene): boolean;
 }
 
-const FIRM_G = 3;
-/** No rule takes a softer impact. */
-export const SOFTEST_G = 2;
-/** A body bounces for this long after a hard impact. */
-export const BOUNCE_MS = 2 * SECOND_MS;
 /** Ten seconds, wherever in its slice the impact lies. */
 const SLIDE_MS = 10 * SECOND_MS + 2 * SLICE_MS;
 
-/** A hard impact and then at once stillness, in any posture. Nothing overrules it. */
+/** A hard impact and then at once stillness, in any posture. */
 const KNOCKED_OUT: Rule = {
   settleMs: 500,
   stillMs: 2 * SECOND_MS,
-  swayG: 0.07,
-  isFall: (impact, { slices }) =>
-    impact.peakG > FIRM_G &&
-    between(slices, impact.toT - BOUNCE_MS, impact.toT).some(slice => slice.peakG > HARD_G),
+  swayG: SWAY_G.still,
+  isFall: (impact, { slices }) => isHard(slices, impact),
 };
 
-/** A fall that bounces, tumbles or slides before it ends. */
+/** A hard impact that bounces, tumbles or slides before it ends. */
 const CRASH: Rule = {
   settleMs: SLIDE_MS,
   stillMs: 2 * SECOND_MS,
-  swayG: 0.1,
-  isFall: (impact, scene) =>
-    wentDown(impact, scene, { minG: FIRM_G, tiltDeg: 45, orTumbled: true }),
+  swayG: SWAY_G.stirring,
+  isFall(impact, { slices }) {
+    const upright = isHard(slices, impact) && postureBefore(slices, impact);
+    if (!upright) return false;
+    const after = between(slices, impact.toT, Infinity);
+    return stayedDown(after, upright) || tumbled(after, upright);
+  },
 };
 
-/** Someone who only sat down hard is moving again before this rule's stillness is over. */
-const SOFT_FALL: Rule = {
-  settleMs: SLIDE_MS,
-  stillMs: 4 * SECOND_MS,
-  swayG: 0.07,
-  isFall: (impact, scene) => wentDown(impact, scene, { minG: 2.5, tiltDeg: 60 }),
+export const SLUMP_NEEDS = {
+  /** Above a walker's steps. No rule takes a softer impact. */
+  peakG: 1.8,
+  /** Faster than lying down, or than sitting down with any care. */
+  landingMps: 1.1,
+  /** Further than from a skier's crouch to standing, which is up to 45° on the chest. */
+  tiltDeg: 50,
 };
 
-/** The least speed at which a slumping body lands. */
-const SLUMP_SPEED_MPS = 1.1;
-
-/** As soft as taking a chairlift, but it stops a body and is at once very still. */
+/** A softer impact that stops a body, and leaves it lying. */
 const SLUMP: Rule = {
-  settleMs: 3 * SECOND_MS,
+  ...CRASH,
   stillMs: 4 * SECOND_MS,
-  swayG: 0.05,
-  isFall: (impact, scene) =>
-    wentDown(impact, scene, { minG: SOFTEST_G, tiltDeg: 50 }) &&
-    stoppedSpeedMps(scene.slices, impact) >= SLUMP_SPEED_MPS,
+  isFall(impact, { slices, posture }) {
+    if (impact.peakG - (impact.buzzing ? BUZZ_G : 0) < SLUMP_NEEDS.peakG) return false;
+    const upright = postureBefore(slices, impact);
+    return (
+      upright !== undefined &&
+      upright.angleDegTo(posture) >= SLUMP_NEEDS.tiltDeg &&
+      landingMps(slices, impact) >= SLUMP_NEEDS.landingMps &&
+      stayedDown(between(slices, impact.toT, Infinity), upright)
+    );
+  },
 };
 
-export const RULES = [KNOCKED_OUT, CRASH, SOFT_FALL, SLUMP];
-
-function wentDown(
-  impact: Slice,
-  scene: Scene,
-  needs: { minG: number; tiltDeg: number; orTumbled?: true },
-): boolean {
-  const { slices, posture } = scene;
-  const hard = impact.peakG > HARD_G;
-  if (impact.peakG - (impact.buzzing ? BUZZ_G : 0) < needs.minG) return false;
-  const upright = postureBefore(slices, impact);
-  if (!upright) return false;
-  if (!hard && (stowed(slices, impact, posture) || gotUp(impact, upright, scene))) return false;
-  const after = between(slices, impact.toT, Infinity);
-  if (needs.orTumbled && tumbled(after, upright)) return true;
-  return (
-    upright.angleDegTo(posture) >= needs.tiltDeg &&
-    // Any ski run is full of softer impacts, so one of those must have brought the change about.
-    (hard || toppled(slices, impact, upright)) &&
-    !stoodAgain(after, upright)
-  );
-}
-
-const GETTING_UP_MS = MINUTE_MS;
-
-/** Getting up after a fall knocks the phone and turns it too, but back to how it was. */
-function gotUp(impact: Slice, before: Vector, { posture, lastFall }: Scene): boolean {
-  if (!lastFall?.upright || impact.toT - lastFall.t > GETTING_UP_MS) return false;
-  return !samePosture(before, lastFall.upright) && samePosture(posture, lastFall.upright);
-}
+export const RULES = [KNOCKED_OUT, CRASH, SLUMP];

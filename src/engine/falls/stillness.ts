@@ -1,8 +1,11 @@
-import { HARD_G, meanAccel, type Slice } from '~/engine/motion/slice';
+import { between, HARD_G, meanAccel, type Slice } from '~/engine/motion/slice';
+import { SECOND_MS } from '~/util/time';
 import type { Vector } from '~/util/vector';
 
 /** The most vibration within a still slice: shivering passes, skis running over snow do not. */
 const SHAKE_G = 0.15;
+/** The most slow movement of a phone that nothing holds, of a still body, and of one that stirs. */
+export const SWAY_G = { table: 0.02, still: 0.07, stirring: 0.1 };
 /** The most that the phone's own motor adds to a reading. */
 export const BUZZ_G = 1;
 /** The motor is faster than the sensor, so a part of its vibration reads as sway. */
@@ -34,4 +37,11 @@ export function stillPosture(slices: readonly Slice[], swayG: number): Vector | 
     slices.every(slice => keeps(slice, mean, swayG)) &&
     slices.every(isSteady);
   return still ? mean : null;
+}
+
+/** Which way is up in every still second, wherever it starts. */
+export function stillSeconds(slices: readonly Slice[], swayG: number): Vector[] {
+  return slices
+    .filter(({ toT }) => toT - slices[0]!.fromT >= SECOND_MS)
+    .flatMap(({ toT }) => stillPosture(between(slices, toT - SECOND_MS, toT), swayG) ?? []);
 }
