@@ -64,7 +64,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     this.sensors = new Sensors(options.feed, {
       wanted: () =>
         this.state.status === 'idle' && !this.held ? null : { indoor: !!this.hall && !this.held },
-      unasked: () => this.state.status !== 'recording' && !this.watchAsked && !this.held,
+      unasked: () => this.unasked,
       onTick: now => this.onTick(now),
       onFall: fall => this.onFall(fall),
       onFix: () => this.state.status === 'recording' && this.advance(this.now()),
@@ -80,6 +80,11 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   /** Only while recording is the skier known to be in it. */
   get hall(): Facility | null {
     return this.state.status === 'recording' ? this.state.context.plan.facility : null;
+  }
+
+  /** The sensors are on, and the skier pressed neither Start nor the watch for that. */
+  private get unasked(): boolean {
+    return this.state.status !== 'recording' && !this.watchAsked && !this.held;
   }
 
   now(): number {
@@ -296,12 +301,13 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     });
   }
 
-  /** Watching needs no trail, but for the turns that show a fallen skier to be up again. */
+  /** Watching needs a trail only to tell a table from the slope, or that a fallen skier is up again. */
   private followedTrail(now: number): Trail | null {
     const { state } = this;
     if ('context' in state) return state.context.trail;
     const engine = this.sensors.spell?.engine;
-    if (engine && this.held === 'sounding')
+    const needed = this.held === 'sounding' || (state.status === 'watching' && this.unasked);
+    if (engine && needed)
       return engine.trail ?? engine.follow({ startT: now, indoor: false, bpm: () => null });
     if (engine?.trail) engine.unfollow();
     return null;
