@@ -1,4 +1,5 @@
 // A skier who believes that they are watched is watched, or has been told otherwise.
+import { simulate } from '~/sim/simulate';
 import { HOUR_MS, MINUTE_MS } from '~/util/time';
 import { LESSON, lie, lift, OUTDOOR, ski, stand } from '~test/recorderRig';
 import { appOn, lockedApp, PLATFORMS } from './appOn';
@@ -59,16 +60,24 @@ describe.each(PLATFORMS)('on %s', os => {
       await expectWatched(app);
     });
 
-    test('the watch after the last free run misses no skier who is knocked out flat', async () => {
+    test('the watch after the last free run leaves a table alone, but nothing at skiing speed', async () => {
       let app = await lockedApp(os);
       for (let runs = 0; runs < 3; runs++) {
         await app.act(RUN);
         app = await app.relaunch();
       }
-      // As gentle a landing as a table's, and then level and perfectly still.
-      await app.act([ski(6), { kind: 'fall', peakG: 6, landingMps: 1.5, slideS: 0 }, lie(6)], {
-        phone: { yawDeg: 0, pitchDeg: 0, rollDeg: -90 },
+      const table = [stand(8), { kind: 'table', seconds: 15, peakG: 4.5 }];
+      await app.act(table);
+      expect(app.live().alert).toBeNull();
+
+      const only = (acts, rates) => [...simulate({ startT: app.phone.t, acts, rates })];
+      const motion = only(table, { fix: 0 });
+      const fixes = only([{ kind: 'straight', seconds: 11, speedMs: 8 }], {
+        accel: 0,
+        gyro: 0,
+        baro: 0,
       });
+      await app.phone.play([...motion, ...fixes].sort((a, b) => a[1] - b[1]));
       expect(app.live()).toMatchObject({ status: 'watching', alert: { stage: 'countdown' } });
     });
 
