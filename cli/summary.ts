@@ -12,7 +12,16 @@ import { SECOND_MS, wallClock } from '~/util/time';
 
 const KMH_PER_MPS = 3.6;
 const UNKNOWN = '—';
-const DESCENT_COLUMNS = ['Descent', 'Start', 'Score', 'Turns', 'Vertical', 'Distance', 'Max'];
+const DESCENT_COLUMNS = [
+  'Descent',
+  'Start',
+  'Score',
+  'Turns',
+  'Vertical',
+  'Distance',
+  'Max',
+  'Style',
+];
 const COLUMN_WIDTH = 11;
 const SUBSCORE_LABELS: Record<SubscoreName, string> = {
   edgeControl: 'edge control',
@@ -61,6 +70,7 @@ function descentLines(descents: Descent[], run: Run): string[] {
       metres(verticalM),
       km(distanceM),
       kmh(maxSpeedMs),
+      descent.style,
     ];
   });
   return [DESCENT_COLUMNS, ...rows].map(row =>
@@ -73,6 +83,7 @@ function runLines({ run, segments, turns, falls }: RunRecord, index: number): st
   const left = turns.filter(turn => turn.side === 'left').length;
   const rows = [
     ['Score', score(run)],
+    ['Style', run.style],
     ['Turns', turnCount === null ? null : `${turnCount} (${left} left, ${turnCount - left} right)`],
     ['Vertical', metres(verticalM)],
     ['Distance', km(distanceM)],

@@ -13,6 +13,7 @@ import {
   RUN_MODES,
   SEGMENT_KINDS,
   SIDES,
+  STYLES,
 } from '~/model/run';
 
 import { makeRecord, MORNING } from './storedRuns';
@@ -119,6 +120,7 @@ const anyFigures = {
     }),
   ),
   scoreVersion: maybe(fc.nat(3)),
+  style: maybe(fc.constantFrom(...STYLES)),
 };
 const anySegment = fc.record({
   kind: fc.constantFrom('descent', ...SEGMENT_KINDS),

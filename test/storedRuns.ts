@@ -33,7 +33,8 @@ export function makeRun(id: string, changes: Partial<Run> = {}): Run {
     descentCount: 1,
     score: 70,
     subscores: { edgeControl: 72, turnQuality: 68, rhythm: null, balance: 75, speedControl: 66 },
-    scoreVersion: 1,
+    scoreVersion: 2,
+    style: 'skidded',
     noScoreReason: null,
     workOn: [],
     fallCount: 0,
@@ -74,14 +75,13 @@ export function makeTurn(startT: number, i: number): Turn {
     measures: {
       seconds: vary(1.9, 0.3, 3),
       arcDeg: vary(80, 20, 1),
-      earlyDeg: vary(18, 6, 2),
-      crossoverRate: vary(60, 15, 1),
+      changeS: vary(0.8, 0.3, 3),
       centre: vary(0.5, 0.06, 3),
       waver: vary(0.08, 0.05, 3),
       jolt: vary(0.04, 0.02, 3),
       pivot: vary(0.27, 0.06, 3),
       straightS: vary(0.2, 0.1, 3),
-      leanPerYawS: vary(0.7, 0.02, 3),
+      carve: vary(0.4, 0.2, 3),
       gainMps2: vary(0, 0.3, 3),
       beats: null,
     },
@@ -111,6 +111,7 @@ function segmentsOf(run: Run): Segment[] {
       score,
       subscores,
       scoreVersion,
+      style: run.style,
     };
   });
 }

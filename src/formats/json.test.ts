@@ -106,7 +106,7 @@ test.each(Object.keys(FILES))('the version 1 file %s restores unchanged, with se
 test('any version 1 file restores unchanged, as a run that can be backed up again', () => {
   fc.assert(
     fc.property(anyRunFile, ({ record, session }) => {
-      const { measured, scoreVersion, descentCount, ...run } = record.run;
+      const { measured, scoreVersion, style, descentCount, ...run } = record.run;
       const turns = record.turns.map(turn => ({ ...turn, measures: null }));
       const file = read({ ...JSON.parse(textOf(record, 'json', session)), version: 1 });
       expectUpgraded(file.record, { run, points: record.points, turns, falls: record.falls });

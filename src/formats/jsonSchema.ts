@@ -14,6 +14,7 @@ import {
   NO_SCORE_REASONS,
   RUN_MODES,
   SEGMENT_KINDS,
+  STYLES,
   SUBSCORES,
   type TrackPoint,
   type Turn,
@@ -101,7 +102,11 @@ const FIGURES = {
   score: v.nullable(Score),
   subscores: v.nullable(Subscores),
 };
-const PROVENANCE = { measured: Measured, scoreVersion: v.nullable(Count) };
+const ADDED_FIGURES = {
+  measured: Measured,
+  scoreVersion: v.nullable(Count),
+  style: v.nullable(v.picklist(STYLES)),
+};
 
 const SegmentSchema = v.variant('kind', [
   v.object({
@@ -110,7 +115,7 @@ const SegmentSchema = v.variant('kind', [
     startT: Time,
     endT: Time,
     ...FIGURES,
-    ...PROVENANCE,
+    ...ADDED_FIGURES,
   }),
   v.object({
     kind: v.picklist(SEGMENT_KINDS.filter(kind => kind !== 'descent')),
@@ -146,7 +151,7 @@ const RunSchema = v.object({
   ...FirstReleaseRunSchema.entries,
   turns: v.array(v.object({ ...FIRST_RELEASE_TURN, measures, descent: v.nullable(DescentNumber) })),
   descentCount: Count,
-  ...PROVENANCE,
+  ...ADDED_FIGURES,
   segments: v.array(SegmentSchema),
   holes: v.optional(v.array(v.object({ lost: v.picklist(LOSSES), startT: Time, endT: Time }))),
 });

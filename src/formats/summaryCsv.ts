@@ -41,6 +41,7 @@ const subscore =
   (name: SubscoreName): Cell =>
   ({ skied }) =>
     skied.subscores?.[name];
+const style: Cell = ({ skied }) => skied.style;
 
 const RUN: Record<string, Cell> = { file: ({ file }) => file, run_id: ({ run }) => run.id };
 const START: Record<string, Cell> = {
@@ -80,6 +81,7 @@ const RUN_COLUMNS: Record<string, Cell> = {
   ...SCORES,
   ...LESSON,
   descents: ({ run }) => run.descentCount,
+  style,
 };
 
 const DESCENT_COLUMNS: Record<string, Cell> = {
@@ -90,6 +92,7 @@ const DESCENT_COLUMNS: Record<string, Cell> = {
   ...SCORES,
   score_version: ({ skied }) => skied.scoreVersion,
   ...LESSON,
+  style,
 };
 
 function* lines(columns: Record<string, Cell>, rows: readonly Row[], dialect: CsvDialect) {

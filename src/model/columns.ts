@@ -55,14 +55,13 @@ export const POINT_COLUMNS: Columns<TrackPoint> = {
 const MEASURE_COLUMNS: Columns<TurnMeasures> = {
   seconds: number(DECIMALS.seconds),
   arcDeg: number(DECIMALS.arcDeg),
-  earlyDeg: number(DECIMALS.earlyDeg),
-  crossoverRate: number(DECIMALS.crossoverRate),
+  changeS: number(DECIMALS.changeS),
   centre: number(DECIMALS.centre),
   waver: number(DECIMALS.waver),
   jolt: number(DECIMALS.jolt),
   pivot: number(DECIMALS.pivot),
   straightS: number(DECIMALS.straightS),
-  leanPerYawS: number(DECIMALS.leanPerYawS),
+  carve: number(DECIMALS.carve),
   gainMps2: maybe(DECIMALS.gainMps2),
   beats: maybe(DECIMALS.beats),
 };

@@ -13,6 +13,7 @@ export const SUBSCORES = [
   'balance',
   'speedControl',
 ] as const;
+export const STYLES = ['snowplough', 'skidded', 'carved'] as const;
 export const INDOOR_SUBSCORES = ['edgeControl', 'turnQuality'] as const;
 export const NO_SCORE_REASONS = ['noTurns', 'noGyroscope', 'imported'] as const;
 export const LOSSES = ['points', 'turns', 'segments', 'summary'] as const;
@@ -22,6 +23,7 @@ export type SegmentKind = (typeof SEGMENT_KINDS)[number];
 export type Phase = (typeof PHASES)[number];
 export type Side = (typeof SIDES)[number];
 export type FallOutcome = (typeof FALL_OUTCOMES)[number];
+export type Style = (typeof STYLES)[number];
 export type SubscoreName = (typeof SUBSCORES)[number];
 
 /** Whole numbers from 0 to 100; `null` where a subscore could not be measured. */
@@ -51,6 +53,8 @@ export interface Scoring {
   subscores: Subscores | null;
   /** The version of the scales that gave the score; `null` without one. */
   scoreVersion: number | null;
+  /** That of most turns; `null` without a score, and for a run of release 1.0. */
+  style: Style | null;
 }
 
 /** The skiing from one lift, walk or ride to the next, with its halts and flat stretches. */
@@ -105,14 +109,13 @@ export const DECIMALS = {
   radiusM: 1,
   seconds: 3,
   arcDeg: 1,
-  earlyDeg: 2,
-  crossoverRate: 1,
+  changeS: 3,
   centre: 3,
   waver: 3,
   jolt: 3,
   pivot: 3,
   straightS: 3,
-  leanPerYawS: 3,
+  carve: 3,
   gainMps2: 3,
   beats: 3,
 } as const;
@@ -136,10 +139,8 @@ export interface TurnMeasures {
   seconds: number;
   /** How far the direction of travel changed. */
   arcDeg: number;
-  /** The lean that had been built half a second in. */
-  earlyDeg: number;
-  /** How fast the body rolled through the change of edges, in °/s. */
-  crossoverRate: number;
+  /** How long rolling from flat skis to the full edge would take, at the pace of the edge change. */
+  changeS: number;
   /** Where the lean's weight lies, from 0 (the start of the turn) to 1 (the end). */
   centre: number;
   /** Lean given up and taken again in mid-turn, as a share of the edge angle. */
@@ -150,8 +151,8 @@ export interface TurnMeasures {
   pivot: number;
   /** Time spent running straight, before and after the turning. */
   straightS: number;
-  /** Degrees of lean for each °/s of yaw, up to this turn: high when carving, low when skidding. */
-  leanPerYawS: number;
+  /** From 0 (skidded or ploughed) to 1 (carved). */
+  carve: number;
   /** Speed gained each second around the turn; `null` without a speed. */
   gainMps2: number | null;
   /** Beats of the music in the turn; `null` without a tempo. */

@@ -1,5 +1,6 @@
 import { moveOf } from './moves';
 import { ease, type Noise } from './noise';
+import type { Shares } from './placement';
 import { type Move, type Pose, restingPose } from './pose';
 import type { Act } from './script';
 
@@ -28,6 +29,7 @@ export class Body {
   constructor(
     acts: Iterable<Act>,
     private readonly noise: Noise,
+    private readonly shares: Shares,
   ) {
     this.acts = acts[Symbol.iterator]();
     this.nextMove();
@@ -90,7 +92,7 @@ export class Body {
     const endS = this.moveStartS + this.move.seconds;
     const from = this.pose(endS, restingPose(0));
     from.roll = shortWay(from.roll);
-    this.move = moveOf(next.value, from, this.noise);
+    this.move = moveOf(next.value, from, this.noise, this.shares);
     this.moveStartS = endS;
     this.course = from.course;
 

@@ -2,6 +2,7 @@ import { RAD_PER_DEG } from '~/util/math';
 import { driving } from './driving';
 import { falling, jumping, sitting } from './impacts';
 import { CHANNEL, ease, type Noise } from './noise';
+import type { Shares } from './placement';
 import {
   LYING_ROLL,
   type Move,
@@ -82,14 +83,14 @@ function resting(seconds: number, from: Pose, noise: Noise): Move {
 }
 
 /** The motion that an act asks for, after one that ended in `from`. */
-export function moveOf(act: Act, from: Pose, noise: Noise): Move {
+export function moveOf(act: Act, from: Pose, noise: Noise, shares: Shares): Move {
   const holding = (seconds: number, held: Partial<Pose>): Move => ({
     seconds,
     shape: (_, pose) => void Object.assign(pose, held),
   });
   switch (act.kind) {
     case 'ski':
-      return skiing(act, noise);
+      return skiing(act, noise, shares);
     case 'straight': {
       const { seconds, speedMs } = act;
       const climbMps = -speedMs * steepness(act, speedMs * seconds);

@@ -1,4 +1,5 @@
 // What a simulation is told to do.
+import type { Placement } from './placement';
 
 /** Mistakes that a coach would name. Each changes one thing about otherwise clean turns. */
 export type Mistake =
@@ -139,6 +140,8 @@ export interface Script {
   origin?: Place;
   /** The weather: pressure at the origin. By default, the standard atmosphere's. */
   originHpa?: number;
+  /** Where the phone is carried, which matters in turns only. By default, on the calf. */
+  placement?: Placement;
   phone?: Orientation;
   /** The phone slips to another orientation in the pocket. */
   shift?: { atS: number; to: Orientation };

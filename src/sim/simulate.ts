@@ -4,6 +4,7 @@ import { Body } from './body';
 import { Inertial } from './inertial';
 import { Locator } from './locator';
 import { Noise } from './noise';
+import { PLACEMENTS } from './placement';
 import type { Script } from './script';
 
 export const DEFAULT_START_T = Date.UTC(2027, 0, 9, 9, 30);
@@ -11,10 +12,10 @@ export const DEFAULT_START_T = Date.UTC(2027, 0, 9, 9, 30);
 const DEFAULT_RATES_HZ = { accel: 100, gyro: 50, baro: 1, fix: 1 };
 
 function* samplesOf(script: Script): Generator<Sample> {
-  const { startT = DEFAULT_START_T, seed = 1 } = script;
+  const { startT = DEFAULT_START_T, seed = 1, placement = 'calf' } = script;
   const rates = { ...DEFAULT_RATES_HZ, ...script.rates };
   const noise = new Noise(seed);
-  const body = new Body(script.acts, noise);
+  const body = new Body(script.acts, noise, PLACEMENTS[placement]);
   const inertial = new Inertial(body, noise, script);
   const locator = new Locator(body, noise, script);
   const streams = [

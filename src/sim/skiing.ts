@@ -1,5 +1,6 @@
 import { GRAVITY_MPS2, RAD_PER_DEG } from '~/util/math';
-import { CHANNEL, type Noise } from './noise';
+import { CHANNEL, ease, type Noise } from './noise';
+import { counterTurn, type Shares } from './placement';
 import { type Move, SHAKE_G_PER_MPS, steepness } from './pose';
 import type { Mistake, Ski, Technique } from './script';
 
@@ -23,7 +24,8 @@ const LATE_POWER = 2.6;
 const UNSTEADY = { hz: 4.3, share: 0.3 };
 /** A Z-shaped turn does most of its turning in its first part. */
 const PIVOT = { part: 0.3, share: 0.8 };
-const UNFINISHED_SWING = 0.35;
+/** A skier who lets go of each turn early stays near the fall line, and so runs faster. */
+const UNFINISHED = { lean: 0.8, time: 0.8, speed: 1.7, skid: 0.35 };
 /** The straight after each turn, as a share of the turn's time. */
 const TRAVERSE_SHARE = 0.9;
 const UNEVEN_SHARE = 0.45;
@@ -39,6 +41,13 @@ const edging = (u: number) => (Math.sin(Math.PI * u) + 0.1 * Math.sin(3 * Math.P
 const unevenness = (turn: number, noise: Noise) =>
   (turn % 3) - 1 + 0.2 * Math.tanh(noise.white(CHANNEL.cadence, turn));
 
+const unfinished = ({ leanDeg, turnS, speedMs, skidDeg }: Technique): Technique => ({
+  leanDeg: leanDeg * UNFINISHED.lean,
+  turnS: turnS * UNFINISHED.time,
+  speedMs: speedMs * UNFINISHED.speed,
+  skidDeg: skidDeg * UNFINISHED.skid,
+});
+
 /** When each turn starts, and when the last one ends. */
 function turnStarts(ski: Ski, cycleS: number, uneven: boolean, noise: Noise): number[] {
   const count = 'turns' in ski ? ski.turns : Math.max(1, Math.round(ski.seconds / cycleS));
@@ -50,9 +59,10 @@ function turnStarts(ski: Ski, cycleS: number, uneven: boolean, noise: Noise): nu
   return 'turns' in ski ? starts : starts.map(s => (s * ski.seconds) / starts[count]!);
 }
 
-export function skiing(ski: Ski, noise: Noise): Move {
-  const { leanDeg, turnS, speedMs, skidDeg } = { ...TECHNIQUES.carved, ...ski };
+export function skiing(ski: Ski, noise: Noise, shares: Shares): Move {
   const has = (fault: Mistake) => ski.faults?.includes(fault) ?? false;
+  const meant = { ...TECHNIQUES.carved, ...ski };
+  const { leanDeg, turnS, speedMs, skidDeg } = has('unfinished') ? unfinished(meant) : meant;
   const [late, unsteady, zShaped] = [has('lateEdging'), has('unsteadyEdge'), has('zShaped')];
   const [runaway, noisy] = [has('runaway'), has('noisyBody')];
   const cycle = has('traverses') ? 1 + TRAVERSE_SHARE : 1;
@@ -65,11 +75,11 @@ export function skiing(ski: Ski, noise: Noise): Move {
   const rightLean = has('weakRight') ? lean * WEAK_LEAN : lean;
   // A balanced skier's path bends at g tan(lean) / speed.
   const balancedSwing = ((GRAVITY_MPS2 * Math.tan(lean)) / speedMs) * MEAN_EDGING * turnS;
-  const finish = has('unfinished') ? UNFINISHED_SWING : 1;
-  const swing = Math.min(MAX_SWING, balancedSwing) * finish;
-  const skid = skidDeg * RAD_PER_DEG * finish;
+  const swing = Math.min(MAX_SWING, balancedSwing);
+  const skid = skidDeg * RAD_PER_DEG;
   const descent = steepness(ski, speedMs * seconds);
-  const shake = SHAKE_G_PER_MPS * (noisy ? NOISY.shake : 1) * (ski.moguls ? MOGUL.shake : 1);
+  const shake =
+    shares.shake * SHAKE_G_PER_MPS * (noisy ? NOISY.shake : 1) * (ski.moguls ? MOGUL.shake : 1);
 
   let turn = 0;
   return {
@@ -85,22 +95,28 @@ export function skiing(ski: Ski, noise: Noise): Move {
       const skis = zShaped ? path + PIVOT.share * (turned(u / PIVOT.part) - path) : path;
       const skidBefore = turn === 0 ? 0 : skid;
       const skidAfter = turn === last ? 0 : skid;
-      pose.yaw +=
+      const heading =
         (left ? 0 : swing) + side * (skis * (swing + skidBefore + skidAfter) - skidBefore);
+      // The skier sets off and finishes square to the skis.
+      const linked = ease(Math.min(s, seconds - s) / turnS);
+      pose.yaw += heading - linked * counterTurn(shares, heading - swing / 2);
       pose.course += (left ? 0 : swing) + side * path * swing;
 
-      pose.roll = (left ? -leftLean : rightLean) * edging(late ? u ** LATE_POWER : u);
+      const held = runaway ? Math.min(RUNAWAY.topMps, speedMs + RUNAWAY.gainMps2 * s) : speedMs;
+      const usualLean = left ? -leftLean : rightLean;
+      // The same bend at a higher speed takes more lean.
+      const peak = runaway ? Math.atan((Math.tan(usualLean) * held) / speedMs) : usualLean;
+      pose.roll = shares.roll * peak * edging(late ? u ** LATE_POWER : u);
       if (unsteady) pose.roll *= 1 + UNSTEADY.share * noise.smooth(CHANNEL.edge, s * UNSTEADY.hz);
       if (noisy) pose.pitch = NOISY.pitch * noise.smooth(CHANNEL.sway, s * NOISY.hz);
 
-      const held = runaway ? Math.min(RUNAWAY.topMps, speedMs + RUNAWAY.gainMps2 * s) : speedMs;
       pose.speedMs = held * (1 + SURGE * Math.sin(2 * Math.PI * u));
       pose.climbMps = -descent * pose.speedMs;
       pose.shakeG = shake * held;
       if (ski.moguls) {
         const bump = Math.sin(2 * Math.PI * MOGUL.hz * s);
         pose.climbMps += MOGUL.heaveMps * bump;
-        pose.pitch -= MOGUL.pitch * bump;
+        pose.pitch -= shares.roll * MOGUL.pitch * bump;
       }
     },
   };

@@ -29,6 +29,7 @@ export function figuresOf({ totals, sensed, course }: RunBuilder): Figures & Sco
     score: scoring.score,
     subscores: scoring.subscores,
     scoreVersion: scoring.scoreVersion,
+    style: scoring.style,
   };
 }
 

@@ -10,7 +10,7 @@ const LAP = [ski(14), stand(10), lift(100, 100), stand(8)];
 /** As release 1.0 had it, with figures that today's engine would not give. */
 async function oldRun(acts, rates = {}) {
   const [{ run, points, turns, falls }] = await replay(samplesOf(acts, { rates }));
-  const { measured, scoreVersion, descentCount, ...old } = run;
+  const { measured, scoreVersion, style, descentCount, ...old } = run;
   return {
     run: { ...old, distanceM: 1.07 * old.distanceM, verticalM: 0.93 * old.verticalM },
     points,
@@ -28,7 +28,12 @@ test.each([
     const old = await oldRun([...LAP, ...LAP, ski(14)], rates);
     const { segments, ...record } = upgradeRecord(structuredClone(old));
     expect(record).toMatchObject(old);
-    expect(record.run).toMatchObject({ descentCount: 3, scoreVersion: 1, measured: { speed } });
+    expect(record.run).toMatchObject({
+      descentCount: 3,
+      scoreVersion: 1,
+      style: null,
+      measured: { speed },
+    });
     const descents = segments.filter(isDescent);
     expect(descents.map(d => [d.turnCount, d.score])).toEqual(Array(3).fill([14, null]));
     for (const key of ['distanceM', 'verticalM', 'movingS']) {

@@ -27,6 +27,7 @@ export function upgradeSummary(run: FirstReleaseRun): Run {
     ...run,
     measured: { speed, vertical, turns: run.noScoreReason !== 'noGyroscope' },
     scoreVersion: run.score === null ? null : FIRST_SCORE_VERSION,
+    style: null,
     descentCount: vertical || run.turnCount + run.movingS + run.distanceM > 0 ? 1 : 0,
   };
 }
@@ -94,9 +95,9 @@ function shareOut(run: Run, descents: Descent[]): void {
 }
 
 function label(descent: Descent, run: Run): void {
-  const { score, subscores, scoreVersion } = run;
+  const { score, subscores, scoreVersion, style } = run;
   descent.measured = run.measured;
   // Those turns did not keep what a score needs, so only a run's one descent can have one.
   const alone = descent.turnCount === run.turnCount;
-  Object.assign(descent, alone ? { score, subscores, scoreVersion } : UNSCORED);
+  Object.assign(descent, alone ? { score, subscores, scoreVersion, style } : UNSCORED);
 }

@@ -60,7 +60,7 @@ export class Habits {
       rightEdge: side === 'right' ? edgeDeg : null,
       lateEdging: edgeDeg >= EDGED_DEG ? measures.centre : null,
       unsteadyEdge: edgeDeg >= CARVABLE_DEG ? measures.waver : null,
-      skidding: edgeDeg >= CARVABLE_DEG ? measures.leanPerYawS : null,
+      skidding: edgeDeg >= CARVABLE_DEG ? measures.carve : null,
       zShaped: measures.pivot,
       unfinished: seconds > SHORT_TURN_S ? arcDeg : null,
       traverses: measures.straightS / seconds,

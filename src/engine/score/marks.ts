@@ -18,52 +18,81 @@ export function along(value: number, scale: Scale): number {
   return clamp((value - scale[0]) / (scale[1] - scale[0]), 0, 1);
 }
 
-const EDGE_DEG: Scale = [5, 40];
-const EARLY_DEG: Scale = [0, 25];
-const WAVER: Scale = [0.1, 1];
-
-function markEdging(edgeDeg: number, { earlyDeg, waver }: TurnMeasures): number {
-  const edging = 0.3 * along(edgeDeg, EDGE_DEG) + 0.7 * along(earlyDeg, EARLY_DEG);
-  return edging * (1 - 0.2 * along(waver, WAVER));
+/** Keeps all of a mark at the scale's zero, and loses `cost` of it at its one. */
+interface Flaw {
+  scale: Scale;
+  cost: number;
 }
 
-const CROSSOVER_RATE: Scale = [10, 80];
-const STRAIGHT_SHARE: Scale = [0.5, 0.15];
-const LEAN_PER_YAW_S: Scale = [0.2, 0.7];
-const PIVOT: Scale = [0.5, 0.7];
-const SHORT_ARC_DEG: Scale = [40, 15];
+const kept = (value: number, { scale, cost }: Flaw) => 1 - cost * along(value, scale);
 
-export function markShape(measures: TurnMeasures): number {
-  const crossed = along(measures.crossoverRate, CROSSOVER_RATE);
-  const linked = along(measures.straightS / measures.seconds, STRAIGHT_SHARE);
-  const carved = along(measures.leanPerYawS, LEAN_PER_YAW_S);
-  const round = 1 - 0.4 * along(measures.pivot, PIVOT);
-  const finished = 1 - 0.5 * along(measures.arcDeg, SHORT_ARC_DEG);
-  return (0.1 + 0.45 * crossed + 0.15 * linked + 0.3 * carved) * round * finished;
+/** From skis that lie flat to an expert's carve. */
+const EDGE_DEG: Scale = [5, 55];
+/** The rest of edge control is the angle. */
+const CARVE_SHARE = 0.35;
+const WAVER: Flaw = { scale: [0.1, 0.6], cost: 0.15 };
+
+/** What the edges did: how far over, how cleanly and how steadily. */
+function markEdging(edgeDeg: number, { carve, waver }: TurnMeasures): number {
+  return ((1 - CARVE_SHARE) * along(edgeDeg, EDGE_DEG) + CARVE_SHARE * carve) * kept(waver, WAVER);
 }
 
-const JOLT: Scale = [0.25, 0.05];
+/** From drifting onto the new edges to rolling straight across. */
+const CHANGE_S: Scale = [1.6, 0.55];
+/** What a round, linked and finished turn earns, however slowly it was begun. */
+const ROUND_TURN = 0.2;
+/** A round turn is near straight for a fifth of its time, and does a quarter in its first third. */
+const STRAIGHT_SHARE: Flaw = { scale: [0.3, 0.55], cost: 0.3 };
+const PIVOT: Flaw = { scale: [0.5, 0.7], cost: 0.3 };
+const SHORT_ARC_DEG: Flaw = { scale: [50, 20], cost: 0.3 };
+/** Shorter turns stay near the fall line by design, so less arc is asked of them in proportion. */
+const FULL_TURN_S = 2;
+
+/** The turn's shape in time. It does not ask how far the skis were edged. */
+export function markShape({ changeS, straightS, seconds, pivot, arcDeg }: TurnMeasures): number {
+  return (
+    (ROUND_TURN + (1 - ROUND_TURN) * along(changeS, CHANGE_S)) *
+    kept(straightS / seconds, STRAIGHT_SHARE) *
+    kept(pivot, PIVOT) *
+    kept(arcDeg * Math.max(1, FULL_TURN_S / seconds), SHORT_ARC_DEG)
+  );
+}
+
 /** In m/s², never as a share of the speed: that would forgive more at a higher speed. */
-const GAIN_MPS2: Scale = [0.8, 0.05];
+const GAIN_MPS2: Scale = [0.6, 0.05];
 /** Slowing down is half the fault that running away is. */
 const BRAKING_SHARE = 0.5;
-/** No marks from halfway between one beat a turn and two. */
-const OFF_BEAT_OCTAVES: Scale = [0.5, 0.04];
+/** A turn checks the speed by coming across the slope, and on edges that can hold it there. */
+const DOWNHILL_ARC_DEG: Flaw = { scale: [90, 20], cost: 0.5 };
+const FLAT_EDGE_DEG: Flaw = { scale: [45, 10], cost: 0.7 };
 
-/** How much longer a turn is than one beat or two, whichever is nearer, in doublings. */
+/** Whether the speed was held, and by the turn: a wedge on a gentle slope holds it for anyone. */
+function markSpeed(edgeDeg: number, { gainMps2, arcDeg }: TurnMeasures): number | null {
+  if (gainMps2 === null) return null;
+  const held = along(Math.max(gainMps2, -BRAKING_SHARE * gainMps2), GAIN_MPS2);
+  return held * kept(arcDeg, DOWNHILL_ARC_DEG) * kept(edgeDeg, FLAT_EDGE_DEG);
+}
+
+/** Snow alone rocks a leg by about 0.05. */
+const JOLT: Scale = [0.15, 0.02];
+/** No marks from halfway between two counts of beats. */
+const OFF_BEAT_OCTAVES: Scale = [0.5, 0.04];
+/** Two bars: eight beats. */
+const MOST_OCTAVES = 3;
+
+/** How much longer a turn is than the nearest of 1, 2, 4 and 8 beats, in doublings. */
 export function octavesLate(beats: number): number {
   const octaves = Math.log2(beats);
-  return octaves < 0.5 ? octaves : octaves - 1;
+  return octaves - clamp(Math.round(octaves), 0, MOST_OCTAVES);
 }
 
 export function markTurn({ edgeAngleDeg, measures }: MeasuredTurn): Marks {
-  const { gainMps2, beats } = measures;
+  const { beats } = measures;
   return {
     edgeControl: markEdging(edgeAngleDeg, measures),
     turnQuality: markShape(measures),
     quietness: along(measures.jolt, JOLT),
-    speedControl:
-      gainMps2 === null ? null : along(Math.max(gainMps2, -BRAKING_SHARE * gainMps2), GAIN_MPS2),
+    speedControl: markSpeed(edgeAngleDeg, measures),
     rhythm: beats === null ? null : along(Math.abs(octavesLate(beats)), OFF_BEAT_OCTAVES),
   };
 }

@@ -1,14 +1,19 @@
-import { type MeasuredTurn, type Scoring, SUBSCORES, type Subscores } from '~/model/run';
+import { type MeasuredTurn, type Scoring, type Side, SUBSCORES, type Subscores } from '~/model/run';
 import { Habits } from './habits';
 import { along, type Marks, markTurn, type Scale } from './marks';
 import { Means } from './means';
+import { StyleCount } from './style';
 
 /** Goes up whenever the same turns would get another score. */
-const SCORE_VERSION = 1;
+const SCORE_VERSION = 2;
 
 const WEIGHTS = { edgeControl: 25, turnQuality: 25, rhythm: 20, balance: 15, speedControl: 15 };
 /** The weaker side's edge angle over the stronger side's. */
-const EVENNESS: Scale = [0.5, 0.95];
+const EVENNESS: Scale = [0.5, 1];
+/** One or two odd turns make no weak side. */
+const FEWEST_A_SIDE = 3;
+/** Below this the skis are flat, and the ratio of two such angles is noise. */
+const LEAST_EDGE_DEG = 4;
 /** The rest of balance is quietness. */
 const EVENNESS_SHARE = 0.7;
 
@@ -27,17 +32,21 @@ function total(subscores: Subscores): number {
   return Math.round(sum / weights);
 }
 
-export const UNSCORED: Scoring = { score: null, subscores: null, scoreVersion: null };
+export const UNSCORED: Scoring = { score: null, subscores: null, scoreVersion: null, style: null };
 
 /** Adds turns up to a score. Its size does not grow with their number. */
 export class ScoreCard {
   private marks = new Means<keyof Marks>();
+  private edges = new Means<Side>();
+  private styles = new StyleCount();
   private habits = new Habits();
 
   constructor(private readonly indoor: boolean) {}
 
   add(turn: MeasuredTurn): void {
     this.marks.add(markTurn(turn));
+    this.edges.addOne(turn.side, Math.max(LEAST_EDGE_DEG, turn.edgeAngleDeg));
+    this.styles.add(turn);
     this.habits.add(turn);
   }
 
@@ -45,6 +54,8 @@ export class ScoreCard {
   plus(other: ScoreCard): ScoreCard {
     const both = new ScoreCard(this.indoor);
     both.marks = this.marks.plus(other.marks);
+    both.edges = this.edges.plus(other.edges);
+    both.styles = this.styles.plus(other.styles);
     both.habits = this.habits.plus(other.habits);
     return both;
   }
@@ -65,13 +76,19 @@ export class ScoreCard {
       balance: indoor ? null : points(this.balance(quietness)),
       speedControl: indoor ? null : points(marks.of('speedControl')),
     };
-    return { score: total(subscores), subscores, scoreVersion: SCORE_VERSION };
+    return {
+      score: total(subscores),
+      subscores,
+      scoreVersion: SCORE_VERSION,
+      style: this.styles.commonest(),
+    };
   }
 
   private balance(quietness: number): number | null {
-    const ratio = this.habits.leftOverRight();
-    if (ratio === null) return null;
-    const evenness = along(Math.min(ratio, 1 / ratio), EVENNESS);
+    const left = this.edges.of('left', FEWEST_A_SIDE);
+    const right = this.edges.of('right', FEWEST_A_SIDE);
+    if (left === null || right === null) return null;
+    const evenness = along(Math.min(left / right, right / left), EVENNESS);
     return EVENNESS_SHARE * evenness + (1 - EVENNESS_SHARE) * quietness;
   }
 }

@@ -1,35 +1,48 @@
 import type { TurnMeasures } from '~/model/run';
 import { clamp, RAD_PER_DEG } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
-import type { Moment } from './moment';
 import { Vector } from '~/util/vector';
+import type { Moment } from './moment';
 
-/** How the body rolled into a turn and out of it. */
-export interface Lean extends Pick<
-  TurnMeasures,
-  'crossoverRate' | 'earlyDeg' | 'centre' | 'waver' | 'jolt'
-> {
-  /** The lean at the height of the turn. */
-  edgeDeg: number;
+/**
+ * How the phone rolled into a turn and out of it. How far it rolls depends on the pocket, but not
+ * when, so the timings are shares of its own roll.
+ */
+export interface Lean extends Pick<TurnMeasures, 'changeS' | 'centre' | 'waver'> {
+  /** At the height of the turn. */
+  rollDeg: number;
+  /** The share of that which was built half a second in. */
+  earlyShare: number;
+  /** The mean jolt forward or back from one moment to the next. */
+  joltDeg: number;
+  /** Each moment's roll above the straight line from start to end, which no drift or lag adds to. */
+  bulges: number[];
+  meanBulge: number;
 }
 
 /** Both are a little over the time meant, to allow for uneven sampling. */
 const CROSSOVER_MS = 350;
 const EARLY_MS = 550;
-/** Shares of the edge angle are taken of at least this, so that no lean does not magnify noise. */
-const LEAST_EDGE_DEG = 8;
+/** Shares are taken of at least this roll, a chest's in a snowplough, so as not to magnify noise. */
+const LEAST_ROLL_DEG = 3;
+/** Any slower, and the edges are not being changed at all. */
+const SLOWEST_CHANGE_S = 4;
 
 /** The line along which the vertical strays most from `upright`, pointing into the turn. */
 function rollLine(moments: readonly Moment[], upright: Vector): Vector {
   const inward = moments[moments.length >> 1]!.up.clone().add(moments[0]!.up, -1);
   const uprightInward = upright.dot(inward);
   const line = new Vector();
-  for (let i = 0; i < moments.length; i++) {
+  // It is a mean of a slow motion, so every other moment will do.
+  for (let i = 1; i < moments.length; i += 2) {
     const { up } = moments[i]!;
     line.add(up, up.dot(inward) - uprightInward);
   }
   return line.setDirection(line.add(upright, -line.dot(upright)));
 }
+
+const rollOf = ({ up }: Moment, inward: Vector) =>
+  Math.asin(clamp(up.dot(inward), -1, 1)) / RAD_PER_DEG;
 
 /**
  * Measures against the posture halfway between the turn's two ends. So nothing needs calibrating,
@@ -42,45 +55,55 @@ export function leanOf(moments: readonly Moment[]): Lean {
   upright.setDirection(upright);
   const inward = rollLine(moments, upright);
   const ahead = upright.cross(inward);
-  const rolls = moments.map(({ up }) => Math.asin(clamp(up.dot(inward), -1, 1)) / RAD_PER_DEG);
-  const [start, end] = [rolls[0]!, rolls[last]!];
+  const start = rollOf(first, inward);
+  const end = rollOf(moments[last]!, inward);
 
-  const sums = { size: 0, square: 0, travel: 0, bulge: 0, bulgeTime: 0, jolt: 0 };
+  const bulges = [0];
+  let sizes = 0;
+  let squares = 0;
+  let travel = 0;
+  let bulgeSum = 0;
+  let bulgeTimes = 0;
+  let jolts = 0;
+  let before = start;
   let peak = start;
   let pitch = first.up.dot(ahead);
   let pitchStep = 0;
   let crossoverRate = 0;
   let earlyDeg = 0;
   for (let i = 1; i <= last; i++) {
-    const roll = rolls[i]!;
-    const { t, up } = moments[i]!;
-    // The lean above the straight line from start to end, which no drift or lag can add to.
-    const bulge = Math.max(0, roll - start - ((end - start) * i) / last);
-    const step = up.dot(ahead) - pitch;
-    sums.size += Math.abs(roll);
-    sums.square += roll * roll;
-    sums.travel += Math.abs(roll - rolls[i - 1]!);
-    sums.bulge += bulge;
-    sums.bulgeTime += (bulge * i) / last;
-    if (i > 1) sums.jolt += Math.abs(step - pitchStep);
+    const moment = moments[i]!;
+    const roll = rollOf(moment, inward);
+    const above = roll - start - ((end - start) * i) / last;
+    const bulge = (bulges[i] = above > 0 ? above : 0);
+    const step = moment.up.dot(ahead) - pitch;
+    sizes += roll > 0 ? roll : -roll;
+    squares += roll * roll;
+    travel += roll > before ? roll - before : before - roll;
+    bulgeSum += bulge;
+    bulgeTimes += bulge * i;
+    if (i > 1) jolts += step > pitchStep ? step - pitchStep : pitchStep - step;
+    before = roll;
     pitch += step;
     pitchStep = step;
     if (roll > peak) peak = roll;
-    const ms = t - first.t;
+    const ms = moment.t - first.t;
     if (ms <= CROSSOVER_MS || i === 1) crossoverRate = ((roll - start) * SECOND_MS) / ms;
     if (ms <= EARLY_MS && bulge > earlyDeg) earlyDeg = bulge;
   }
 
   // The height of the half sine wave with these sums: steadier than the highest reading alone.
-  const height = sums.size > 0 ? ((4 / Math.PI) * sums.square) / sums.size : 0;
-  const edgeDeg = Math.min(height, Math.max(peak, Math.abs(start)));
-  const scale = Math.max(LEAST_EDGE_DEG, edgeDeg);
+  const height = sizes > 0 ? ((4 / Math.PI) * squares) / sizes : 0;
+  const rollDeg = Math.min(height, Math.max(peak, Math.abs(start)));
+  const scale = Math.max(LEAST_ROLL_DEG, rollDeg);
   return {
-    edgeDeg,
-    crossoverRate,
-    earlyDeg,
-    centre: sums.bulge > 0 ? sums.bulgeTime / sums.bulge : 0.5,
-    waver: (sums.travel - (2 * peak - start - end)) / 2 / scale,
-    jolt: sums.jolt / last / RAD_PER_DEG / scale,
+    rollDeg,
+    earlyShare: Math.min(1, earlyDeg / scale),
+    changeS: scale / Math.max(crossoverRate, scale / SLOWEST_CHANGE_S),
+    centre: bulgeSum > 0 ? bulgeTimes / last / bulgeSum : 0.5,
+    waver: (travel - (2 * peak - start - end)) / 2 / scale,
+    joltDeg: jolts / last / RAD_PER_DEG,
+    bulges,
+    meanBulge: bulgeSum / last,
   };
 }

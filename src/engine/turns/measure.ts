@@ -1,127 +1,83 @@
-import { markShape } from '~/engine/score/marks';
-import { SKIING_MPS } from '~/engine/track/limits';
+import { along, markShape, type Scale } from '~/engine/score/marks';
 import type { Point } from '~/engine/track/pointMaker';
-import { DECIMALS, type MeasuredTurn, type TurnMeasures } from '~/model/run';
-import { byTime } from '~/util/byTime';
-import { GRAVITY_MPS2, RAD_PER_DEG, round } from '~/util/math';
-import { SECOND_MS } from '~/util/time';
+import { DECIMALS, type MeasuredTurn } from '~/model/run';
+import { clamp, GRAVITY_MPS2, RAD_PER_DEG, round } from '~/util/math';
+import { gainAround, speedIn, vouches } from './around';
+import type { Skis } from './pocket';
 import type { TurnShape } from './shape';
 
-/** A turn at less speed than this means that the receiver has frozen. */
-const FROZEN_MPS = 0.5;
-/** Pressure rises this fast, about 0.5 m/s downwards, on a piste but not on stairs. */
-const DESCENT_HPA_S = 0.055;
-/** Speed ebbs and flows within a turn, so its trend is taken from this long before it. */
-const TREND_LEAD_MS = 3000;
-/** A point a second: a short turn may have none of its own. */
-export const POINT_REACH_MS = 600;
-/** Even a round turn is near straight for the rest of its time. */
-const TURNING_SHARE = 0.8;
-/** Yawing at fewer °/s under a side force this firm, the phone is on a quiet upper body. */
-const QUIET_BODY_RATE = 25;
-const FIRM_SIDE_G = 0.15;
-/** Stands in for an unknown speed there. It never gives a radius. */
-const USUAL_MPS = 8;
 /** A curve wider than this is a straight run. */
 const WIDEST_RADIUS_M = 150;
+/** A weaker level force may be the vertical's own error, and says nothing of the path. */
+const FIRM_FORCE_G = 0.1;
+/** The path turns by about as much as the skis. Beyond these shares the receiver's speed is wrong. */
+const PATH_OVER_SKIS = { least: 0.5, most: 2 };
+/** A smaller sweep is that of a body which kept facing downhill, and sets no bound. */
+const LEAST_SWEEP_DEG = 30;
+/**
+ * The change of velocity for each radian that the skis turn. A carving ski turns no further than
+ * its path, and at speed; a skidding one swings round for little effect.
+ */
+const GRIP_MPS: Scale = [4, 11];
+/** A carver tips the skis and then they turn. A skidder turns them first. */
+const EARLY_EDGE_DEG: Scale = [5, 30];
+const GRIP_WEIGHT = 0.6;
+/** A jolt is a share of at least this edge angle, so that flat skis do not magnify noise. */
+const LEAST_EDGE_DEG = 8;
 
-function between(points: readonly Point[], fromT: number, toT: number): Point[] {
-  return points.slice(byTime.left(points, fromT), byTime.right(points, toT));
+/** How far the direction of travel changed: from the force and the speed where both are known. */
+function pathDeg(shape: TurnShape, skis: Skis, pushMps: number, speedMs: number | null): number {
+  if (speedMs === null || shape.forceG < FIRM_FORCE_G) return skis.sweptDeg;
+  const { least, most } = PATH_OVER_SKIS;
+  const forcedDeg = pushMps / speedMs / RAD_PER_DEG;
+  return clamp(forcedDeg, least * skis.sweptDeg, most * Math.max(skis.sweptDeg, LEAST_SWEEP_DEG));
 }
 
-function meanSpeed(points: readonly Point[], leastMps: number): number | null {
-  const speeds = points.filter(({ speedMs }) => speedMs !== null && speedMs >= leastMps);
-  return speeds.length
-    ? speeds.reduce((sum, { speedMs }) => sum + speedMs!, 0) / speeds.length
-    : null;
-}
-
-/** The least-squares slope of a reading, each second; `null` with fewer than three readings. */
-function trend(points: readonly Point[], key: 'speedMs' | 'pressureHpa'): number | null {
-  let n = 0;
-  let sumS = 0;
-  let sum = 0;
-  let sumSS = 0;
-  let sumProducts = 0;
-  for (let i = 0; i < points.length; i++) {
-    const point = points[i]!;
-    const value = point[key];
-    if (value === null) continue;
-    const s = (point.t - points[0]!.t) / SECOND_MS;
-    n++;
-    sumS += s;
-    sum += value;
-    sumSS += s * s;
-    sumProducts += s * value;
-  }
-  return n < 3 ? null : (n * sumProducts - sumS * sum) / (n * sumSS - sumS * sumS);
-}
-
-/** The track can vouch for a gentle turn, but never speak against one: its speed may freeze at 0. */
-function vouches(during: readonly Point[], around: readonly Point[]): boolean {
+function carveOf(skis: Skis, pushMps: number, earlyDeg: number): number {
+  const gripMps = pushMps / (Math.max(1, skis.sweptDeg) * RAD_PER_DEG);
   return (
-    (meanSpeed(during, 0) ?? 0) >= SKIING_MPS ||
-    (trend(around, 'pressureHpa') ?? 0) >= DESCENT_HPA_S
+    GRIP_WEIGHT * along(gripMps, GRIP_MPS) + (1 - GRIP_WEIGHT) * along(earlyDeg, EARLY_EDGE_DEG)
   );
-}
-
-const isFrozen = ({ speedMs }: Point) => speedMs !== null && speedMs < FROZEN_MPS;
-
-/** A chest turns far less than the skis do. The side force then tells how much the path bent. */
-function arcOf({ sweptDeg, sideG, seconds }: TurnShape, speedMs: number | null): number {
-  const forcedDeg = (sideG * GRAVITY_MPS2 * seconds) / (speedMs ?? USUAL_MPS) / RAD_PER_DEG;
-  return sweptDeg < QUIET_BODY_RATE * seconds && sideG >= FIRM_SIDE_G
-    ? Math.max(sweptDeg, forcedDeg)
-    : sweptDeg;
 }
 
 /** Joins a shape to the track. Gives `null` for one that was made on foot or going straight. */
 export function measureTurn(
   shape: TurnShape,
+  skis: Skis,
   points: readonly Point[],
   bpm: number | null,
 ): MeasuredTurn | null {
-  const { side, startT, endT, seconds } = shape;
-  const during = between(points, startT - POINT_REACH_MS, endT + POINT_REACH_MS);
-  const around = between(points, startT - TREND_LEAD_MS, endT);
-  if (!shape.onSkis && !vouches(during, around)) return null;
-
-  const speedMs = meanSpeed(during, FROZEN_MPS);
-  const turningS = Math.min(seconds, (seconds - shape.straightS) / TURNING_SHARE);
-  const arcDeg = arcOf(shape, speedMs);
-  const radiusM = speedMs && (speedMs * Math.max(turningS, seconds / 4)) / (arcDeg * RAD_PER_DEG);
+  if (!shape.onSkis && !vouches(points, shape)) return null;
+  const { seconds } = shape;
+  const speedMs = speedIn(points, shape);
+  const pushMps = shape.forceG * GRAVITY_MPS2 * seconds;
+  const arcDeg = pathDeg(shape, skis, pushMps, speedMs);
+  const radiusM = speedMs && (speedMs * shape.turningS) / (arcDeg * RAD_PER_DEG);
   if (radiusM && radiusM > WIDEST_RADIUS_M) return null;
 
-  const measures = rounded({
-    seconds,
-    arcDeg,
-    earlyDeg: shape.earlyDeg,
-    crossoverRate: shape.crossoverRate,
-    centre: shape.centre,
-    waver: shape.waver,
-    jolt: shape.jolt,
-    pivot: shape.pivot,
-    straightS: shape.straightS,
-    leanPerYawS: shape.leanPerYawS,
-    gainMps2: around.some(isFrozen) ? null : trend(around, 'speedMs'),
-    beats: bpm && (seconds * bpm) / 60,
-  });
+  const earlyDeg = shape.earlyShare * skis.edgeDeg;
+  const gainMps2 = gainAround(points, shape);
+  // Rounded as they are stored, so that stored turns give the very score that was shown.
+  const measures = {
+    seconds: round(seconds, DECIMALS.seconds),
+    arcDeg: round(arcDeg, DECIMALS.arcDeg),
+    changeS: round(shape.changeS, DECIMALS.changeS),
+    centre: round(shape.centre, DECIMALS.centre),
+    waver: round(shape.waver, DECIMALS.waver),
+    jolt: round(shape.joltDeg / Math.max(LEAST_EDGE_DEG, skis.edgeDeg), DECIMALS.jolt),
+    pivot: round(shape.pivot, DECIMALS.pivot),
+    straightS: round(shape.straightS, DECIMALS.straightS),
+    carve: round(carveOf(skis, pushMps, earlyDeg), DECIMALS.carve),
+    gainMps2: gainMps2 && round(gainMps2, DECIMALS.gainMps2),
+    beats: bpm && round((seconds * bpm) / 60, DECIMALS.beats),
+  };
   return {
-    side,
-    startT: Math.round(startT),
-    endT: Math.round(endT),
-    edgeAngleDeg: round(shape.edgeDeg, DECIMALS.edgeAngleDeg),
+    side: shape.side,
+    startT: Math.round(shape.startT),
+    endT: Math.round(shape.endT),
+    edgeAngleDeg: round(skis.edgeDeg, DECIMALS.edgeAngleDeg),
     radiusM: radiusM && round(radiusM, DECIMALS.radiusM),
     quality: Math.round(100 * markShape(measures)),
     measures,
   };
-}
-
-/** As they are stored, so that stored turns give the very score that was shown. */
-function rounded(measures: TurnMeasures): TurnMeasures {
-  for (const name of Object.keys(measures) as (keyof TurnMeasures)[]) {
-    const value = measures[name];
-    if (value !== null) measures[name] = round(value, DECIMALS[name]);
-  }
-  return measures;
 }

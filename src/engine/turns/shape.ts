@@ -1,51 +1,53 @@
-import type { Side, TurnMeasures } from '~/model/run';
-import { type Lean, leanOf } from './lean';
+import type { Side } from '~/model/run';
+import { clamp, RAD_PER_DEG } from '~/util/math';
+import { type Arc, arcOf } from './arc';
 import { type Footing, footingOf } from './footing';
+import { type Lean, leanOf } from './lean';
+import { loadOf } from './load';
 import type { Swing } from './swings';
 
 /** A turn as the motion sensors saw it. */
-export interface TurnShape
-  extends Lean, Footing, Pick<TurnMeasures, 'seconds' | 'pivot' | 'straightS' | 'leanPerYawS'> {
+export interface TurnShape extends Omit<Lean, 'bulges' | 'meanBulge'>, Arc, Footing {
   side: Side;
   startT: number;
   endT: number;
-  /** How far the phone turned about the vertical. */
-  sweptDeg: number;
+  seconds: number;
+  /** Those of them that it would last as a round turn, without its traverses. */
+  turningS: number;
+  /** The mean level force. */
+  forceG: number;
+  /** The lean that balances that force at its height. */
+  balanceDeg: number;
 }
 
-/** Steering at less than this share of the turn's strongest is running straight. */
-const STRAIGHT_SHARE = 0.25;
+/** Even a round turn is near straight for the rest of its time. */
+const TURNING_SHARE = 0.75;
+/** However long its traverse seems, a turn takes at least this share of its time. */
+const LEAST_TURNING_SHARE = 0.5;
 
 export function shapeOf(swing: Swing): TurnShape {
   const { sign, startT, endT, seconds, moments } = swing;
-  const third = (moments.length - 1) / 3;
-  let sweptDeg = 0;
-  let turned = 0;
-  let turnedEarly = 0;
-  let strongest = 0;
-  let straightS = 0;
-  for (let i = 1; i < moments.length; i++) {
-    const moment = moments[i]!;
-    const deg = Math.max(0, sign * moment.turnRate) * moment.seconds;
-    sweptDeg += sign * moment.yawRate * moment.seconds;
-    turned += deg;
-    if (i < third + 1) turnedEarly += deg * Math.min(1, third + 1 - i);
-    strongest = Math.max(strongest, sign * moment.steerRate);
-  }
-  for (let i = 0; i < moments.length; i++) {
-    const moment = moments[i]!;
-    if (Math.abs(moment.steerRate) < STRAIGHT_SHARE * strongest) straightS += moment.seconds;
-  }
+  const lean = leanOf(moments);
+  const { sweptDeg, pivot, straightS } = arcOf(swing, lean);
+  const { meanG, peakG } = loadOf(moments);
+  const turning = clamp((1 - straightS / seconds) / TURNING_SHARE, LEAST_TURNING_SHARE, 1);
   return {
     side: sign > 0 ? 'left' : 'right',
     startT,
     endT,
     seconds,
-    sweptDeg: Math.max(0, sweptDeg),
-    pivot: turned > 0 ? turnedEarly / turned : 0,
+    turningS: turning * seconds,
+    sweptDeg,
+    pivot,
     straightS,
-    leanPerYawS: moments.at(-1)!.leanPerYawS,
-    ...leanOf(moments),
+    forceG: meanG,
+    balanceDeg: Math.atan(peakG / turning) / RAD_PER_DEG,
+    rollDeg: lean.rollDeg,
+    earlyShare: lean.earlyShare,
+    changeS: lean.changeS,
+    centre: lean.centre,
+    waver: lean.waver,
+    joltDeg: lean.joltDeg,
     ...footingOf(swing, sweptDeg),
   };
 }

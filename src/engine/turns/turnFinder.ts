@@ -60,7 +60,7 @@ export class TurnFinder {
     if (ms < MIN_TURN_MS || moments.length < 2) return;
     if (startT < this.lastEndT) return;
     const shape = shapeOf(swing);
-    const leans = shape.edgeDeg >= LEAST.edgeDeg && shape.sideG >= LEAST.sideG;
+    const leans = shape.rollDeg >= LEAST.edgeDeg && shape.sideG >= LEAST.sideG;
     if (shape.sweptDeg < LEAST.sweptDeg && !leans) return;
     this.lastEndT = endT;
     this.series.add(shape);

@@ -1,7 +1,9 @@
 import type { Point } from '~/engine/track/pointMaker';
 import type { MeasuredTurn } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
-import { measureTurn, POINT_REACH_MS } from './measure';
+import { POINT_REACH_MS } from './around';
+import { measureTurn } from './measure';
+import { Pocket, type Skis } from './pocket';
 import type { TurnShape } from './shape';
 
 /** A turn waits no longer than this for the points that cover it. */
@@ -11,7 +13,8 @@ const PATIENCE_MS = 3 * SECOND_MS;
 export class TurnList {
   /** A turn that is revised is replaced, and so is every later one. */
   readonly turns: MeasuredTurn[] = [];
-  private shapes: { shape: TurnShape; bpm: number | null }[] = [];
+  private shapes: { shape: TurnShape; skis: Skis; bpm: number | null }[] = [];
+  private readonly pocket = new Pocket();
   /** How many shapes have been measured, and the end of the last that has been announced. */
   private measured = 0;
   private announcedT = -Infinity;
@@ -20,7 +23,7 @@ export class TurnList {
 
   /** `bpm` is the music's tempo at the time. */
   add(shape: TurnShape, bpm: number | null): void {
-    this.shapes.push({ shape, bpm });
+    this.shapes.push({ shape, skis: this.pocket.skisIn(shape), bpm });
   }
 
   /** Drops the turns that points from `t` on bear upon, and gives the time from which it did. */
@@ -40,10 +43,10 @@ export class TurnList {
     const fresh: MeasuredTurn[] = [];
     const coveredT = Math.max(now - PATIENCE_MS, points[points.length - 1]?.t ?? -Infinity);
     for (; this.measured < shapes.length; this.measured++) {
-      const { shape, bpm } = shapes[this.measured]!;
+      const { shape, skis, bpm } = shapes[this.measured]!;
       const isNew = shape.endT > this.announcedT;
       if (isNew && shape.endT + POINT_REACH_MS > coveredT) break;
-      const turn = measureTurn(shape, points, bpm);
+      const turn = measureTurn(shape, skis, points, bpm);
       if (turn) this.turns.push(turn);
       if (!isNew) continue;
       this.announcedT = shape.endT;

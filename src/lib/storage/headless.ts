@@ -27,7 +27,7 @@ export function remainsOfRows(
   const startedAt = Math.min(...ends.map(startOf));
   const endedAt = Math.max(...ends.map(endOf));
   const builder = new RunBuilder(wholeCourse(startedAt, points, []), startedAt).update(endedAt);
-  const { measured, scoreVersion, ...figures } = figuresOf(builder);
+  const { measured, scoreVersion, style, ...figures } = figuresOf(builder);
   const run: FirstReleaseRun = {
     ...figures,
     id,

@@ -1,0 +1,56 @@
+import { MINUTE_MS } from '~/util/time';
+import type { TurnShape } from './shape';
+
+/** What the skis did in a turn, as far as the phone can tell. */
+export interface Skis {
+  edgeDeg: number;
+  /** How far they turned about the vertical, skid included. */
+  sweptDeg: number;
+}
+
+/** What is left of the earlier turns with each new one: a memory of about eight. */
+const KEPT = 0.88;
+/** In a longer pause the phone may have gone into another pocket. */
+const FORGET_MS = MINUTE_MS;
+/** The roll tells one turn from the next better than the load, which chatter blurs. */
+const ROLL_WEIGHT = 0.7;
+/** Beyond this the boot touches the snow. */
+const FLAT_OUT_DEG = 75;
+/** Added to every roll, so that the load alone speaks for a phone that does not roll. */
+const ROLL_NOISE_DEG = 1;
+/**
+ * What stays upright also keeps facing downhill. A chest that rolled by half the balancing lean
+ * turned by six tenths of the path; a leg that rolls by `fullAt` of it turns with the skis.
+ */
+const TWIST = { least: 0.3, fullAt: 0.8 };
+
+/**
+ * Learns how much of the skis' motion reaches the phone. Over a few turns the skis must be edged
+ * as far as balances the load, and a phone that rolled less is higher up the body.
+ */
+export class Pocket {
+  private rolls = 0;
+  private balances = 0;
+  private lastT = -Infinity;
+
+  /** Takes each turn once, in order. */
+  skisIn(shape: TurnShape): Skis {
+    const { rollDeg, balanceDeg } = shape;
+    const kept = shape.startT - this.lastT > FORGET_MS ? 0 : KEPT;
+    const rolls = kept * this.rolls + rollDeg + ROLL_NOISE_DEG;
+    const balances = kept * this.balances + balanceDeg + ROLL_NOISE_DEG;
+    if (shape.onSkis) {
+      this.rolls = rolls;
+      this.balances = balances;
+      this.lastT = shape.endT;
+    }
+    // No part of a skier rolls further than the skis, so a roll is never scaled down.
+    const share = Math.min(1, rolls / balances);
+    const rolledDeg = (rollDeg + ROLL_NOISE_DEG) / share - ROLL_NOISE_DEG;
+    const twist = Math.min(1, TWIST.least + ((1 - TWIST.least) * share) / TWIST.fullAt);
+    return {
+      edgeDeg: Math.min(FLAT_OUT_DEG, ROLL_WEIGHT * rolledDeg + (1 - ROLL_WEIGHT) * balanceDeg),
+      sweptDeg: shape.sweptDeg / twist,
+    };
+  }
+}
