@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 
 import { GRAVITY_MPS2, RAD_PER_DEG } from '~/util/math';
 import { FLAT } from './inertial';
+import { PLACEMENTS } from './placement';
 import { SCENARIO_NAMES, SCENARIOS } from './scenarios';
 import { simulate } from './simulate';
 
@@ -141,6 +142,20 @@ describe('one motion behind every sensor', () => {
     expect(gyroAt(2200)[4]).toBeGreaterThan(0.5);
     expect(gyroAt(4400)[4]).toBeLessThan(-0.5);
   });
+
+  test.each(['chest', 'hip', 'thigh'])(
+    'the %s has the calf’s path and load, and less roll',
+    placement => {
+      const [upper, calf] = [placement, 'calf'].map(placement =>
+        run({ acts: [{ kind: 'ski', turns: 6 }], phone: FLAT, noise: 0, placement }),
+      );
+      const loadsG = samples => only('accel', samples).map(sample => size(sample).toFixed(6));
+      const fastest = (samples, axis) => max(only('gyro', samples), sample => sample[2 + axis]);
+      expect(only('fix', upper)).toEqual(only('fix', calf));
+      expect(loadsG(upper)).toEqual(loadsG(calf));
+      expect(fastest(upper, 0) / fastest(calf, 0)).toBeCloseTo(PLACEMENTS[placement].roll, 2);
+    },
+  );
 
   test('the skiing is the same at any rate', () => {
     const at = hz => run({ acts: [ski], rates: { accel: hz, gyro: hz, baro: 0, fix: 0 } });

@@ -51,12 +51,26 @@ test('the same skiing scores the same at 50 and 200 Hz, however the phone lies',
   );
 });
 
-test('rhythm is high at one beat a turn or two, and low between them', () => {
-  const [one, between, two] = [40, 57, 80].map(
-    bpm => scored({ turnS: 1.5 }, {}, bpm).subscores.rhythm,
+test('rhythm is high for a turn on 1, 2, 4 or 8 beats at any usual tempo', () => {
+  const inTime = fc
+    .tuple(fc.integer({ min: 60, max: 180 }), fc.constantFrom(1, 2, 4, 8))
+    .map(([bpm, beats]) => ({ bpm, turnS: (60 * beats) / bpm }))
+    .filter(({ turnS }) => turnS >= 0.9 && turnS <= 5);
+  fc.assert(
+    fc.property(inTime, ({ bpm, turnS }) => {
+      expect(scored({ turnS }, {}, bpm).subscores.rhythm).toBeGreaterThan(85);
+    }),
+    { numRuns: 15 },
   );
-  expect(Math.min(one, two)).toBeGreaterThan(90);
-  expect(between).toBeLessThan(20);
+});
+
+test.each([0.7, 1.4, 2.8, 5.7, 16])('rhythm is low at %f beats a turn', beats => {
+  expect(scored({ turnS: 2 }, {}, 30 * beats).subscores.rhythm).toBeLessThan(20);
+});
+
+test.each(Object.keys(TECHNIQUES))('refusing location hardly moves the score of %s turns', name => {
+  const [located, refused] = [1, 0].map(fix => scored(TECHNIQUES[name], { rates: { fix } }).score);
+  expect(Math.abs(located - refused)).toBeLessThanOrEqual(5);
 });
 
 describe('the total', () => {
@@ -86,6 +100,12 @@ describe('the total', () => {
   });
 
   test('is null without turns', () => {
-    expect(resultOf([])).toEqual({ score: null, subscores: null, scoreVersion: null, workOn: [] });
+    expect(resultOf([])).toEqual({
+      score: null,
+      subscores: null,
+      scoreVersion: null,
+      style: null,
+      workOn: [],
+    });
   });
 });

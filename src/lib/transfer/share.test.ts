@@ -79,7 +79,7 @@ test('descents.csv has a row a descent, with its own figures and scores', async 
     .split('\r\n');
   expect(header).toBe(
     'file,run_id,descent,start_utc,start_local,duration_s,moving_s,distance_m,vertical_m,max_speed_m_s,avg_speed_m_s,turns,' +
-      'score,edge_control,turn_quality,rhythm,balance,speed_control,score_version,session_id,pupil',
+      'score,edge_control,turn_quality,rhythm,balance,speed_control,score_version,session_id,pupil,style',
   );
   expect(rows.map(row => row.split(',')[2])).toEqual(['1', '2', '1']);
   expect(rows[1]).toBe(
