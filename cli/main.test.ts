@@ -62,14 +62,16 @@ describe('replay', () => {
   test('prints a summary on a terminal', () => {
     const { stdout, stderr } = onTerminal('replay', 'turns.trace.jsonl', 'missing');
     expect(stdout).toMatch(/^turns.trace.jsonl\n {2}Run 1: 2027-01-09 10:30:00, 0 min 28 s/);
-    expect(stdout).toMatch(/Score +\d+ \(edge control \d+.*\n +Turns +8 \(4 left, 4 right\)/);
+    expect(stdout).toMatch(
+      /Score +\d+ \(edge control \d+.*\n +Style +carved\n +Turns +8 \(4 left, 4 right\)/,
+    );
     expect(stdout).toMatch(/Descent +Start +Score.*\n +1 +10:30:0\d +\d+ +8 +\d+ m +0\.\d+ km/);
     expect(stderr).toBe('ski-coach: missing: Cannot open the file: no such file or directory\n');
   });
 
   test('gives no zero on a terminal for what was not measured', () => {
     const { stdout } = onTerminal('replay', '--indoor=80', 'laps.trace.jsonl.gz');
-    expect(stdout).toMatch(/Distance +—\n +Speed +—\n.*\n +1 .* \d+ m +— +—\n/);
+    expect(stdout).toMatch(/Distance +—\n +Speed +—\n.*\n +1 .* \d+ m +— +— +skidded\n/);
   });
 
   test('loses nothing to a slow reader, and ends quietly when the reader leaves', () => {

@@ -30,7 +30,7 @@ const kept = (value: number, { scale, cost }: Flaw) => 1 - cost * along(value, s
 const EDGE_DEG: Scale = [5, 55];
 /** The rest of edge control is the angle. */
 const CARVE_SHARE = 0.35;
-const WAVER: Flaw = { scale: [0.1, 0.6], cost: 0.15 };
+const WAVER: Flaw = { scale: [0.05, 0.4], cost: 0.15 };
 
 /** What the edges did: how far over, how cleanly and how steadily. */
 function markEdging(edgeDeg: number, { carve, waver }: TurnMeasures): number {

@@ -13,11 +13,11 @@ const KEPT = 0.88;
 /** In a longer pause the phone may have gone into another pocket. */
 const FORGET_MS = MINUTE_MS;
 /** The roll tells one turn from the next better than the load, which chatter blurs. */
-const ROLL_WEIGHT = 0.7;
+const ROLL_WEIGHT = 0.85;
 /** Beyond this the boot touches the snow. */
 const FLAT_OUT_DEG = 75;
-/** Added to every roll, so that the load alone speaks for a phone that does not roll. */
-const ROLL_NOISE_DEG = 1;
+/** Even a chest rolls by more than this share. A force with less roll is a start or a stop. */
+const LEAST_SHARE = 0.2;
 /**
  * What stays upright also keeps facing downhill. A chest that rolled by half the balancing lean
  * turned by six tenths of the path; a leg that rolls by `fullAt` of it turns with the skis.
@@ -37,19 +37,19 @@ export class Pocket {
   skisIn(shape: TurnShape): Skis {
     const { rollDeg, balanceDeg } = shape;
     const kept = shape.startT - this.lastT > FORGET_MS ? 0 : KEPT;
-    const rolls = kept * this.rolls + rollDeg + ROLL_NOISE_DEG;
-    const balances = kept * this.balances + balanceDeg + ROLL_NOISE_DEG;
+    const rolls = kept * this.rolls + rollDeg;
+    const balances = kept * this.balances + balanceDeg;
     if (shape.onSkis) {
       this.rolls = rolls;
       this.balances = balances;
       this.lastT = shape.endT;
     }
     // No part of a skier rolls further than the skis, so a roll is never scaled down.
-    const share = Math.min(1, rolls / balances);
-    const rolledDeg = (rollDeg + ROLL_NOISE_DEG) / share - ROLL_NOISE_DEG;
+    const share = rolls < balances ? Math.max(LEAST_SHARE, rolls / balances) : 1;
+    const edgeDeg = (ROLL_WEIGHT * rollDeg) / share + (1 - ROLL_WEIGHT) * balanceDeg;
     const twist = Math.min(1, TWIST.least + ((1 - TWIST.least) * share) / TWIST.fullAt);
     return {
-      edgeDeg: Math.min(FLAT_OUT_DEG, ROLL_WEIGHT * rolledDeg + (1 - ROLL_WEIGHT) * balanceDeg),
+      edgeDeg: Math.min(edgeDeg, rollDeg / LEAST_SHARE, FLAT_OUT_DEG),
       sweptDeg: shape.sweptDeg / twist,
     };
   }

@@ -61,7 +61,7 @@ test('the summary has the figures of a run, and its pupil as text', async () => 
   const rig = await rigWith(sampleRun(0, 30, { sessionId: session.id }));
   await rig.archive.saveSession(session);
   const row = `run-20260110-0900.csv|${idOf(0)}|2026-01-10T08:00:00.000Z|2026-01-10 09:00:00|outdoor|finished||30|175|`;
-  const end = `|15|1|70|72|68||75|66|${session.id}|'=1+1|1`;
+  const end = `|15|1|70|72|68||75|66|${session.id}|'=1+1|1|skidded`;
 
   const [standard] = summaryOf(textsIn(await rig.zipOfAll('csv')));
   expect(Object.values(standard).join('|')).toBe(`${row}1834|412|16.4|10.2${end}`);
@@ -83,7 +83,7 @@ test('descents.csv has a row a descent, with its own figures and scores', async 
   );
   expect(rows.map(row => row.split(',')[2])).toEqual(['1', '2', '1']);
   expect(rows[1]).toBe(
-    `run-20260110-0900.json,${idOf(0)},2,2026-01-10T08:10:00.000Z,2026-01-10 09:10:00,100,87,917,206,16.4,10.2,100,81,72,68,,75,66,1,,`,
+    `run-20260110-0900.json,${idOf(0)},2,2026-01-10T08:10:00.000Z,2026-01-10 09:10:00,100,87,917,206,16.4,10.2,100,81,72,68,,75,66,2,,,skidded`,
   );
 });
 
