@@ -74,7 +74,7 @@ function markSpeed(edgeDeg: number, { gainMps2, arcDeg }: TurnMeasures): number 
 }
 
 /** Snow alone rocks a leg by about 0.05. */
-const JOLT: Scale = [0.15, 0.02];
+const JOLT: Scale = [0.15, 0.04];
 /** No marks from halfway between two counts of beats. */
 const OFF_BEAT_OCTAVES: Scale = [0.5, 0.04];
 /** Two bars: eight beats. */

@@ -25,6 +25,8 @@ const CROSSOVER_MS = 350;
 const EARLY_MS = 550;
 /** Shares are taken of at least this roll, a chest's in a snowplough, so as not to magnify noise. */
 const LEAST_ROLL_DEG = 3;
+/** A roll that slows to less than this share of its pace has left the old edge, but not taken the new. */
+const STALLED_SHARE = 0.5;
 /** Any slower, and the edges are not being changed at all. */
 const SLOWEST_CHANGE_S = 4;
 
@@ -70,6 +72,7 @@ export function leanOf(moments: readonly Moment[]): Lean {
   let pitch = first.up.dot(ahead);
   let pitchStep = 0;
   let crossoverRate = 0;
+  let lastRate = 0;
   let earlyDeg = 0;
   for (let i = 1; i <= last; i++) {
     const moment = moments[i]!;
@@ -83,15 +86,19 @@ export function leanOf(moments: readonly Moment[]): Lean {
     bulgeSum += bulge;
     bulgeTimes += bulge * i;
     if (i > 1) jolts += step > pitchStep ? step - pitchStep : pitchStep - step;
-    before = roll;
     pitch += step;
     pitchStep = step;
     if (roll > peak) peak = roll;
     const ms = moment.t - first.t;
-    if (ms <= CROSSOVER_MS || i === 1) crossoverRate = ((roll - start) * SECOND_MS) / ms;
+    if (ms <= CROSSOVER_MS || i === 1) {
+      crossoverRate = ((roll - start) * SECOND_MS) / ms;
+      lastRate = (roll - before) / moment.seconds;
+    }
     if (ms <= EARLY_MS && bulge > earlyDeg) earlyDeg = bulge;
+    before = roll;
   }
 
+  const changeRate = Math.min(crossoverRate, lastRate / STALLED_SHARE);
   // The height of the half sine wave with these sums: steadier than the highest reading alone.
   const height = sizes > 0 ? ((4 / Math.PI) * squares) / sizes : 0;
   const rollDeg = Math.min(height, Math.max(peak, Math.abs(start)));
@@ -99,7 +106,7 @@ export function leanOf(moments: readonly Moment[]): Lean {
   return {
     rollDeg,
     earlyShare: Math.min(1, earlyDeg / scale),
-    changeS: scale / Math.max(crossoverRate, scale / SLOWEST_CHANGE_S),
+    changeS: scale / Math.max(changeRate, scale / SLOWEST_CHANGE_S),
     centre: bulgeSum > 0 ? bulgeTimes / last / bulgeSum : 0.5,
     waver: (travel - (2 * peak - start - end)) / 2 / scale,
     joltDeg: jolts / last / RAD_PER_DEG,

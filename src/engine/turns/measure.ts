@@ -8,8 +8,10 @@ import type { TurnShape } from './shape';
 
 /** A curve wider than this is a straight run. */
 const WIDEST_RADIUS_M = 150;
-/** A weaker level force may be the vertical's own error, and says nothing of the path. */
-const FIRM_FORCE_G = 0.1;
+/** The vertical errs by about 3°, which reads as this much level force. */
+const DOUBTFUL_G = 0.05;
+/** A weaker one says nothing of the path. */
+const FIRM_FORCE_G = 2 * DOUBTFUL_G;
 /** The path turns by about as much as the skis. Beyond these shares the receiver's speed is wrong. */
 const PATH_OVER_SKIS = { least: 0.5, most: 2 };
 /** A smaller sweep is that of a body which kept facing downhill, and sets no bound. */
@@ -18,7 +20,7 @@ const LEAST_SWEEP_DEG = 30;
  * The change of velocity for each radian that the skis turn. A carving ski turns no further than
  * its path, and at speed; a skidding one swings round for little effect.
  */
-const GRIP_MPS: Scale = [4, 11];
+const GRIP_MPS: Scale = [3.5, 10];
 /** A carver tips the skis and then they turn. A skidder turns them first. */
 const EARLY_EDGE_DEG: Scale = [5, 30];
 const GRIP_WEIGHT = 0.6;
@@ -26,14 +28,16 @@ const GRIP_WEIGHT = 0.6;
 const LEAST_EDGE_DEG = 8;
 
 /** How far the direction of travel changed: from the force and the speed where both are known. */
-function pathDeg(shape: TurnShape, skis: Skis, pushMps: number, speedMs: number | null): number {
+function pathDeg(shape: TurnShape, skis: Skis, speedMs: number | null): number {
   if (speedMs === null || shape.forceG < FIRM_FORCE_G) return skis.sweptDeg;
   const { least, most } = PATH_OVER_SKIS;
-  const forcedDeg = pushMps / speedMs / RAD_PER_DEG;
+  const forcedDeg = (shape.forceG * GRAVITY_MPS2 * shape.turningS) / speedMs / RAD_PER_DEG;
   return clamp(forcedDeg, least * skis.sweptDeg, most * Math.max(skis.sweptDeg, LEAST_SWEEP_DEG));
 }
 
-function carveOf(skis: Skis, pushMps: number, earlyDeg: number): number {
+function carveOf({ forceG, turningS, earlyShare }: TurnShape, skis: Skis): number {
+  const pushMps = (forceG - DOUBTFUL_G) * GRAVITY_MPS2 * turningS;
+  const earlyDeg = earlyShare * skis.edgeDeg;
   const gripMps = pushMps / (Math.max(1, skis.sweptDeg) * RAD_PER_DEG);
   return (
     GRIP_WEIGHT * along(gripMps, GRIP_MPS) + (1 - GRIP_WEIGHT) * along(earlyDeg, EARLY_EDGE_DEG)
@@ -50,12 +54,10 @@ export function measureTurn(
   if (!shape.onSkis && !vouches(points, shape)) return null;
   const { seconds } = shape;
   const speedMs = speedIn(points, shape);
-  const pushMps = shape.forceG * GRAVITY_MPS2 * seconds;
-  const arcDeg = pathDeg(shape, skis, pushMps, speedMs);
+  const arcDeg = pathDeg(shape, skis, speedMs);
   const radiusM = speedMs && (speedMs * shape.turningS) / (arcDeg * RAD_PER_DEG);
   if (radiusM && radiusM > WIDEST_RADIUS_M) return null;
 
-  const earlyDeg = shape.earlyShare * skis.edgeDeg;
   const gainMps2 = gainAround(points, shape);
   // Rounded as they are stored, so that stored turns give the very score that was shown.
   const measures = {
@@ -67,7 +69,7 @@ export function measureTurn(
     jolt: round(shape.joltDeg / Math.max(LEAST_EDGE_DEG, skis.edgeDeg), DECIMALS.jolt),
     pivot: round(shape.pivot, DECIMALS.pivot),
     straightS: round(shape.straightS, DECIMALS.straightS),
-    carve: round(carveOf(skis, pushMps, earlyDeg), DECIMALS.carve),
+    carve: round(carveOf(shape, skis), DECIMALS.carve),
     gainMps2: gainMps2 && round(gainMps2, DECIMALS.gainMps2),
     beats: bpm && round((seconds * bpm) / 60, DECIMALS.beats),
   };
