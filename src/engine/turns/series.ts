@@ -2,35 +2,31 @@ import type { TurnShape } from './shape';
 
 /** Someone on foot also swings round now and then, but seldom this many times running. */
 const LEAST_LINKED = 3;
-/** Gentle turns that only the track can vouch for must still reach the screen. */
-const MOST_HELD = 6;
 /** The longest traverse between turns of one series. */
 const LINK_MS = 6000;
-/** By then even a slow snowplough's next turn has ended. */
-const PATIENCE_MS = 15_000;
 
 /**
  * Holds back turns that only look like skiing until they prove to be a series. Those left alone are
  * passed on as not on skis, for the track to vouch for or not.
  */
 export class Series {
-  private held: TurnShape[] = [];
+  private readonly held: TurnShape[] = [];
   private proven = false;
   private lastEndT = -Infinity;
 
   constructor(private readonly onTurn: (shape: TurnShape) => void) {}
 
   add(shape: TurnShape): void {
-    if (shape.startT - this.lastEndT > LINK_MS) this.end();
+    this.tick(shape.startT);
     this.lastEndT = shape.endT;
     this.held.push(shape);
-    this.proven ||=
-      shape.beyondDoubt || this.held.filter(turn => turn.onSkis).length >= LEAST_LINKED;
-    if (this.proven || this.held.length >= MOST_HELD) this.release();
+    this.proven ||= shape.beyondDoubt || (shape.onSkis && this.held.length >= LEAST_LINKED);
+    if (this.proven || !shape.onSkis) this.release();
   }
 
-  tick(now: number): void {
-    if (this.held.length > 0 && now - this.lastEndT > PATIENCE_MS) this.end();
+  /** No turn that is still to come began before `t`. */
+  tick(t: number): void {
+    if (t - this.lastEndT > LINK_MS) this.end();
   }
 
   end(): void {
@@ -39,7 +35,8 @@ export class Series {
   }
 
   private release(): void {
-    for (const shape of this.held.splice(0)) {
+    while (this.held.length > 0) {
+      const shape = this.held.shift()!;
       this.onTurn(this.proven ? shape : { ...shape, onSkis: false });
     }
   }
