@@ -27,31 +27,36 @@ interface Flaw {
 const kept = (value: number, { scale, cost }: Flaw) => 1 - cost * along(value, scale);
 
 /** From skis that lie flat to an expert's carve. */
-const EDGE_DEG: Scale = [5, 55];
+const EDGE_DEG: Scale = [5, 50];
 /** The rest of edge control is the angle. */
-const CARVE_SHARE = 0.35;
+const CARVE_SHARE = 0.3;
 const WAVER: Flaw = { scale: [0.05, 0.4], cost: 0.15 };
+/** Edging whose weight lies after the middle of the turn is late. */
+const CENTRE: Flaw = { scale: [0.5, 0.7], cost: 0.2 };
 
-/** What the edges did: how far over, how cleanly and how steadily. */
-function markEdging(edgeDeg: number, { carve, waver }: TurnMeasures): number {
-  return ((1 - CARVE_SHARE) * along(edgeDeg, EDGE_DEG) + CARVE_SHARE * carve) * kept(waver, WAVER);
+/** What the edges did: how far over, how cleanly, how early and how steadily. */
+function markEdging(edgeDeg: number, { carve, centre, waver }: TurnMeasures): number {
+  const edged = (1 - CARVE_SHARE) * along(edgeDeg, EDGE_DEG) + CARVE_SHARE * carve;
+  return edged * kept(centre, CENTRE) * kept(waver, WAVER);
 }
 
 /** From drifting onto the new edges to rolling straight across. */
-const CHANGE_S: Scale = [1.6, 0.55];
-/** What a round, linked and finished turn earns, however slowly it was begun. */
-const ROUND_TURN = 0.2;
+const CHANGE_S: Scale = [1.1, 0.6];
+/** A round, linked and finished turn earns the first, however slowly begun or skidded. */
+const SHAPE_SHARES = { round: 0.2, change: 0.6, carve: 0.2 };
 /** A round turn is near straight for a fifth of its time, and does a quarter in its first third. */
-const STRAIGHT_SHARE: Flaw = { scale: [0.3, 0.55], cost: 0.3 };
-const PIVOT: Flaw = { scale: [0.5, 0.7], cost: 0.3 };
-const SHORT_ARC_DEG: Flaw = { scale: [50, 20], cost: 0.3 };
+const STRAIGHT_SHARE: Flaw = { scale: [0.2, 0.55], cost: 0.5 };
+const PIVOT: Flaw = { scale: [0.3, 0.7], cost: 0.2 };
+const SHORT_ARC_DEG: Flaw = { scale: [50, 20], cost: 0.2 };
 /** Shorter turns stay near the fall line by design, so less arc is asked of them in proportion. */
-const FULL_TURN_S = 2;
+const FULL_TURN_S = 4;
 
 /** The turn's shape in time. It does not ask how far the skis were edged. */
-export function markShape({ changeS, straightS, seconds, pivot, arcDeg }: TurnMeasures): number {
+export function markShape(measures: TurnMeasures): number {
+  const { changeS, carve, straightS, seconds, pivot, arcDeg } = measures;
+  const shares = SHAPE_SHARES;
   return (
-    (ROUND_TURN + (1 - ROUND_TURN) * along(changeS, CHANGE_S)) *
+    (shares.round + shares.change * along(changeS, CHANGE_S) + shares.carve * carve) *
     kept(straightS / seconds, STRAIGHT_SHARE) *
     kept(pivot, PIVOT) *
     kept(arcDeg * Math.max(1, FULL_TURN_S / seconds), SHORT_ARC_DEG)
@@ -64,7 +69,7 @@ const GAIN_MPS2: Scale = [0.6, 0.05];
 const BRAKING_SHARE = 0.5;
 /** A turn checks the speed by coming across the slope, and on edges that can hold it there. */
 const DOWNHILL_ARC_DEG: Flaw = { scale: [90, 20], cost: 0.5 };
-const FLAT_EDGE_DEG: Flaw = { scale: [45, 10], cost: 0.7 };
+const FLAT_EDGE_DEG: Flaw = { scale: [55, 10], cost: 0.6 };
 
 /** Whether the speed was held, and by the turn: a wedge on a gentle slope holds it for anyone. */
 function markSpeed(edgeDeg: number, { gainMps2, arcDeg }: TurnMeasures): number | null {
@@ -74,7 +79,7 @@ function markSpeed(edgeDeg: number, { gainMps2, arcDeg }: TurnMeasures): number 
 }
 
 /** Snow alone rocks a leg by about 0.05. */
-const JOLT: Scale = [0.15, 0.04];
+const JOLT: Scale = [0.25, 0.04];
 /** No marks from halfway between two counts of beats. */
 const OFF_BEAT_OCTAVES: Scale = [0.5, 0.04];
 /** Two bars: eight beats. */

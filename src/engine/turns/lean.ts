@@ -21,7 +21,7 @@ export interface Lean extends Pick<TurnMeasures, 'changeS' | 'centre' | 'waver'>
 }
 
 /** Both are a little over the time meant, to allow for uneven sampling. */
-const CROSSOVER_MS = 350;
+const CROSSOVER_MS = 250;
 const EARLY_MS = 550;
 /** Shares are taken of at least this roll, a chest's in a snowplough, so as not to magnify noise. */
 const LEAST_ROLL_DEG = 3;

@@ -12,8 +12,6 @@ export interface Skis {
 const KEPT = 0.88;
 /** In a longer pause the phone may have gone into another pocket. */
 const FORGET_MS = MINUTE_MS;
-/** The roll tells one turn from the next better than the load, which chatter blurs. */
-const ROLL_WEIGHT = 0.85;
 /** Beyond this the boot touches the snow. */
 const FLAT_OUT_DEG = 75;
 /** Even a chest rolls by more than this share. A force with less roll is a start or a stop. */
@@ -26,7 +24,8 @@ const TWIST = { least: 0.3, fullAt: 0.8 };
 
 /**
  * Learns how much of the skis' motion reaches the phone. Over a few turns the skis must be edged
- * as far as balances the load, and a phone that rolled less is higher up the body.
+ * as far as balances the load, and a phone that rolled less is higher up the body. The load
+ * gives only that scale: chatter blurs it, and the roll tells one turn from the next better.
  */
 export class Pocket {
   private rolls = 0;
@@ -46,10 +45,9 @@ export class Pocket {
     }
     // No part of a skier rolls further than the skis, so a roll is never scaled down.
     const share = rolls < balances ? Math.max(LEAST_SHARE, rolls / balances) : 1;
-    const edgeDeg = (ROLL_WEIGHT * rollDeg) / share + (1 - ROLL_WEIGHT) * balanceDeg;
     const twist = Math.min(1, TWIST.least + ((1 - TWIST.least) * share) / TWIST.fullAt);
     return {
-      edgeDeg: Math.min(edgeDeg, rollDeg / LEAST_SHARE, FLAT_OUT_DEG),
+      edgeDeg: Math.min(rollDeg / share, FLAT_OUT_DEG),
       sweptDeg: shape.sweptDeg / twist,
     };
   }
