@@ -29,8 +29,8 @@ const kept = (value: number, { scale, cost }: Flaw) => 1 - cost * along(value, s
 /** From skis that lie flat to an expert's carve. */
 const EDGE_DEG: Scale = [5, 50];
 /** The rest of edge control is the angle. */
-const CARVE_SHARE = 0.3;
-const WAVER: Flaw = { scale: [0.05, 0.4], cost: 0.15 };
+const CARVE_SHARE = 0.4;
+const WAVER: Flaw = { scale: [0.05, 0.4], cost: 0.2 };
 /** Edging whose weight lies after the middle of the turn is late. */
 const CENTRE: Flaw = { scale: [0.5, 0.7], cost: 0.2 };
 
@@ -43,13 +43,13 @@ function markEdging(edgeDeg: number, { carve, centre, waver }: TurnMeasures): nu
 /** From drifting onto the new edges to rolling straight across. */
 const CHANGE_S: Scale = [1.1, 0.6];
 /** A round, linked and finished turn earns the first, however slowly begun or skidded. */
-const SHAPE_SHARES = { round: 0.2, change: 0.6, carve: 0.2 };
+const SHAPE_SHARES = { round: 0.2, change: 0.7, carve: 0.1 };
 /** A round turn is near straight for a fifth of its time, and does a quarter in its first third. */
-const STRAIGHT_SHARE: Flaw = { scale: [0.2, 0.55], cost: 0.5 };
-const PIVOT: Flaw = { scale: [0.3, 0.7], cost: 0.2 };
+const STRAIGHT_SHARE: Flaw = { scale: [0.25, 0.55], cost: 0.3 };
+const PIVOT: Flaw = { scale: [0.5, 0.7], cost: 0.2 };
 const SHORT_ARC_DEG: Flaw = { scale: [50, 20], cost: 0.2 };
 /** Shorter turns stay near the fall line by design, so less arc is asked of them in proportion. */
-const FULL_TURN_S = 4;
+const FULL_TURN_S = 2;
 
 /** The turn's shape in time. It does not ask how far the skis were edged. */
 export function markShape(measures: TurnMeasures): number {
@@ -69,7 +69,7 @@ const GAIN_MPS2: Scale = [0.6, 0.05];
 const BRAKING_SHARE = 0.5;
 /** A turn checks the speed by coming across the slope, and on edges that can hold it there. */
 const DOWNHILL_ARC_DEG: Flaw = { scale: [90, 20], cost: 0.5 };
-const FLAT_EDGE_DEG: Flaw = { scale: [55, 10], cost: 0.6 };
+const FLAT_EDGE_DEG: Flaw = { scale: [55, 10], cost: 0.7 };
 
 /** Whether the speed was held, and by the turn: a wedge on a gentle slope holds it for anyone. */
 function markSpeed(edgeDeg: number, { gainMps2, arcDeg }: TurnMeasures): number | null {
@@ -78,8 +78,8 @@ function markSpeed(edgeDeg: number, { gainMps2, arcDeg }: TurnMeasures): number 
   return held * kept(arcDeg, DOWNHILL_ARC_DEG) * kept(edgeDeg, FLAT_EDGE_DEG);
 }
 
-/** Snow alone rocks a leg by about 0.05. */
-const JOLT: Scale = [0.25, 0.04];
+/** Snow alone rocks a leg by about 0.04. */
+const JOLT: Scale = [0.15, 0.04];
 /** No marks from halfway between two counts of beats. */
 const OFF_BEAT_OCTAVES: Scale = [0.5, 0.04];
 /** Two bars: eight beats. */

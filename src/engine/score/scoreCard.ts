@@ -9,13 +9,13 @@ const SCORE_VERSION = 2;
 
 const WEIGHTS = { edgeControl: 25, turnQuality: 25, rhythm: 20, balance: 15, speedControl: 15 };
 /** The weaker side's edge angle over the stronger side's. */
-const EVENNESS: Scale = [0.7, 1];
+const EVENNESS: Scale = [0.7, 0.96];
 /** One or two odd turns make no weak side. */
 const FEWEST_A_SIDE = 3;
 /** Below this the skis are flat, and the ratio of two such angles is noise. */
 const LEAST_EDGE_DEG = 4;
 /** The rest of balance is quietness. */
-const EVENNESS_SHARE = 0.8;
+const EVENNESS_SHARE = 0.7;
 
 const points = (mark: number | null) => (mark === null ? null : Math.round(100 * mark));
 
