@@ -29,10 +29,10 @@ const kept = (value: number, { scale, cost }: Flaw) => 1 - cost * along(value, s
 /** From skis that lie flat to an expert's carve. */
 const EDGE_DEG: Scale = [5, 50];
 /** The rest of edge control is the angle. */
-const CARVE_SHARE = 0.4;
+const CARVE_SHARE = 0.5;
 const WAVER: Flaw = { scale: [0.05, 0.4], cost: 0.2 };
 /** Edging whose weight lies after the middle of the turn is late. */
-const CENTRE: Flaw = { scale: [0.5, 0.7], cost: 0.2 };
+const CENTRE: Flaw = { scale: [0.5, 0.7], cost: 0.3 };
 
 /** What the edges did: how far over, how cleanly, how early and how steadily. */
 function markEdging(edgeDeg: number, { carve, centre, waver }: TurnMeasures): number {
@@ -64,11 +64,11 @@ export function markShape(measures: TurnMeasures): number {
 }
 
 /** In m/s², never as a share of the speed: that would forgive more at a higher speed. */
-const GAIN_MPS2: Scale = [0.6, 0.05];
+const GAIN_MPS2: Scale = [0.8, 0.05];
 /** Slowing down is half the fault that running away is. */
 const BRAKING_SHARE = 0.5;
 /** A turn checks the speed by coming across the slope, and on edges that can hold it there. */
-const DOWNHILL_ARC_DEG: Flaw = { scale: [90, 20], cost: 0.5 };
+const DOWNHILL_ARC_DEG: Flaw = { scale: [70, 20], cost: 0.3 };
 const FLAT_EDGE_DEG: Flaw = { scale: [55, 10], cost: 0.7 };
 
 /** Whether the speed was held, and by the turn: a wedge on a gentle slope holds it for anyone. */
