@@ -15,7 +15,8 @@ export interface Marks {
 export type Scale = readonly [zero: number, one: number];
 
 export function along(value: number, scale: Scale): number {
-  return clamp((value - scale[0]) / (scale[1] - scale[0]), 0, 1);
+  const share = (value - scale[0]) / (scale[1] - scale[0]);
+  return share < 0 ? 0 : share > 1 ? 1 : share;
 }
 
 /** Keeps all of a mark at the scale's zero, and loses `cost` of it at its one. */

@@ -13,11 +13,6 @@ export class Means<Name extends string> {
     }
   }
 
-  addOne(name: Name, value: number): void {
-    this.sums[name] = (this.sums[name] ?? 0) + value;
-    this.counts[name] = (this.counts[name] ?? 0) + 1;
-  }
-
   /** `null` with fewer values than `fewest`. */
   of(name: Name, fewest = 1): number | null {
     const count = this.counts[name] ?? 0;

@@ -1,7 +1,8 @@
-import { type MeasuredTurn, type Scoring, type Side, SUBSCORES, type Subscores } from '~/model/run';
+import { type MeasuredTurn, type Scoring, SUBSCORES, type Subscores } from '~/model/run';
 import { Habits } from './habits';
 import { along, type Marks, markTurn, type Scale } from './marks';
 import { Means } from './means';
+import { Sides } from './sides';
 import { StyleCount } from './style';
 
 /** Goes up whenever the same turns would get another score. */
@@ -10,10 +11,6 @@ const SCORE_VERSION = 2;
 const WEIGHTS = { edgeControl: 25, turnQuality: 25, rhythm: 20, balance: 15, speedControl: 15 };
 /** The weaker side's edge angle over the stronger side's. */
 const EVENNESS: Scale = [0.7, 0.96];
-/** One or two odd turns make no weak side. */
-const FEWEST_A_SIDE = 3;
-/** Below this the skis are flat, and the ratio of two such angles is noise. */
-const LEAST_EDGE_DEG = 4;
 /** The rest of balance is quietness. */
 const EVENNESS_SHARE = 0.7;
 
@@ -37,7 +34,7 @@ export const UNSCORED: Scoring = { score: null, subscores: null, scoreVersion: n
 /** Adds turns up to a score. Its size does not grow with their number. */
 export class ScoreCard {
   private marks = new Means<keyof Marks>();
-  private edges = new Means<Side>();
+  private sides = new Sides();
   private styles = new StyleCount();
   private habits = new Habits();
 
@@ -45,7 +42,7 @@ export class ScoreCard {
 
   add(turn: MeasuredTurn): void {
     this.marks.add(markTurn(turn));
-    this.edges.addOne(turn.side, Math.max(LEAST_EDGE_DEG, turn.edgeAngleDeg));
+    this.sides.add(turn);
     this.styles.add(turn);
     this.habits.add(turn);
   }
@@ -54,7 +51,7 @@ export class ScoreCard {
   plus(other: ScoreCard): ScoreCard {
     const both = new ScoreCard(this.indoor);
     both.marks = this.marks.plus(other.marks);
-    both.edges = this.edges.plus(other.edges);
+    both.sides = this.sides.plus(other.sides);
     both.styles = this.styles.plus(other.styles);
     both.habits = this.habits.plus(other.habits);
     return both;
@@ -85,10 +82,9 @@ export class ScoreCard {
   }
 
   private balance(quietness: number): number | null {
-    const left = this.edges.of('left', FEWEST_A_SIDE);
-    const right = this.edges.of('right', FEWEST_A_SIDE);
-    if (left === null || right === null) return null;
-    const evenness = along(Math.min(left / right, right / left), EVENNESS);
+    const ratio = this.sides.evenness();
+    if (ratio === null) return null;
+    const evenness = along(ratio, EVENNESS);
     return EVENNESS_SHARE * evenness + (1 - EVENNESS_SHARE) * quietness;
   }
 }

@@ -1,4 +1,4 @@
-import { type MeasuredTurn, type Style, STYLES } from '~/model/run';
+import type { MeasuredTurn, Style } from '~/model/run';
 
 /** A little over half, since real skidders' best turns reach the middle of the scale. */
 const CARVED = 0.55;
@@ -12,7 +12,7 @@ function styleOfTurn({ edgeAngleDeg, measures }: MeasuredTurn): Style {
 
 /** Counts turns by style. A mean would call a day of snowploughing and carving skidded. */
 export class StyleCount {
-  private readonly counts: Record<Style, number> = { snowplough: 0, skidded: 0, carved: 0 };
+  private counts: Record<Style, number> = { snowplough: 0, skidded: 0, carved: 0 };
 
   add(turn: MeasuredTurn): void {
     this.counts[styleOfTurn(turn)]++;
@@ -20,15 +20,22 @@ export class StyleCount {
 
   plus(other: StyleCount): StyleCount {
     const both = new StyleCount();
-    for (const style of STYLES) both.counts[style] = this.counts[style] + other.counts[style];
+    const a = this.counts;
+    const b = other.counts;
+    both.counts = {
+      snowplough: a.snowplough + b.snowplough,
+      skidded: a.skidded + b.skidded,
+      carved: a.carved + b.carved,
+    };
     return both;
   }
 
   /** The style of most turns, and the humbler of two that tie. */
   commonest(): Style | null {
-    const { counts } = this;
-    const style = STYLES.reduce((most, next) => (counts[next] > counts[most] ? next : most));
-    return counts[style] > 0 ? style : null;
+    const { snowplough, skidded, carved } = this.counts;
+    if (carved > skidded && carved > snowplough) return 'carved';
+    if (skidded > snowplough) return 'skidded';
+    return snowplough > 0 ? 'snowplough' : null;
   }
 }
 

@@ -37,12 +37,15 @@ export function arcOf({ sign, seconds, moments }: Swing, { bulges, meanBulge }: 
   const rates = [0];
   let sweptDeg = 0;
   let rateSum = 0;
+  let before = moments[0]!.yawRate;
+  let moment = moments[1]!;
   for (let i = 1; i <= last; i++) {
-    const moment = moments[i]!;
-    const around = moments[i - 1]!.yawRate + moments[i < last ? i + 1 : i]!.yawRate;
-    const rate = (rates[i] = (sign * (moment.yawRate + around)) / 3);
-    sweptDeg += sign * moment.yawRate * moment.seconds;
+    const { yawRate } = moment;
+    sweptDeg += sign * yawRate * moment.seconds;
+    if (i < last) moment = moments[i + 1]!;
+    const rate = (rates[i] = (sign * (yawRate + (before + moment.yawRate))) / 3);
     if (rate > 0) rateSum += rate;
+    before = yawRate;
   }
 
   // Each over its own mean, so that they weigh the same in any pocket.

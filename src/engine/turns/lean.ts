@@ -1,5 +1,5 @@
 import type { TurnMeasures } from '~/model/run';
-import { clamp, RAD_PER_DEG } from '~/util/math';
+import { RAD_PER_DEG } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
 import { Vector } from '~/util/vector';
 import type { Moment } from './moment';
@@ -43,8 +43,10 @@ function rollLine(moments: readonly Moment[], upright: Vector): Vector {
   return line.setDirection(line.add(upright, -line.dot(upright)));
 }
 
-const rollOf = ({ up }: Moment, inward: Vector) =>
-  Math.asin(clamp(up.dot(inward), -1, 1)) / RAD_PER_DEG;
+function rollOf({ up }: Moment, inward: Vector): number {
+  const sine = up.x * inward.x + up.y * inward.y + up.z * inward.z;
+  return Math.asin(sine > 1 ? 1 : sine < -1 ? -1 : sine) / RAD_PER_DEG;
+}
 
 /**
  * Measures against the posture halfway between the turn's two ends. So nothing needs calibrating,
