@@ -79,11 +79,6 @@ export class Habits {
     return found.sort((a, b) => b.steps - a.steps).map(({ fault }) => fault);
   }
 
-  leftOverRight(): number | null {
-    const sides = this.showing('weakLeft')?.sides;
-    return sides ? Math.max(4, sides.left) / Math.max(4, sides.right) : null;
-  }
-
   private count(index: number, value: number): void {
     const { sums } = this;
     sums[3 * index]!++;

@@ -2,13 +2,15 @@ import { type MeasuredTurn, type Scoring, SUBSCORES, type Subscores } from '~/mo
 import { Habits } from './habits';
 import { along, type Marks, markTurn, type Scale } from './marks';
 import { Means } from './means';
+import { Sides } from './sides';
+import { StyleCount } from './style';
 
 /** Goes up whenever the same turns would get another score. */
-const SCORE_VERSION = 1;
+const SCORE_VERSION = 2;
 
 const WEIGHTS = { edgeControl: 25, turnQuality: 25, rhythm: 20, balance: 15, speedControl: 15 };
 /** The weaker side's edge angle over the stronger side's. */
-const EVENNESS: Scale = [0.5, 0.95];
+const EVENNESS: Scale = [0.7, 0.96];
 /** The rest of balance is quietness. */
 const EVENNESS_SHARE = 0.7;
 
@@ -27,17 +29,21 @@ function total(subscores: Subscores): number {
   return Math.round(sum / weights);
 }
 
-export const UNSCORED: Scoring = { score: null, subscores: null, scoreVersion: null };
+export const UNSCORED: Scoring = { score: null, subscores: null, scoreVersion: null, style: null };
 
 /** Adds turns up to a score. Its size does not grow with their number. */
 export class ScoreCard {
   private marks = new Means<keyof Marks>();
+  private sides = new Sides();
+  private styles = new StyleCount();
   private habits = new Habits();
 
   constructor(private readonly indoor: boolean) {}
 
   add(turn: MeasuredTurn): void {
     this.marks.add(markTurn(turn));
+    this.sides.add(turn);
+    this.styles.add(turn);
     this.habits.add(turn);
   }
 
@@ -45,6 +51,8 @@ export class ScoreCard {
   plus(other: ScoreCard): ScoreCard {
     const both = new ScoreCard(this.indoor);
     both.marks = this.marks.plus(other.marks);
+    both.sides = this.sides.plus(other.sides);
+    both.styles = this.styles.plus(other.styles);
     both.habits = this.habits.plus(other.habits);
     return both;
   }
@@ -65,13 +73,18 @@ export class ScoreCard {
       balance: indoor ? null : points(this.balance(quietness)),
       speedControl: indoor ? null : points(marks.of('speedControl')),
     };
-    return { score: total(subscores), subscores, scoreVersion: SCORE_VERSION };
+    return {
+      score: total(subscores),
+      subscores,
+      scoreVersion: SCORE_VERSION,
+      style: this.styles.commonest(),
+    };
   }
 
   private balance(quietness: number): number | null {
-    const ratio = this.habits.leftOverRight();
+    const ratio = this.sides.evenness();
     if (ratio === null) return null;
-    const evenness = along(Math.min(ratio, 1 / ratio), EVENNESS);
+    const evenness = along(ratio, EVENNESS);
     return EVENNESS_SHARE * evenness + (1 - EVENNESS_SHARE) * quietness;
   }
 }

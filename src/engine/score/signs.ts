@@ -65,7 +65,7 @@ export class SignReader {
       pivot: measures.pivot,
       traverse: measures.straightS / seconds,
       cadence: pauseMs < LINKED_MS ? Math.abs(Math.log(seconds / before!.measures.seconds)) : null,
-      carve: measures.leanPerYawS,
+      carve: measures.carve,
       gain: gainMps2 === null || this.pushingOff ? null : Math.min(gainMps2, MOST_GAIN_MPS2),
       late: beats === null ? null : 2 ** octavesLate(beats) - 1,
     };

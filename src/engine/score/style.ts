@@ -1,11 +1,47 @@
-import { median } from 'd3-array';
+import type { MeasuredTurn, Style } from '~/model/run';
 
-import type { MeasuredTurn } from '~/model/run';
+/** A little over half, since real skidders' best turns reach the middle of the scale. */
+const CARVED = 0.55;
+/** A wedge keeps the skier upright between the skis; parallel skis need more edge to turn on. */
+const PARALLEL_EDGE_DEG = 20;
 
-export function styleOf(
-  turns: readonly MeasuredTurn[],
-): 'snowplough' | 'skidded' | 'carved' | null {
-  if (turns.length === 0) return null;
-  if (median(turns, turn => turn.edgeAngleDeg)! < 16) return 'snowplough';
-  return median(turns, turn => turn.quality)! < 60 ? 'skidded' : 'carved';
+function styleOfTurn({ edgeAngleDeg, measures }: MeasuredTurn): Style {
+  if (measures.carve >= CARVED) return 'carved';
+  return edgeAngleDeg < PARALLEL_EDGE_DEG ? 'snowplough' : 'skidded';
+}
+
+/** Counts turns by style. A mean would call a day of snowploughing and carving skidded. */
+export class StyleCount {
+  private counts: Record<Style, number> = { snowplough: 0, skidded: 0, carved: 0 };
+
+  add(turn: MeasuredTurn): void {
+    this.counts[styleOfTurn(turn)]++;
+  }
+
+  plus(other: StyleCount): StyleCount {
+    const both = new StyleCount();
+    const a = this.counts;
+    const b = other.counts;
+    both.counts = {
+      snowplough: a.snowplough + b.snowplough,
+      skidded: a.skidded + b.skidded,
+      carved: a.carved + b.carved,
+    };
+    return both;
+  }
+
+  /** The style of most turns, and the humbler of two that tie. */
+  commonest(): Style | null {
+    const { snowplough, skidded, carved } = this.counts;
+    if (carved > skidded && carved > snowplough) return 'carved';
+    if (skidded > snowplough) return 'skidded';
+    return snowplough > 0 ? 'snowplough' : null;
+  }
+}
+
+/** `null` without turns. */
+export function styleOf(turns: readonly MeasuredTurn[]): Style | null {
+  const count = new StyleCount();
+  for (const turn of turns) count.add(turn);
+  return count.commonest();
 }

@@ -1,51 +1,55 @@
-import type { Side, TurnMeasures } from '~/model/run';
-import { type Lean, leanOf } from './lean';
+import type { Side } from '~/model/run';
+import { RAD_PER_DEG } from '~/util/math';
+import { type Arc, arcOf } from './arc';
 import { type Footing, footingOf } from './footing';
+import { type Lean, leanOf } from './lean';
+import { loadOf } from './load';
 import type { Swing } from './swings';
 
 /** A turn as the motion sensors saw it. */
 export interface TurnShape
-  extends Lean, Footing, Pick<TurnMeasures, 'seconds' | 'pivot' | 'straightS' | 'leanPerYawS'> {
+  extends Omit<Lean, 'bulges' | 'meanBulge'>, Omit<Arc, 'from' | 'to'>, Footing {
   side: Side;
   startT: number;
   endT: number;
-  /** How far the phone turned about the vertical. */
-  sweptDeg: number;
+  seconds: number;
+  /** The same without its traverses. */
+  turningS: number;
+  /** The mean level force in that time. */
+  forceG: number;
+  /** The lean that balances that force at its height. */
+  balanceDeg: number;
 }
 
-/** Steering at less than this share of the turn's strongest is running straight. */
-const STRAIGHT_SHARE = 0.25;
+/** A turn proper that fills less than this share of its swing is measured again by itself. */
+const TRAVERSED_SHARE = 0.8;
 
 export function shapeOf(swing: Swing): TurnShape {
   const { sign, startT, endT, seconds, moments } = swing;
-  const third = (moments.length - 1) / 3;
-  let sweptDeg = 0;
-  let turned = 0;
-  let turnedEarly = 0;
-  let strongest = 0;
-  let straightS = 0;
-  for (let i = 1; i < moments.length; i++) {
-    const moment = moments[i]!;
-    const deg = Math.max(0, sign * moment.turnRate) * moment.seconds;
-    sweptDeg += sign * moment.yawRate * moment.seconds;
-    turned += deg;
-    if (i < third + 1) turnedEarly += deg * Math.min(1, third + 1 - i);
-    strongest = Math.max(strongest, sign * moment.steerRate);
-  }
-  for (let i = 0; i < moments.length; i++) {
-    const moment = moments[i]!;
-    if (Math.abs(moment.steerRate) < STRAIGHT_SHARE * strongest) straightS += moment.seconds;
-  }
+  const whole = leanOf(moments);
+  const { sweptDeg, pivot, straightS, from, to } = arcOf(swing, whole);
+  const share = (to - from) / (moments.length - 1);
+  const traversed = share < TRAVERSED_SHARE;
+  const turning = traversed ? moments.slice(from, to + 1) : moments;
+  const lean = traversed ? leanOf(turning) : whole;
+  const { meanG, peakG } = loadOf(turning);
   return {
     side: sign > 0 ? 'left' : 'right',
     startT,
     endT,
     seconds,
-    sweptDeg: Math.max(0, sweptDeg),
-    pivot: turned > 0 ? turnedEarly / turned : 0,
+    turningS: traversed ? share * seconds : seconds,
+    sweptDeg,
+    pivot,
     straightS,
-    leanPerYawS: moments.at(-1)!.leanPerYawS,
-    ...leanOf(moments),
+    forceG: meanG,
+    balanceDeg: Math.atan(peakG) / RAD_PER_DEG,
+    rollDeg: lean.rollDeg,
+    earlyShare: lean.earlyShare,
+    changeS: lean.changeS,
+    centre: lean.centre,
+    waver: lean.waver,
+    joltDeg: lean.joltDeg,
     ...footingOf(swing, sweptDeg),
   };
 }
