@@ -10,10 +10,10 @@ interface FaultScale {
 
 /** The names are the triggers of the coaching tips. For a weak side, the figure is the other side's lead. */
 export const FAULTS = {
-  lowEdge: { sign: 'edge', named: 18, target: 23 },
+  lowEdge: { sign: 'edge', named: 22, target: 27 },
   weakLeft: { sign: 'edge', named: 4, target: 3 },
   weakRight: { sign: 'edge', named: 4, target: 3 },
-  wedge: { sign: 'edge', named: 15, target: 20 },
+  wedge: { sign: 'edge', named: 19, target: 24 },
   lateEdging: { sign: 'centre', named: 0.57, target: 0.53 },
   unsteadyEdge: { sign: 'waver', named: 0.25, target: 0.15 },
   skidding: { sign: 'carve', named: 0.45, target: 0.6 },
@@ -21,7 +21,7 @@ export const FAULTS = {
   unfinished: { sign: 'arc', named: 40, target: 50 },
   slowTurns: { sign: 'turnTime', named: 5, target: 4 },
   traverses: { sign: 'traverse', named: 0.36, target: 0.28 },
-  unevenCadence: { sign: 'cadence', named: 0.3, target: 0.2 },
+  unevenCadence: { sign: 'cadence', named: 0.35, target: 0.25 },
   noisyBody: { sign: 'jolt', named: 0.11, target: 0.08 },
   runaway: { sign: 'gain', named: 0.17, target: 0.1 },
   behindBeat: { sign: 'late', named: 0.1, target: 0.04 },

@@ -6,8 +6,8 @@ import { octavesLate } from './marks';
 /** A `share` runs from 0 to 1. */
 export const SIGN_UNITS = {
   edge: 'deg',
-  /** Against the turn before, which went the other way. */
-  edgeStep: 'deg',
+  /** By how much the lesser of this edge and the one before, which went the other way, falls short. */
+  edgeStep: 'share',
   arc: 'deg',
   turnTime: 'seconds',
   centre: 'share',
@@ -38,6 +38,8 @@ const PUSH_OFF_MS = 12 * SECOND_MS;
 /** Capped, so that one steep pitch is no habit. */
 const MOST_GAIN_MPS2 = 0.5;
 
+const shortfall = (a: number, b: number) => Math.abs(a - b) / Math.max(a, b, EDGED_DEG);
+
 /** Reads a series of turns, each in the light of those before. */
 export class SignReader {
   /** Whether the last turn began during a push-off. */
@@ -56,7 +58,7 @@ export class SignReader {
     const edged = edge >= EDGED_DEG;
     return {
       edge,
-      edgeStep: before && Math.abs(edge - before.edgeAngleDeg),
+      edgeStep: before && shortfall(edge, before.edgeAngleDeg),
       arc: measures.arcDeg,
       turnTime: seconds,
       centre: edged ? measures.centre : null,

@@ -129,6 +129,13 @@ describe('the ladder', () => {
     expect(stageOf(coach.learner)).toBe('carving');
   });
 
+  test('a new focus waits for a descent on which it can be told', () => {
+    const { ski } = coached();
+    times(2, () => ski({ ...skidded, faults: ['weakLeft'] }));
+    expect(ski(snowplough)).toMatchObject({ cues: [], focus: undefined });
+    expect(ski(skidded).debrief.newFocus.fault).toBe('skidding');
+  });
+
   test('a skier who has moved up is told so, once', () => {
     const { ski } = coached();
     ski(skidded);

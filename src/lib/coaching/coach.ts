@@ -8,10 +8,10 @@ import type { Descent, MeasuredTurn } from '~/model/run';
 import type { Verbosity } from '~/model/settings';
 import type { CoachTip, Stage } from '~/model/tip';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
-import { groundsOf, type Debrief, debrief, suits, word } from './debrief';
+import { groundsOf, type Debrief, debrief, word } from './debrief';
 import { type Attempt, findDrill, withTurn } from './drills';
 import { chooseFocus, evidentFault, meets, rested } from './focus';
-import { stageShown, teaches } from './ladder';
+import { stageShown, suits, teaches } from './ladder';
 import { type Focus, type Learner, stageOf } from './learner';
 import { PRAISE, tipsFor } from './tips';
 
@@ -147,9 +147,10 @@ export class Coach extends EventEmitter<CoachEvents> {
   private firstFocus(): Focus | null {
     const { learner, slope } = this;
     if (slope.whole.faults(false, EVIDENT_MIDWAY).length === 0) return null;
-    const stage = stageOf(learner) ?? stageShown(slope.latest)!;
+    const shown = stageShown(slope.latest)!;
     const grounds = {
-      stage,
+      stage: stageOf(learner) ?? shown,
+      shown,
       pro: this.options().pro,
       resting: learner.resting,
       pooled: slope.whole,

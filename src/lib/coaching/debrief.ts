@@ -1,5 +1,4 @@
 // What a closed descent teaches the coach, and what the skier is told of it.
-import type { Fault } from '~/engine/score/faults';
 import { Habits } from '~/engine/score/habits';
 import { SignReader } from '~/engine/score/signs';
 import { type Descent, type MeasuredTurn, SUBSCORES } from '~/model/run';
@@ -13,7 +12,7 @@ import {
   progressOf,
   rested,
 } from './focus';
-import { rungOf, stageShown, teaches, usualStage } from './ladder';
+import { rungOf, stageShown, suits, usualStage } from './ladder';
 import { type Focus, type Learner, recentHabits, stageOf } from './learner';
 import { tipsFor } from './tips';
 
@@ -37,14 +36,6 @@ const REMEMBERED_DESCENTS = 5;
 /** Words that have not helped in this many descents give way to a drill, as often again. */
 const DRILL_EVERY = 3;
 
-/** Whoever skis a snowplough, on whatever day, has no use for a cue about edges and lean. */
-export function suits(fault: Fault, shown: Stage | null): boolean {
-  const ploughing = ['snowplough', 'ploughParallel'] as const;
-  return (
-    !ploughing.some(stage => stage === shown) || ploughing.some(stage => teaches(stage, fault))
-  );
-}
-
 /** The trigger's next wording, for the lower of the skier's stage and the one being skied. */
 export function word(learner: Learner, trigger: string, shown: Stage, pro: boolean) {
   const stage = stageOf(learner) ?? shown;
@@ -58,7 +49,8 @@ export function groundsOf(learner: Learner, pro: boolean): Grounds | null {
   const [stage, last] = [stageOf(learner), learner.recent.at(-1)];
   if (!stage || !last) return null;
   const { resting } = learner;
-  return { stage, pro, resting, pooled: recentHabits(learner), latest: new Habits(last.sums) };
+  const [pooled, latest] = [recentHabits(learner), new Habits(last.sums)];
+  return { stage, shown: last.stage, pro, resting, pooled, latest };
 }
 
 function attemptAt(drill: Drill, turns: readonly MeasuredTurn[]) {
@@ -134,7 +126,7 @@ export function debrief(
   const { focus } = learner;
   const [from, to] = [stageOf(before), stageOf(learner)!];
   const promoted = from && rungOf(to) > rungOf(from) ? to : null;
-  const newFocus = focus?.descents === 0 && suits(focus.fault, shown) ? focus : null;
+  const newFocus = focus?.descents === 0 ? focus : null;
   // Nothing is said of a focus that this descent did not show.
   if (!focus || !(newFocus || reviewed?.fault === focus.fault))
     return { learner, debrief: { ...told, promoted, reviewed } };

@@ -52,6 +52,13 @@ describe.each(DRILLS.map(drill => [drill.id, drill]))('%s', (drillId, drill) => 
     expect(coach.learner).toMatchObject({ drillId, passedDrills: [] });
   });
 
+  test('is judged the same from a chest pocket', () => {
+    const [good, bad] = [does, doesNot].map(how =>
+      coached({ learner: { drillId } }).ski({ ...how, turns: 20 }, { placement: 'chest' }),
+    );
+    expect([good.debrief.attempt.passed, bad.debrief?.attempt.passed]).toEqual([true, false]);
+  });
+
   test('is whole, and worded in each language', () => {
     expect(STAGES).toContain(drill.stage);
     expect(FAULT_NAMES).toEqual(expect.arrayContaining(drill.mends));

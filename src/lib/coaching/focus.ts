@@ -2,7 +2,7 @@
 import { type Fault, FAULTS, isWeakSide, leadOver } from '~/engine/score/faults';
 import { EVIDENT, type Habits, type Showing } from '~/engine/score/habits';
 import type { Stage } from '~/model/tip';
-import { LADDER, teaches } from './ladder';
+import { LADDER, suits, teaches } from './ladder';
 import type { Focus, Learner } from './learner';
 import { tipsFor } from './tips';
 
@@ -14,7 +14,9 @@ const REST_DESCENTS = 6;
 export type Headway = 'met' | 'better' | 'same' | 'worse';
 
 export interface Grounds {
+  /** The skier's, and the one that the latest descent showed. */
   stage: Stage;
+  shown: Stage;
   pro: boolean;
   resting: Learner['resting'];
   /** The recent descents together, and the latest alone. */
@@ -22,8 +24,8 @@ export interface Grounds {
   latest: Habits;
 }
 
-const isOpen = (fault: Fault, { stage, pro, resting }: Grounds) =>
-  !resting[fault] && tipsFor(fault, stage, pro).length > 0;
+const isOpen = (fault: Fault, { stage, shown, pro, resting }: Grounds) =>
+  !resting[fault] && suits(fault, shown) && tipsFor(fault, stage, pro).length > 0;
 
 /** The stage's worst fault that is beyond the noise, and that the latest descent has too. */
 export function evidentFault(grounds: Grounds, errors = EVIDENT): Focus | null {

@@ -30,12 +30,18 @@ export const LADDER: Record<Stage, Rung> = {
 };
 
 /** A ski that is still stemmed into the turn cannot be tipped much further than this. */
-const STEMMED_EDGE_DEG = 20;
+const STEMMED_EDGE_DEG = 24;
 
 export const rungOf = (stage: Stage) => STAGES.indexOf(stage);
 
 export function teaches(stage: Stage, fault: Fault): boolean {
   return LADDER[stage].faults.includes(fault) || LADDER[stage].next.fault === fault;
+}
+
+/** Whoever skis a snowplough, on whatever day, has no use for a cue about edges and lean. */
+export function suits(fault: Fault, shown: Stage): boolean {
+  const ploughing: Stage[] = ['snowplough', 'ploughParallel'];
+  return !ploughing.includes(shown) || ploughing.some(stage => teaches(stage, fault));
 }
 
 /** The stage that these turns show. */
