@@ -28,6 +28,23 @@ test('voice, Live Run, Summary and Home name one focus, which outlasts a relaunc
   await expect(app.text(name)).toBeHidden();
 });
 
+test('a run and its descent name their style, and a subscore opens to each side’s figures', async ({
+  app,
+}) => {
+  await app.open();
+  await app.play('beginner');
+  await app.start();
+  await expect(app.byId('tip')).toBeVisible();
+  await app.stop();
+  await expect(app.byId('style')).toHaveText(app.t('style.snowplough'));
+  await expect(app.byId('descent-row')).toContainText(app.t('style.snowplough'));
+  await app.byId('subscore-edgeControl').click();
+  const edge = app.byId('measurements').getByRole('group').first();
+  const label = await edge.getAttribute('aria-label');
+  const [, left, right] = label.match(/^Edge angle: left (\d+)°, right (\d+)°$/).map(Number);
+  expect(right - left).toBeGreaterThanOrEqual(3);
+});
+
 test('a drill is picked, runs on the next descent, and is marked as passed', async ({
   app,
   page,

@@ -35,8 +35,8 @@ test('one Start records a whole day as two runs of scored descents, and the bus 
   await expect(app.byId('descent-row')).toHaveText(Array(4).fill(SCORED));
   await app.byId('descent-row').last().click();
   await expect(app.byId('descent-detail').getByTestId(/^subscore-/)).toHaveText([
-    /^Edge control\d+$/,
-    /^Turn quality\d+$/,
+    /^Edge control\d+/,
+    /^Turn quality\d+/,
   ]);
 });
 

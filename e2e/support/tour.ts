@@ -45,6 +45,9 @@ export async function tour(app, visit) {
   await at('history', app.byId('session-row'));
   await app.byId('run-row').first().click();
   await at('summary', app.byId('stats'));
+  await app.byId('subscore-turnQuality').click();
+  await toTop(app.byId('subscore-edgeControl'));
+  await at('summary-measurements', app.byId('measurements'));
   await app.byId('descent-row').nth(2).click();
   await toTop(app.heading('summary.descents'));
   await at('summary-descents', app.byId('descent-detail'));

@@ -112,7 +112,7 @@ const SCRIPTS: Record<ScenarioName, Script> = {
         turnS: 4,
         turns: 14,
         slopeDeg: 8,
-        faults: ['weakLeft', 'lateEdging', 'traverses', 'unevenCadence'],
+        faults: ['weakLeft', 'zShaped', 'traverses', 'unevenCadence'],
       },
       stand(4),
     ],

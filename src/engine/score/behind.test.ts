@@ -1,19 +1,19 @@
 import { mean } from 'd3-array';
 
 import { turnsOf } from '~test/skiedTurns';
-import { BEHIND } from './behind';
+import { behind, BEHIND } from './behind';
 
 const meanOf = (turns, subscore, id) => mean(turns, BEHIND[subscore].find(m => m.id === id).of);
 const clean = turnsOf({ turnS: 2 }, {}, 120);
 
 test.each([
-  ['unsteadyEdge', 'edgeControl', 'waver', 15],
-  ['lateEdging', 'edgeControl', 'carve', -15],
+  ['unsteadyEdge', 'edgeControl', 'waver', 0.15],
+  ['lateEdging', 'edgeControl', 'carve', -0.15],
   ['lateEdging', 'turnQuality', 'change', 0.5],
-  ['traverses', 'turnQuality', 'straight', 20],
-  ['zShaped', 'turnQuality', 'pivot', 20],
-  ['unevenCadence', 'rhythm', 'offBeat', 10],
-  ['noisyBody', 'balance', 'jolt', 8],
+  ['traverses', 'turnQuality', 'straight', 0.2],
+  ['zShaped', 'turnQuality', 'pivot', 0.2],
+  ['unevenCadence', 'rhythm', 'offBeat', 0.1],
+  ['noisyBody', 'balance', 'jolt', 0.08],
   ['runaway', 'speedControl', 'gain', 0.25],
   ['unfinished', 'speedControl', 'arc', -25],
 ])('%s shows behind %s as %s', (fault, subscore, id, change) => {
@@ -28,4 +28,12 @@ test('what needs music or location is unknown without them, and nothing else is'
     .flat()
     .filter(({ of }) => of(turn) === null);
   expect(unknown.map(({ id }) => id)).toEqual(['beats', 'offBeat', 'gain']);
+});
+
+test('each side has its own mean, and a side without turns has none', () => {
+  const turns = turnsOf({ leanDeg: 40, faults: ['weakLeft'] });
+  const [edge] = behind('balance', turns);
+  expect(edge.right - edge.left).toBeGreaterThan(10);
+  const rights = turns.filter(({ side }) => side === 'right');
+  expect(behind('balance', rights)[0]).toMatchObject({ left: null, right: edge.right });
 });

@@ -4,6 +4,8 @@ import { SECOND_MS } from '~/util/time';
 import { octavesLate } from './marks';
 
 /** A `share` runs from 0 to 1. */
+export type Unit = 'deg' | 'seconds' | 'share' | 'mps2' | 'beats';
+
 export const SIGN_UNITS = {
   edge: 'deg',
   /** By how much the lesser of this edge and the one before, which went the other way, falls short. */
@@ -21,7 +23,7 @@ export const SIGN_UNITS = {
   gain: 'mps2',
   /** How much longer than the music asks for. */
   late: 'share',
-} as const;
+} as const satisfies Record<string, Unit>;
 
 export type Sign = keyof typeof SIGN_UNITS;
 /** `null` where the turn cannot show it. */

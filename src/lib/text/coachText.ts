@@ -2,7 +2,7 @@
 import type { TFunction } from 'i18next';
 
 import { FAULTS, leadOver } from '~/engine/score/faults';
-import { type Sign, SIGN_UNITS } from '~/engine/score/signs';
+import { SIGN_UNITS, type Unit } from '~/engine/score/signs';
 import type { Debrief } from '~/lib/coaching/debrief';
 import { type Attempt, type Bound, type Drill, PASS_SHARE } from '~/lib/coaching/drills';
 import type { Focus } from '~/lib/coaching/learner';
@@ -14,18 +14,14 @@ const SCORE_NOISE = 5;
 /** An acceleration is told as the speed that it adds in this long. */
 const GAIN_S = 10;
 
-export type Unit = (typeof SIGN_UNITS)[Sign];
-
 const capital = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function createCoachText(t: TFunction, format: Format, language: Language) {
   function amount(value: number, unit: Unit): string {
     if (unit === 'mps2') return format.speed(value * GAIN_S);
     const figure =
-      unit === 'share'
-        ? format.number(100 * value)
-        : format.number(value, unit === 'seconds' ? 1 : 0);
-    return t(`coach.unit.${unit}`, { value: figure });
+      unit === 'share' ? format.number(100 * value) : format.number(value, unit === 'deg' ? 0 : 1);
+    return unit === 'beats' ? figure : t(`coach.unit.${unit}`, { value: figure });
   }
 
   function bound({ sign, min, max }: Bound): string {

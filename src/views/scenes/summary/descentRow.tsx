@@ -33,6 +33,7 @@ export function DescentRow({ run, descent, number, noScoreText }: Props) {
     turnCount !== null && t('run.turns', { count: turnCount }),
   ];
   const details = [
+    descent.style !== null && t(`style.${descent.style}`),
     verticalM !== null && format.drop(verticalM),
     distanceM !== null && format.distance(distanceM),
     maxSpeedMs !== null && `${t('live.max')}\u00a0${format.speed(maxSpeedMs)}`,
@@ -67,7 +68,7 @@ export function DescentRow({ run, descent, number, noScoreText }: Props) {
               />
             )}
             {descent.subscores ? (
-              <SubscoreList brief subscores={descent.subscores} indoor={run.mode === 'indoor'} />
+              <SubscoreList run={run} descent={descent} />
             ) : (
               <AppText color="muted">{noScoreText}</AppText>
             )}

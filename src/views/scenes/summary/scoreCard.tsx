@@ -39,11 +39,16 @@ export function ScoreCard({ run }: { run: Run }) {
           <AppText color="muted" maxScale={1.2}>
             {`${format.day(localDay(run.startedAt, run.utcOffsetMin))}\n${format.clock(run.startedAt, run.utcOffsetMin)}`}
           </AppText>
+          {run.style && (
+            <AppText testID="style" weight="bold" color="accent" maxScale={1.2}>
+              {t(`style.${run.style}`)}
+            </AppText>
+          )}
         </Column>
       </Line>
       {caveat && <AppText color="muted">{t(`summary.noScore.${caveat}`)}</AppText>}
       {run.score !== null && <FocusRow sessionId={run.sessionId} />}
-      {run.subscores && <SubscoreList subscores={run.subscores} indoor={run.mode === 'indoor'} />}
+      <SubscoreList run={run} />
     </Card>
   );
 }
