@@ -14,7 +14,7 @@ import {
 
 freezeTimers();
 
-const DAY = samplesOf([ski(14), stand(10), lift(150, 150), stand(8), ski(14), stand(4)], {
+const DAY = samplesOf([ski(14), stand(10), lift(150, 150), stand(8), ski(14), stand(6)], {
   rates: { accel: 20, gyro: 20 },
 });
 const STEADY = [{ kind: 'straight', seconds: 70, speedMs: 10, slopeDeg: 0 }];

@@ -131,7 +131,7 @@ describe('days', () => {
       { day: FIRST_DAY + 2, avgScore: null, scoreVersion: null, turnsPerRun: null, maxSpeedMs: 9 },
     ];
     expect(await archive.days(FIRST_DAY)).toEqual([
-      { day: FIRST_DAY, avgScore: 70.5, scoreVersion: 1, turnsPerRun: 10, maxSpeedMs: 15 },
+      { day: FIRST_DAY, avgScore: 70.5, scoreVersion: 2, turnsPerRun: 10, maxSpeedMs: 15 },
       ...later,
     ]);
     expect(await archive.days(FIRST_DAY + 1)).toEqual(later);

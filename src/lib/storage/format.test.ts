@@ -239,7 +239,7 @@ test.each([
     'vehicle',
   ]);
   expect(await archive.days(0)).toEqual([
-    { day: FIRST_DAY, avgScore: 75, scoreVersion: 1, turnsPerRun: 225, maxSpeedMs: 16.4 },
+    { day: FIRST_DAY, avgScore: 75, scoreVersion: 2, turnsPerRun: 225, maxSpeedMs: 16.4 },
   ]);
   expect((await archive.session('lesson')).session).toMatchObject({
     pupilLabel: 'Schüler',

@@ -23,7 +23,7 @@ describe('a failed write', () => {
   test('is shown, and retried from ticks', async () => {
     const r = await recording();
     r.fillDisk();
-    await r.act([ski(14), stand(3)]);
+    await r.act([ski(14), stand(6)]);
     expect(r.state).toMatchObject({ status: 'recording', saveFailed: true });
     r.freeDisk();
     await r.wait(4);
