@@ -2,7 +2,7 @@ import { expect, test } from './support/app';
 import { installVoices } from './support/voices';
 
 const A_WHILE = { timeout: 120_000 };
-const SCORED = /^\d\d\d:\d\d · \d+ turns↓\s\d+\sm · [\d.]+\sk?m · Max\s\d+\skm\/h\d+Score/;
+const SCORED = /^\d\d\d:\d\d · \d+ turns\w+ · ↓\s\d+\sm · [\d.]+\sk?m · Max\s\d+\skm\/h\d+Score/;
 
 test('one Start records a whole day as two runs of scored descents, and the bus ends it', async ({
   app,
@@ -93,7 +93,9 @@ test('without location a day still has scored descents, and shows no zero for th
   await expect(app.figure('run.distance')).toHaveAccessibleName('Distance: —');
   await app.stop();
   await expect(app.byId('stats')).toContainText(/Descents3.*Max speed—.*Average speed—.*Distance—/);
-  await expect(app.byId('descent-row')).toHaveText(Array(3).fill(/turns↓\s\d{3}\sm\d+Score/));
+  await expect(app.byId('descent-row')).toHaveText(
+    Array(3).fill(/turns(Skidded|Carved) · ↓\s\d{3}\sm\d+Score/),
+  );
   await app.tap('common.back');
   await app.tab('History');
   await expect(app.byId('run-row')).toHaveText(/3 descents · \d+ turns↓\s\d{3}\sm$/);

@@ -50,7 +50,7 @@ test('a brush does not stop a run, and Back and tabs neither end nor hide it', a
   await app.play('steadySpeed', 4);
   await app.start();
   await app.tap('live.stop');
-  await expect(app.text('Press and keep holding')).toBeVisible();
+  await expect(app.text(app.t('common.keepHolding'))).toBeVisible();
   await app.tap('common.back');
   await expect(app.button('home.backToRun')).toBeVisible();
   await app.tab('Progress');
