@@ -126,9 +126,12 @@ describe('days', () => {
     await archive.save(at('noDescent', 4, { ...unturned, descentCount: 0 }));
     await archive.save(at('hall', 24, { ...without('speed'), score: null, turnCount: 4 }));
     await archive.save(at('noGyroscope', 48, { ...unturned, ...without('turns') }));
+    await archive.save(at('drive', 72, { ...unturned, descentCount: 0, maxSpeedMs: 0 }));
+    const nothing = { avgScore: null, scoreVersion: null, turnsPerRun: null, maxSpeedMs: null };
     const later = [
-      { day: FIRST_DAY + 1, avgScore: null, scoreVersion: null, turnsPerRun: 4, maxSpeedMs: null },
-      { day: FIRST_DAY + 2, avgScore: null, scoreVersion: null, turnsPerRun: null, maxSpeedMs: 9 },
+      { ...nothing, day: FIRST_DAY + 1, turnsPerRun: 4 },
+      { ...nothing, day: FIRST_DAY + 2, maxSpeedMs: 9 },
+      { ...nothing, day: FIRST_DAY + 3 },
     ];
     expect(await archive.days(FIRST_DAY)).toEqual([
       { day: FIRST_DAY, avgScore: 70.5, scoreVersion: 2, turnsPerRun: 10, maxSpeedMs: 15 },

@@ -95,16 +95,15 @@ const byStart = (a, b) => a.startedAt - b.startedAt || a.id.localeCompare(b.id);
 const average = values => (values.length ? values.reduce((a, b) => a + b) / values.length : null);
 
 function totalsOf(day, runs) {
-  const speeds = runs.filter(run => run.measured.speed).map(run => run.maxSpeedMs);
+  const skied = runs.filter(run => run.descentCount > 0);
+  const speeds = skied.filter(run => run.measured.speed).map(run => run.maxSpeedMs);
   const scored = runs.filter(run => run.score !== null);
   const newest = scored.length ? Math.max(...scored.map(run => run.scoreVersion)) : null;
   return {
     day,
     avgScore: average(scored.filter(run => run.scoreVersion === newest).map(run => run.score)),
     scoreVersion: newest,
-    turnsPerRun: average(
-      runs.filter(run => run.measured.turns && run.descentCount).map(run => run.turnCount),
-    ),
+    turnsPerRun: average(skied.filter(run => run.measured.turns).map(run => run.turnCount)),
     maxSpeedMs: speeds.length ? Math.max(...speeds) : null,
   };
 }

@@ -12,12 +12,8 @@ export const lessonOf = (run: Run) => (run.state === 'finished' ? run.sessionId 
 
 export function entryOf(run: Run): Entry {
   if (run.state !== 'finished' || run.sessionId !== null) return [run.id, run.startedAt];
-  const { turnCount, maxSpeedMs } = known(run);
-  return [
-    run.id,
-    run.startedAt,
-    [run.score, run.descentCount > 0 ? turnCount : null, maxSpeedMs, run.scoreVersion],
-  ];
+  const { turnCount = null, maxSpeedMs = null } = run.descentCount > 0 ? known(run) : {};
+  return [run.id, run.startedAt, [run.score, turnCount, maxSpeedMs, run.scoreVersion]];
 }
 
 /** Ids break a tie, so that a rebuild gives the same order. */
