@@ -1,5 +1,5 @@
 // Exact tracks for the tests of speed, lifts and laps: one fix a second along straight legs.
-import { Engine } from '~/engine/engine';
+import type { Engine } from '~/engine/engine';
 import { RunBuilder } from '~/engine/run/runBuilder';
 import { wholeCourse } from '~/engine/run/wholeCourse';
 import { pointsFromFixes } from '~/engine/track/fromFixes';
@@ -7,6 +7,7 @@ import type { Fix } from '~/model/sample';
 import { METRES_PER_DEG } from '~/util/geo';
 import { RAD_PER_DEG } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
+import { quietEngine } from './quietEngine';
 
 export const T0 = Date.UTC(2027, 0, 6, 9);
 const ORIGIN = { lat: 46.9, lon: 11 };
@@ -122,13 +123,7 @@ type Skied = ReturnType<typeof skiedOf>;
 export function record(fixes: readonly Fix[], recording: Recording = {}): Skied {
   const { deliver = fix => [fix], pressure, indoor = false, watch } = recording;
   let now = T0;
-  const engine = new Engine({
-    now: () => now,
-    unasked: () => false,
-    onFall() {},
-    onFix() {},
-    onTick() {},
-  });
+  const engine = quietEngine(() => now);
   const trail = engine.follow({ startT: T0, indoor, bpm: () => null });
   const builder = new RunBuilder(trail, T0);
   fixes.forEach((fix, s) => {

@@ -1,18 +1,12 @@
-import { Engine } from '~/engine/engine';
 import { ScoreCard } from '~/engine/score/scoreCard';
 import { deliver } from '~/model/sample';
 import { DEFAULT_START_T, simulate } from '~/sim/simulate';
+import { quietEngine } from './quietEngine';
 
 /** The measured turns in these samples, whatever the segmenter makes of them. */
 export function turnsIn(samples, bpm = null) {
   let now = DEFAULT_START_T;
-  const engine = new Engine({
-    now: () => now,
-    unasked: () => false,
-    onFall() {},
-    onFix() {},
-    onTick() {},
-  });
+  const engine = quietEngine(() => now);
   const trail = engine.follow({ startT: now, indoor: false, bpm: () => bpm });
   for (const sample of samples) {
     // A wild time is the sample's fault, and does not move the clock.

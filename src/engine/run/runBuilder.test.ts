@@ -1,9 +1,9 @@
 import { sum } from 'd3-array';
 import * as fc from 'fast-check';
 
-import { Engine } from '~/engine/engine';
 import { isDescent, middleOf } from '~/model/run';
 import { deliver } from '~/model/sample';
+import { quietEngine } from '~test/quietEngine';
 import { drive, lift, samplesOf, ski, stand, T0, walk } from '~test/recorderRig';
 import { resultOf } from '~test/skiedTurns';
 import { figuresOf } from './record';
@@ -27,13 +27,7 @@ function follow({ acts, missing, lateS, sleep = null, forgets = false }, watch =
   const rates = { accel: 10, gyro: 10, ...Object.fromEntries(missing.map(name => [name, 0])) };
   const dueT = ([kind, t]) => (kind === 'fix' ? t + 1000 * lateS : t);
   let now = T0;
-  const engine = new Engine({
-    now: () => now,
-    unasked: () => false,
-    onFall() {},
-    onFix() {},
-    onTick() {},
-  });
+  const engine = quietEngine(() => now);
   const trail = engine.follow({ startT: T0, indoor: false, bpm: () => 100 });
   const builder = new RunBuilder(trail, T0);
   const [sleepT, wakeT] = sleep
