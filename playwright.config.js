@@ -2,7 +2,7 @@ const { defineConfig } = require('@playwright/test');
 
 const launchOptions = require('./scripts/chromium.cjs');
 
-const PORT = 8137;
+const PORT = Number(process.env.PORT ?? 8137);
 
 module.exports = defineConfig({
   testDir: 'e2e',

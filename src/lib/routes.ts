@@ -16,6 +16,8 @@ export type StackRoutes = {
   Tabs: { screen: keyof TabRoutes } | undefined;
   Live: undefined;
   Summary: { runId: string };
+  Day: { day: number };
+  ImportReport: undefined;
   IndoorSetup: { sessionId: string | null };
   NewSession: undefined;
   Session: { sessionId: string };

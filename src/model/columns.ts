@@ -70,8 +70,8 @@ export const TURN_COLUMNS: Columns<Turn> = {
   side: { kind: 'choice', options: SIDES, csv: 'turn_side' },
   startT: TIME,
   endT: TIME,
-  edgeAngleDeg: { ...number(DECIMALS.edgeAngleDeg), csv: 'turn_edge_angle_deg' },
+  edgeAngleDeg: { ...maybe(DECIMALS.edgeAngleDeg), csv: 'turn_edge_angle_deg' },
   radiusM: { ...maybe(DECIMALS.radiusM), csv: 'turn_radius_m' },
-  quality: { ...number(0), range: [0, 100], csv: 'turn_quality' },
+  quality: { ...maybe(0), range: [0, 100], csv: 'turn_quality' },
   measures: { kind: 'group', columns: MEASURE_COLUMNS },
 };

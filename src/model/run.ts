@@ -164,14 +164,15 @@ export interface Turn {
   side: Side;
   startT: number;
   endT: number;
-  edgeAngleDeg: number;
+  /** `null` for a turn read from positions, as is its quality. */
+  edgeAngleDeg: number | null;
   radiusM: number | null;
-  quality: number;
+  quality: number | null;
   /** `null` for a turn read from positions, or recorded by release 1.0. */
   measures: TurnMeasures | null;
 }
 
-export type MeasuredTurn = Turn & { measures: TurnMeasures };
+export type MeasuredTurn = Turn & { edgeAngleDeg: number; quality: number; measures: TurnMeasures };
 
 export interface FallEvent {
   id: string;
@@ -190,6 +191,13 @@ export interface Hole {
   endT: number;
 }
 
+/** What the skier has put right in a run. */
+export type Correction =
+  /** The time from `startT` to `endT` was of this kind. */
+  | { type: 'kind'; startT: number; endT: number; kind: SegmentKind }
+  /** Only the time from `startT` to `endT` is the run. */
+  | { type: 'trim'; startT: number; endT: number };
+
 /** A run. Each list is in time order, and the segments cover it from start to end. */
 export interface RunRecord {
   run: Run;
@@ -202,6 +210,8 @@ export interface RunRecord {
    * when the damage has cost no more than revisions of rows.
    */
   holes?: Hole[];
+  /** Only on a corrected run: all of it as it was recorded, and the corrections, oldest first. */
+  corrected?: { original: Omit<RunRecord, 'corrected'>; corrections: Correction[] };
 }
 
 /** A recording with less data than this is discarded. */
@@ -218,6 +228,11 @@ export function middleOf({ startT, endT }: Turn): number {
 /** A run that does not count is stored only for a fall, or for skiing on a hall's lower slope. */
 export function isKept({ state, fallCount, mode, turnCount }: Run): boolean {
   return state !== 'discarded' || fallCount > 0 || (mode === 'indoor' && turnCount > 0);
+}
+
+/** Turns read from positions are an estimate. No sensor measured them. */
+export function estimatesTurns({ mode }: Pick<Run, 'mode'>): boolean {
+  return mode === 'imported';
 }
 
 /** The figures as screens and CSV give them: `null` for each that was not measured. */

@@ -97,7 +97,9 @@ export function isSwivel(turns: readonly Turn[], index: number, at: Reading): bo
   const { startT, endT, edgeAngleDeg } = turns[index]!;
   const linked =
     startT - turns[index - 1]?.endT! < LINKED_MS || turns[index + 1]?.startT! - endT < LINKED_MS;
-  return !linked && edgeAngleDeg < EDGED_DEG && (at.point.speedMs !== null || at.byBarometer);
+  return (
+    !linked && (edgeAngleDeg ?? 0) < EDGED_DEG && (at.point.speedMs !== null || at.byBarometer)
+  );
 }
 
 /** Whether a way back up from it may be looked for. Stray positions have no turns and no slope. */

@@ -10,6 +10,7 @@ import { CoachScene } from '~/views/scenes/coach';
 import { ComparisonScene } from '~/views/scenes/comparison';
 import { DrillScene } from '~/views/scenes/drill';
 import { EmergencyNumberScene } from '~/views/scenes/emergencyNumber';
+import { ImportReportScene } from '~/views/scenes/importReport';
 import { IndoorSetupScene } from '~/views/scenes/indoorSetup';
 import { LiveScene } from '~/views/scenes/live';
 import { NewSessionScene } from '~/views/scenes/newSession';
@@ -58,6 +59,7 @@ export function Router() {
             <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
             <Stack.Screen name="Live" component={LiveScene} />
             <Stack.Screen name="Summary" component={SummaryScene} />
+            <Stack.Screen name="ImportReport" component={ImportReportScene} />
             <Stack.Screen name="IndoorSetup" component={IndoorSetupScene} />
             <Stack.Screen name="NewSession" component={NewSessionScene} />
             <Stack.Screen
