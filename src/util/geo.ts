@@ -19,3 +19,13 @@ export function distanceM(lat1: number, lon1: number, lat2: number, lon2: number
   const north = northM(lat1, lat2);
   return Math.sqrt(east * east + north * north);
 }
+
+/** The squared distance from (`x`, `y`) to the segment from the origin to (`toX`, `toY`). */
+export function squareToSegment(x: number, y: number, toX: number, toY: number): number {
+  const along = x * toX + y * toY;
+  if (along <= 0) return x * x + y * y;
+  const length = toX * toX + toY * toY;
+  if (along >= length) return (x - toX) * (x - toX) + (y - toY) * (y - toY);
+  const across = x * toY - y * toX;
+  return (across * across) / length;
+}
