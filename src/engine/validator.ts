@@ -39,6 +39,10 @@ export function validFix({ t, lat, lon, altM, speedMs, accuracyM, bearingDeg }: 
   };
 }
 
+export function isPressure(hPa: number): boolean {
+  return hPa >= PRESSURE_HPA.min && hPa <= PRESSURE_HPA.max;
+}
+
 /** Takes motion with the accelerometer's squared magnitude, which validating has worked out. */
 interface MotionSink {
   accel(t: number, x: number, y: number, z: number, power: number): void;
@@ -95,7 +99,7 @@ export class Validator implements SampleSink {
   }
 
   baro(t: number, hPa: number): void {
-    if (!(t > this.baroT && this.isNow(t)) || within(hPa, PRESSURE_HPA) === null) return;
+    if (!(t > this.baroT && this.isNow(t)) || !isPressure(hPa)) return;
     this.baroT = t;
     this.rest.baro(Math.round(t), hPa);
   }

@@ -1,17 +1,33 @@
 import { Segmenter } from '~/engine/segments/segmenter';
+import { atOnce, STEP_POINTS, type Steps } from '~/engine/steps';
 import type { Point } from '~/engine/track/pointMaker';
 import type { Turn } from '~/model/run';
 import type { Course } from './runBuilder';
 
-/** The course of a track that is known whole and has no motion data, so its turns prove nothing. */
+/** Divides a track that is known whole and has no motion data. */
+export function* segmentWhole(
+  startT: number,
+  track: readonly Point[],
+  indoor: boolean,
+): Steps<Segmenter> {
+  const points: Point[] = [];
+  const segmenter = new Segmenter({ startT, indoor, points, turns: [], carriedAt: () => null });
+  do {
+    points.push(...track.slice(points.length, points.length + STEP_POINTS));
+    segmenter.read(Infinity, points.length === track.length);
+    yield points.length / track.length;
+  } while (points.length < track.length);
+  segmenter.finish(points[points.length - 1]?.t ?? startT);
+  return segmenter;
+}
+
+/** The course of such a track. Its turns prove nothing of its segments. */
 export function wholeCourse(
   startT: number,
   points: readonly Point[],
   turns: readonly Turn[],
   indoor = false,
 ): Course {
-  const segmenter = new Segmenter({ startT, indoor, points, turns: [], carriedAt: () => null });
-  segmenter.read(Infinity, true);
-  segmenter.finish(points[points.length - 1]?.t ?? startT);
+  const segmenter = atOnce(segmentWhole(startT, points, indoor));
   return { segmenter, turns, measuresTurns: true, indoor };
 }

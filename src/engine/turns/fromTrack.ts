@@ -1,4 +1,5 @@
 import { along, type Scale } from '~/engine/score/marks';
+import { atOnce, STEP_POINTS, type Steps } from '~/engine/steps';
 import { SKIING_MPS } from '~/engine/track/limits';
 import type { Point } from '~/engine/track/pointMaker';
 import { DECIMALS, type Turn } from '~/model/run';
@@ -70,7 +71,7 @@ function addTurns(turns: Turn[], way: readonly Waypoint[]): void {
 }
 
 /** The turns that positions alone show. Those shorter than about two points go unseen. */
-export function turnsFromPoints(points: readonly Point[]): Turn[] {
+export function* findTurns(points: readonly Point[]): Steps<Turn[]> {
   const turns: Turn[] = [];
   let way: Waypoint[] = [];
   let from: Point | null = null;
@@ -81,6 +82,7 @@ export function turnsFromPoints(points: readonly Point[]): Turn[] {
   };
 
   for (let i = 0; i < points.length; i++) {
+    if (i % STEP_POINTS === 0) yield i / points.length;
     const point = points[i]!;
     const { t, lat, lon } = point;
     if (lat === null || lon === null || !point.speedMs) {
@@ -110,4 +112,8 @@ export function turnsFromPoints(points: readonly Point[]): Turn[] {
   }
   endStretch();
   return turns;
+}
+
+export function turnsFromPoints(points: readonly Point[]): Turn[] {
+  return atOnce(findTurns(points));
 }
