@@ -53,9 +53,13 @@ export const skiedStore = () =>
     ),
   );
 
-/** Checks that `record` has all of `original`, and segments that cover it and add up to it. */
+/** Checks that `record` has all that `original` measured, and segments that cover it and add up to it. */
 export function expectUpgraded(record, original) {
-  expect(record).toMatchObject(original);
+  const guessed = original.run.mode === 'imported' && { edgeAngleDeg: null, quality: null };
+  expect(record).toMatchObject({
+    ...original,
+    turns: original.turns.map(turn => ({ ...turn, ...guessed })),
+  });
   const { run, segments } = record;
   const descents = segments.filter(({ kind }) => kind === 'descent');
   expect([...segments.map(({ startT }) => startT), run.endedAt]).toEqual([

@@ -96,7 +96,9 @@ test.each(Object.keys(FILES))('the version 1 file %s restores unchanged, with se
 
   const before = JSON.parse(strFromU8(FILES[name]));
   const after = JSON.parse(textOf(record, 'json', session));
-  expect(after).toMatchObject({ ...before, version: 2 });
+  const guessed = name === 'imported' && { edgeAngleDeg: null, quality: null };
+  const turns = before.run.turns.map(turn => ({ ...turn, ...guessed }));
+  expect(after).toMatchObject({ ...before, version: 2, run: { ...before.run, turns } });
   for (const list of ['points', 'turns']) {
     const fields = Object.keys(before.run[list][0] ?? {});
     expect(Object.keys(after.run[list][0] ?? {}).slice(0, fields.length)).toEqual(fields);

@@ -1,11 +1,18 @@
-// Gives a run of release 1.0 what runs have gained since. Nothing that it had changes: its descents
+// Gives a run of release 1.0 what runs have gained since. Nothing that it measured changes: its descents
 // are what that release counted as skiing, and share out the figures that it showed.
 import { greatest, least, sum } from 'd3-array';
 
 import { UNSCORED } from '~/engine/score/scoreCard';
 import { type Part, partsOf } from '~/engine/segments/parts';
 import type { FirstReleaseRecord, FirstReleaseRun } from '~/model/firstRelease';
-import { type Descent, isDescent, middleOf, type Run, type RunRecord } from '~/model/run';
+import {
+  type Descent,
+  estimatesTurns,
+  isDescent,
+  middleOf,
+  type Run,
+  type RunRecord,
+} from '~/model/run';
 import { averageSpeed } from './odometer';
 import { RunBuilder } from './runBuilder';
 import { wholeCourse } from './wholeCourse';
@@ -34,11 +41,15 @@ export function upgradeSummary(run: FirstReleaseRun): Run {
 
 /** Of a `partial` run, the descents have only what its remaining rows give them. */
 export function upgradeRecord(
-  { points, turns, falls, run: old }: FirstReleaseRecord,
+  { points, turns: oldTurns, falls, run: old }: FirstReleaseRecord,
   { partial = false } = {},
 ): RunRecord {
   const run = upgradeSummary(old);
   const endT = run.endedAt ?? run.startedAt;
+  // That release gave turns read from positions an edge angle and a quality, which it had guessed.
+  const turns = estimatesTurns(run)
+    ? oldTurns.map(turn => ({ ...turn, edgeAngleDeg: null, quality: null }))
+    : oldTurns;
   const course = wholeCourse(run.startedAt, points, [], run.mode === 'indoor');
   const { readings, readingAt } = course.segmenter;
   const segmenter = { readings, readingAt, parts: skiedParts({ points, turns, falls, run }) };
