@@ -20,6 +20,9 @@ export interface DescentRef {
   t: number;
 }
 
+/** A run's thumbnail, of at most 150 points. It is empty without positions. */
+export type Sketch = { kind: 'descent' | 'lift'; points: { lat: number; lon: number }[] }[];
+
 /** The turns to one side. The rest are their means, `null` where none was measured. */
 export interface SideFigures {
   count: number;
@@ -59,9 +62,11 @@ export interface DayTotals extends Totals {
   records: Record<RecordName, Best | null>;
 }
 
+export type Hemisphere = 'north' | 'south';
+
 /** One winter with the months around it. */
 export interface Season {
-  hemisphere: 'north' | 'south';
+  hemisphere: Hemisphere;
   /** The year in which it begins. */
   year: number;
 }

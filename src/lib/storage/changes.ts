@@ -6,6 +6,7 @@ import type { Pages } from './catalog/pages';
 import { rebuild, withCatalog } from './catalog/rebuild';
 import { count, flag, list, unlist } from './catalog/update';
 import { eraseCheckpoint } from './checkpoints';
+import { outlineOf } from './digest';
 import { DamagedRecordError } from './errors';
 import {
   eraseHead,
@@ -76,11 +77,12 @@ export async function save(pages: Pages, record: RunRecord): Promise<void> {
   await beginChange(pages);
   if (!isKept(run)) return found ? remove(pages, run.id) : endRecording(pages, run.id);
   checkNumbers(run);
-  await writeRun(pages.store, record, found);
+  const outline = outlineOf(record);
+  await writeRun(pages.store, record, outline.digest, found);
   const replaced = usable(found);
   await withCatalog(pages, async () => {
     if (replaced) await unlist(pages, summaryOf(replaced));
-    await list(pages, run);
+    await list(pages, outline);
   });
   if (replaced) await eraseDetail(pages.store, replaced);
   await endRecording(pages, run.id);
@@ -93,7 +95,7 @@ export async function pin(pages: Pages, { run, falls }: RunRecord): Promise<void
   await beginChange(pages);
   const head = { run, falls, generation: RECORDING, points: 0, turns: 0, segments: 0 };
   await replaceHead(pages.store, head, found);
-  await withCatalog(pages, () => list(pages, run));
+  await withCatalog(pages, () => list(pages, { run }));
   await flag(pages, 'damaged', run.id, false);
 }
 

@@ -68,8 +68,8 @@ test.each(Object.keys(HARMS))('any one value %s costs only what it held', async 
     expect(await archive.open()).toEqual([KILLED.run]);
     await archive.alert();
     expect(await archive.countedOn(FIRST_DAY)).toBe(3);
-    expect(await archive.days(0)).toHaveLength(2);
-    expect((await archive.lastScored()).id).toBe('#d');
+    expect(await archive.days(0, Infinity)).toHaveLength(2);
+    expect((await archive.lastScored(Infinity)).id).toBe('#d');
     if (disk.values.has('ski/session/s')) {
       expect((await archive.session('s')).session.runIds).toEqual(['#c']);
     }
@@ -148,7 +148,7 @@ test.each([
   async function launchAndRead(disk) {
     const archive = createArchive(disk.store);
     await archive.open();
-    await archive.days(0);
+    await archive.days(0, Infinity);
     const ids = (await archive.newest(9)).runs.map(run => run.id).sort();
     return Promise.all(ids.map(async id => text(await archive.read(id))));
   }

@@ -5,17 +5,22 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { FirstReleaseRun } from '~/model/firstRelease';
 import type { Run, RunRecord } from '~/model/run';
 
+import type { Listing } from './catalog/update';
+import type { Digest } from './digest';
 import { headKey, RECORDING, spareHeadKey } from './keys';
 import { erase, ifDamaged, read, write } from './values';
 
 /**
- * `points`, `turns` and `segments` count the rows of the detail. Format 1 has no segments. `holes`
- * are those that the run came with, from a backup.
+ * `points`, `turns` and `segments` count the rows of the detail. `holes` are those that the run came
+ * with, from a backup. Format 1 has no segments, and neither it nor a pinned head has a digest.
  */
 export type Head = Pick<RunRecord, 'falls' | 'holes'> & {
   generation: number;
   points: number;
   turns: number;
+  digest?: Digest;
+  /** The time of the first point of each chunk. */
+  chunkTs?: number[];
 } & ({ run: Run; segments: number } | { run: FirstReleaseRun; segments?: undefined });
 
 export type FoundHead = Head | null | 'damaged';
@@ -29,6 +34,8 @@ export function summaryOf(head: Head): Run {
   return head.segments === undefined ? upgradeSummary(head.run) : head.run;
 }
 
+export const listingOf = (head: Head): Listing => ({ run: summaryOf(head), digest: head.digest });
+
 export async function findHead(store: KeyValueStore, id: string): Promise<FoundHead> {
   const head = await ifDamaged(read<Head>(store, headKey(id)), 'damaged');
   if (usable(head)) return head;
@@ -36,9 +43,13 @@ export async function findHead(store: KeyValueStore, id: string): Promise<FoundH
 }
 
 /** `null` for a run that is missing or damaged. */
-export async function readSummary(store: KeyValueStore, id: string): Promise<Run | null> {
+export async function readListing(store: KeyValueStore, id: string): Promise<Listing | null> {
   const head = usable(await findHead(store, id));
-  return head && summaryOf(head);
+  return head && listingOf(head);
+}
+
+export async function readSummary(store: KeyValueStore, id: string): Promise<Run | null> {
+  return (await readListing(store, id))?.run ?? null;
 }
 
 export async function writeHead(store: KeyValueStore, head: Head): Promise<void> {

@@ -9,6 +9,7 @@ export const SPARE_PREFIX = 'ski/spare/';
 export const CHECKPOINT_PREFIX = 'ski/checkpoint/';
 export const DETAIL_PREFIX = 'ski/detail/';
 export const SESSION_PREFIX = 'ski/session/';
+export const NOTE_PREFIX = 'ski/note/';
 
 export const CATALOG_PREFIX = 'ski/catalog/';
 export const ROOT_KEY = `${CATALOG_PREFIX}root`;
@@ -21,6 +22,7 @@ export const headKey = (id: string) => HEAD_PREFIX + id;
 export const spareHeadKey = (id: string) => SPARE_PREFIX + id;
 export const checkpointKey = (id: string) => CHECKPOINT_PREFIX + id;
 export const sessionKey = (id: string) => SESSION_PREFIX + id;
+export const noteKey = (day: number) => NOTE_PREFIX + day;
 export const detailKey = (id: string, generation: number, part: string) =>
   `${DETAIL_PREFIX}${generation}.${part}/${id}`;
 export const chunkKey = (id: string, generation: number, name: string, chunk: number) =>

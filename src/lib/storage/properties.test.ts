@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { dayTotalsOf, tallyOf } from '~/lib/days/totals';
 import { DECIMALS, PHASES, SIDES } from '~/model/run';
 import { round } from '~/util/math';
 import { HOUR_MS, localDay } from '~/util/time';
@@ -92,21 +93,11 @@ const step = fc.oneof(
 
 const dayOf = run => localDay(run.startedAt, run.utcOffsetMin);
 const byStart = (a, b) => a.startedAt - b.startedAt || a.id.localeCompare(b.id);
-const average = values => (values.length ? values.reduce((a, b) => a + b) / values.length : null);
-
-function totalsOf(day, runs) {
-  const skied = runs.filter(run => run.descentCount > 0);
-  const speeds = skied.filter(run => run.measured.speed).map(run => run.maxSpeedMs);
-  const scored = runs.filter(run => run.score !== null);
-  const newest = scored.length ? Math.max(...scored.map(run => run.scoreVersion)) : null;
-  return {
+const dayTotals = (day, records) =>
+  dayTotalsOf(
     day,
-    avgScore: average(scored.filter(run => run.scoreVersion === newest).map(run => run.score)),
-    scoreVersion: newest,
-    turnsPerRun: average(skied.filter(run => run.measured.turns).map(run => run.turnCount)),
-    maxSpeedMs: speeds.length ? Math.max(...speeds) : null,
-  };
-}
+    records.map(record => ({ run: record.run, tally: tallyOf(record) })),
+  );
 
 test('after any saves, deletions and rebuilds, every list agrees with a plain array', () =>
   fc.assert(
@@ -122,7 +113,7 @@ test('after any saves, deletions and rebuilds, every list agrees with a plain ar
         for (const { save, remove } of steps) {
           if (save) {
             await archive.save(save);
-            model.set(save.run.id, save.run);
+            model.set(save.run.id, save);
             if (save.run.countsTowardLimit && dayOf(save.run) === FIRST_DAY)
               counted.add(save.run.id);
           } else if (remove) {
@@ -133,7 +124,9 @@ test('after any saves, deletions and rebuilds, every list agrees with a plain ar
           }
         }
 
-        const newest = [...model.values()].sort((a, b) => dayOf(b) - dayOf(a) || byStart(b, a));
+        const newest = [...model.values()]
+          .map(({ run }) => run)
+          .sort((a, b) => dayOf(b) - dayOf(a) || byStart(b, a));
         const own = newest.filter(run => run.sessionId === null);
         const days = [...new Set(own.map(dayOf))].filter(day => day >= FIRST_DAY).reverse();
         expect(await archive.newest(count)).toMatchObject({
@@ -141,14 +134,26 @@ test('after any saves, deletions and rebuilds, every list agrees with a plain ar
           more: newest.length > count,
           damagedIds: [],
         });
-        expect(await archive.lastScored()).toEqual(own.find(run => run.score !== null) ?? null);
-        expect(await archive.days(FIRST_DAY)).toEqual(
+        expect(await archive.lastScored(Infinity)).toEqual(
+          own.find(run => run.score !== null) ?? null,
+        );
+        expect(await archive.days(FIRST_DAY, Infinity)).toEqual(
           days.map(day =>
-            totalsOf(
+            dayTotals(
               day,
-              own.filter(run => dayOf(run) === day),
+              own.filter(run => dayOf(run) === day).map(run => model.get(run.id)),
             ),
           ),
+        );
+        const listedDays = [...new Set(newest.map(dayOf))];
+        expect(await archive.history(count)).toMatchObject({
+          days: listedDays
+            .slice(0, count)
+            .map(day => ({ day, runs: newest.filter(run => dayOf(run) === day) })),
+          more: listedDays.length > count,
+        });
+        expect((await archive.day(FIRST_DAY)).runs).toEqual(
+          newest.filter(run => dayOf(run) === FIRST_DAY).reverse(),
         );
         expect(await archive.countedOn(FIRST_DAY)).toBe(counted.size);
         expect((await archive.session('s')).runs).toEqual(

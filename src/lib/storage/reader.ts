@@ -1,36 +1,59 @@
 import { recordFrom } from '~/engine/run/holes';
-import type { RunRecord, Turn } from '~/model/run';
+import type { DescentRef } from '~/model/day';
+import type { RunRecord, TrackPoint, Turn } from '~/model/run';
 
 import type { Pages } from './catalog/pages';
 import { answered, isRecording, rootOf, save } from './changes';
 import { readCheckpoint } from './checkpoints';
+import { between, detailOfDescent } from './descents';
+import { type Outline, outlineOf } from './digest';
 import { DamagedRecordError } from './errors';
 import { readHeadless } from './headless';
 import { findHead, type Head, isPinned, summaryOf, usable } from './heads';
 import type { Held } from './held';
 import { headKey, RECORDING } from './keys';
 import { overviewOf } from './overview';
-import { isIntact, readOverview, readRecord, readTurns } from './runs';
-import type { RunOverview } from './types';
+import {
+  isIntact,
+  readDescent,
+  readOverview,
+  readPointsBetween,
+  readRecord,
+  readTurns,
+} from './runs';
+import type { DescentDetail, RunOverview } from './types';
+import { ifDamaged } from './values';
 
 /** Reads one run, wherever it is. It stores a run anew only when it has read all of it. */
 export class Reader {
+  /** Of the runs whose head has no digest, which take long to read. */
+  private readonly outlines = new Map<string, Outline>();
+
   constructor(
     private readonly pages: Pages,
     private readonly held: Held,
   ) {}
 
   async record(id: string): Promise<RunRecord> {
-    const { pages } = this;
     const held = this.held.get(id);
     if (held) return held;
-    const head = usable(await findHead(pages.store, id));
-    if (!head) return this.headless(id);
-    if (isPinned(head)) return this.converted(await this.pinned(head));
-    const record = await readRecord(pages.store, head);
-    // A new generation would make the run's checkpoint obsolete.
-    const converts = head.segments === undefined && !(await isRecording(pages, id));
-    return converts ? this.converted(record) : record;
+    const head = usable(await findHead(this.pages.store, id));
+    return head ? this.stored(head) : this.headless(id);
+  }
+
+  async outline(id: string): Promise<Outline> {
+    const stored = this.held.get(id) ? null : await this.storedOutline(id);
+    return stored ?? outlineOf(await this.record(id));
+  }
+
+  /** `null` without a head. */
+  async storedOutline(id: string): Promise<Outline | null> {
+    const head = usable(await findHead(this.pages.store, id));
+    if (!head) return null;
+    if (head.digest) return { run: summaryOf(head), digest: head.digest };
+    const outline = this.outlines.get(id) ?? outlineOf(await this.stored(head));
+    this.outlines.set(id, outline);
+    return outline;
   }
 
   async overview(id: string): Promise<RunOverview> {
@@ -45,6 +68,20 @@ export class Reader {
     return quick ?? (await this.record(id)).turns.slice(from, to);
   }
 
+  async points(id: string, startT: number, endT: number): Promise<TrackPoint[]> {
+    const head = await this.chunked(id);
+    const quick = head && (await readPointsBetween(this.pages.store, head, startT, endT));
+    return quick ?? between((await this.record(id)).points, startT, endT);
+  }
+
+  async descent({ runId, t }: DescentRef): Promise<DescentDetail | null> {
+    const head = await this.chunked(runId);
+    const quick = head ? await readDescent(this.pages.store, head, t) : 'whole';
+    if (quick !== 'whole') return quick;
+    const record = await ifDamaged(this.record(runId), null);
+    return record && detailOfDescent(record, t);
+  }
+
   async inspect(id: string): Promise<RunOverview | null> {
     const head = await this.chunked(id);
     if (!head || (await isIntact(this.pages.store, head))) return null;
@@ -53,8 +90,17 @@ export class Reader {
 
   /** The head of a run that can be read a chunk at a time. */
   private async chunked(id: string): Promise<Head | null> {
-    const found = this.held.get(id) ? null : await findHead(this.pages.store, id);
-    return isPinned(found) ? null : usable(found);
+    const head = this.held.get(id) ? null : usable(await findHead(this.pages.store, id));
+    return head?.digest ? head : null;
+  }
+
+  private async stored(head: Head): Promise<RunRecord> {
+    const { pages } = this;
+    if (isPinned(head)) return this.converted(await this.pinned(head));
+    const record = await readRecord(pages.store, head);
+    // A new generation would make the run's checkpoint obsolete.
+    const converts = !head.digest && !(await isRecording(pages, head.run.id));
+    return converts ? this.converted(record) : record;
   }
 
   private async headless(id: string): Promise<RunRecord> {

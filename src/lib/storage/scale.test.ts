@@ -22,10 +22,13 @@ async function readsWith(runs) {
   Object.assign(disk, { reads: [], listings: 0 });
   const archive = createArchive(disk.store);
   await archive.open();
-  expect((await archive.lastScored()).id).toBe(`run${runs - 1}`);
+  expect((await archive.lastScored(Infinity)).id).toBe(`run${runs - 1}`);
   expect(await archive.countedOn(FIRST_DAY)).toBe(RUNS_A_DAY);
   expect((await archive.newest(50)).runs).toHaveLength(50);
-  expect(await archive.days(FIRST_DAY - 6)).toHaveLength(7);
+  expect((await archive.history(5)).days).toHaveLength(5);
+  expect((await archive.day(FIRST_DAY)).runs).toHaveLength(RUNS_A_DAY);
+  expect((await archive.seasons())[0]).toEqual({ hemisphere: 'north', year: 2025 });
+  expect(await archive.days(FIRST_DAY - 6, Infinity)).toHaveLength(7);
   await archive.save(makeRecord('short', 10, { state: 'discarded' }));
   expect(disk.listings).toBe(0);
   return disk.reads;

@@ -1,19 +1,7 @@
 import type { AlertState } from '~/lib/alert/state';
-import type { FallOutcome, Run, RunRecord, Turn } from '~/model/run';
+import type { DayNote, DayTotals, DescentRef, Season, SeasonTotals, Sketch } from '~/model/day';
+import type { Descent, FallOutcome, Run, RunRecord, TrackPoint, Turn } from '~/model/run';
 import type { Session } from '~/model/session';
-
-/** One local day of the owner's finished runs: no lessons. */
-export interface DayTotals {
-  day: number;
-  /** `null` when no run of the day has a score. */
-  avgScore: number | null;
-  /** The scales behind `avgScore`: the newest that the day has, and it averages no others. */
-  scoreVersion: number | null;
-  /** Over the runs that have a descent and whose turns were measured; `null` without one. */
-  turnsPerRun: number | null;
-  /** `null` when no run of the day measured speed. */
-  maxSpeedMs: number | null;
-}
 
 /** All that Run Summary draws. Its points are a few hundred, however long the run. */
 export type RunOverview = Omit<RunRecord, 'turns'>;
@@ -27,8 +15,34 @@ export interface RunPage {
   damagedIds: string[];
 }
 
+export interface ListedDay {
+  day: number;
+  name: string;
+  /** Every kept run, lessons and held runs too. Newest first. */
+  runs: Run[];
+  /** By run id. */
+  sketches: Record<string, Sketch>;
+}
+
+export interface DayPage extends Omit<RunPage, 'runs'> {
+  /** Newest first, and each whole. */
+  days: ListedDay[];
+}
+
+export interface SkiDay {
+  note: DayNote;
+  /** Every kept run, oldest first. */
+  runs: Run[];
+}
+
+/** `segments` are the run's. The other lists are the descent's, with the points at both its ends. */
+export interface DescentDetail extends Omit<RunRecord, 'holes' | 'corrected'> {
+  descent: Descent;
+}
+
 /**
- * Stored runs and sessions. Calls take effect in the order made. A failed write rejects and leaves
+ * Stored runs and sessions. Calls take effect in the order made, but a query that has to convert
+ * runs of format 1 lets later calls pass between one and the next. A failed write rejects and leaves
  * what was stored whole. A damaged run is read as far as it can be, and has `holes`. A read of one
  * that is missing, or of which nothing is left, rejects with `DamagedRecordError`. On a store that
  * a later release wrote, every promise but that of `clear` rejects with `NewerFormatError`.
@@ -41,6 +55,8 @@ export interface Archive {
    * that `isKept` leaves out of the store. One that cannot be saved is held, for `saveHeld`.
    */
   open(): Promise<Run[]>;
+  /** Converts what is left of format 1, a run a call, so that no query has to. */
+  tidy(): Promise<void>;
 
   /**
    * Keeps a run that is still recording, at a cost that follows what has changed since the last
@@ -59,13 +75,16 @@ export interface Archive {
   save(record: RunRecord): Promise<void>;
   /**
    * Takes an ended run into memory at once. Until it is saved or removed it is listed, read and
-   * counted like a stored one, but for `lastScored` and `days`.
+   * counted like a stored one, but for `lastScored`, `days` and the seasons.
    */
   hold(record: RunRecord): void;
   /** Does nothing for a run that is no longer held. */
   saveHeld(id: string): Promise<void>;
   isHeld(id: string): boolean;
   setFallOutcome(runId: string, fallId: string, outcome: FallOutcome): Promise<void>;
+  /** Trims both texts, and cuts them to their limits. */
+  setDayNote(day: number, note: DayNote): Promise<void>;
+  /** A day's note goes with its last run. */
   remove(id: string): Promise<void>;
   /** Removes everything in the store. */
   clear(): Promise<void>;
@@ -80,12 +99,22 @@ export interface Archive {
   inspect(id: string): Promise<RunOverview | null>;
   /** Of the turns that can be read. */
   turns(id: string, from: number, count: number): Promise<Turn[]>;
+  /** In full detail, with those at both ends. */
+  points(id: string, startT: number, endT: number): Promise<TrackPoint[]>;
+  /** `null` when the run is gone, or no descent holds that time. */
+  descent(ref: DescentRef): Promise<DescentDetail | null>;
   /** The newest `count` runs; `Infinity` gives all. */
   newest(count: number): Promise<RunPage>;
-  /** The owner's newest run with a score. */
-  lastScored(): Promise<Run | null>;
-  /** Oldest first, from `firstDay` on. */
-  days(firstDay: number): Promise<DayTotals[]>;
+  /** The newest `dayCount` days that have runs. */
+  history(dayCount: number): Promise<DayPage>;
+  day(day: number): Promise<SkiDay>;
+  /** The owner's newest run with a score, of those that had started by `untilT`. */
+  lastScored(untilT: number): Promise<Run | null>;
+  /** Those with a run of the owner's, oldest first. */
+  days(firstDay: number, lastDay: number): Promise<DayTotals[]>;
+  /** Those with a descent of the owner's. The one that was skied last comes first. */
+  seasons(): Promise<Season[]>;
+  season(season: Season): Promise<SeasonTotals>;
   /** Runs counted toward the limit on a local day, deleted ones included. */
   countedOn(day: number): Promise<number>;
 

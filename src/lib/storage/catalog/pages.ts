@@ -5,45 +5,25 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { DamagedRecordError } from '../errors';
 import { blockKey, dayKey, lessonKey, ROOT_KEY, sessionKey } from '../keys';
 import { erase, read, write } from '../values';
+import {
+  type BlockRow,
+  type DayRow,
+  type Entry,
+  type Member,
+  upgradeDayRow,
+  upgradeEntry,
+} from './rows';
 
 const BLOCK_DAYS = 32;
 
 interface Root {
   /** The blocks that have runs, oldest first. */
-  blocks: [block: number, hasScore: boolean][];
+  blocks: BlockRow[];
   /** Runs that may have a checkpoint. */
   recording: string[];
   /** Runs whose head or checkpoint could not be read, so that their day is unknown. */
   damaged: string[];
-  /** Absent from a catalog begun in format 1, whose sums take unknown figures for 0. */
-  knowsUnknowns?: true;
 }
-
-/** A day that has runs, with the sums over the owner's finished ones. */
-export type DaySums = [
-  day: number,
-  runs: number,
-  turns: number,
-  scored: number,
-  scoreSum: number,
-  maxSpeedMs: number | null,
-  /** The runs that `turns` is the sum of. */
-  turned: number,
-  /** The newest scales of the day. `scored` and `scoreSum` leave out the scores of older ones. */
-  scoreVersion: number | null,
-];
-
-export type Entry = [
-  id: string,
-  startedAt: number,
-  /** Only for a finished run of the owner's. */
-  own?: [
-    score: number | null,
-    turns: number | null,
-    maxSpeedMs: number | null,
-    scoreVersion: number | null,
-  ],
-];
 
 export interface Day {
   /** Oldest first. */
@@ -61,6 +41,8 @@ export const blockOf = (day: number) => Math.floor(day / BLOCK_DAYS);
  */
 export class Pages {
   private unwritten = new Map<string, unknown>();
+  /** Those that the call under way has read. */
+  private readonly known = new Map<string, unknown>();
 
   constructor(readonly store: KeyValueStore) {}
 
@@ -70,28 +52,41 @@ export class Pages {
     return root;
   }
 
-  async block(block: number): Promise<DaySums[]> {
+  async blocksOver(firstDay: number, lastDay: number): Promise<BlockRow[]> {
+    const [first, last] = [blockOf(firstDay), blockOf(lastDay)];
+    return (await this.root()).blocks.filter(row => row[0] >= first && row[0] <= last);
+  }
+
+  async block(block: number): Promise<DayRow[]> {
     const listed = async () => (await this.root()).blocks.some(([b]) => b === block);
-    return this.getListed(blockKey(block), listed, []);
+    return (await this.getListed<DayRow[]>(blockKey(block), listed, [])).map(upgradeDayRow);
   }
 
   async day(day: number): Promise<Day> {
     const listed = async () => (await this.block(blockOf(day))).some(([d]) => d === day);
-    return this.getListed(dayKey(day), listed, { entries: [], counted: [] });
+    const page = await this.getListed<Day>(dayKey(day), listed, { entries: [], counted: [] });
+    return { ...page, entries: page.entries.map(upgradeEntry) };
   }
 
   /** A session's finished runs, oldest first. */
-  async lesson(id: string): Promise<Entry[]> {
+  async lesson(id: string): Promise<Member[]> {
     const listed = async () => (await this.store.getItem(sessionKey(id)).catch(() => '')) !== null;
     return this.getListed(lessonKey(id), listed, []);
   }
 
   async get<T>(key: string): Promise<T | null> {
-    return (this.unwritten.get(key) as T | undefined) ?? read<T>(this.store, key);
+    if (this.unwritten.has(key)) return this.unwritten.get(key) as T;
+    if (!this.known.has(key)) this.known.set(key, await read<T>(this.store, key));
+    return this.known.get(key) as T | null;
   }
 
-  set(key: string, page: Root | DaySums[] | Day | Entry[]): void {
+  set(key: string, page: Root | DayRow[] | Day | Member[]): void {
     this.unwritten.set(key, page);
+  }
+
+  /** Has each page read afresh, so that a call meets the store as it is. */
+  beginCall(): void {
+    this.known.clear();
   }
 
   unwrittenKeys(): string[] {
@@ -107,12 +102,14 @@ export class Pages {
   /** Until a root is set again, every read asks for a rebuild. */
   async dropRoot(): Promise<void> {
     this.unwritten.delete(ROOT_KEY);
+    this.known.clear();
     // A disk too full for this takes no page either, and its runs must still be listed.
     await erase(this.store, [ROOT_KEY]).catch(() => {});
   }
 
   replaceWith(rebuilt: Pages): void {
     this.unwritten = rebuilt.unwritten;
+    this.known.clear();
   }
 
   forget(): void {

@@ -1,16 +1,28 @@
+// The lists of runs.
+import { dayOf } from '~/lib/days/totals';
 import type { Run } from '~/model/run';
 
 import { DamagedRecordError } from '../errors';
 import { readHeadless } from '../headless';
-import { readSummary } from '../heads';
+import { readListing, readSummary } from '../heads';
 import type { Held } from '../held';
 import { ROOT_KEY } from '../keys';
-import type { DayTotals, RunPage } from '../types';
+import type { RunPage } from '../types';
 import { readEach } from '../values';
-import { blockOf, type Pages } from './pages';
-import { byStart, dayOf, isCounted } from './update';
+import type { Pages } from './pages';
+import { byStart, isCounted, type Listing } from './update';
 
-const reversed = <T>(items: readonly T[]) => [...items].reverse();
+export const reversed = <T>(items: readonly T[]) => [...items].reverse();
+
+/** Up to `count` days that have runs, newest first. */
+export async function newestDays(pages: Pages, count: number): Promise<number[]> {
+  const days: number[] = [];
+  for (const [block] of reversed((await pages.root()).blocks)) {
+    if (days.length >= count) break;
+    days.push(...reversed(await pages.block(block)).map(([day]) => day));
+  }
+  return days.slice(0, count);
+}
 
 /** Up to `count` ids, newest first. */
 async function newestIds(pages: Pages, count: number): Promise<string[]> {
@@ -25,27 +37,30 @@ async function newestIds(pages: Pages, count: number): Promise<string[]> {
   return ids;
 }
 
-export async function newest(pages: Pages, held: Held, count: number): Promise<RunPage> {
-  const { damaged } = await pages.root();
+/** The runs of `ids`, with all that the catalog cannot place: held and damaged ones. Newest first. */
+export async function gather({ store }: Pages, held: Held, ids: string[], damaged: string[]) {
   // A read may have failed only once. A rebuild puts such a run back in its place.
-  const mended = await readEach(damaged, id => readSummary(pages.store, id));
+  const mended = await readEach(damaged, id => readSummary(store, id));
   if (mended.some(Boolean)) throw new DamagedRecordError(ROOT_KEY);
 
-  const found = await newestIds(pages, count + 1);
-  const ids = found.slice(0, count);
-  const listed = await readEach(ids, id => readSummary(pages.store, id));
+  const listed = await readEach(ids, id => readListing(store, id));
   const headless = [...damaged, ...ids.filter((_, i) => !listed[i])].filter(id => !held.get(id));
-  const salvaged = await readEach(headless, async id => (await readHeadless(pages.store, id))?.run);
-  const runs = listed.filter(run => run !== null);
-  const others = salvaged.filter(run => run !== undefined);
-  const all = held.among([...runs, ...others]);
-  if (others.length + held.runs().length > 0) {
-    all.sort((a, b) => dayOf(b) - dayOf(a) || byStart(b, a));
-  }
+  const salvaged = await readEach(headless, async id => (await readHeadless(store, id))?.run);
+  const others = held.among(salvaged.filter(run => run !== undefined)).map(run => ({ run }));
+  const stored = listed.filter(found => found !== null).filter(({ run }) => !held.get(run.id));
+  const found: Listing[] = [...stored, ...others];
+  if (others.length > 0) found.sort((a, b) => dayOf(b.run) - dayOf(a.run) || byStart(b.run, a.run));
+  return { found, damagedIds: headless.filter((_, i) => !salvaged[i]) };
+}
+
+export async function newest(pages: Pages, held: Held, count: number): Promise<RunPage> {
+  const ids = await newestIds(pages, count + 1);
+  const { damaged } = await pages.root();
+  const { found, damagedIds } = await gather(pages, held, ids.slice(0, count), damaged);
   return {
-    runs: all.slice(0, count),
-    more: Math.max(found.length, all.length) > count,
-    damagedIds: headless.filter((_, i) => !salvaged[i]),
+    runs: found.slice(0, count).map(({ run }) => run),
+    more: Math.max(ids.length, found.length) > count,
+    damagedIds,
   };
 }
 
@@ -54,33 +69,16 @@ export async function countedOn(pages: Pages, held: Held, day: number): Promise<
   return new Set([...(await pages.day(day)).counted, ...unsaved.map(run => run.id)]).size;
 }
 
-export async function lastScored(pages: Pages): Promise<Run | null> {
-  for (const [block, hasScore] of reversed((await pages.root()).blocks)) {
-    if (!hasScore) continue;
-    for (const [day, , , scored] of reversed(await pages.block(block))) {
-      if (scored === 0) continue;
-      for (const [id, , own] of reversed((await pages.day(day)).entries)) {
-        const run = own && own[0] !== null && (await readSummary(pages.store, id));
+export async function lastScored(pages: Pages, untilT: number): Promise<Run | null> {
+  for (const [block, blockScored] of reversed((await pages.root()).blocks)) {
+    if (!blockScored) continue;
+    for (const [day, dayScored] of reversed(await pages.block(block))) {
+      if (!dayScored) continue;
+      for (const [id, startedAt, scored] of reversed((await pages.day(day)).entries)) {
+        const run = scored && startedAt <= untilT && (await readSummary(pages.store, id));
         if (run) return run;
       }
     }
   }
   return null;
-}
-
-export async function days(pages: Pages, firstDay: number): Promise<DayTotals[]> {
-  const root = await pages.root();
-  // Progress asks for this rebuild, so that no launch has to wait for it.
-  if (!root.knowsUnknowns) throw new DamagedRecordError(ROOT_KEY);
-  const blocks = root.blocks.filter(([block]) => block >= blockOf(firstDay));
-  return (await readEach(blocks, ([block]) => pages.block(block)))
-    .flat()
-    .filter(([day, runs]) => day >= firstDay && runs > 0)
-    .map(([day, , turns, scored, scoreSum, maxSpeedMs, turned, scoreVersion]) => ({
-      day,
-      avgScore: scored > 0 ? scoreSum / scored : null,
-      scoreVersion,
-      turnsPerRun: turned > 0 ? turns / turned : null,
-      maxSpeedMs,
-    }));
 }

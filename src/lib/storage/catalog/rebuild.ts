@@ -1,8 +1,8 @@
 import { group } from 'd3-array';
 
-import type { Run } from '~/model/run';
+import { dayOf } from '~/lib/days/totals';
 
-import { findHead, isPinned, summaryOf } from '../heads';
+import { findHead, isPinned, listingOf } from '../heads';
 import {
   CATALOG_PREFIX,
   CHECKPOINT_PREFIX,
@@ -12,6 +12,7 @@ import {
   HEAD_PREFIX,
   lessonKey,
   namesUnder,
+  NOTE_PREFIX,
   ownerOf,
   RECORDING,
   ROOT_KEY,
@@ -20,12 +21,10 @@ import {
 } from '../keys';
 import { createMemoryStore } from '../memoryStore';
 import { erase, ifDamaged, readEach } from '../values';
-import { Pages, type Day } from './pages';
-import { dayOf, entryOf, isCounted, lessonOf, oldestFirst, setDay } from './update';
+import { blockOf, Pages, type Day } from './pages';
+import { entryOf, isCounted, lessonOf, memberOf, oldestFirst, setDays } from './update';
 
 const NEEDS_REBUILD = Symbol('needs rebuild');
-
-const entriesOf = (runs: readonly Run[] = []) => runs.map(entryOf).sort(oldestFirst);
 
 /** Each day's counted runs. Only the old catalog knows of those that have been deleted. */
 async function countedBefore(pages: Pages, keys: readonly string[]) {
@@ -33,12 +32,12 @@ async function countedBefore(pages: Pages, keys: readonly string[]) {
   return new Map(
     await readEach([...days], async day => {
       const page = await ifDamaged(pages.get<Day>(dayKey(day)), null);
-      return [day, page?.counted ?? []] as const;
+      return [day, new Set(page?.counted)] as const;
     }),
   );
 }
 
-/** Makes the catalog anew from every head, and removes detail that a kill has left ownerless. */
+/** Makes the catalog anew from every head, and removes what a kill has left ownerless. */
 export async function rebuild(pages: Pages): Promise<void> {
   const { store } = pages;
   await pages.dropRoot();
@@ -47,32 +46,40 @@ export async function rebuild(pages: Pages): Promise<void> {
   const heads = new Map(await readEach(ids, async id => [id, await findHead(store, id)] as const));
   const pinned = ids.filter(id => isPinned(heads.get(id)!));
   const recording = [...new Set([...namesUnder(CHECKPOINT_PREFIX, keys), ...pinned])];
-  const runs = [...heads.values()].flatMap(head =>
-    head && head !== 'damaged' ? summaryOf(head) : [],
+  const listings = [...heads.values()].flatMap(head =>
+    head && head !== 'damaged' ? listingOf(head) : [],
   );
+  const runs = listings.map(({ run }) => run);
+  const damaged = ids.filter(id => heads.get(id) === 'damaged');
 
   const fresh = new Pages(createMemoryStore());
-  fresh.set(ROOT_KEY, {
-    blocks: [],
-    recording,
-    damaged: ids.filter(id => heads.get(id) === 'damaged'),
-    knowsUnknowns: true,
-  });
+  fresh.set(ROOT_KEY, { blocks: [], recording, damaged });
   const counted = await countedBefore(pages, keys);
-  const byDay = group(runs, dayOf);
-  for (const day of new Set([...counted.keys(), ...byDay.keys()])) {
-    const ofDay = byDay.get(day) ?? [];
-    const countedIds = [...(counted.get(day) ?? []), ...ofDay.filter(isCounted).map(run => run.id)];
-    await setDay(fresh, day, { entries: entriesOf(ofDay), counted: [...new Set(countedIds)] });
+  for (const run of runs.filter(isCounted)) {
+    counted.set(dayOf(run), (counted.get(dayOf(run)) ?? new Set<string>()).add(run.id));
+  }
+  const byDay = group(listings, ({ run }) => dayOf(run));
+  const pageOf = (day: number): [number, Day] => {
+    const entries = (byDay.get(day) ?? []).map(entryOf).sort(oldestFirst);
+    return [day, { entries, counted: [...(counted.get(day) ?? [])] }];
+  };
+  for (const [block, days] of group(new Set([...counted.keys(), ...byDay.keys()]), blockOf)) {
+    await setDays(fresh, block, days.map(pageOf));
   }
   const byLesson = group(runs, lessonOf);
   for (const id of new Set([...namesUnder(SESSION_PREFIX, keys), ...byLesson.keys()])) {
-    if (id !== null) fresh.set(lessonKey(id), entriesOf(byLesson.get(id)));
+    if (id === null) continue;
+    fresh.set(lessonKey(id), (byLesson.get(id) ?? []).map(memberOf).sort(oldestFirst));
   }
 
+  // A run of unknown day may be the one that a note belongs to.
+  const knowsDays = damaged.length + recording.length === 0;
   const current = new Set(fresh.unwrittenKeys());
   const isLeftover = (key: string) => {
     if (key.startsWith(CATALOG_PREFIX)) return !current.has(key);
+    if (key.startsWith(NOTE_PREFIX)) {
+      return knowsDays && !byDay.has(Number(key.slice(NOTE_PREFIX.length)));
+    }
     if (!key.startsWith(DETAIL_PREFIX)) return false;
     const { id, generation } = ownerOf(key);
     const head = heads.get(id);

@@ -1,42 +1,53 @@
-import { max, sum } from 'd3-array';
+import { landmarksOf } from '~/lib/days/seasons';
+import { dayOf, dayTotalsOf, isOwn } from '~/lib/days/totals';
+import type { Run } from '~/model/run';
 
-import { known, type Run } from '~/model/run';
-import { localDay } from '~/util/time';
-
+import type { Digest } from '../digest';
 import { blockKey, dayKey, lessonKey, ROOT_KEY } from '../keys';
-import { blockOf, type Day, type DaySums, type Entry, type Pages } from './pages';
+import { DAY_TOTALS, SHARE } from '../shapes';
+import { blockOf, type Day, type Pages } from './pages';
+import {
+  type BlockRow,
+  type DayRow,
+  type Entry,
+  isPending,
+  isPendingEntry,
+  type Member,
+  placesOf,
+} from './rows';
 
-export const dayOf = (run: Run) => localDay(run.startedAt, run.utcOffsetMin);
+/** A run as the catalog takes it. Without a digest it is pending. */
+export interface Listing {
+  run: Run;
+  digest?: Digest;
+}
+
 export const isCounted = (run: Run) => run.state === 'finished' && run.countsTowardLimit;
 export const lessonOf = (run: Run) => (run.state === 'finished' ? run.sessionId : null);
+export const memberOf = (run: Run): Member => [run.id, run.startedAt];
 
-export function entryOf(run: Run): Entry {
-  if (run.state !== 'finished' || run.sessionId !== null) return [run.id, run.startedAt];
-  const { turnCount = null, maxSpeedMs = null } = run.descentCount > 0 ? known(run) : {};
-  return [run.id, run.startedAt, [run.score, turnCount, maxSpeedMs, run.scoreVersion]];
+export function entryOf({ run, digest }: Listing): Entry {
+  const scored = isOwn(run) && run.score !== null;
+  return digest ? [run.id, run.startedAt, scored, digest.share] : [run.id, run.startedAt, scored];
 }
 
 /** Ids break a tie, so that a rebuild gives the same order. */
-export const oldestFirst = (a: Entry, b: Entry) => a[1] - b[1] || (a[0] < b[0] ? -1 : 1);
-export const byStart = (a: Run, b: Run) => oldestFirst(entryOf(a), entryOf(b));
+export const oldestFirst = (a: Member, b: Member) => a[1] - b[1] || (a[0] < b[0] ? -1 : 1);
+export const byStart = (a: Run, b: Run) => oldestFirst(memberOf(a), memberOf(b));
 
-function sumsOf(day: number, entries: readonly Entry[]): DaySums {
-  const own = entries.flatMap(entry => (entry[2] ? [entry[2]] : []));
-  const version =
-    max(own, ([score, , , scales]) => (score === null ? null : scales) ?? undefined) ?? null;
-  const scores = own.flatMap(([score, , , scales]) => (scales === version ? (score ?? []) : []));
-  const turns = own.flatMap(([, turnCount]) => turnCount ?? []);
-  const maxSpeedMs = max(own, ([, , speedMps]) => speedMps ?? undefined) ?? null;
-  return [
-    day,
-    own.length,
-    sum(turns),
-    scores.length,
-    sum(scores),
-    maxSpeedMs,
-    turns.length,
-    version,
-  ];
+function dayRowOf(day: number, entries: readonly Entry[]): DayRow {
+  const scored = entries.some(entry => entry[2]);
+  if (entries.some(isPendingEntry)) return [day, scored];
+  const shares = entries.flatMap(([, , , share]) => (share ? [SHARE.unpack(share)] : []));
+  if (shares.length === 0) return [day, scored, null];
+  const totals = dayTotalsOf(day, shares);
+  const hemisphere = shares.find(share => share.hemisphere)?.hemisphere ?? null;
+  return [day, scored, DAY_TOTALS.pack(totals), totals.descentCount > 0 ? [hemisphere] : null];
+}
+
+function blockRowOf(block: number, days: readonly DayRow[]): BlockRow {
+  const scored = days.some(row => row[1]);
+  return days.some(isPending) ? [block, scored] : [block, scored, landmarksOf(placesOf(days))];
 }
 
 /** `rows` in order, with `row` or nothing in the place of `key`. */
@@ -45,37 +56,56 @@ function placed<Row extends [number, ...unknown[]]>(rows: Row[], key: number, ro
   return row ? [...others, row].sort((a, b) => a[0] - b[0]) : others;
 }
 
-/** Sets a day, and with it its row in its block and that block's row in the root. */
-export async function setDay(pages: Pages, day: number, page: Day): Promise<void> {
-  const block = blockOf(day);
-  const sums = page.entries.length > 0 ? sumsOf(day, page.entries) : null;
-  const days = placed(await pages.block(block), day, sums);
-  const hasScore = days.some(([, , , scored]) => scored > 0);
+/** Sets days of one block, and with them their rows in it and its row in the root. */
+export async function setDays(pages: Pages, block: number, changed: [number, Day][]) {
+  let days = await pages.block(block);
   const root = await pages.root();
-  const blocks = placed(root.blocks, block, days.length > 0 ? [block, hasScore] : null);
-  pages.set(dayKey(day), page);
+  for (const [day, page] of changed) {
+    days = placed(days, day, page.entries.length > 0 ? dayRowOf(day, page.entries) : null);
+    pages.set(dayKey(day), page);
+  }
+  const blocks = placed(root.blocks, block, days.length > 0 ? blockRowOf(block, days) : null);
   pages.set(blockKey(block), days);
   pages.set(ROOT_KEY, { ...root, blocks });
 }
 
-const without = (entries: readonly Entry[], run: Run) => entries.filter(([id]) => id !== run.id);
-const including = (entries: readonly Entry[], run: Run) =>
-  [...without(entries, run), entryOf(run)].sort(oldestFirst);
-
-async function change(pages: Pages, run: Run, edit: typeof without, counts: boolean) {
-  const { entries, counted } = await pages.day(dayOf(run));
-  await setDay(pages, dayOf(run), {
-    entries: edit(entries, run),
-    counted: counts ? [...new Set(counted).add(run.id)] : counted,
-  });
-  const lesson = lessonOf(run);
-  if (lesson !== null) pages.set(lessonKey(lesson), edit(await pages.lesson(lesson), run));
+/** `members` with `member` or nothing in the place of `id`. */
+function replaced<M extends Member>(members: readonly M[], id: string, member: M | null): M[] {
+  const others = members.filter(([other]) => other !== id);
+  return member ? [...others, member].sort(oldestFirst) : others;
 }
 
-export const list = (pages: Pages, run: Run) => change(pages, run, including, isCounted(run));
-export const unlist = (pages: Pages, run: Run) => change(pages, run, without, false);
-/** Counts a run toward its day's limit, and lists it nowhere. */
-export const count = (pages: Pages, run: Run) => change(pages, run, without, isCounted(run));
+export async function setEntry(pages: Pages, day: number, id: string, entry: Entry | null) {
+  const page = await pages.day(day);
+  await setDays(pages, blockOf(day), [
+    [day, { ...page, entries: replaced(page.entries, id, entry) }],
+  ]);
+}
+
+async function setMember(pages: Pages, run: Run, member: Member | null) {
+  const lesson = lessonOf(run);
+  if (lesson === null) return;
+  pages.set(lessonKey(lesson), replaced(await pages.lesson(lesson), run.id, member));
+}
+
+/** Counts a run toward its day's limit. */
+export async function count(pages: Pages, run: Run): Promise<void> {
+  if (!isCounted(run)) return;
+  const page = await pages.day(dayOf(run));
+  pages.set(dayKey(dayOf(run)), { ...page, counted: [...new Set(page.counted).add(run.id)] });
+}
+
+export async function list(pages: Pages, listing: Listing): Promise<void> {
+  const { run } = listing;
+  await count(pages, run);
+  await setEntry(pages, dayOf(run), run.id, entryOf(listing));
+  await setMember(pages, run, memberOf(run));
+}
+
+export async function unlist(pages: Pages, run: Run): Promise<void> {
+  await setEntry(pages, dayOf(run), run.id, null);
+  await setMember(pages, run, null);
+}
 
 /** Puts a run on one of the root's lists, or takes it off. */
 export async function flag(pages: Pages, as: 'recording' | 'damaged', id: string, on: boolean) {

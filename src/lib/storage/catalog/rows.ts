@@ -1,0 +1,41 @@
+// The rows of the catalog's pages. One that lacks its last part is **pending**: it stands for a run
+// whose head has no digest, as in format 1, and gets that part once the run's detail has been read.
+import type { PlacedDay } from '~/lib/days/seasons';
+import type { DayTotals, Hemisphere } from '~/model/day';
+
+import type { Share } from '../shapes';
+import type { Tuple } from '../tuples';
+
+export type Member = [id: string, startedAt: number, ...rest: unknown[]];
+
+/** `scored` says, here and below, whether a run of the owner's has a score. */
+export type Entry = [id: string, startedAt: number, scored: boolean, share?: Tuple<Share> | null];
+
+/** The totals are `null` without a run of the owner's, and the place without a descent. */
+export type DayRow = [
+  day: number,
+  scored: boolean,
+  totals?: Tuple<DayTotals> | null,
+  place?: [hemisphere: Hemisphere | null] | null,
+];
+
+export type BlockRow = [block: number, scored: boolean, landmarks?: PlacedDay[]];
+
+type FirstEntry = [id: string, startedAt: number, own?: [score: number | null]];
+type FirstDayRow = [day: number, runs: number, turns: number, scored: number];
+
+export const isPendingEntry = (entry: Entry) => entry[3] === undefined;
+export const isPending = (row: DayRow | BlockRow) => row[2] === undefined;
+
+export function upgradeEntry(entry: Entry | FirstEntry): Entry {
+  const [id, startedAt, own] = entry;
+  if (typeof own === 'boolean') return entry as Entry;
+  return [id, startedAt, own !== undefined && own[0] !== null];
+}
+
+export function upgradeDayRow(row: DayRow | FirstDayRow): DayRow {
+  return typeof row[1] === 'boolean' ? (row as DayRow) : [row[0], (row as FirstDayRow)[3] > 0];
+}
+
+export const placesOf = (rows: readonly DayRow[]): PlacedDay[] =>
+  rows.filter(([, , , place]) => place).map(([day, , , place]) => [day, place![0]]);

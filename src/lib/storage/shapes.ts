@@ -1,0 +1,58 @@
+// The sums that heads and the catalog hold. The stored format depends on the order of their fields.
+import type { Summable, Tally } from '~/lib/days/totals';
+import type { DayTotals, Hemisphere } from '~/model/day';
+
+import { tupler } from './tuples';
+
+/** What a run of the owner's adds to its day. */
+export interface Share {
+  run: Summable;
+  tally: Tally;
+  /** `null` without positions. */
+  hemisphere: Hemisphere | null;
+}
+
+const FIGURES = {
+  distanceM: 0,
+  verticalM: 0,
+  maxSpeedMs: 0,
+  avgSpeedMs: 0,
+  movingS: 0,
+  turnCount: 0,
+  measured: { speed: 0, vertical: 0, turns: 0 },
+  descentCount: 0,
+  scoreVersion: 0,
+} as const;
+const SUBSCORES = {
+  edgeControl: 0,
+  turnQuality: 0,
+  rhythm: 0,
+  balance: 0,
+  speedControl: 0,
+} as const;
+const BEST = { runId: 0, t: 0, day: 0, value: 0 } as const;
+const RECORDS = { score: BEST, maxSpeedMs: BEST, verticalM: BEST, distanceM: BEST };
+const SUMS = { count: 0, parts: 0 } as const;
+const SIDE_SUMS = { count: 0, edgeAngleDeg: SUMS, radiusM: SUMS, quality: SUMS } as const;
+const SIDE = { count: 0, edgeAngleDeg: 0, radiusM: 0, quality: 0 } as const;
+
+export const SHARE = tupler<Share>({
+  run: { ...FIGURES, mode: 0, score: 0, subscores: SUBSCORES },
+  tally: {
+    sensed: { descents: 0, turns: 0 },
+    sides: { left: SIDE_SUMS, right: SIDE_SUMS },
+    records: RECORDS,
+  },
+  hemisphere: 0,
+});
+
+export const DAY_TOTALS = tupler<DayTotals>({
+  day: 0,
+  ...FIGURES,
+  turnsEstimated: 0,
+  avgScore: 0,
+  avgSubscores: SUBSCORES,
+  turnsPerDescent: 0,
+  sides: { left: SIDE, right: SIDE },
+  records: RECORDS,
+});
