@@ -204,10 +204,11 @@ export interface RunRecord {
   segments: Segment[];
   points: TrackPoint[];
   turns: Turn[];
+  /** All of them, also those that a trim has left outside the run. */
   falls: FallEvent[];
   /**
    * Only on a damaged run, whose lists need not cover it or add up to its summary. It is empty
-   * when the damage has cost no more than revisions of rows.
+   * when the damage has cost no more than revisions of rows, or rows of the original.
    */
   holes?: Hole[];
   /** Only on a corrected run: all of it as it was recorded, and the corrections, oldest first. */
@@ -223,6 +224,14 @@ export function isDescent(segment: Segment): segment is Descent {
 
 export function middleOf({ startT, endT }: Turn): number {
   return (startT + endT) / 2;
+}
+
+/** The run as it was recorded. The answers to its falls, and whether it counts, are today's. */
+export function originalOf(record: RunRecord): Omit<RunRecord, 'corrected'> {
+  if (!record.corrected) return record;
+  const { original } = record.corrected;
+  const { countsTowardLimit } = record.run;
+  return { ...original, run: { ...original.run, countsTowardLimit }, falls: record.falls };
 }
 
 /** A run that does not count is stored only for a fall, or for skiing on a hall's lower slope. */
