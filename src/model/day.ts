@@ -23,6 +23,26 @@ export interface DescentRef {
 /** A run's thumbnail, of at most 150 points. It is empty without positions. */
 export type Sketch = { kind: 'descent' | 'lift'; points: { lat: number; lon: number }[] }[];
 
+/** One time down a piste. A figure that was not measured is `null`. */
+export interface Visit extends DescentRef {
+  day: number;
+  startT: number;
+  endT: number;
+  utcOffsetMin: number;
+  score: number | null;
+  scoreVersion: number | null;
+  maxSpeedMs: number | null;
+  verticalM: number | null;
+  distanceM: number | null;
+}
+
+export interface Piste {
+  /** Empty until the skier gives it one. */
+  name: string;
+  /** The owner's, oldest first. */
+  visits: Visit[];
+}
+
 /** The turns to one side. The rest are their means, `null` where none was measured. */
 export interface SideFigures {
   count: number;

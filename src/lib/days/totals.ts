@@ -158,7 +158,8 @@ function bestOf(contenders: readonly Contender[]): Records {
 }
 
 /** A time that stays within a descent when a correction moves its ends a little. */
-export const middleT = ({ startT, endT }: Segment) => Math.floor((startT + endT) / 2);
+export const middleT = ({ startT, endT }: Pick<Segment, 'startT' | 'endT'>) =>
+  Math.floor((startT + endT) / 2);
 
 /** Scores are compared only on the newest scales among them. */
 export function recordsOf(runs: readonly { run: Run; segments: readonly Segment[] }[]): Records {

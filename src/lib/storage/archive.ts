@@ -1,25 +1,24 @@
-import pLimit from 'p-limit';
-
+import { withCorrection, withoutLastCorrection } from '~/engine/run/correct';
 import type { AlertState } from '~/lib/alert/state';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { Hemisphere } from '~/model/day';
 
+import { Calls } from './calls';
 import { Pages } from './catalog/pages';
-import { ALL_DAYS, type DaySpan, settleNext } from './catalog/pending';
+import { ALL_DAYS } from './catalog/pending';
 import { days, season, seasons } from './catalog/progress';
 import { countedOn, lastScored, newest, newestDays } from './catalog/queries';
-import { withCatalog } from './catalog/rebuild';
 import { answerFalls, checkNumbers, checkpoint, dropCheckpoint, save } from './changes';
-import { clearStore, finishClearing } from './clear';
+import { amend } from './corrections';
 import { DayLists } from './dayLists';
 import { NewerFormatError } from './errors';
 import { FormatGuard } from './format';
-import { findHead } from './heads';
 import { Held } from './held';
 import { Journal } from './journal';
 import { ALERT_KEY } from './keys';
+import { labelsOf, restoreLabels } from './labels';
 import { writeNote } from './notes';
-import { pacer } from './pace';
+import { Pistes } from './pistes';
 import { Reader } from './reader';
 import { recover } from './recovery';
 import { removeRun } from './removal';
@@ -40,37 +39,11 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
   const held = new Held(pages);
   const reader = new Reader(pages, held);
   const lists = new DayLists(pages, held, reader);
-  const oneAtATime = pLimit(1);
+  const calls = new Calls(unguarded, format, pages, reader);
+  const { call, query, settled } = calls;
+  const pistes = new Pistes(calls, pages, held, reader);
   /** The recordings under way, as of the latest call made rather than the latest carried out. */
   const journals = new Map<string, Journal>();
-
-  const call = <T>(job: () => Promise<T>) =>
-    oneAtATime(async () => {
-      if (!format.checked) {
-        await finishClearing(unguarded);
-        await format.check();
-      }
-      pages.beginCall();
-      const result = await job();
-      await pages.flush();
-      return result;
-    });
-
-  const query = <T>(job: () => Promise<T>) => call(() => withCatalog(pages, job));
-
-  /** A query that needs no run of `span` to be pending. Each that is takes a call of its own first. */
-  async function settled<T>(span: DaySpan | (() => Promise<DaySpan>), job: () => Promise<T>) {
-    const done = new Set<string>();
-    const pause = pacer();
-    for (;;) {
-      const outcome = await query(async () => {
-        const within = typeof span === 'function' ? await span() : span;
-        return (await settleNext(pages, reader, within, done)) ? null : { answer: await job() };
-      });
-      if (outcome) return outcome.answer;
-      await pause();
-    }
-  }
 
   function ending(id: string, job: () => Promise<void>): Promise<void> {
     journals.delete(id);
@@ -89,7 +62,7 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
       const live = [...journals.keys()];
       return call(() => recover(pages, held, live));
     },
-    tidy: () => settled(ALL_DAYS, async () => {}),
+    tidy: () => settled(ALL_DAYS, async () => {}).then(() => pistes.tidy()),
 
     async checkpoint(record) {
       const { id } = record.run;
@@ -111,18 +84,21 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
         return answerFalls(pages, runId, outcomeOf);
       }),
     setDayNote: (day, note) => call(() => writeNote(store, day, note)),
-    remove: id => ending(id, () => removeRun(pages, held, id)),
+    correct: (id, correction) =>
+      call(() => amend(pages, held, reader, id, record => withCorrection(record, correction))),
+    undoCorrection: id => call(() => amend(pages, held, reader, id, withoutLastCorrection)),
+    async remove(id) {
+      await ending(id, () => removeRun(pages, held, id));
+      // The run is gone, whatever comes of this. The next `tidy` does what it leaves.
+      await pistes.tidy(id).catch(() => {});
+    },
     clear() {
       journals.clear();
       held.clear();
-      return oneAtATime(() => {
-        format.forget();
-        pages.forget();
-        return clearStore(unguarded);
-      });
+      return calls.clear();
     },
 
-    has: id => call(async () => Boolean(held.get(id) ?? (await findHead(store, id)))),
+    has: id => call(() => reader.has(id)),
     read: id => call(() => reader.record(id)),
     overview: id => call(() => reader.overview(id)),
     inspect: id => call(() => reader.inspect(id)),
@@ -142,6 +118,12 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
     seasons: () => settled(ALL_DAYS, () => seasons(pages, hemisphere)),
     season: of => settled(ALL_DAYS, () => season(pages, of, hemisphere)),
     countedOn: day => query(() => countedOn(pages, held, day)),
+
+    piste: ref => pistes.piste(ref),
+    namePiste: (ref, name) => pistes.name(ref, name),
+    pisteNames: id => pistes.namesIn(id),
+    labelsOf: record => call(() => labelsOf(store, record)),
+    restoreLabels: (record, labels) => call(() => restoreLabels(store, record, labels)),
 
     saveSession: session => call(() => saveSession(pages, session)),
     session: id => call(() => readSession(pages, held, id)),

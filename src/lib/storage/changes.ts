@@ -1,6 +1,13 @@
 // Each change to a run, in the order that keeps the store whole wherever a kill comes.
 import type { Fields } from '~/model/columns';
-import { type FallEvent, type FallOutcome, isKept, type Run, type RunRecord } from '~/model/run';
+import {
+  type FallEvent,
+  type FallOutcome,
+  isKept,
+  originalOf,
+  type Run,
+  type RunRecord,
+} from '~/model/run';
 
 import type { Pages } from './catalog/pages';
 import { rebuild, withCatalog } from './catalog/rebuild';
@@ -78,10 +85,11 @@ export async function save(pages: Pages, record: RunRecord): Promise<void> {
   if (!isKept(run)) return found ? remove(pages, run.id) : endRecording(pages, run.id);
   checkNumbers(run);
   const outline = outlineOf(record);
-  await writeRun(pages.store, record, outline.digest, found);
+  await writeRun(pages.store, record, outline, found);
   const replaced = usable(found);
   await withCatalog(pages, async () => {
     if (replaced) await unlist(pages, summaryOf(replaced));
+    await count(pages, originalOf(record).run);
     await list(pages, outline);
   });
   if (replaced) await eraseDetail(pages.store, replaced);
@@ -95,7 +103,7 @@ export async function pin(pages: Pages, { run, falls }: RunRecord): Promise<void
   await beginChange(pages);
   const head = { run, falls, generation: RECORDING, points: 0, turns: 0, segments: 0 };
   await replaceHead(pages.store, head, found);
-  await withCatalog(pages, () => list(pages, { run }));
+  await withCatalog(pages, () => count(pages, run).then(() => list(pages, { run })));
   await flag(pages, 'damaged', run.id, false);
 }
 

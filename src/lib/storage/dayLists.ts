@@ -5,8 +5,7 @@ import { dayOf } from '~/lib/days/totals';
 
 import type { Pages } from './catalog/pages';
 import { gather, reversed } from './catalog/queries';
-import type { Listing } from './catalog/update';
-import type { Outline } from './digest';
+import type { Listing } from './heads';
 import type { Held } from './held';
 import { readNote } from './notes';
 import type { Reader } from './reader';
@@ -56,8 +55,8 @@ export class DayLists {
   }
 
   /** One at a time, since reading a run may store it anew. */
-  private async outlines(listings: readonly Listing[]): Promise<Outline[]> {
-    const outlines: Outline[] = [];
+  private async outlines(listings: readonly Listing[]): Promise<Required<Listing>[]> {
+    const outlines: Required<Listing>[] = [];
     for (const { run, digest } of listings) {
       outlines.push(digest ? { run, digest } : await this.reader.outline(run.id));
     }

@@ -6,10 +6,9 @@ import { byTime } from '~/util/byTime';
 
 import type { DescentDetail } from './types';
 
-/** Where two meet, the later holds that time. */
-export function descentAt(segments: readonly Segment[], t: number): Descent | undefined {
-  const holding = segments.filter(isDescent).filter(({ startT, endT }) => startT <= t && t <= endT);
-  return holding.at(-1);
+/** Where two descents meet, the later holds that time. */
+export function holding<D extends Pick<Descent, 'startT' | 'endT'>>(descents: D[], t: number) {
+  return descents.filter(({ startT, endT }) => startT <= t && t <= endT).at(-1);
 }
 
 /** Both ends included. */
@@ -26,7 +25,7 @@ export function turnRangeOf(segments: readonly Segment[], descent: Descent): [nu
 
 export function detailOfDescent(record: RunRecord, t: number): DescentDetail | null {
   const { run, segments, points, turns, falls, holes } = record;
-  const descent = descentAt(segments, t);
+  const descent = holding(segments.filter(isDescent), t);
   if (!descent) return null;
   const { startT, endT } = descent;
   return {
@@ -38,5 +37,6 @@ export function detailOfDescent(record: RunRecord, t: number): DescentDetail | n
       ? turns.filter(turn => middleOf(turn) >= startT && middleOf(turn) < endT)
       : turns.slice(...turnRangeOf(segments, descent)),
     falls: between(falls, startT, endT),
+    corrections: record.corrected?.corrections.length ?? 0,
   };
 }

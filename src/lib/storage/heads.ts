@@ -3,25 +3,35 @@
 import { upgradeSummary } from '~/engine/run/upgrade';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { FirstReleaseRun } from '~/model/firstRelease';
-import type { Run, RunRecord } from '~/model/run';
+import type { Correction, Run, RunRecord } from '~/model/run';
 
-import type { Listing } from './catalog/update';
 import type { Digest } from './digest';
 import { headKey, RECORDING, spareHeadKey } from './keys';
 import { erase, ifDamaged, read, write } from './values';
 
 /**
  * `points`, `turns` and `segments` count the rows of the detail. `holes` are those that the run came
- * with, from a backup. Format 1 has no segments, and neither it nor a pinned head has a digest.
+ * with, from a backup. Format 1 has no segments.
  */
-export type Head = Pick<RunRecord, 'falls' | 'holes'> & {
-  generation: number;
-  points: number;
-  turns: number;
+export type Contents = Pick<RunRecord, 'holes'> & { points: number; turns: number } & (
+    { run: Run; segments: number } | { run: FirstReleaseRun; segments?: undefined }
+  );
+
+export type Head = Contents &
+  Pick<RunRecord, 'falls'> & {
+    generation: number;
+    /** Absent in format 1 and from a pinned head, as is the next. */
+    digest?: Digest;
+    /** The time of the first point of each chunk. */
+    chunkTs?: number[];
+    corrected?: { original: Contents & { run: Run }; corrections: Correction[] };
+  };
+
+/** A run as lists take it. */
+export interface Listing {
+  run: Run;
   digest?: Digest;
-  /** The time of the first point of each chunk. */
-  chunkTs?: number[];
-} & ({ run: Run; segments: number } | { run: FirstReleaseRun; segments?: undefined });
+}
 
 export type FoundHead = Head | null | 'damaged';
 
@@ -33,6 +43,9 @@ export const isPinned = (found: FoundHead) => usable(found)?.generation === RECO
 export function summaryOf(head: Head): Run {
   return head.segments === undefined ? upgradeSummary(head.run) : head.run;
 }
+
+/** A run counts toward the limit of the day it was recorded on, wherever a trim has moved it. */
+export const recordedOf = (head: Head): Run => head.corrected?.original.run ?? summaryOf(head);
 
 export const listingOf = (head: Head): Listing => ({ run: summaryOf(head), digest: head.digest });
 

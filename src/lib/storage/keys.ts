@@ -3,6 +3,8 @@
 export const FORMAT_KEY = 'ski/format';
 export const CLEARING_KEY = 'ski/clearing';
 export const ALERT_KEY = 'ski/alert';
+export const NAMES_KEY = 'ski/pistes';
+export const SPARE_NAMES_KEY = 'ski/pistes.spare';
 
 export const HEAD_PREFIX = 'ski/run/';
 export const SPARE_PREFIX = 'ski/spare/';
@@ -31,6 +33,8 @@ export const spareCheckpointKey = (id: string) => detailKey(id, RECORDING, 'spar
 
 export const blockKey = (block: number) => `${CATALOG_PREFIX}block/${block}`;
 export const dayKey = (day: number) => DAY_PREFIX + day;
+export const cellsKey = (block: number) => `${CATALOG_PREFIX}cells/${block}`;
+export const pisteKey = (name: string) => `${CATALOG_PREFIX}piste/${name}`;
 export const lessonKey = (sessionId: string) => `${CATALOG_PREFIX}lesson/${sessionId}`;
 
 /** The run and generation that a detail key belongs to. */

@@ -3,7 +3,7 @@ import type { RunRecord } from '~/model/run';
 
 import type { RunOverview } from './types';
 
-export function overviewOf({ turns, ...record }: RunRecord): RunOverview {
+export function overviewOf({ turns, corrected, ...record }: RunRecord): RunOverview {
   const points = downsample(record.points);
   // Thinning keeps only the longest gaps, and no line may cross a hole.
   for (const { lost, endT } of record.holes ?? []) {
@@ -12,5 +12,5 @@ export function overviewOf({ turns, ...record }: RunRecord): RunOverview {
     const nextPlaced = points.find(({ t, lat }) => t >= endT && lat !== null);
     for (const point of [next, nextPlaced]) if (point) point.afterGap = true;
   }
-  return { ...record, points };
+  return { ...record, points, corrections: corrected?.corrections.length ?? 0 };
 }

@@ -16,11 +16,13 @@ import { overviewOf } from './overview';
 import {
   isIntact,
   readDescent,
+  readLines,
   readOverview,
   readPointsBetween,
   readRecord,
   readTurns,
 } from './runs';
+import type { Traced } from './shapes';
 import type { DescentDetail, RunOverview } from './types';
 import { ifDamaged } from './values';
 
@@ -28,11 +30,16 @@ import { ifDamaged } from './values';
 export class Reader {
   /** Of the runs whose head has no digest, which take long to read. */
   private readonly outlines = new Map<string, Outline>();
+  private readonly heldOutlines = new WeakMap<RunRecord, Outline>();
 
   constructor(
     private readonly pages: Pages,
     private readonly held: Held,
   ) {}
+
+  async has(id: string): Promise<boolean> {
+    return Boolean(this.held.get(id) ?? (await findHead(this.pages.store, id)));
+  }
 
   async record(id: string): Promise<RunRecord> {
     const held = this.held.get(id);
@@ -42,18 +49,29 @@ export class Reader {
   }
 
   async outline(id: string): Promise<Outline> {
-    const stored = this.held.get(id) ? null : await this.storedOutline(id);
-    return stored ?? outlineOf(await this.record(id));
+    const held = this.held.get(id);
+    if (!held) return (await this.storedOutline(id)) ?? outlineOf(await this.headless(id));
+    const outline = this.heldOutlines.get(held) ?? outlineOf(held);
+    this.heldOutlines.set(held, outline);
+    return outline;
   }
 
   /** `null` without a head. */
   async storedOutline(id: string): Promise<Outline | null> {
     const head = usable(await findHead(this.pages.store, id));
     if (!head) return null;
-    if (head.digest) return { run: summaryOf(head), digest: head.digest };
+    const { digest } = head;
+    const lines = await readLines(this.pages.store, head);
+    if (digest)
+      return lines ? { run: summaryOf(head), digest, lines } : outlineOf(await this.stored(head));
     const outline = this.outlines.get(id) ?? outlineOf(await this.stored(head));
     this.outlines.set(id, outline);
     return outline;
+  }
+
+  /** None for a run that is gone. */
+  async lines(id: string): Promise<Traced[]> {
+    return (await this.has(id)) ? ((await ifDamaged(this.outline(id), null))?.lines ?? []) : [];
   }
 
   async overview(id: string): Promise<RunOverview> {

@@ -2,16 +2,18 @@ import { dayOf } from '~/lib/days/totals';
 
 import type { Pages } from './catalog/pages';
 import { withCatalog } from './catalog/rebuild';
-import { readSummary } from './heads';
+import { findHead, recordedOf, summaryOf, usable } from './heads';
 import type { Held } from './held';
 import { noteKey } from './keys';
 import { erase } from './values';
 
 /** Removes a run, and the note of a day that it leaves empty. After a kill, a rebuild does that. */
 export async function removeRun(pages: Pages, held: Held, id: string): Promise<void> {
-  const run = held.get(id)?.run ?? (await readSummary(pages.store, id));
+  const head = usable(await findHead(pages.store, id));
+  // The note of the day that a trim has moved the run from is kept for an undo.
+  const runs = [held.get(id)?.run ?? [], head ? [summaryOf(head), recordedOf(head)] : []].flat();
   await held.remove(id);
-  for (const day of run ? [dayOf(run)] : []) {
+  for (const day of new Set(runs.map(dayOf))) {
     const { entries } = await withCatalog(pages, () => pages.day(day));
     if (entries.length > 0 || held.runs().some(other => dayOf(other) === day)) continue;
     await erase(pages.store, [noteKey(day)]);

@@ -4,14 +4,16 @@ import { bisectLeft, bisectRight, max, range } from 'd3-array';
 import { isWhole, recordFrom } from '~/engine/run/holes';
 import { downsample } from '~/engine/track/downsample';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
-import type { RunRecord, TrackPoint, Turn } from '~/model/run';
+import { isDescent, originalOf, type RunRecord, type TrackPoint, type Turn } from '~/model/run';
 
 import { Chunks } from './chunks';
-import { between, descentAt, turnRangeOf } from './descents';
-import type { Digest } from './digest';
-import { type FoundHead, type Head, replaceHead } from './heads';
+import { between, holding, turnRangeOf } from './descents';
+import type { Outline } from './digest';
+import { type Contents, type FoundHead, type Head, replaceHead } from './heads';
 import { detailKey, detailOf, ownerOf } from './keys';
+import { TRACED, type Traced } from './shapes';
 import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from './tables';
+import type { Tuple } from './tuples';
 import type { DescentDetail, RunOverview } from './types';
 import { erase, readEach, readOrNull, write } from './values';
 
@@ -25,27 +27,49 @@ interface StoredOverview {
  */
 const MAX_OVERVIEW_SHARE = 1 / 5;
 
+/** Begins the names of the chunks that keep a corrected run as it was recorded. */
+const ORIGINAL = 'original.';
+
 const overviewKey = (head: Head) => detailKey(head.run.id, head.generation, 'overview');
-const chunksOf = <Row>(store: KeyValueStore, head: Head, table: Table<Row>) =>
-  new Chunks(store, table, head.run.id, head.generation);
-const readPoints = (store: KeyValueStore, head: Head) =>
-  chunksOf(store, head, POINTS).read(0, head.points);
-const chunkKeys = (store: KeyValueStore, head: Head) => [
-  ...chunksOf(store, head, POINTS).keys(head.points),
-  ...chunksOf(store, head, TURNS).keys(head.turns),
-  ...chunksOf(store, head, SEGMENTS).keys(head.segments ?? 0),
-];
+const linesKey = (head: Head) => detailKey(head.run.id, head.generation, 'lines');
+const chunksOf = <Row>(store: KeyValueStore, head: Head, table: Table<Row>, prefix = '') =>
+  new Chunks(store, { ...table, name: prefix + table.name }, head.run.id, head.generation);
 const readSegments = (store: KeyValueStore, head: Head) =>
   chunksOf(store, head, SEGMENTS).read(0, head.segments ?? 0);
+const correctionsOf = (head: Head) => head.corrected?.corrections.length ?? 0;
+
+function chunkKeys(store: KeyValueStore, head: Head): string[] {
+  const keysOf = (contents: Contents, prefix?: string) => [
+    ...chunksOf(store, head, POINTS, prefix).keys(contents.points),
+    ...chunksOf(store, head, TURNS, prefix).keys(contents.turns),
+    ...chunksOf(store, head, SEGMENTS, prefix).keys(contents.segments ?? 0),
+  ];
+  return [...keysOf(head), ...(head.corrected ? keysOf(head.corrected.original, ORIGINAL) : [])];
+}
+
+async function readRows(store: KeyValueStore, head: Head, contents: Contents, prefix?: string) {
+  const points = await chunksOf(store, head, POINTS, prefix).read(0, contents.points);
+  const turns = await chunksOf(store, head, TURNS, prefix).read(0, contents.turns);
+  const rest = { points, turns, falls: head.falls, holes: contents.holes };
+  if (contents.segments === undefined) return recordFrom({ run: contents.run, ...rest });
+  const segments = await chunksOf(store, head, SEGMENTS, prefix).read(0, contents.segments);
+  return recordFrom({ run: contents.run, segments, ...rest });
+}
 
 /** All that can be read. */
 export async function readRecord(store: KeyValueStore, head: Head): Promise<RunRecord> {
-  const points = await readPoints(store, head);
-  const turns = await chunksOf(store, head, TURNS).read(0, head.turns);
-  const rest = { points, turns, falls: head.falls, holes: head.holes };
-  if (head.segments === undefined) return recordFrom({ run: head.run, ...rest });
-  const segments = await readSegments(store, head);
-  return recordFrom({ run: head.run, segments, ...rest });
+  const record = await readRows(store, head, head);
+  if (!head.corrected) return record;
+  const original = await readRows(store, head, head.corrected.original, ORIGINAL);
+  const corrected = { original, corrections: head.corrected.corrections };
+  return { ...(original.holes && { holes: [] }), ...record, corrected };
+}
+
+/** `null` when they have to be worked out from the rows. */
+export async function readLines(store: KeyValueStore, head: Head): Promise<Traced[] | null> {
+  if (!head.digest) return null;
+  if (head.digest.cells.length === 0) return [];
+  return (await readOrNull<Tuple<Traced>[]>(store, linesKey(head)))?.map(TRACED.unpack) ?? null;
 }
 
 /** `null` when it meets damage. */
@@ -82,25 +106,41 @@ export async function readDescent(
   if (head.segments === undefined || head.holes) return 'whole';
   const segments = await readSegments(store, head);
   if (!isWhole(segments)) return 'whole';
-  const descent = descentAt(segments, t);
+  const descent = holding(segments.filter(isDescent), t);
   if (!descent) return null;
   const { startT, endT } = descent;
   const points = await readPointsBetween(store, head, startT, endT);
   const turns = await readTurns(store, head, ...turnRangeOf(segments, descent));
   if (!points || !turns) return 'whole';
   const falls = between(head.falls, startT, endT);
-  return { run: head.run, segments, descent, points, turns, falls };
+  return {
+    run: head.run,
+    segments,
+    descent,
+    points,
+    turns,
+    falls,
+    corrections: correctionsOf(head),
+  };
 }
 
 /** `null` when it takes the whole record: for a run of format 1, or one with holes. */
 export async function readOverview(store: KeyValueStore, head: Head): Promise<RunOverview | null> {
   if (head.segments === undefined || head.holes) return null;
   const stored = await readOrNull<StoredOverview>(store, overviewKey(head));
-  const points = stored ? POINTS.decode(stored.points) : await readPoints(store, head);
+  const points = stored
+    ? POINTS.decode(stored.points)
+    : await chunksOf(store, head, POINTS).read(0, head.points);
   const segments = await readSegments(store, head);
   if (!isWhole(points) || !isWhole(segments)) return null;
   const { run, falls } = head;
-  return { run, segments, points: stored ? points : downsample(points), falls };
+  return {
+    run,
+    segments,
+    points: stored ? points : downsample(points),
+    falls,
+    corrections: correctionsOf(head),
+  };
 }
 
 /** Checks every chunk, and unpacks none. */
@@ -114,21 +154,36 @@ async function lastGeneration(store: KeyValueStore, id: string, found: FoundHead
   return max(detailOf(id, await store.getAllKeys()), key => ownerOf(key).generation) ?? 0;
 }
 
+function contentsOf({ run, segments, points, turns, holes }: RunRecord) {
+  return { run, holes, points: points.length, turns: turns.length, segments: segments.length };
+}
+
+async function writeRows(store: KeyValueStore, head: Head, record: RunRecord, prefix?: string) {
+  await chunksOf(store, head, POINTS, prefix).write(record.points);
+  await chunksOf(store, head, TURNS, prefix).write(record.turns);
+  await chunksOf(store, head, SEGMENTS, prefix).write(record.segments);
+}
+
 /** Writes the run beside the one it replaces. A failure leaves that one, and nothing of this. */
 export async function writeRun(
   store: KeyValueStore,
-  { run, segments, points, turns, falls, holes }: RunRecord,
-  digest: Digest,
+  record: RunRecord,
+  { digest, lines }: Outline,
   found: FoundHead,
 ): Promise<void> {
-  const generation = (await lastGeneration(store, run.id, found)) + 1;
-  const counts = { points: points.length, turns: turns.length, segments: segments.length };
-  const chunkTs = range(0, points.length, POINTS.chunkRows).map(i => points[i]!.t);
-  const head: Head = { run, falls, holes, generation, ...counts, digest, chunkTs };
+  const { run, points, falls, corrected } = record;
+  const head: Head = {
+    ...contentsOf(record),
+    falls,
+    generation: (await lastGeneration(store, run.id, found)) + 1,
+    digest,
+    chunkTs: range(0, points.length, POINTS.chunkRows).map(i => points[i]!.t),
+    corrected: corrected && { ...corrected, original: contentsOf(originalOf(record)) },
+  };
   try {
-    await chunksOf(store, head, POINTS).write(points);
-    await chunksOf(store, head, TURNS).write(turns);
-    await chunksOf(store, head, SEGMENTS).write(segments);
+    await writeRows(store, head, record);
+    if (corrected) await writeRows(store, head, corrected.original, ORIGINAL);
+    if (lines.length > 0) await write(store, linesKey(head), lines.map(TRACED.pack));
     const drawn = downsample(points);
     if (drawn.length < MAX_OVERVIEW_SHARE * points.length) {
       const stored: StoredOverview = { points: POINTS.encode(drawn) };
@@ -142,5 +197,5 @@ export async function writeRun(
 }
 
 export function eraseDetail(store: KeyValueStore, head: Head): Promise<void> {
-  return erase(store, [...chunkKeys(store, head), overviewKey(head)]);
+  return erase(store, [...chunkKeys(store, head), overviewKey(head), linesKey(head)]);
 }

@@ -57,7 +57,11 @@ test.each([180, 600, EIGHT_HOURS_S])(
     const archive = createArchive(faultyStore().store);
     const { turns, ...record } = makeRecord('a', points);
     await archive.save({ ...record, turns });
-    expect(await archive.overview('a')).toEqual({ ...record, points: downsample(record.points) });
+    expect(await archive.overview('a')).toEqual({
+      ...record,
+      points: downsample(record.points),
+      corrections: 0,
+    });
   },
 );
 

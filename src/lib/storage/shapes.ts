@@ -1,6 +1,7 @@
-// The sums that heads and the catalog hold. The stored format depends on the order of their fields.
+// The rows that heads and the catalog hold. The stored format depends on the order of their fields.
+import type { Line } from '~/engine/pistes/line';
 import type { Summable, Tally } from '~/lib/days/totals';
-import type { DayTotals, Hemisphere } from '~/model/day';
+import type { DayTotals, Hemisphere, Visit } from '~/model/day';
 
 import { tupler } from './tuples';
 
@@ -10,6 +11,12 @@ export interface Share {
   tally: Tally;
   /** `null` without positions. */
   hemisphere: Hemisphere | null;
+}
+
+/** A descent that has a line. */
+export interface Traced extends Omit<Visit, 't'> {
+  own: boolean;
+  line: Line;
 }
 
 const FIGURES = {
@@ -44,6 +51,21 @@ export const SHARE = tupler<Share>({
     records: RECORDS,
   },
   hemisphere: 0,
+});
+
+export const TRACED = tupler<Traced>({
+  runId: 0,
+  day: 0,
+  startT: 0,
+  endT: 0,
+  utcOffsetMin: 0,
+  score: 0,
+  scoreVersion: 0,
+  maxSpeedMs: 0,
+  verticalM: 0,
+  distanceM: 0,
+  own: 0,
+  line: { lat: 0, lon: 0, way: 0 },
 });
 
 export const DAY_TOTALS = tupler<DayTotals>({

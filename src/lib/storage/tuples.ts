@@ -1,9 +1,11 @@
 // Objects as lists without their names, for rows that are stored by the hundred.
 import type { Fields } from '~/model/columns';
 
-/** An object's fields in their stored order, with `0` for each that is not an object itself. */
+/** An object's fields in their stored order, with `0` for each that has no fields itself. */
 export type Shape<T> = { [Name in keyof T]: T[Name] extends infer V ? ShapeOf<V> : never };
-type ShapeOf<Value> = [NonNullable<Value>] extends [object] ? Shape<NonNullable<Value>> : 0;
+type ShapeOf<Value> = [NonNullable<Value>] extends [string | number | boolean | unknown[]]
+  ? 0
+  : Shape<NonNullable<Value>>;
 
 declare const of: unique symbol;
 export type Tuple<T> = unknown[] & { [of]?: T };

@@ -1,10 +1,30 @@
+import type { Labels } from '~/formats/labels';
 import type { AlertState } from '~/lib/alert/state';
-import type { DayNote, DayTotals, DescentRef, Season, SeasonTotals, Sketch } from '~/model/day';
-import type { Descent, FallOutcome, Run, RunRecord, TrackPoint, Turn } from '~/model/run';
+import type {
+  DayNote,
+  Piste,
+  DayTotals,
+  DescentRef,
+  Season,
+  SeasonTotals,
+  Sketch,
+} from '~/model/day';
+import type {
+  Correction,
+  Descent,
+  FallOutcome,
+  Run,
+  RunRecord,
+  TrackPoint,
+  Turn,
+} from '~/model/run';
 import type { Session } from '~/model/session';
 
 /** All that Run Summary draws. Its points are a few hundred, however long the run. */
-export type RunOverview = Omit<RunRecord, 'turns'>;
+export interface RunOverview extends Omit<RunRecord, 'turns' | 'corrected'> {
+  /** How many can be undone. */
+  corrections: number;
+}
 
 export interface RunPage {
   /** Newest first. */
@@ -38,11 +58,13 @@ export interface SkiDay {
 /** `segments` are the run's. The other lists are the descent's, with the points at both its ends. */
 export interface DescentDetail extends Omit<RunRecord, 'holes' | 'corrected'> {
   descent: Descent;
+  corrections: number;
 }
 
 /**
- * Stored runs and sessions. Calls take effect in the order made, but a query that has to convert
- * runs of format 1 lets later calls pass between one and the next. A failed write rejects and leaves
+ * Stored runs and sessions. Calls take effect in the order made, but later ones may pass `piste`,
+ * and a query that has runs of format 1 to convert.
+ * A failed write rejects and leaves
  * what was stored whole. A damaged run is read as far as it can be, and has `holes`. A read of one
  * that is missing, or of which nothing is left, rejects with `DamagedRecordError`. On a store that
  * a later release wrote, every promise but that of `clear` rejects with `NewerFormatError`.
@@ -55,7 +77,7 @@ export interface Archive {
    * that `isKept` leaves out of the store. One that cannot be saved is held, for `saveHeld`.
    */
   open(): Promise<Run[]>;
-  /** Converts what is left of format 1, a run a call, so that no query has to. */
+  /** Converts what is left of format 1, so that no query has to, and drops ownerless piste names. */
   tidy(): Promise<void>;
 
   /**
@@ -84,7 +106,11 @@ export interface Archive {
   setFallOutcome(runId: string, fallId: string, outcome: FallOutcome): Promise<void>;
   /** Trims both texts, and cuts them to their limits. */
   setDayNote(day: number, note: DayNote): Promise<void>;
-  /** A day's note goes with its last run. */
+  /** Rejects with `CorrectionError` and changes nothing, if the correction cannot be made. */
+  correct(id: string, correction: Correction): Promise<void>;
+  /** Takes back the last one. It rejects likewise. */
+  undoCorrection(id: string): Promise<void>;
+  /** A day's note goes with its last run, and a piste's name with its last descent. */
   remove(id: string): Promise<void>;
   /** Removes everything in the store. */
   clear(): Promise<void>;
@@ -117,6 +143,17 @@ export interface Archive {
   season(season: Season): Promise<SeasonTotals>;
   /** Runs counted toward the limit on a local day, deleted ones included. */
   countedOn(day: number): Promise<number>;
+
+  /** `null` for a descent that is gone, or has no line. A lesson's is not among its own visits. */
+  piste(ref: DescentRef): Promise<Piste | null>;
+  /** An empty name removes it. */
+  namePiste(ref: DescentRef, name: string): Promise<void>;
+  /** By the `startT` of each descent that has one. */
+  pisteNames(runId: string): Promise<Record<number, string>>;
+  /** For the run's backup. */
+  labelsOf(record: RunRecord): Promise<Labels>;
+  /** Stores those that the phone does not have yet. The run must be stored first. */
+  restoreLabels(record: RunRecord, labels: Labels): Promise<void>;
 
   saveSession(session: Omit<Session, 'runIds'>): Promise<void>;
   session(id: string): Promise<{ session: Session; runs: Run[] } | null>;

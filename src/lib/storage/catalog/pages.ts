@@ -23,6 +23,8 @@ interface Root {
   recording: string[];
   /** Runs whose head or checkpoint could not be read, so that their day is unknown. */
   damaged: string[];
+  /** The blocks that have descents filed, oldest first. */
+  filed?: number[];
 }
 
 export interface Day {
@@ -80,7 +82,8 @@ export class Pages {
     return this.known.get(key) as T | null;
   }
 
-  set(key: string, page: Root | DayRow[] | Day | Member[]): void {
+  /** `null` removes the page. */
+  set(key: string, page: Root | Day | unknown[] | null): void {
     this.unwritten.set(key, page);
   }
 
@@ -126,7 +129,7 @@ export class Pages {
     try {
       for (const [key, page] of this.unwritten) {
         if (key === ROOT_KEY) continue;
-        await write(this.store, key, page);
+        await (page === null ? erase(this.store, [key]) : write(this.store, key, page));
         this.unwritten.delete(key);
       }
       await write(this.store, ROOT_KEY, root);

@@ -3,7 +3,7 @@ import type { Reader } from '../reader';
 import type { Pages } from './pages';
 import { reversed } from './queries';
 import { type Entry, isPending, isPendingEntry } from './rows';
-import { entryOf, setEntry } from './update';
+import { list, setEntry } from './update';
 
 /** From the first to the last. */
 export type DaySpan = readonly [firstDay: number, lastDay: number];
@@ -27,7 +27,8 @@ async function settle(pages: Pages, reader: Reader, day: number, [id, startedAt,
   if (!entries.some(entry => entry[0] === id && isPendingEntry(entry))) return;
   // A disk too full for this takes no page either.
   await pages.beginChange().catch(() => {});
-  await setEntry(pages, day, id, outline ? entryOf(outline) : [id, startedAt, scored, null]);
+  await setEntry(pages, day, id, outline ? null : [id, startedAt, scored, null]);
+  if (outline) await list(pages, outline);
 }
 
 /**

@@ -4,13 +4,13 @@ import type { Run } from '~/model/run';
 
 import { DamagedRecordError } from '../errors';
 import { readHeadless } from '../headless';
-import { readListing, readSummary } from '../heads';
+import { type Listing, readListing, readSummary } from '../heads';
 import type { Held } from '../held';
 import { ROOT_KEY } from '../keys';
 import type { RunPage } from '../types';
 import { readEach } from '../values';
 import type { Pages } from './pages';
-import { byStart, isCounted, type Listing } from './update';
+import { byStart, isCounted } from './update';
 
 export const reversed = <T>(items: readonly T[]) => [...items].reverse();
 

@@ -2,7 +2,7 @@ import { group } from 'd3-array';
 
 import { dayOf } from '~/lib/days/totals';
 
-import { findHead, isPinned, listingOf } from '../heads';
+import { findHead, isPinned, recordedOf, summaryOf, usable } from '../heads';
 import {
   CATALOG_PREFIX,
   CHECKPOINT_PREFIX,
@@ -20,7 +20,9 @@ import {
   SPARE_PREFIX,
 } from '../keys';
 import { createMemoryStore } from '../memoryStore';
+import { readLines } from '../runs';
 import { erase, ifDamaged, readEach } from '../values';
+import { file } from './filing';
 import { blockOf, Pages, type Day } from './pages';
 import { entryOf, isCounted, lessonOf, memberOf, oldestFirst, setDays } from './update';
 
@@ -46,16 +48,20 @@ export async function rebuild(pages: Pages): Promise<void> {
   const heads = new Map(await readEach(ids, async id => [id, await findHead(store, id)] as const));
   const pinned = ids.filter(id => isPinned(heads.get(id)!));
   const recording = [...new Set([...namesUnder(CHECKPOINT_PREFIX, keys), ...pinned])];
-  const listings = [...heads.values()].flatMap(head =>
-    head && head !== 'damaged' ? listingOf(head) : [],
-  );
+  const readable = [...heads.values()].map(usable).filter(head => head !== null);
+  const listings = await readEach(readable, async head => {
+    const lines = await readLines(store, head);
+    // Without its lines a run is pending, and they are worked out again.
+    return { run: summaryOf(head), digest: lines ? head.digest : undefined, lines: lines ?? [] };
+  });
+  const recorded = readable.map(recordedOf);
   const runs = listings.map(({ run }) => run);
   const damaged = ids.filter(id => heads.get(id) === 'damaged');
 
   const fresh = new Pages(createMemoryStore());
   fresh.set(ROOT_KEY, { blocks: [], recording, damaged });
   const counted = await countedBefore(pages, keys);
-  for (const run of runs.filter(isCounted)) {
+  for (const run of recorded.filter(isCounted)) {
     counted.set(dayOf(run), (counted.get(dayOf(run)) ?? new Set<string>()).add(run.id));
   }
   const byDay = group(listings, ({ run }) => dayOf(run));
@@ -65,6 +71,10 @@ export async function rebuild(pages: Pages): Promise<void> {
   };
   for (const [block, days] of group(new Set([...counted.keys(), ...byDay.keys()]), blockOf)) {
     await setDays(fresh, block, days.map(pageOf));
+    await file(
+      fresh,
+      days.flatMap(day => byDay.get(day) ?? []).flatMap(({ lines }) => lines),
+    );
   }
   const byLesson = group(runs, lessonOf);
   for (const id of new Set([...namesUnder(SESSION_PREFIX, keys), ...byLesson.keys()])) {
@@ -74,11 +84,12 @@ export async function rebuild(pages: Pages): Promise<void> {
 
   // A run of unknown day may be the one that a note belongs to.
   const knowsDays = damaged.length + recording.length === 0;
+  const skied = new Set([...runs, ...recorded].map(dayOf));
   const current = new Set(fresh.unwrittenKeys());
   const isLeftover = (key: string) => {
     if (key.startsWith(CATALOG_PREFIX)) return !current.has(key);
     if (key.startsWith(NOTE_PREFIX)) {
-      return knowsDays && !byDay.has(Number(key.slice(NOTE_PREFIX.length)));
+      return knowsDays && !skied.has(Number(key.slice(NOTE_PREFIX.length)));
     }
     if (!key.startsWith(DETAIL_PREFIX)) return false;
     const { id, generation } = ownerOf(key);

@@ -1,5 +1,5 @@
-// The rows of the catalog's pages. One that lacks its last part is **pending**: it stands for a run
-// whose head has no digest, as in format 1, and gets that part once the run's detail has been read.
+// The rows of the catalog's pages. One that ends at `scored` is **pending**: it stands for a run
+// whose head has no digest, as in format 1, and gets the rest once the run's detail has been read.
 import type { PlacedDay } from '~/lib/days/seasons';
 import type { DayTotals, Hemisphere } from '~/model/day';
 
@@ -9,7 +9,13 @@ import type { Tuple } from '../tuples';
 export type Member = [id: string, startedAt: number, ...rest: unknown[]];
 
 /** `scored` says, here and below, whether a run of the owner's has a score. */
-export type Entry = [id: string, startedAt: number, scored: boolean, share?: Tuple<Share> | null];
+export type Entry = [
+  id: string,
+  startedAt: number,
+  scored: boolean,
+  share?: Tuple<Share> | null,
+  cells?: string[],
+];
 
 /** The totals are `null` without a run of the owner's, and the place without a descent. */
 export type DayRow = [

@@ -2,9 +2,11 @@ import { landmarksOf } from '~/lib/days/seasons';
 import { dayOf, dayTotalsOf, isOwn } from '~/lib/days/totals';
 import type { Run } from '~/model/run';
 
-import type { Digest } from '../digest';
+import type { Outline } from '../digest';
+import type { Listing } from '../heads';
 import { blockKey, dayKey, lessonKey, ROOT_KEY } from '../keys';
 import { DAY_TOTALS, SHARE } from '../shapes';
+import { file, unfile } from './filing';
 import { blockOf, type Day, type Pages } from './pages';
 import {
   type BlockRow,
@@ -16,19 +18,16 @@ import {
   placesOf,
 } from './rows';
 
-/** A run as the catalog takes it. Without a digest it is pending. */
-export interface Listing {
-  run: Run;
-  digest?: Digest;
-}
-
 export const isCounted = (run: Run) => run.state === 'finished' && run.countsTowardLimit;
 export const lessonOf = (run: Run) => (run.state === 'finished' ? run.sessionId : null);
 export const memberOf = (run: Run): Member => [run.id, run.startedAt];
 
+/** Pending, without a digest. */
 export function entryOf({ run, digest }: Listing): Entry {
   const scored = isOwn(run) && run.score !== null;
-  return digest ? [run.id, run.startedAt, scored, digest.share] : [run.id, run.startedAt, scored];
+  return digest
+    ? [run.id, run.startedAt, scored, digest.share, digest.cells]
+    : [run.id, run.startedAt, scored];
 }
 
 /** Ids break a tie, so that a rebuild gives the same order. */
@@ -77,6 +76,7 @@ function replaced<M extends Member>(members: readonly M[], id: string, member: M
 
 export async function setEntry(pages: Pages, day: number, id: string, entry: Entry | null) {
   const page = await pages.day(day);
+  await unfile(pages, day, id, page.entries.find(([other]) => other === id)?.[4] ?? []);
   await setDays(pages, blockOf(day), [
     [day, { ...page, entries: replaced(page.entries, id, entry) }],
   ]);
@@ -95,10 +95,10 @@ export async function count(pages: Pages, run: Run): Promise<void> {
   pages.set(dayKey(dayOf(run)), { ...page, counted: [...new Set(page.counted).add(run.id)] });
 }
 
-export async function list(pages: Pages, listing: Listing): Promise<void> {
+export async function list(pages: Pages, listing: Outline | { run: Run }): Promise<void> {
   const { run } = listing;
-  await count(pages, run);
   await setEntry(pages, dayOf(run), run.id, entryOf(listing));
+  if ('lines' in listing) await file(pages, listing.lines);
   await setMember(pages, run, memberOf(run));
 }
 
