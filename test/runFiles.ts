@@ -40,9 +40,9 @@ export function withoutPositions(record) {
   return { ...record, points: record.points.map(point => ({ ...point, lat: null, lon: null })) };
 }
 
-export const textOf = (record, format, session = null) =>
-  [...exportRun(record, session, format).chunks].join('');
-export const bytesOf = (record, format, session = null) => strToU8(textOf(record, format, session));
+export const textOf = (record, format, session = null, labels = undefined) =>
+  [...exportRun(record, session, format, labels).chunks].join('');
+export const bytesOf = (...file) => strToU8(textOf(...file));
 
 /** The reason for which `read` refuses its file. Any other outcome fails the test. */
 export function refusal(read) {

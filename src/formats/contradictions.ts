@@ -2,11 +2,13 @@
 // The lists of a run with holes must be in order, but need not cover it or add up.
 import { sum } from 'd3-array';
 
+import { CorrectionError, correctParts } from '~/engine/run/correctParts';
 import type { FirstReleaseRecord } from '~/model/firstRelease';
 import { isDescent, type RunRecord } from '~/model/run';
 import type { Session } from '~/model/session';
 
 const SUMMED = ['distanceM', 'verticalM', 'movingS', 'turnCount'] as const;
+const UNCORRECTED = ['id', 'mode', 'sessionId', 'state', 'utcOffsetMin', 'fallCount'] as const;
 /** Fractions add up a little differently in another order. */
 const SUM_TOLERANCE = 1e-9;
 
@@ -22,6 +24,23 @@ export function contradiction(
   if (run.fallCount !== falls.length) return 'run.fallCount';
   if (session && session.id !== run.sessionId) return 'run.sessionId';
   return null;
+}
+
+/** Whether the original is this run's, and its corrections could be made again. */
+export function correctionContradiction(
+  { run, holes }: RunRecord,
+  { original, corrections }: NonNullable<RunRecord['corrected']>,
+): string | null {
+  const differs = UNCORRECTED.find(name => original.run[name] !== run[name]);
+  if (differs) return `corrected.original.${differs}`;
+  if (original.holes) return holes ? null : 'corrected.original.holes';
+  try {
+    const { parts } = correctParts(original.segments, corrections);
+    if (parts[0]!.startT === run.startedAt && parts.at(-1)!.endT === run.endedAt) return null;
+  } catch (error) {
+    if (!(error instanceof CorrectionError)) throw error;
+  }
+  return 'corrected.corrections';
 }
 
 export function segmentContradiction({ run, segments, holes }: RunRecord): string | null {

@@ -6,6 +6,7 @@ import { EXCEL, RFC_4180 } from './csvDialect';
 import { FileError } from './errors';
 import { gpxChunks, hasPosition } from './gpx';
 import { jsonChunks } from './json';
+import type { Labels } from './labels';
 import { fileStamp } from './timeText';
 
 export const EXPORT_FORMATS = ['csv', 'csv-excel', 'gpx', 'json'] as const;
@@ -21,7 +22,7 @@ interface ExportedFile {
 interface Writer {
   extension: string;
   mimeType: string;
-  write(record: RunRecord, session: Session | null): Iterable<string>;
+  write(record: RunRecord, session: Session | null, labels?: Labels): Iterable<string>;
 }
 
 const CSV = { extension: 'csv', mimeType: 'text/csv' };
@@ -41,6 +42,7 @@ export function exportRun(
   record: RunRecord,
   session: Session | null,
   format: ExportFormat,
+  labels?: Labels,
 ): ExportedFile {
   if (format === 'gpx' && !hasPositions(record.points)) {
     throw new FileError('export', 'noPositions');
@@ -48,5 +50,5 @@ export function exportRun(
   const { extension, mimeType, write } = WRITERS[format];
   const stamp = fileStamp(record.run.startedAt, record.run.utcOffsetMin);
   const name = `run-${stamp}${record.holes ? '-partial' : ''}.${extension}`;
-  return { name, mimeType, chunks: write(record, session) };
+  return { name, mimeType, chunks: write(record, session, labels) };
 }

@@ -6,11 +6,23 @@ import { strFromU8, strToU8 } from 'fflate';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { validate as isUuid } from 'uuid';
 
+import { withCorrection, withoutLastCorrection } from '~/engine/run/correct';
 import { expectUpgraded, FILES, RECORDS } from '~test/firstRelease';
-import { anyRunFile, bytesOf, lesson, refusal, sampleRun, textOf } from '~test/runFiles';
+import {
+  anyLabel,
+  anyRunFile,
+  bytesOf,
+  idOf,
+  lesson,
+  refusal,
+  sampleRun,
+  textOf,
+} from '~test/runFiles';
+import { skiDay } from '~test/winters';
 
 import { runToJson } from './json';
 import { RunFileSchema, SHARED_SCHEMAS } from './jsonSchema';
+import { NO_LABELS } from './labels';
 import { readRunJson } from './readJson';
 
 const SCHEMA_FILE = 'docs/run.schema.json';
@@ -28,14 +40,22 @@ function edited(change) {
 }
 const read = json => readRunJson(strToU8(JSON.stringify(json)));
 
+const LINE = { lat: 47.1, lon: -10.2, way: [3, -40, 12, -90] };
+const anyText = fc.oneof(anyLabel, fc.constant('"},{"a":[1]}}'));
+const anyLabels = fc.record({
+  day: fc.record({ name: anyText, note: anyText }),
+  pistes: fc.array(fc.record({ name: anyText, line: fc.constant(LINE) }), { maxLength: 3 }),
+});
+
 test('the published schema is the one that restoring checks; WRITE_SCHEMA=1 renews it', () => {
   expect(published).toEqual(schema);
 });
 
 test('any run comes back exactly', () => {
   fc.assert(
-    fc.property(anyRunFile, file => {
-      expect(readRunJson(bytesOf(file.record, 'json', file.session))).toEqual(file);
+    fc.property(anyRunFile, anyLabels, (file, labels) => {
+      const bytes = bytesOf(file.record, 'json', file.session, labels);
+      expect(readRunJson(bytes)).toEqual({ ...file, labels });
     }),
   );
 });
@@ -92,7 +112,11 @@ test('a file of many chunks has one line a row', () => {
 test.each(Object.keys(FILES))('the version 1 file %s restores unchanged, with segments', name => {
   const { record, session } = readRunJson(FILES[name]);
   expectUpgraded(record, RECORDS[name]);
-  expect(readRunJson(bytesOf(record, 'json', session))).toEqual({ record, session });
+  expect(readRunJson(bytesOf(record, 'json', session))).toEqual({
+    record,
+    session,
+    labels: NO_LABELS,
+  });
 
   const before = JSON.parse(strFromU8(FILES[name]));
   const after = JSON.parse(textOf(record, 'json', session));
@@ -180,6 +204,42 @@ test.each([
   ['run.sessionId', ({ run }) => (run.sessionId = null)],
 ])('restoring refuses an impossible %s', (field, change) => {
   expect(() => read(edited(change))).toThrow(`(${field})`);
+});
+
+describe('a corrected run', () => {
+  const original = skiDay(idOf(1), [0, 1, 0]);
+  const [, lift, second] = original.segments;
+  const record = [
+    { type: 'kind', kind: 'walk', startT: second.startT, endT: second.endT },
+    { type: 'trim', startT: lift.startT, endT: original.run.endedAt },
+  ].reduce(withCorrection, original);
+  const labels = { ...NO_LABELS, pistes: [{ name: 'Red 7', line: LINE }] };
+  const exported = () => JSON.parse(textOf(record, 'json', null, labels));
+
+  test('is exported as corrected, and can be undone after a restore', () => {
+    expect(validate(exported())).toBe(true);
+    expect(exported().run).toEqual(runToJson(record));
+    const restored = read(exported()).record;
+    expect(restored).toEqual(record);
+    expect(withoutLastCorrection(withoutLastCorrection(restored))).toEqual(original);
+  });
+
+  test.each([
+    ['corrected.original.id', ({ corrected }) => (corrected.original.id = idOf(2))],
+    ['corrected.original.turnCount', ({ corrected }) => corrected.original.turns.pop()],
+    ['corrected.original.holes', ({ corrected }) => (corrected.original.holes = [])],
+    ['corrected.corrections', ({ corrected }) => corrected.corrections.pop()],
+    [
+      'corrected.corrections',
+      ({ corrected }) => (corrected.corrections[0].endT = '2030-01-01T00:00:00Z'),
+    ],
+    ['labels.day.name', json => (json.labels.day.name = 7)],
+    ['labels.pistes.0.line.way', json => json.labels.pistes[0].line.way.pop()],
+  ])('is refused with a wrong %s', (field, change) => {
+    const json = exported();
+    change(json);
+    expect(() => read(json)).toThrow(`(${field})`);
+  });
 });
 
 test('other causes are told apart', () => {

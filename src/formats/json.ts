@@ -1,9 +1,16 @@
 import { POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
-import type { FallEvent, RunRecord, TrackPoint, Turn } from '~/model/run';
+import {
+  type FallEvent,
+  originalOf,
+  type RunRecord,
+  type TrackPoint,
+  type Turn,
+} from '~/model/run';
 import type { Session } from '~/model/session';
 
 import { ROWS_PER_CHUNK } from './chunks';
 import { descentOfTurn, numbered, type Numbered } from './descents';
+import { type Labels, NO_LABELS } from './labels';
 import { writeRows } from './rows';
 import { isoTime, isoTimes } from './timeText';
 
@@ -17,18 +24,18 @@ function turnId(runId: string, index: number): string {
   return group.toString(16).padStart(8, '0') + runId.slice(8);
 }
 
+const spanToJson = <Span extends { startT: number; endT: number }>(span: Span) => ({
+  ...span,
+  startT: isoTime(span.startT),
+  endT: isoTime(span.endT),
+});
+
 function summaryToJson({ run, holes }: RunRecord) {
   return {
     ...run,
     startedAt: isoTime(run.startedAt),
     endedAt: run.endedAt === null ? null : isoTime(run.endedAt),
-    ...(holes && {
-      holes: holes.map(hole => ({
-        ...hole,
-        startT: isoTime(hole.startT),
-        endT: isoTime(hole.endT),
-      })),
-    }),
+    ...(holes && { holes: holes.map(spanToJson) }),
   };
 }
 
@@ -71,6 +78,9 @@ export function runToJson(record: RunRecord) {
   };
 }
 
+/** Without its closing brace, so that more fields can follow. */
+const leftOpen = (fields: object) => JSON.stringify(fields).slice(0, -1);
+
 function* list<T>(name: string, rows: readonly T[], toJson: (rows: T[], from: number) => object[]) {
   yield `,\n"${name}":[`;
   for (let from = 0; from < rows.length; from += ROWS_PER_CHUNK) {
@@ -81,20 +91,35 @@ function* list<T>(name: string, rows: readonly T[], toJson: (rows: T[], from: nu
   yield ']';
 }
 
-/** The JSON file: `runToJson` with its version and session, one line a row of each list. */
-export function* jsonChunks(record: RunRecord, session: Session | null): Generator<string> {
+function* runChunks(record: RunRecord): Generator<string> {
   const { points, turns, falls, segments } = listsToJson(record);
-  const head = {
-    format: JSON_FORMAT,
-    version: JSON_VERSION,
-    session: session && { ...session, startedAt: isoTime(session.startedAt) },
-    run: summaryToJson(record),
-  };
-  // The run and the file stay open for the lists.
-  yield JSON.stringify(head).slice(0, -'}}'.length);
+  yield leftOpen(summaryToJson(record));
   yield* list('points', record.points, points);
   yield* list('turns', record.turns, turns);
   yield* list('falls', record.falls, falls);
   yield* list('segments', numbered(record.segments), segments);
-  yield '}}\n';
+  yield '}';
+}
+
+/** The JSON file: `runToJson` with all that a restore needs, one line a row of each list. */
+export function* jsonChunks(
+  record: RunRecord,
+  session: Session | null,
+  labels: Labels = NO_LABELS,
+): Generator<string> {
+  const head = {
+    format: JSON_FORMAT,
+    version: JSON_VERSION,
+    session: session && { ...session, startedAt: isoTime(session.startedAt) },
+    labels,
+  };
+  yield `${leftOpen(head)},"run":`;
+  yield* runChunks(record);
+  if (record.corrected) {
+    const corrections = record.corrected.corrections.map(spanToJson);
+    yield `,\n"corrected":${leftOpen({ corrections })},"original":`;
+    yield* runChunks(originalOf(record));
+    yield '}';
+  }
+  yield '}\n';
 }

@@ -25,6 +25,9 @@ import { JSON_FORMAT, JSON_VERSION } from './json';
 /** Far above any measurement, and below where numbers are written with an exponent. */
 const MAX_MAGNITUDE = 1e15;
 const MAX_OFFSET_MIN = 15 * 60;
+/** Round the globe, and the 32 corners of a line. */
+const MAX_LINE_STEPS = 1e7;
+const MAX_LINE_NUMBERS = 64;
 
 const between = (low: number, high: number) =>
   v.pipe(v.number(), v.minValue(low), v.maxValue(high));
@@ -163,6 +166,27 @@ const SessionSchema = v.object({
   runIds: v.array(Id),
 });
 
+const Span = { startT: Time, endT: Time };
+const CorrectionSchema = v.variant('type', [
+  v.object({ type: v.literal('kind'), ...Span, kind: v.picklist(SEGMENT_KINDS) }),
+  v.object({ type: v.literal('trim'), ...Span }),
+]);
+
+const LineSchema = v.object({
+  lat: between(-90, 90),
+  lon: between(-180, 180),
+  way: v.pipe(
+    v.array(whole(-MAX_LINE_STEPS, MAX_LINE_STEPS)),
+    v.minLength(2),
+    v.maxLength(MAX_LINE_NUMBERS),
+  ),
+});
+
+const LabelsSchema = v.object({
+  day: v.object({ name: v.string(), note: v.string() }),
+  pistes: v.array(v.object({ name: v.string(), line: LineSchema })),
+});
+
 const fileSchema = <const Version extends number, Run extends v.GenericSchema>(
   version: Version,
   run: Run,
@@ -177,9 +201,20 @@ const fileSchema = <const Version extends number, Run extends v.GenericSchema>(
 export const FirstReleaseFileSchema = fileSchema(1, FirstReleaseRunSchema);
 
 export const RunFileSchema = v.pipe(
-  fileSchema(JSON_VERSION, RunSchema),
+  v.object({
+    ...fileSchema(JSON_VERSION, RunSchema).entries,
+    labels: v.optional(LabelsSchema),
+    corrected: v.optional(
+      v.object({
+        corrections: v.pipe(v.array(CorrectionSchema), v.minLength(1)),
+        original: RunSchema,
+      }),
+    ),
+  }),
   v.title('Offline Ski Coach run'),
-  v.description('One run with its points, turns, falls, segments and session. See formats.md.'),
+  v.description(
+    'One run with its points, turns, falls, segments, session, labels and corrections. See formats.md.',
+  ),
 );
 
 /** The parts that the published schema names, in place of spelling each out where it is used. */
@@ -193,4 +228,5 @@ export const SHARED_SCHEMAS = {
   DescentNumber,
   Measured,
   Subscores,
+  Run: RunSchema,
 };

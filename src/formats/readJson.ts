@@ -5,10 +5,11 @@ import { POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
 import { isKept, type RunRecord, type Segment } from '~/model/run';
 import type { Session } from '~/model/session';
 
-import { contradiction, segmentContradiction } from './contradictions';
+import { contradiction, correctionContradiction, segmentContradiction } from './contradictions';
 import { FileError } from './errors';
 import { JSON_FORMAT, JSON_VERSION } from './json';
 import { FirstReleaseFileSchema, RunFileSchema } from './jsonSchema';
+import { type Labels, NO_LABELS } from './labels';
 import { MAX_JSON_BYTES, refuseOver } from './limits';
 import { readRows } from './rows';
 import { decodeText } from './text';
@@ -16,10 +17,13 @@ import { decodeText } from './text';
 export interface RunFile {
   record: RunRecord;
   session: Session | null;
+  /** Absent where the format has none. */
+  labels?: Labels;
 }
 
 const FileSchema = v.variant('version', [RunFileSchema, FirstReleaseFileSchema]);
 type Checked = v.InferOutput<typeof FileSchema>;
+type CheckedRun = v.InferOutput<typeof RunFileSchema>['run'];
 
 const NewerFileSchema = v.object({ version: v.pipe(v.number(), v.gtValue(JSON_VERSION)) });
 
@@ -52,22 +56,40 @@ function listsOf({ points, turns, falls }: Checked['run']) {
   };
 }
 
-function toRecord(file: Checked): RunRecord {
-  const lists = listsOf(file.run);
-  if (file.version === 1) {
-    const { points, turns, falls, ...run } = file.run;
-    refuse(contradiction({ run, ...lists }, file.session));
-    return upgradeRecord({ run, ...lists });
-  }
-  const { points, turns, falls, segments: listed, holes, ...run } = file.run;
+/** `path` is where the file has the run. */
+function checkedRecord(json: CheckedRun, session: Session | null, path: string): RunRecord {
+  const { points, turns, falls, segments: listed, holes, ...run } = json;
   const segments = listed.map((segment): Segment => {
     if (segment.kind !== 'descent') return segment;
     const { number, ...descent } = segment;
     return descent;
   });
-  const record = { run, segments, ...lists, ...(holes && { holes }) };
-  refuse(contradiction(record, file.session) ?? segmentContradiction(record));
+  const record = { run, segments, ...listsOf(json), ...(holes && { holes }) };
+  const field = contradiction(record, session) ?? segmentContradiction(record);
+  refuse(field && path + field.slice('run'.length));
   return record;
+}
+
+function toRecord(file: Checked): RunRecord {
+  if (file.version === 1) {
+    const { points, turns, falls, ...run } = file.run;
+    const record = { run, ...listsOf(file.run) };
+    refuse(contradiction(record, file.session));
+    return upgradeRecord(record);
+  }
+  const record = checkedRecord(file.run, file.session, 'run');
+  if (!file.corrected) return record;
+  const original = checkedRecord(file.corrected.original, file.session, 'corrected.original');
+  const corrected = { original, corrections: file.corrected.corrections };
+  refuse(correctionContradiction(record, corrected));
+  return { ...record, corrected };
+}
+
+function labelsIn(file: Checked): Labels {
+  const labels = (file.version === 1 ? undefined : file.labels) ?? NO_LABELS;
+  const odd = labels.pistes.findIndex(({ line }) => line.way.length % 2 !== 0);
+  refuse(odd < 0 ? null : `labels.pistes.${odd}.line.way`);
+  return labels;
 }
 
 /** Reads the JSON export back. `null` for a file that some other program wrote. */
@@ -80,5 +102,5 @@ export function readRunJson(bytes: Uint8Array): RunFile | null {
   const record = toRecord(file);
   // The command line can export a recording that was too short to keep.
   if (!isKept(record.run)) throw new FileError('backup', 'noRuns');
-  return { record, session: file.session };
+  return { record, session: file.session, labels: labelsIn(file) };
 }
