@@ -1,4 +1,14 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidNotificationPriority,
+  clearLastNotificationResponse,
+  dismissNotificationAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationResponse,
+  scheduleNotificationAsync,
+  setNotificationCategoryAsync,
+} from 'expo-notifications';
 
 import type { FallAction, FallNotification } from '~/lib/ports/notifier';
 import { lockedRecording } from './lockedRecording';
@@ -24,7 +34,7 @@ const fromModule = (native: NonNullable<typeof lockedRecording>): FallPoster => 
 
 const fromExpo: FallPoster = {
   async show({ title, place, body, actions }) {
-    await Notifications.setNotificationCategoryAsync(
+    await setNotificationCategoryAsync(
       FALL,
       [
         { identifier: 'ok', buttonTitle: actions.ok, options: { opensAppToForeground: false } },
@@ -33,8 +43,8 @@ const fromExpo: FallPoster = {
       // A locked iPhone hides previews by default, and shows these in their place.
       { showTitle: true, showSubtitle: true, previewPlaceholder: body },
     );
-    const critical = (await Notifications.getPermissionsAsync()).ios?.allowsCriticalAlerts;
-    await Notifications.scheduleNotificationAsync({
+    const critical = (await getPermissionsAsync()).ios?.allowsCriticalAlerts;
+    await scheduleNotificationAsync({
       identifier: FALL,
       content: {
         title,
@@ -44,29 +54,29 @@ const fromExpo: FallPoster = {
         // Neither follows the media volume, and a critical one also passes the silent switch.
         sound: critical ? 'defaultCritical' : 'alarm2.wav',
         interruptionLevel: critical ? 'critical' : 'timeSensitive',
-        priority: Notifications.AndroidNotificationPriority.MAX,
+        priority: AndroidNotificationPriority.MAX,
         sticky: true,
         autoDismiss: false,
       },
       trigger: { channelId: CHANNELS.fall },
     });
   },
-  dismiss: () => Notifications.dismissNotificationAsync(FALL),
+  dismiss: () => dismissNotificationAsync(FALL),
   onAction(listener) {
     let heard: string | null = null;
-    const hear = (response: Notifications.NotificationResponse | null) => {
+    const hear = (response: NotificationResponse | null) => {
       const action = response?.actionIdentifier;
       if (!response || (action !== 'ok' && action !== 'call')) return;
       // Left in place, an old "I'm OK" would answer the alert of a later launch.
-      Notifications.clearLastNotificationResponse();
+      clearLastNotificationResponse();
       // The press that launched the app may be reported both ways; a second Call must still dial.
       const press = `${action} ${response.notification.date}`;
       if (press === heard) heard = null;
       else listener(action);
       return press;
     };
-    Notifications.addNotificationResponseReceivedListener(hear);
-    heard = hear(Notifications.getLastNotificationResponse()) ?? null;
+    addNotificationResponseReceivedListener(hear);
+    heard = hear(getLastNotificationResponse()) ?? null;
   },
 };
 

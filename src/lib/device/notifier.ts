@@ -1,4 +1,11 @@
-import * as Notifications from 'expo-notifications';
+import {
+  cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
+  type NotificationContentInput,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import pLimit from 'p-limit';
 
 import type { Notifier } from '~/lib/ports/notifier';
@@ -16,7 +23,7 @@ const queue = pLimit(1);
 const inTurn = (call: () => unknown) => void attempt(() => queue(call));
 
 // With the app on screen, the alert is too. The list keeps it for when the phone is locked again.
-Notifications.setNotificationHandler({
+setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: false,
     shouldShowList: true,
@@ -25,11 +32,11 @@ Notifications.setNotificationHandler({
   }),
 });
 
-function show(kind: 'info' | 'warning', content: Notifications.NotificationContentInput): void {
+function show(kind: 'info' | 'warning', content: NotificationContentInput): void {
   inTurn(createChannels);
   // A `null` trigger would go to Android's fallback channel.
   const trigger = { channelId: CHANNELS[kind] };
-  inTurn(() => Notifications.scheduleNotificationAsync({ identifier: kind, content, trigger }));
+  inTurn(() => scheduleNotificationAsync({ identifier: kind, content, trigger }));
 }
 
 export const notifier: Notifier = {
@@ -47,14 +54,14 @@ export const notifier: Notifier = {
   showWarning: (title, body) => show('warning', { title, body, ...WARNING }),
   warnIn(ms, title, body) {
     inTurn(createChannels);
-    inTurn(() => Notifications.dismissNotificationAsync(SCHEDULED));
+    inTurn(() => dismissNotificationAsync(SCHEDULED));
     // Under the same identifier it replaces the last, with no moment at which there is none.
     inTurn(() =>
-      Notifications.scheduleNotificationAsync({
+      scheduleNotificationAsync({
         identifier: SCHEDULED,
         content: { title, body, ...WARNING },
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+          type: SchedulableTriggerInputTypes.TIME_INTERVAL,
           seconds: ms / SECOND_MS,
           channelId: CHANNELS.warning,
         },
@@ -62,8 +69,8 @@ export const notifier: Notifier = {
     );
   },
   cancelWarning() {
-    inTurn(() => Notifications.cancelScheduledNotificationAsync(SCHEDULED));
-    inTurn(() => Notifications.dismissNotificationAsync(SCHEDULED));
+    inTurn(() => cancelScheduledNotificationAsync(SCHEDULED));
+    inTurn(() => dismissNotificationAsync(SCHEDULED));
   },
   onFallAction: listener => void attempt(() => fallPoster.onAction(listener)),
 };
