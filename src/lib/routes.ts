@@ -1,3 +1,4 @@
+import type { DescentRef, Season } from '~/model/day';
 import type { Settings } from '~/model/settings';
 
 export type TabRoutes = {
@@ -17,6 +18,14 @@ export type StackRoutes = {
   Live: undefined;
   Summary: { runId: string };
   Day: { day: number };
+  DayNote: { day: number };
+  Descent: DescentRef;
+  PisteName: DescentRef;
+  PickDescent: DescentRef;
+  SideBySide: { refs: [DescentRef, DescentRef] };
+  Correct: { runId: string };
+  Share: { day: number } | DescentRef;
+  Season: Season;
   ImportReport: undefined;
   IndoorSetup: { sessionId: string | null };
   NewSession: undefined;

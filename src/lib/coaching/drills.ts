@@ -4,6 +4,7 @@ import { gives } from '~/lib/tiers';
 import type { Level, Stage, Wording } from '~/model/tip';
 import bundled from '../../../assets/drills.json';
 import { rungOf } from './ladder';
+import { type Learner, stageOf } from './learner';
 
 /** What a good turn keeps to. */
 export interface Bound {
@@ -51,6 +52,11 @@ export function drillFor(fault: Fault, stage: Stage, pro: boolean): Drill | null
   const suits = (drill: Drill) =>
     drill.mends.includes(fault) && gives(pro, drill) && rungOf(drill.stage) <= rungOf(stage);
   return DRILLS.filter(suits).at(-1) ?? null;
+}
+
+export function drillForFocus(learner: Learner, pro: boolean): Drill | null {
+  const { focus } = learner;
+  return focus && drillFor(focus.fault, stageOf(learner) ?? 'snowplough', pro);
 }
 
 /** One descent's go at a drill. */

@@ -1,3 +1,4 @@
+import { max } from 'd3-array';
 import EventEmitter from 'eventemitter3';
 
 import { figuresOf } from '~/engine/run/record';
@@ -6,6 +7,7 @@ import type { Alerts } from '~/lib/alert/alerts';
 import type { Standing } from '~/lib/recorder/events';
 import type { Recorder } from '~/lib/recorder/recorder';
 import type { Keeper } from '~/lib/storage/keeper';
+import { isDescent, type Segment } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import { IDLE, type LiveState, RECENT_S } from './state';
 
@@ -15,7 +17,8 @@ const KEYS = Object.keys(IDLE) as (keyof LiveState)[];
 export class Display extends EventEmitter<{ changed(state: LiveState): void }> {
   state = IDLE;
   /** What the state's figures were last taken from. */
-  private shown: { skiing: RunBuilder; totals: RunBuilder['totals'] } | null = null;
+  private shown: { skiing: RunBuilder; totals: RunBuilder['totals']; ended?: Segment } | null =
+    null;
 
   constructor(recorder: Recorder, alerts: Alerts, keeper: Keeper) {
     super();
@@ -52,7 +55,7 @@ export class Display extends EventEmitter<{ changed(state: LiveState): void }> {
       if (skiing && !plan?.facility) next.speedMs = trail!.track.speedMs(now);
     }
     if (skiing) this.addSkiing(next, skiing, now);
-    this.shown = skiing && { skiing, totals: skiing.totals };
+    this.shown = skiing && { skiing, totals: skiing.totals, ended: skiing.segments.at(-2) };
     return next;
   }
 
@@ -68,9 +71,16 @@ export class Display extends EventEmitter<{ changed(state: LiveState): void }> {
     next.descentCount = totals.descentCount;
     next.descent = totals.last;
     next.doing = segments[segments.length - 1]!.kind;
+    const ended = segments.at(-2);
+    next.bestScore =
+      before !== IDLE && ended === this.shown?.ended ? before.bestScore : bestScore(segments);
     next.elapsedS = Math.max(before.elapsedS, Math.floor((now - skiing.startT) / SECOND_MS));
     if (!next.plan?.facility) next.recentSpeeds = recentSpeeds(before, next);
   }
+}
+
+function bestScore(segments: Segment[]): number | null {
+  return max(segments.slice(0, -1).filter(isDescent), descent => descent.score) ?? null;
 }
 
 function recentSpeeds(before: LiveState, { elapsedS, speedMs }: LiveState) {

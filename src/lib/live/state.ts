@@ -30,6 +30,8 @@ export interface LiveState {
   descentCount: number;
   /** The descent under way, or else the last one. */
   descent: Descent | null;
+  /** The best score among those that have ended. */
+  bestScore: number | null;
   /** Runs that this Start has counted so far: indoor laps, or the descents of a lesson. */
   runCount: number;
   /** A write has failed and is being retried. */
@@ -50,6 +52,7 @@ export const IDLE: LiveState = {
   totals: { ...NO_FIGURES, ...UNSCORED },
   descentCount: 0,
   descent: null,
+  bestScore: null,
   runCount: 0,
   saveFailed: false,
   alert: null,

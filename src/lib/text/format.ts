@@ -35,6 +35,7 @@ export function createFormat(language: Language, units: Units) {
   const clock = dates({ hour: 'numeric', minute: '2-digit' });
   const longDate = dates({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' });
   const shortDate = dates({ day: 'numeric', month: 'short' });
+  const month = dates({ month: 'long', year: 'numeric' });
 
   const number = (value: Maybe, digits: 0 | 1 = 0) =>
     isKnown(value) ? numbers[digits]!.format(value) : UNKNOWN;
@@ -48,11 +49,24 @@ export function createFormat(language: Language, units: Units) {
     inSpeedUnit: (mps: number) => mps / speedUnitMps,
     speedFigure: (mps: Maybe) => number(isKnown(mps) ? mps / speedUnitMps : null),
     speed: (mps: Maybe) => measure(mps, speedUnitMps, speedUnit),
+    heightUnit: shortUnit,
+    inHeightUnit: (m: number) => m / shortM,
     height: (m: Maybe) => measure(m, shortM, shortUnit),
     drop: (m: Maybe) => (isKnown(m) ? `↓${NO_BREAK}${measure(m, shortM, shortUnit)}` : UNKNOWN),
     radius: (m: Maybe) => measure(m, shortM, shortUnit, 1),
     distance: (m: Maybe) =>
       isKnown(m) && m < longM ? measure(m, shortM, shortUnit) : measure(m, longM, longUnit, 1),
+    /** The longest round length that is no more than `m`, for a scale bar. */
+    roundLength(m: number) {
+      const [perUnit, unit] = m < longM ? [shortM, shortUnit] : [longM, longUnit];
+      const power = perUnit * 10 ** Math.floor(Math.log10(m / perUnit));
+      const roundM = power * ([5, 2].find(step => step * power <= m) ?? 1);
+      return { m: roundM, text: measure(roundM, perUnit, unit) };
+    },
+    degrees: (deg: Maybe) => (isKnown(deg) ? `${number(deg)}°` : UNKNOWN),
+    /** A count, marked where it is an estimate. */
+    count: (count: Maybe, estimate: boolean) =>
+      estimate && isKnown(count) ? `≈${NO_BREAK}${number(count)}` : number(count),
     signed: (value: Maybe) =>
       isKnown(value) && value > 0 ? `+${number(value)}` : number(value).replace('-', '−'),
     duration(seconds: number) {
@@ -63,6 +77,7 @@ export function createFormat(language: Language, units: Units) {
     clock: (t: number, utcOffsetMin: number) => clock.format(wallClock(t, utcOffsetMin)),
     day: (day: number) => longDate.format(day * DAY_MS),
     shortDay: (day: number) => shortDate.format(day * DAY_MS),
+    month: (day: number) => month.format(day * DAY_MS),
   };
 }
 

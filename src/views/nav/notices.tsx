@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useLiveStore } from '~/store/live';
 import { showNotice, useNoticeStore } from '~/store/notice';
 import { Banner } from '~/views/components/banner';
+import { Button } from '~/views/components/button';
 import { IconButton } from '~/views/components/button/iconButton';
 
 export function Notices({ tight }: { tight?: boolean }) {
@@ -26,7 +27,15 @@ export function Notices({ tight }: { tight?: boolean }) {
           text={notice.text}
           detail={notice.detail}
           trail={
-            <IconButton icon="close" label={t('common.dismiss')} onPress={() => showNotice(null)} />
+            notice.undo ? (
+              <Button kind="outline" label={t('common.undo')} onPress={notice.undo} />
+            ) : (
+              <IconButton
+                icon="close"
+                label={t('common.dismiss')}
+                onPress={() => showNotice(null)}
+              />
+            )
           }
         />
       )}

@@ -8,6 +8,10 @@ import { dismissReadNotice } from '~/store/notice';
 import { useSettingsStore } from '~/store/settings';
 import { CoachScene } from '~/views/scenes/coach';
 import { ComparisonScene } from '~/views/scenes/comparison';
+import { CorrectScene } from '~/views/scenes/correct';
+import { DayScene } from '~/views/scenes/day';
+import { DayNoteScene } from '~/views/scenes/dayNote';
+import { DescentScene } from '~/views/scenes/descent';
 import { DrillScene } from '~/views/scenes/drill';
 import { EmergencyNumberScene } from '~/views/scenes/emergencyNumber';
 import { ImportReportScene } from '~/views/scenes/importReport';
@@ -17,8 +21,13 @@ import { NewSessionScene } from '~/views/scenes/newSession';
 import { PaywallScene } from '~/views/scenes/paywall';
 import { PermissionsScene } from '~/views/scenes/permissions';
 import { PhoneCheckScene } from '~/views/scenes/phoneCheck';
+import { PickDescentScene } from '~/views/scenes/pickDescent';
 import { PickerScene } from '~/views/scenes/picker';
+import { PisteNameScene } from '~/views/scenes/pisteName';
+import { SeasonScene } from '~/views/scenes/season';
 import { SessionScene } from '~/views/scenes/session';
+import { ShareScene } from '~/views/scenes/share';
+import { SideBySideScene } from '~/views/scenes/sideBySide';
 import { SummaryScene } from '~/views/scenes/summary';
 import { TempoScene } from '~/views/scenes/tempo';
 import { WelcomeScene } from '~/views/scenes/welcome';
@@ -59,6 +68,11 @@ export function Router() {
             <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
             <Stack.Screen name="Live" component={LiveScene} />
             <Stack.Screen name="Summary" component={SummaryScene} />
+            <Stack.Screen name="Day" component={DayScene} />
+            <Stack.Screen name="Descent" component={DescentScene} />
+            <Stack.Screen name="SideBySide" component={SideBySideScene} />
+            <Stack.Screen name="Correct" component={CorrectScene} />
+            <Stack.Screen name="Season" component={SeasonScene} />
             <Stack.Screen name="ImportReport" component={ImportReportScene} />
             <Stack.Screen name="IndoorSetup" component={IndoorSetupScene} />
             <Stack.Screen name="NewSession" component={NewSessionScene} />
@@ -80,6 +94,10 @@ export function Router() {
               />
               <Stack.Screen name="EmergencyNumber" component={EmergencyNumberScene} />
               <Stack.Screen name="Tempo" component={TempoScene} />
+              <Stack.Screen name="DayNote" component={DayNoteScene} />
+              <Stack.Screen name="PisteName" component={PisteNameScene} />
+              <Stack.Screen name="PickDescent" component={PickDescentScene} />
+              <Stack.Screen name="Share" component={ShareScene} />
             </Stack.Group>
           </>
         ) : (

@@ -3,15 +3,18 @@ import type { ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
 
+import { useFormat } from '~/hooks/useFormat';
 import { useTheme } from '~/hooks/useTheme';
 import { useWidth } from '~/hooks/useWidth';
 import { clamp } from '~/util/math';
 import { SIZES } from '~/util/theme';
 
-import { Caption } from './caption';
+import { Caption, useCaptionSize } from './caption';
+import { Cursor } from './cursor';
 
-const MARGIN = { top: 22, right: 20, bottom: 22, left: 32 };
-const Y_TICKS = 4;
+/** In heights of a caption. */
+const MARGIN = { top: 1.9, right: 1.9, bottom: 1.9, left: 3.2 };
+const ROOM_A_TICK = 40;
 
 export interface Scales {
   x(value: number): number;
@@ -20,68 +23,70 @@ export interface Scales {
   bottom: number;
 }
 
+export interface Axis {
+  range: readonly [number, number];
+  ticks: number[];
+  label(value: number): string;
+}
+
 interface Props {
   label: string;
-  xRange: readonly [number, number];
-  xTicks: number[];
-  xLabel(value: number): string;
-  /** The y axis runs from 0 to a round number at or above this. */
-  yMax: number;
+  xAxis: Axis;
+  /** The y axis reaches out to round numbers. Without this the chart has none. */
+  yRange: readonly [number, number] | null;
   yUnit: string;
-  onDrag?(x: number): void;
+  height?: number;
+  onPick(x: number): void;
   children(scales: Scales): ReactNode;
 }
 
-/** The labelled axes and grid of a chart. */
-export function Plot({
-  label,
-  xRange: [from, to],
-  xTicks,
-  xLabel,
-  yMax,
-  yUnit,
-  onDrag,
-  children,
-}: Props) {
+/** The labelled axes and grid of a chart. A tap or a drag picks a place along it. */
+export function Plot(props: Props) {
+  const { label, xAxis, yRange, yUnit, height = SIZES.chart, onPick, children } = props;
   const colors = useTheme();
+  const format = useFormat();
+  const em = useCaptionSize();
   const [width, onLayout] = useWidth();
-  const [, yEnd] = nice(0, Math.max(yMax, Y_TICKS), Y_TICKS);
-  const { top, left } = MARGIN;
-  const bottom = SIZES.chart - MARGIN.bottom;
-  const span = width - left - MARGIN.right;
+  const [from, to] = xAxis.range;
+  const tickCount = Math.floor(height / ROOM_A_TICK);
+  const [least, most] = yRange ?? [0, 0];
+  const [low, high] = nice(least, Math.max(most, least + tickCount), tickCount);
+  const [top, bottom, left] = [em * MARGIN.top, height - em * MARGIN.bottom, em * MARGIN.left];
+  const span = width - left - em * MARGIN.right;
   const x = (value: number) => left + (span * (value - from)) / (to - from || 1);
-  const y = (value: number) => bottom - ((bottom - top) * value) / yEnd;
-  const drag = ({ nativeEvent }: GestureResponderEvent) =>
-    onDrag?.(from + (to - from) * clamp((nativeEvent.locationX - left) / span, 0, 1));
+  const y = (value: number) => bottom - ((bottom - top) * (value - low)) / (high - low);
+  const pick = ({ nativeEvent }: GestureResponderEvent) =>
+    onPick(from + (to - from) * clamp((nativeEvent.locationX - left) / span, 0, 1));
 
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      style={{ height: SIZES.chart, pointerEvents: 'box-only' }}
+      style={{ height, pointerEvents: 'box-only' }}
       onLayout={onLayout}
-      onStartShouldSetResponder={() => Boolean(onDrag)}
-      onResponderGrant={drag}
-      onResponderMove={drag}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={pick}
+      onResponderMove={pick}
     >
       {width > 0 && (
-        <Svg width={width} height={SIZES.chart}>
-          <Caption y={10}>{yUnit}</Caption>
-          {ticks(0, yEnd, Y_TICKS).map(tick => (
+        <Svg width={width} height={height}>
+          <Caption y={em}>{yUnit}</Caption>
+          {(yRange ? ticks(low, high, tickCount) : []).map(tick => (
             <G key={tick}>
               <Line x1={left} x2={left + span} y1={y(tick)} y2={y(tick)} stroke={colors.border} />
-              <Caption x={left - 6} y={y(tick) + 4} textAnchor="end">
-                {tick}
+              <Caption x={left - em / 2} y={y(tick) + em / 3} textAnchor="end">
+                {format.number(low === -high ? Math.abs(tick) : tick)}
               </Caption>
             </G>
           ))}
-          {xTicks.map(tick => (
-            <Caption key={tick} x={x(tick)} y={SIZES.chart - 4} textAnchor="middle">
-              {xLabel(tick)}
+          {xAxis.ticks.map(tick => (
+            <Caption key={tick} x={x(tick)} y={height - em / 3} textAnchor="middle">
+              {xAxis.label(tick)}
             </Caption>
           ))}
           {children({ x, y, top, bottom })}
+          <Cursor x={value => x(clamp(value, from, to))} top={top} bottom={bottom} />
         </Svg>
       )}
     </View>

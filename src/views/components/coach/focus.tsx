@@ -2,15 +2,23 @@ import { useTranslation } from 'react-i18next';
 
 import { useCoachText } from '~/hooks/useCoachText';
 import { useLearner } from '~/hooks/useLearner';
+import { useRouter } from '~/hooks/useRouter';
 
 import { Remark } from './remark';
 
-/** The one thing to work on, as every screen names it. The owner's leads to the coach. */
+/** Opens the coach's screen, which is the owner's alone. */
+export function useCoachLink(sessionId: string | null) {
+  const router = useRouter();
+  return sessionId === null ? () => router.navigate('Coach') : undefined;
+}
+
+/** The one thing to work on, as every screen names it. */
 export function FocusRow({ sessionId, tight }: { sessionId: string | null; tight?: boolean }) {
   const { t } = useTranslation();
   const text = useCoachText();
   const learner = useLearner(sessionId);
-  const shared = { icon: 'flag', testID: 'focus', linked: sessionId === null, tight } as const;
+  const onPress = useCoachLink(sessionId);
+  const shared = { icon: 'flag', testID: 'focus', onPress, tight } as const;
   if (learner?.focus) {
     const { focus } = learner;
     return (

@@ -1,4 +1,3 @@
-import { useRouter } from '~/hooks/useRouter';
 import { SIZES } from '~/util/theme';
 
 import { Icon, type IconName } from '../icon';
@@ -11,18 +10,17 @@ export interface RemarkProps {
   lead: string;
   detail?: string;
   testID: string;
-  /** Leads to the coach's screen. */
-  linked?: boolean;
+  /** Makes it a link. */
+  onPress?: () => void;
   /** For where it must leave room for other things. */
   tight?: boolean;
 }
 
-/** One thing that the coach has to say. */
-export function Remark({ icon, lead, detail, testID, linked, tight }: RemarkProps) {
-  const router = useRouter();
+/** One thing worth saying, within a card. */
+export function Remark({ icon, lead, detail, testID, onPress, tight }: RemarkProps) {
   const maxScale = tight ? 1.15 : undefined;
   const content = (
-    <Line accessible={!linked} testID={testID} style={{ minHeight: SIZES.touch }}>
+    <Line accessible={!onPress} testID={testID} style={{ minHeight: SIZES.touch }}>
       <Icon name={icon} />
       <Column grow>
         <AppText weight="bold" size={tight && detail ? 'small' : 'body'} maxScale={maxScale}>
@@ -34,9 +32,9 @@ export function Remark({ icon, lead, detail, testID, linked, tight }: RemarkProp
           </AppText>
         )}
       </Column>
-      {linked && <Icon name="chevron-forward" color="muted" />}
+      {onPress && <Icon name="chevron-forward" color="muted" />}
     </Line>
   );
 
-  return linked ? <Tappable onPress={() => router.navigate('Coach')}>{content}</Tappable> : content;
+  return onPress ? <Tappable onPress={onPress}>{content}</Tappable> : content;
 }

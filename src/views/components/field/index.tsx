@@ -7,6 +7,12 @@ import { FONTS, SIZES, SPACE, TEXT_SIZES } from '~/util/theme';
 import { Column } from '../stack';
 import { AppText } from '../text';
 
+const SEVERAL_LINES = {
+  minHeight: SIZES.start,
+  paddingVertical: SPACE.s,
+  textAlignVertical: 'top',
+} as const;
+
 interface Props extends TextInputProps {
   label: string;
   error?: string;
@@ -30,7 +36,12 @@ export function Field({ label, error, ...rest }: Props) {
   return (
     <Column gap="xs">
       <AppText weight="bold">{label}</AppText>
-      <TextInput aria-label={label} autoCorrect={false} style={look} {...rest} />
+      <TextInput
+        aria-label={label}
+        autoCorrect={false}
+        style={[look, rest.multiline && SEVERAL_LINES]}
+        {...rest}
+      />
       {error && (
         <AppText role="alert" color="danger" weight="bold">
           {error}

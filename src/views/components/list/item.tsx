@@ -5,7 +5,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { SIZES, SPACE, type ColorName } from '~/util/theme';
 
 import { Icon, type IconName } from '../icon';
-import { Column } from '../stack';
+import { Column, Line } from '../stack';
 import { Tappable } from '../tappable';
 import { AppText } from '../text';
 
@@ -17,14 +17,20 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
   /** The main figure, at the right, over a smaller `subvalue`. */
   value?: string;
   subvalue?: string;
+  /** Singles the row out, under its detail. */
+  tag?: { icon: IconName; text: string };
+  /** Shades the row that is picked elsewhere on the screen. */
+  lit?: boolean;
   trail?: ReactNode;
   color?: ColorName;
 }
 
 /** A white full-width row. */
-export function ListItem({ title, detail, lead, value, subvalue, trail, color, ...rest }: Props) {
+export function ListItem(props: Props) {
+  const { title, detail, lead, value, subvalue, tag, lit, trail, color, ...rest } = props;
   const colors = useTheme();
-  const style = [styles.row, { backgroundColor: colors.surface, borderColor: colors.border }];
+  const backgroundColor = lit ? colors.accentSoft : colors.surface;
+  const style = [styles.row, { backgroundColor, borderColor: colors.border }];
   const content = (
     <>
       {typeof lead === 'string' ? <Icon name={lead} color={color} /> : lead}
@@ -34,6 +40,14 @@ export function ListItem({ title, detail, lead, value, subvalue, trail, color, .
           <AppText size="small" color="muted">
             {detail}
           </AppText>
+        )}
+        {tag && (
+          <Line gap="xs">
+            <Icon name={tag.icon} size={SPACE.l} />
+            <AppText size="small" weight="bold" color="accent">
+              {tag.text}
+            </AppText>
+          </Line>
         )}
       </Column>
       {value && (

@@ -1,11 +1,10 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '~/util/theme';
 
 import { Column } from '../stack';
+import { useClearance } from './useClearance';
 
 interface Props {
   children: ReactNode;
@@ -18,9 +17,7 @@ interface Props {
 }
 
 export function Page({ children, rows, tight, footer }: Props) {
-  const { bottom } = useSafeAreaInsets();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const end = { paddingBottom: SPACE.m + (aboveTabs ? 0 : bottom) };
+  const end = { paddingBottom: SPACE.m + useClearance() };
 
   return (
     <Column grow>
@@ -37,11 +34,16 @@ export function Page({ children, rows, tight, footer }: Props) {
       >
         {children}
       </ScrollView>
-      {footer && (
-        <Column gap="s" style={[{ padding: SPACE.m, paddingTop: SPACE.s }, end]}>
-          {footer}
-        </Column>
-      )}
+      {footer && <Footer>{footer}</Footer>}
+    </Column>
+  );
+}
+
+export function Footer({ children }: { children: ReactNode }) {
+  const paddingBottom = SPACE.m + useClearance();
+  return (
+    <Column gap="s" style={{ padding: SPACE.m, paddingTop: SPACE.s, paddingBottom }}>
+      {children}
     </Column>
   );
 }

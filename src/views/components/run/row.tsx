@@ -3,6 +3,7 @@ import type { PressableProps } from 'react-native';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
+import { useRunText } from '~/hooks/useRunText';
 import { useUnsaved } from '~/hooks/useStored';
 import { dotted } from '~/lib/text/format';
 import { known, type Run } from '~/model/run';
@@ -19,9 +20,10 @@ type Props = { run: Run } & Pick<
 export function RunRow({ run, ...rest }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const text = useRunText();
   const router = useRouter();
   const unsaved = useUnsaved(run.id);
-  const { distanceM, verticalM, turnCount } = known(run);
+  const { distanceM, verticalM } = known(run);
   const counted = run.state === 'finished';
   const skied = run.descentCount > 0;
   const details = [
@@ -29,7 +31,7 @@ export function RunRow({ run, ...rest }: Props) {
     !counted && t('run.uncounted'),
     counted && !skied && t('descent.none'),
     run.descentCount > 1 && t('descent.count', { count: run.descentCount }),
-    skied && turnCount !== null && t('run.turns', { count: turnCount }),
+    skied && text.turns(run, run),
     run.fallCount > 0 && t('run.falls', { count: run.fallCount }),
   ];
   const [value = format.number(null), subvalue] = [

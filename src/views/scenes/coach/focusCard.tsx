@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCoachText } from '~/hooks/useCoachText';
 import { usePro } from '~/hooks/usePro';
 import { useRouter } from '~/hooks/useRouter';
-import { drillFor } from '~/lib/coaching/drills';
+import { drillForFocus } from '~/lib/coaching/drills';
 import { stageOf } from '~/lib/coaching/learner';
 import { tipsFor } from '~/lib/coaching/tips';
 import { dotted } from '~/lib/text/format';
@@ -36,7 +36,7 @@ export function FocusCard() {
 
   const stage = stageOf(learner) ?? 'snowplough';
   const [tip] = tipsFor(focus.fault, stage, pro);
-  const drill = drillFor(focus.fault, stage, pro);
+  const drill = drillForFocus(learner, pro);
   return (
     <Inset>
       <Card testID="focus-card">

@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
-import { useOfferPro, usePro } from '~/hooks/usePro';
+import { usePro } from '~/hooks/usePro';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useSession } from '~/hooks/useSession';
 import { compareRuns } from '~/lib/lesson/comparison';
 import { showsSubscore } from '~/lib/tiers';
 import { Banner } from '~/views/components/banner';
-import { Button } from '~/views/components/button';
 import { ListItem } from '~/views/components/list/item';
 import { Page } from '~/views/components/page';
 import { Empty } from '~/views/components/page/empty';
 import { Inset } from '~/views/components/page/inset';
 import { Pending } from '~/views/components/page/pending';
+import { MoreWithPro } from '~/views/components/score/moreWithPro';
 import { Toggle } from '~/views/components/toggle';
 import { AppText } from '~/views/components/text';
 
@@ -23,7 +23,6 @@ export function ComparisonScene({ route }: SceneProps<'Comparison'>) {
   const { t } = useTranslation();
   const format = useFormat();
   const pro = usePro();
-  const offerPro = useOfferPro();
   const [split, setSplit] = useState<(typeof SPLITS)[number]>('ends');
   const { data, failed } = useSession(route.params.sessionId);
   if (!data) return <Pending failed={failed || data === null} />;
@@ -69,12 +68,7 @@ export function ComparisonScene({ route }: SceneProps<'Comparison'>) {
       ))}
       {rows.length < comparison.rows.length && (
         <Inset>
-          <Button
-            kind="outline"
-            icon="lock-closed-outline"
-            label={t('summary.moreWithPro')}
-            onPress={() => offerPro('general')}
-          />
+          <MoreWithPro />
         </Inset>
       )}
     </Page>

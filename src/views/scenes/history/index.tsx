@@ -1,44 +1,56 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBin } from '~/hooks/useBin';
 import { useDelete } from '~/hooks/useDelete';
+import { useHistory } from '~/hooks/useHistory';
 import { useRouter } from '~/hooks/useRouter';
-import { useStored } from '~/hooks/useStored';
 import { Banner } from '~/views/components/banner';
 import { Button } from '~/views/components/button';
+import { DayRow } from '~/views/components/day/row';
+import { Rows } from '~/views/components/list/rows';
 import { Empty } from '~/views/components/page/empty';
 import { Pending } from '~/views/components/page/pending';
+import { SessionRow } from '~/views/components/run/sessionRow';
 import { Column } from '~/views/components/stack';
 
-import { DayHeader } from './dayHeader';
 import { entriesOf, type Entry } from './entries';
-import { SessionRow } from './sessionRow';
+import { MonthHeader } from './monthHeader';
 import { SwipeRow } from './swipeRow';
 import { Toolbar } from './toolbar';
-
-const FIRST_PAGE = 50;
-
-function renderEntry({ item }: { item: Entry }) {
-  if (item.type === 'day') return <DayHeader day={item.day} />;
-  if (item.type === 'session') return <SessionRow key={item.key} sessionId={item.sessionId} />;
-  return <SwipeRow run={item.run} />;
-}
 
 export function HistoryScene() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { deleteRuns } = useDelete();
-  const [wanted, setWanted] = useState(FIRST_PAGE);
-  const { data: page, failed } = useStored(
-    useCallback(archive => archive.newest(wanted), [wanted]),
+  const { deleteDamaged } = useDelete();
+  const { page, failed, readMore } = useHistory();
+  const { binned, bin } = useBin(page?.days.flatMap(({ runs }) => runs) ?? []);
+  const [opened, setOpened] = useState<Record<number, boolean>>({});
+  const entries = useMemo(
+    () => entriesOf(page?.days ?? [], (day, i) => opened[day] ?? i === 0, binned),
+    [page, opened, binned],
   );
-  const entries = useMemo(() => entriesOf(page?.runs ?? []), [page]);
   const sticky = useMemo(
-    () => entries.flatMap((entry, i) => (entry.type === 'day' ? [i] : [])),
+    () => entries.flatMap((entry, i) => (entry.type === 'month' ? [i] : [])),
     [entries],
   );
   if (!page) return <Pending failed={failed} />;
+
+  const renderEntry = ({ item }: { item: Entry }) => {
+    if (item.type === 'month') return <MonthHeader day={item.day} />;
+    if (item.type === 'session') return <SessionRow key={item.key} sessionId={item.sessionId} />;
+    if (item.type === 'run') return <SwipeRow run={item.run} onSwiped={() => bin(item.run)} />;
+    const { listed, open } = item;
+    return (
+      <DayRow
+        listed={listed}
+        open={open}
+        toggleLabel={t('day.runs')}
+        onToggle={() => setOpened({ ...opened, [listed.day]: !open })}
+        onPress={() => router.push('Day', { day: listed.day })}
+      />
+    );
+  };
 
   return (
     <Column grow>
@@ -47,19 +59,18 @@ export function HistoryScene() {
         <Banner
           icon="warning-outline"
           text={t('history.damaged', { count: page.damagedIds.length })}
-          action={{ label: t('delete.action'), onPress: () => deleteRuns(page.damagedIds) }}
+          action={{ label: t('delete.action'), onPress: () => deleteDamaged(page.damagedIds) }}
         />
       )}
       {entries.length ? (
         <Column grow style={{ overflow: 'hidden' }}>
-          <FlashList
+          <Rows
             data={entries}
             renderItem={renderEntry}
             keyExtractor={entry => entry.key}
             getItemType={entry => entry.type}
             stickyHeaderIndices={sticky}
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() => page.more && setWanted(page.runs.length * 2)}
+            onEndReached={readMore}
           />
         </Column>
       ) : (

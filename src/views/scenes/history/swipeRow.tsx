@@ -6,17 +6,17 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { useDelete } from '~/hooks/useDelete';
 import { useTheme } from '~/hooks/useTheme';
 import type { Run } from '~/model/run';
-import { SIZES } from '~/util/theme';
+import { SIZES, SPACE } from '~/util/theme';
 import { Icon } from '~/views/components/icon';
 import { RunRow } from '~/views/components/run/row';
 
-/** A run that asks to be deleted on a swipe, a long press or a screen reader's action. */
-export function SwipeRow({ run }: { run: Run }) {
+/** A run that can be swiped away. A long press or a screen reader's action asks first. */
+export function SwipeRow({ run, onSwiped }: { run: Run; onSwiped(): void }) {
   const { t } = useTranslation();
   const colors = useTheme();
-  const { deleteRuns } = useDelete();
+  const { deleteRun } = useDelete();
   const row = useRef<SwipeableMethods>(null);
-  const askToDelete = () => deleteRuns([run.id]);
+  const askToDelete = () => deleteRun(run);
 
   // The list reuses rows for other runs.
   useEffect(() => row.current?.reset(), [run.id]);
@@ -24,10 +24,10 @@ export function SwipeRow({ run }: { run: Run }) {
   return (
     <Swipeable
       ref={row}
-      childrenContainerStyle={{ backgroundColor: colors.surface }}
+      childrenContainerStyle={{ backgroundColor: colors.surface, paddingLeft: SPACE.m }}
       onSwipeableOpen={() => {
-        row.current?.close();
-        askToDelete();
+        row.current?.reset();
+        onSwiped();
       }}
       renderRightActions={() => (
         <View

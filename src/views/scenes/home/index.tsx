@@ -8,7 +8,8 @@ import { Starter } from '~/views/components/run/starter';
 import { WatchButton } from '~/views/components/run/watchButton';
 import { VoiceBanner } from '~/views/components/voiceBanner';
 
-import { Today } from './today';
+import { Allowance } from './allowance';
+import { Outlook } from './outlook';
 
 export function HomeScene() {
   const { t } = useTranslation();
@@ -16,9 +17,10 @@ export function HomeScene() {
   const sessionId = useSettingsStore(state => state.openSessionId);
 
   return (
-    <Page>
-      <Today />
+    <Page tight>
+      <Allowance />
       <Starter sessionId={null} />
+      <Outlook />
       <Button
         kind="outline"
         icon="people-outline"

@@ -1,38 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import { max } from 'd3-array';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NO_FIGURES, sumOf } from '~/engine/run/sums';
 import { useFormat } from '~/hooks/useFormat';
-import { usePro } from '~/hooks/usePro';
+import { useRouter } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { useToday } from '~/hooks/useToday';
-import type { Archive } from '~/lib/storage/types';
-import { FREE_RUNS_PER_DAY } from '~/lib/tiers';
-import { Card } from '~/views/components/card';
-import { FocusRow } from '~/views/components/coach/focus';
-import { Figure, FigureRow } from '~/views/components/figure';
+import { IDLE, type LiveState } from '~/lib/live/state';
+import { dotted } from '~/lib/text/format';
+import { known } from '~/model/run';
+import { useLiveStore } from '~/store/live';
+import { Remark } from '~/views/components/coach/remark';
 
-const readLastScored = (archive: Archive) => archive.lastScored();
+/** A lap or a lesson's descent is stored as it ends. A day's run is open for hours. */
+const isOpenDay = ({ status, plan }: LiveState) =>
+  status === 'recording' && !plan?.facility && !plan?.sessionId;
 
+/** The day's stored runs, and the one that is being recorded. */
 export function Today() {
   const { t } = useTranslation();
   const format = useFormat();
-  const pro = usePro();
+  const router = useRouter();
   const day = useToday();
-  const last = useStored(readLastScored).data;
-  const counted = useStored(useCallback(archive => archive.countedOn(day), [day])).data;
-  const used = format.number(counted ?? null);
+  const focused = useIsFocused();
+  const { data } = useStored(useCallback(archive => archive.days(day, day), [day]));
+  const live = useLiveStore(state => (focused && isOpenDay(state) ? state : IDLE));
+  const stored = data?.[0];
+
+  const count = (stored?.descentCount ?? 0) + live.descentCount;
+  const { verticalM } = known(sumOf(stored ?? NO_FIGURES, live.totals));
+  const best = max([stored?.records.score?.value, live.bestScore], score => score);
+  const figures = [
+    t('descent.count', { count }),
+    verticalM !== null && format.drop(verticalM),
+    best !== undefined && t('home.best', { score: best }),
+  ];
 
   return (
-    <Card>
-      <FigureRow>
-        <Figure large label={t('home.lastScore')} value={format.number(last?.score ?? null)} />
-        <Figure
-          large
-          label={t('home.runsToday')}
-          value={pro ? used : `${used}/${FREE_RUNS_PER_DAY}`}
-        />
-      </FigureRow>
-      <FocusRow sessionId={null} />
-    </Card>
+    <Remark
+      testID="today"
+      icon="sunny"
+      lead={t('home.today')}
+      detail={count > 0 ? dotted(figures) : data && t('home.nothingYet')}
+      onPress={stored && (() => router.push('Day', { day }))}
+    />
   );
 }

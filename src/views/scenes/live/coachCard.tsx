@@ -7,7 +7,7 @@ import { useCoachingStore } from '~/store/coaching';
 import { useLiveStore } from '~/store/live';
 import { SPACE } from '~/util/theme';
 import { Card } from '~/views/components/card';
-import { FocusRow } from '~/views/components/coach/focus';
+import { FocusRow, useCoachLink } from '~/views/components/coach/focus';
 import { Remark, type RemarkProps } from '~/views/components/coach/remark';
 
 /** The tip or debrief while it holds, and else the drill or the focus. */
@@ -18,6 +18,7 @@ export function CoachCard() {
   const remark = useCoachingStore(state => state.remark);
   const attempt = useCoachingStore(state => state.attempt);
   const learner = useLearner(sessionId);
+  const openCoach = useCoachLink(sessionId);
   const drill = findDrill(learner?.drillId ?? null);
 
   let said: RemarkProps | null = null;
@@ -36,7 +37,7 @@ export function CoachCard() {
   return (
     <Card style={{ paddingVertical: SPACE.xs, paddingHorizontal: SPACE.s }}>
       {said ? (
-        <Remark tight linked={!sessionId} {...said} />
+        <Remark tight onPress={openCoach} {...said} />
       ) : (
         <FocusRow tight sessionId={sessionId} />
       )}

@@ -2,21 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useTheme } from '~/hooks/useTheme';
-import type { SegmentKind } from '~/model/run';
 import { useLiveStore } from '~/store/live';
-import { SIZES, SPACE, type ColorName } from '~/util/theme';
-import { Icon, type IconName } from '~/views/components/icon';
+import { SIZES, SPACE } from '~/util/theme';
+import { Icon } from '~/views/components/icon';
 import { Column, Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
+import { SEGMENT_LOOKS } from '~/views/components/track/looks';
 
-const LOOKS: Record<SegmentKind | 'waiting', [IconName, ColorName]> = {
-  descent: ['trending-down', 'accent'],
-  lift: ['trending-up', 'lift'],
-  walk: ['walk', 'walk'],
-  vehicle: ['bus', 'vehicle'],
-  stop: ['pause', 'muted'],
-  waiting: ['hourglass', 'muted'],
-};
+const LOOKS = { ...SEGMENT_LOOKS, waiting: { icon: 'hourglass', color: 'muted' } } as const;
 /** A longer name would leave no room for a time of hours. */
 const LONG_NAME = 11;
 const TEXT = { size: 'figure', maxScale: 1, weight: 'heavy', color: 'surface' } as const;
@@ -26,7 +19,7 @@ export function NowBand() {
   const { t } = useTranslation();
   const now = useLiveStore(state => (state.status === 'waiting' ? state.status : state.doing));
   const number = useLiveStore(state => state.descentCount || 1);
-  const [icon, color] = LOOKS[now];
+  const { icon, color } = LOOKS[now];
   const name =
     now === 'descent'
       ? t('descent.numbered', { number })

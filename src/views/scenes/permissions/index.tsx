@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -18,9 +18,17 @@ const PERMISSIONS = [
   ...(Platform.OS === 'ios' ? ([{ kind: 'systemAlarm', icon: 'alarm-outline' }] as const) : []),
 ] as const;
 
+/** Welcome's Continue lies in the same place, and a double tap must not skip what this page says. */
+const DEAF_MS = 1000;
+
 export function PermissionsScene() {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  const [seen, setSeen] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSeen(true), DEAF_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const ask = async () => {
     setAsking(true);
@@ -32,8 +40,12 @@ export function PermissionsScene() {
   };
 
   return (
-    <Page rows footer={<Button label={t('common.continue')} disabled={asking} onPress={ask} />}>
+    <Page
+      rows
+      footer={<Button label={t('common.continue')} disabled={asking || !seen} onPress={ask} />}
+    >
       <Inset>
+        <Banner icon="shield-outline" text={t('permissions.fallLimits')} />
         <AppText>{t('permissions.intro')}</AppText>
       </Inset>
       {PERMISSIONS.map(({ kind, icon }) => (
@@ -44,9 +56,6 @@ export function PermissionsScene() {
           detail={t(`permissions.${kind}.why`)}
         />
       ))}
-      <Inset>
-        <Banner icon="shield-outline" text={t('permissions.fallLimits')} />
-      </Inset>
     </Page>
   );
 }

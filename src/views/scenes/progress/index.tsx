@@ -1,33 +1,35 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '~/hooks/useFormat';
 import { useStored } from '~/hooks/useStored';
 import { useToday } from '~/hooks/useToday';
+import { LEAST_READINGS } from '~/views/components/chart/trend';
 import { Page } from '~/views/components/page';
 import { Empty } from '~/views/components/page/empty';
 import { Pending } from '~/views/components/page/pending';
+import { SeasonLine } from '~/views/components/season/line';
+import { Trends } from '~/views/components/season/trends';
 import { Toggle } from '~/views/components/toggle';
-
-import { LEAST_DAYS, TrendCard } from './trendCard';
 
 const PERIODS = [7, 30, 365];
 
 export function ProgressScene() {
   const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
+  const lastDay = useToday();
   const [period, setPeriod] = useState(30);
-  const firstDay = today - period + 1;
-  const { data, failed } = useStored(useCallback(archive => archive.days(firstDay), [firstDay]));
-  const shown = {
-    days: data?.filter(({ day }) => day >= firstDay && day <= today) ?? [],
-    firstDay,
-    lastDay: today,
-  };
+  const { data, failed } = useStored(
+    useCallback(
+      async archive => {
+        const firstDay = lastDay - period + 1;
+        return { days: await archive.days(firstDay, lastDay), firstDay, lastDay };
+      },
+      [lastDay, period],
+    ),
+  );
 
   return (
     <Page>
+      <SeasonLine carded />
       <Toggle
         label={t('progress.period')}
         options={PERIODS}
@@ -37,31 +39,10 @@ export function ProgressScene() {
       />
       {!data ? (
         <Pending failed={failed} />
-      ) : shown.days.length < LEAST_DAYS ? (
+      ) : data.days.length < LEAST_READINGS ? (
         <Empty icon="stats-chart-outline" text={t('progress.hint')} />
       ) : (
-        <>
-          <TrendCard
-            {...shown}
-            title={t('progress.score')}
-            unit={t('run.score')}
-            read={day => day.avgScore}
-            scaleOf={day => day.scoreVersion}
-            yMax={100}
-          />
-          <TrendCard
-            {...shown}
-            title={t('progress.turns')}
-            unit={t('run.turnCount')}
-            read={day => day.turnsPerRun}
-          />
-          <TrendCard
-            {...shown}
-            title={t('run.maxSpeed')}
-            unit={format.speedUnit}
-            read={day => day.maxSpeedMs && format.inSpeedUnit(day.maxSpeedMs)}
-          />
-        </>
+        <Trends {...data} />
       )}
     </Page>
   );

@@ -1,40 +1,40 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasPositions } from '~/formats/export';
 import { useDelete } from '~/hooks/useDelete';
 import { useExport } from '~/hooks/useExport';
 import { useRouter } from '~/hooks/useRouter';
-import { Button } from '~/views/components/button';
-import { Line } from '~/views/components/stack';
+import type { RunOverview } from '~/lib/storage/types';
+import { ButtonRow } from '~/views/components/button/row';
 
-export function Actions({ runId, hasPositions }: { runId: string; hasPositions: boolean }) {
-  const { t } = useTranslation();
-  const exportRun = useExport();
-
-  return (
-    <Line style={{ flexWrap: 'wrap' }}>
-      <Button
-        icon="share-outline"
-        label={t('summary.export')}
-        onPress={() => exportRun({ id: runId, hasPositions })}
-        style={{ flexGrow: 1 }}
-      />
-      <DeleteButton runId={runId} />
-    </Line>
-  );
-}
-
-export function DeleteButton({ runId }: { runId: string }) {
+export function Actions({ overview: { run, points, holes } }: { overview: RunOverview }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { deleteRuns } = useDelete();
+  const exportRun = useExport();
+  const { deleteRun } = useDelete();
 
   return (
-    <Button
-      kind="danger"
-      icon="trash-outline"
-      label={t('delete.action')}
-      onPress={() => deleteRuns([runId], router.goBack)}
-      style={{ flexGrow: 1 }}
+    <ButtonRow
+      buttons={[
+        {
+          kind: 'solid',
+          icon: 'share-outline',
+          label: t('summary.export'),
+          onPress: () => exportRun({ id: run.id, hasPositions: hasPositions(points) }),
+        },
+        !holes &&
+          run.state === 'finished' && {
+            icon: 'cut-outline',
+            label: t('screens.Correct'),
+            onPress: () => router.push('Correct', { runId: run.id }),
+          },
+        {
+          kind: 'danger',
+          icon: 'trash-outline',
+          label: t('delete.action'),
+          onPress: () => deleteRun(run, router.goBack),
+        },
+      ]}
     />
   );
 }

@@ -1,43 +1,92 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from 'react-i18next';
 
+import { useDelete } from '~/hooks/useDelete';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
+import { descentsOf, firstNumberOf, refOf } from '~/lib/days/skiDay';
+import type { Archive } from '~/lib/storage/types';
+import { Button } from '~/views/components/button';
+import { DescentStepper } from '~/views/components/descent/stepper';
+import { TurnRow } from '~/views/components/descent/turnRow';
+import { useLater } from '~/views/components/later';
+import { Rows } from '~/views/components/list/rows';
+import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Page } from '~/views/components/page';
+import { Empty } from '~/views/components/page/empty';
+import { Inset } from '~/views/components/page/inset';
 import { Pending } from '~/views/components/page/pending';
 
-import { DeleteButton } from './actions';
 import { Overview } from './overview';
-import { TurnRow } from './turnRow';
 
-const TURNS_PER_PAGE = 100;
+async function readRun(archive: Archive, runId: string) {
+  if (!(await archive.has(runId))) return null;
+  const overview = await archive.overview(runId);
+  return { overview, descents: descentsOf([overview], await firstNumberOf(archive, overview.run)) };
+}
 
-export function SummaryScene({ route: { params } }: SceneProps<'Summary'>) {
+export function SummaryScene({ route: { params }, navigation }: SceneProps<'Summary'>) {
   const { runId } = params;
-  const { bottom } = useSafeAreaInsets();
-  const [wanted, setWanted] = useState(TURNS_PER_PAGE);
-  const overview = useStored(useCallback(archive => archive.overview(runId), [runId]));
-  const turns = useStored(useCallback(archive => archive.turns(runId, 0, wanted), [runId, wanted]));
+  const { t } = useTranslation();
+  const { deleteDamaged } = useDelete();
+  const { data, failed } = useStored(useCallback(archive => readRun(archive, runId), [runId]));
+  const [chosen, setChosen] = useState<number>();
+  const later = useLater(Boolean(data));
+  // A day's thousand turns are listed a descent at a time.
+  const listed = later
+    ? (data?.descents.find(({ number }) => number === chosen) ?? data?.descents[0])
+    : undefined;
+  const turns = useStored(
+    useCallback(async archive => listed && (await archive.descent(refOf(listed)))?.turns, [listed]),
+  );
 
-  if (!overview.data) {
-    const { failed } = overview;
+  if (data === null) return <Empty icon="trash-outline" text={t('summary.gone')} />;
+  if (!data) {
+    const remove = () => deleteDamaged([runId], navigation.goBack);
     return (
-      <Page rows footer={failed && <DeleteButton runId={runId} />}>
+      <Page
+        rows
+        footer={
+          failed && (
+            <Button
+              kind="danger"
+              icon="trash-outline"
+              label={t('delete.action')}
+              onPress={remove}
+            />
+          )
+        }
+      >
         <Pending failed={failed} />
       </Page>
     );
   }
-  const { turnCount } = overview.data.run;
+  const { overview, descents } = data;
   return (
-    <FlashList
+    <Rows
       data={turns.data}
       renderItem={({ item, index }) => <TurnRow turn={item} index={index} />}
-      ListHeaderComponent={<Overview runId={runId} quick={overview.data} />}
+      ListHeaderComponent={
+        <>
+          <Overview quick={overview} descents={descents} />
+          {listed && overview.run.turnCount > 0 && (
+            <>
+              <SectionTitle title={t('run.turnCount')} />
+              {descents.length > 1 && (
+                <Inset>
+                  <DescentStepper
+                    series={descents}
+                    number={listed.number}
+                    title={t('descent.numbered', { number: listed.number })}
+                    onChoose={({ number }) => setChosen(number)}
+                  />
+                </Inset>
+              )}
+            </>
+          )}
+        </>
+      }
       ListFooterComponent={turns.failed ? <Pending failed={turns.failed} /> : null}
-      contentContainerStyle={{ paddingBottom: bottom }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => wanted < turnCount && setWanted(wanted * 2)}
     />
   );
 }

@@ -1,42 +1,70 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasPositions } from '~/formats/export';
+import { useFormat } from '~/hooks/useFormat';
+import { useRouter } from '~/hooks/useRouter';
+import { useRunText } from '~/hooks/useRunText';
 import { useStored } from '~/hooks/useStored';
+import { type DayDescent, dayOfRun } from '~/lib/days/skiDay';
+import { stretchOfRuns } from '~/lib/days/stretch';
+import { isOwn } from '~/lib/days/totals';
 import type { RunOverview } from '~/lib/storage/types';
-import { isDescent } from '~/model/run';
-import { SectionTitle } from '~/views/components/list/sectionTitle';
+import { Button } from '~/views/components/button';
+import { FocusRow } from '~/views/components/coach/focus';
+import { DescentList } from '~/views/components/descent/list';
+import { Later } from '~/views/components/later';
 import { Inset } from '~/views/components/page/inset';
+import { ScoreCard } from '~/views/components/score';
+import { TrackCard } from '~/views/components/track';
 
 import { Actions } from './actions';
-import { Descents } from './descents';
 import { Falls } from './falls';
-import { ScoreCard } from './scoreCard';
 import { StatsCard } from './statsCard';
 import { StorageBanners } from './storageBanners';
-import { TrackCard } from './trackCard';
 
 /** Everything above the turn list. */
-export function Overview({ runId, quick }: { runId: string; quick: RunOverview }) {
+export function Overview({ quick, descents }: { quick: RunOverview; descents: DayDescent[] }) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const text = useRunText();
+  const router = useRouter();
+  const runId = quick.run.id;
   // Looking for damage reads the whole run, so the screen is drawn first.
   const inspected = useStored(useCallback(archive => archive.inspect(runId), [runId]));
   const overview = inspected.data ?? quick;
-  const { run, points, segments, falls } = overview;
-  const placed = hasPositions(points);
+  const stretch = useMemo(() => stretchOfRuns([overview]), [overview]);
+  const { run, falls } = overview;
+  const day = dayOfRun(run);
 
   return (
     <>
       <Inset>
         <StorageBanners overview={overview} />
-        <ScoreCard run={run} />
+        <ScoreCard
+          run={run}
+          title={text.where(run)}
+          when={`${format.day(day)}\n${format.clock(run.startedAt, run.utcOffsetMin)}`}
+        >
+          {run.score !== null && <FocusRow sessionId={run.sessionId} />}
+        </ScoreCard>
         <StatsCard run={run} />
-        <Descents run={run} descents={segments.filter(isDescent)} />
-        {placed && <TrackCard overview={overview} />}
-        <Actions runId={run.id} hasPositions={placed} />
+        {isOwn(run) && (
+          <Button
+            kind="outline"
+            icon="sunny-outline"
+            label={t('day.open')}
+            onPress={() => router.navigate('Day', { day }, { pop: true })}
+          />
+        )}
+        <Later>
+          <TrackCard title={t('chart.title')} stretch={stretch} descents={descents} withSpeed />
+          <DescentList descents={descents} />
+          <Actions overview={overview} />
+        </Later>
       </Inset>
-      <Falls falls={falls} utcOffsetMin={run.utcOffsetMin} />
-      {run.turnCount > 0 && <SectionTitle title={t('run.turnCount')} />}
+      <Later>
+        <Falls falls={falls} utcOffsetMin={run.utcOffsetMin} />
+      </Later>
     </>
   );
 }

@@ -1,0 +1,68 @@
+// What a skier should take from a series of figures, where they say anything.
+import { greatest, mean, sum } from 'd3-array';
+
+import { FAULTS } from '~/engine/score/faults';
+import type { Visit } from '~/lib/storage/types';
+import type { BySide, DescentRef, SideFigures } from '~/model/day';
+import type { Scoring, Side } from '~/model/run';
+
+/** Half of all descents differ from the one before by more than this, on slope and snow alone. */
+const SCORE_NOISE = 7;
+const LEAST_A_THIRD = 2;
+const LEAST_TURNS_A_SIDE = 4;
+
+/** The first third of a day's scores against the last. `null` with too few on the same scales. */
+export function fatigue(descents: Scoring[]) {
+  const scored = descents.filter(({ score }) => score !== null);
+  const alike = scored.filter(({ scoreVersion }) => scoreVersion === scored.at(-1)!.scoreVersion);
+  const count = Math.floor(alike.length / 3);
+  if (count < LEAST_A_THIRD) return null;
+  const meanOf = (part: Scoring[]) => Math.round(mean(part, ({ score }) => score)!);
+  const [first, last] = [meanOf(alike.slice(0, count)), meanOf(alike.slice(-count))];
+  // Two standard errors: the median difference is about one deviation of a single score.
+  const clear = Math.abs(last - first) >= 2 * SCORE_NOISE * Math.sqrt(2 / count);
+  const trend = !clear ? 'held' : last < first ? 'faded' : 'rose';
+  return { count, first, last, trend } as const;
+}
+
+/** The side with less edge, by the lead at which the coach would name it. */
+export function weakerSide({ left, right }: BySide): Side | 'even' | null {
+  const enough = Math.min(left.count, right.count) >= LEAST_TURNS_A_SIDE;
+  if (!enough || left.edgeAngleDeg === null || right.edgeAngleDeg === null) return null;
+  // As the screen shows them, so that the sentence agrees with the table under it.
+  const leadDeg = Math.round(right.edgeAngleDeg) - Math.round(left.edgeAngleDeg);
+  return Math.abs(leadDeg) < FAULTS.weakLeft.named ? 'even' : leadDeg > 0 ? 'left' : 'right';
+}
+
+/** The sides of several days, each weighing as much as it has turns. */
+export function pooledSides(all: BySide[]): BySide {
+  const pooled = (side: Side): SideFigures => {
+    const sides = all.map(sides => sides[side]);
+    const meanOf = (name: keyof SideFigures) => {
+      const measured = sides.filter(figures => figures[name] !== null);
+      const count = sum(measured, figures => figures.count);
+      return count > 0 ? sum(measured, figures => figures[name]! * figures.count) / count : null;
+    };
+    return {
+      count: sum(sides, figures => figures.count),
+      edgeAngleDeg: meanOf('edgeAngleDeg'),
+      radiusM: meanOf('radiusM'),
+      quality: meanOf('quality'),
+    };
+  };
+  return { left: pooled('left'), right: pooled('right') };
+}
+
+/** Which time on its piste a descent is, and the best that another scored on the same scales. */
+export function standingOn(visits: Visit[], { runId, t }: DescentRef) {
+  const index = visits.findIndex(
+    visit => visit.runId === runId && visit.startT <= t && t <= visit.endT,
+  );
+  const own = visits[index];
+  if (!own) return null;
+  const rivals = visits.filter(
+    visit => visit !== own && visit.score !== null && visit.scoreVersion === own.scoreVersion,
+  );
+  const rival = greatest(rivals, visit => visit.score!) ?? null;
+  return { own, nth: index + 1, rival, best: rival !== null && own.score! >= rival.score! };
+}

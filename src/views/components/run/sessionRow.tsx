@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRouter } from '~/hooks/useRouter';
+import { useSession } from '~/hooks/useSession';
+
+import { LinkItem } from '../list/link';
+
+export function SessionRow({ sessionId }: { sessionId: string }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const pupil = useSession(sessionId).data?.session.pupilLabel;
+
+  return (
+    <LinkItem
+      testID="session-row"
+      lead="people-outline"
+      color="accent"
+      title={t('screens.Session')}
+      detail={pupil ?? undefined}
+      onPress={() => router.navigate('Session', { sessionId })}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { changeStored } from '~/hooks/changeStored';
+import type { SceneProps } from '~/hooks/useRouter';
+import { useRunText } from '~/hooks/useRunText';
+import { useStored } from '~/hooks/useStored';
+import type { Correction } from '~/model/run';
+import { Button } from '~/views/components/button';
+import { Rows } from '~/views/components/list/rows';
+import { SectionTitle } from '~/views/components/list/sectionTitle';
+import { Footer } from '~/views/components/page';
+import { Inset } from '~/views/components/page/inset';
+import { Pending } from '~/views/components/page/pending';
+import { Column } from '~/views/components/stack';
+import { AppText } from '~/views/components/text';
+
+import { SegmentRow } from './segmentRow';
+import { TrimCard } from './trimCard';
+
+export function CorrectScene({ route: { params } }: SceneProps<'Correct'>) {
+  const { t } = useTranslation();
+  const text = useRunText();
+  const { runId } = params;
+  const { data, failed } = useStored(useCallback(archive => archive.overview(runId), [runId]));
+  if (!data) return <Pending failed={failed} />;
+
+  const { run, segments, corrections } = data;
+  const correct = (correction: Correction) =>
+    changeStored(archive => archive.correct(runId, correction));
+
+  return (
+    <Column grow>
+      <Rows
+        data={segments}
+        renderItem={({ item }) => <SegmentRow run={run} segment={item} onCorrect={correct} />}
+        ListHeaderComponent={
+          <>
+            <Inset>
+              <AppText color="muted">{t('correct.how')}</AppText>
+              <TrimCard overview={data} onCorrect={correct} />
+            </Inset>
+            <SectionTitle title={t('correct.segments')} />
+          </>
+        }
+      />
+      <Footer>
+        <AppText testID="sums" aria-live="polite" weight="bold" maxScale={1.2} centered>
+          {text.sums(run)}
+        </AppText>
+        {corrections > 0 && (
+          <Button
+            kind="outline"
+            icon="arrow-undo-outline"
+            label={t('correct.undo', { count: corrections })}
+            onPress={() => changeStored(archive => archive.undoCorrection(runId))}
+          />
+        )}
+      </Footer>
+    </Column>
+  );
+}

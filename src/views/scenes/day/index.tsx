@@ -1,0 +1,65 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type SceneProps, useRouter } from '~/hooks/useRouter';
+import { useStored } from '~/hooks/useStored';
+import { readSkiDay, type SkiDay } from '~/lib/days/skiDay';
+import { stretchOfRuns } from '~/lib/days/stretch';
+import { Button } from '~/views/components/button';
+import { DescentList } from '~/views/components/descent/list';
+import { SidesCard } from '~/views/components/descent/sides';
+import { Later } from '~/views/components/later';
+import { Page } from '~/views/components/page';
+import { Empty } from '~/views/components/page/empty';
+import { Pending } from '~/views/components/page/pending';
+import { TrackCard } from '~/views/components/track';
+
+import { HeadCard } from './headCard';
+import { Runs } from './runs';
+import { ThroughCard } from './throughCard';
+import { TimeCard } from './timeCard';
+
+export function DayScene({ route: { params } }: SceneProps<'Day'>) {
+  const { t } = useTranslation();
+  const { day } = params;
+  const { data, failed } = useStored(useCallback(archive => readSkiDay(archive, day), [day]));
+  if (!data) return <Pending failed={failed} />;
+  if (data.runs.length === 0) return <Empty icon="snow-outline" text={t('day.empty')} />;
+
+  return (
+    <Page key={data.day}>
+      <HeadCard skiDay={data} />
+      {data.descents.length > 0 ? <Skied skiDay={data} /> : <Runs runs={data.runs} />}
+    </Page>
+  );
+}
+
+function Skied({ skiDay }: { skiDay: SkiDay }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { day, own, descents, runs } = skiDay;
+  const stretch = useMemo(() => stretchOfRuns(own), [own]);
+
+  return (
+    <>
+      <TimeCard overviews={own} />
+      <TrackCard title={t('day.timeline')} stretch={stretch} descents={descents} />
+      <Later>
+        <DescentList descents={descents} />
+        <ThroughCard descents={descents} />
+        <DaySides day={day} />
+        <Runs runs={runs} />
+        <Button
+          icon="image-outline"
+          label={t('screens.Share')}
+          onPress={() => router.push('Share', { day })}
+        />
+      </Later>
+    </>
+  );
+}
+
+function DaySides({ day }: { day: number }) {
+  const { data } = useStored(useCallback(archive => archive.days(day, day), [day]));
+  return data?.[0] ? <SidesCard sides={data[0].sides} /> : null;
+}

@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '~/hooks/useFormat';
+import { usePro } from '~/hooks/usePro';
+import { useStored } from '~/hooks/useStored';
+import { useToday } from '~/hooks/useToday';
+import type { Archive } from '~/lib/storage/types';
+import { FREE_RUNS_PER_DAY } from '~/lib/tiers';
+import { SPACE } from '~/util/theme';
+import { Card } from '~/views/components/card';
+import { Figure, FigureRow } from '~/views/components/figure';
+
+const readLastScored = (archive: Archive) => archive.lastScored(Date.now());
+
+/** The last score, and the runs used today. */
+export function Allowance() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const pro = usePro();
+  const day = useToday();
+  const last = useStored(readLastScored).data;
+  const counted = useStored(useCallback(archive => archive.countedOn(day), [day])).data;
+  const used = format.number(counted ?? null);
+
+  return (
+    <Card style={{ paddingVertical: SPACE.s }}>
+      <FigureRow>
+        <Figure label={t('home.lastScore')} value={format.number(last?.score ?? null)} />
+        <Figure label={t('home.runsToday')} value={pro ? used : `${used}/${FREE_RUNS_PER_DAY}`} />
+      </FigureRow>
+    </Card>
+  );
+}
