@@ -1,4 +1,4 @@
-import type { Sketch } from '~/lib/storage/types';
+import type { Sketch } from '~/model/day';
 import type { TrackPoint } from '~/model/run';
 
 /** The skiing and the lifts alone. Walks and drives would show where the skier stays. */

@@ -31,3 +31,17 @@ test('times are the run’s own wall clock, wherever the phone is now', () => {
   expect([59.9, 61, 3600].map(format.duration)).toEqual(['0:59', '1:01', '1:00:00']);
   expect([3, 0, -4].map(format.signed)).toEqual(['+3', '0', '−4']);
 });
+
+test('a scale bar is the longest round length that fits, in the user’s units', () => {
+  const lengths = (units, ...all) =>
+    all.map(m => createFormat('en', units).roundLength(m).text.replace('\u00a0', ' '));
+  expect(lengths('metric', 14, 99, 430, 1000, 7000)).toEqual([
+    '10 m',
+    '50 m',
+    '200 m',
+    '1 km',
+    '5 km',
+  ]);
+  expect(lengths('imperial', 100, 1600, 4000)).toEqual(['200 ft', '5,000 ft', '2 mi']);
+  expect(createFormat('en', 'imperial').roundLength(100).m).toBeCloseTo(60.96);
+});

@@ -1,7 +1,7 @@
 // Runs, days and seasons in a line of text.
 import type { TFunction } from 'i18next';
 
-import { dayOfRun } from '~/lib/days/skiDay';
+import { dayOf } from '~/lib/days/totals';
 import { findFacility } from '~/lib/indoor/facilities';
 import type { RecordName, Season, Totals } from '~/model/day';
 import { estimatesTurns, type Figures, known, type Run } from '~/model/run';
@@ -20,7 +20,7 @@ export function createRunText(t: TFunction, format: Format) {
     ]);
   };
   const when = (run: Run, time = run.startedAt) =>
-    dotted([format.day(dayOfRun(run)), format.clock(time, run.utcOffsetMin)]);
+    dotted([format.day(dayOf(run)), format.clock(time, run.utcOffsetMin)]);
 
   /** The figures of a day or a descent, without those that were not measured. */
   const headlines = (figures: Figures, turnsEstimated: boolean) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRouter } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
-import { bestOf, type DayDescent, refOf } from '~/lib/days/skiDay';
+import { bestOf, type DayDescent, refOf } from '~/lib/days/descents';
 
 import { SectionTitle } from '../list/sectionTitle';
 import { Outset } from '../page/inset';

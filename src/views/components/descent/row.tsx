@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useRunText } from '~/hooks/useRunText';
-import type { DayDescent } from '~/lib/days/skiDay';
+import type { DayDescent } from '~/lib/days/descents';
 import { dotted } from '~/lib/text/format';
 import { known } from '~/model/run';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { DayDescent } from '~/lib/days/skiDay';
+import type { DayDescent } from '~/lib/days/descents';
 
 import { Stepper } from '../stepper';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
-import type { Sketch as Lines } from '~/lib/storage/types';
+import type { Sketch as Lines } from '~/model/day';
 import { SIZES } from '~/util/theme';
 
 import { Stroke } from '../chart/stroke';

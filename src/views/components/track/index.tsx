@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRouter } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
-import { type DayDescent, refOf } from '~/lib/days/skiDay';
+import { type DayDescent, refOf } from '~/lib/days/descents';
 import { endOfRun, heightsOf, holding, joined, type Stretch } from '~/lib/days/stretch';
 import { SIZES } from '~/util/theme';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
-import { bestOf, refOf, type SkiDay } from '~/lib/days/skiDay';
+import { bestOf, refOf, type FullDay } from '~/lib/days/descents';
 import { isOwn, totalsOf } from '~/lib/days/totals';
 import { dotted } from '~/lib/text/format';
 import { IconButton } from '~/views/components/button/iconButton';
@@ -13,7 +13,7 @@ import { FigureGrid } from '~/views/components/figure/grid';
 import { Column, Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
-export function HeadCard({ skiDay: { day, note, runs, descents } }: { skiDay: SkiDay }) {
+export function HeadCard({ fullDay: { day, note, runs, descents } }: { fullDay: FullDay }) {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useRunText();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type SceneProps, useRouter } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
-import { readSkiDay, type SkiDay } from '~/lib/days/skiDay';
+import { readFullDay, type FullDay } from '~/lib/days/descents';
 import { stretchOfRuns } from '~/lib/days/stretch';
 import { Button } from '~/views/components/button';
 import { DescentList } from '~/views/components/descent/list';
@@ -22,22 +22,22 @@ import { TimeCard } from './timeCard';
 export function DayScene({ route: { params } }: SceneProps<'Day'>) {
   const { t } = useTranslation();
   const { day } = params;
-  const { data, failed } = useStored(useCallback(archive => readSkiDay(archive, day), [day]));
+  const { data, failed } = useStored(useCallback(archive => readFullDay(archive, day), [day]));
   if (!data) return <Pending failed={failed} />;
   if (data.runs.length === 0) return <Empty icon="snow-outline" text={t('day.empty')} />;
 
   return (
     <Page key={data.day}>
-      <HeadCard skiDay={data} />
-      {data.descents.length > 0 ? <Skied skiDay={data} /> : <Runs runs={data.runs} />}
+      <HeadCard fullDay={data} />
+      {data.descents.length > 0 ? <Skied fullDay={data} /> : <Runs runs={data.runs} />}
     </Page>
   );
 }
 
-function Skied({ skiDay }: { skiDay: SkiDay }) {
+function Skied({ fullDay }: { fullDay: FullDay }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { day, own, descents, runs } = skiDay;
+  const { day, own, descents, runs } = fullDay;
   const stretch = useMemo(() => stretchOfRuns(own), [own]);
 
   return (

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { lessonBegunAt } from '~/lib/days/skiDay';
+import { lessonBegunAt } from '~/lib/days/descents';
 import type { Run } from '~/model/run';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Outset } from '~/views/components/page/inset';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
 import { fatigue } from '~/lib/days/findings';
-import { type DayDescent, refOf } from '~/lib/days/skiDay';
+import { type DayDescent, refOf } from '~/lib/days/descents';
 import { dotted } from '~/lib/text/format';
 import { estimatesTurns, known } from '~/model/run';
 import { SIZES } from '~/util/theme';

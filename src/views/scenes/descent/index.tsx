@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
-import { type DescentDetail, readDescent, refOf } from '~/lib/days/skiDay';
+import { type FullDescent, readDescent, refOf } from '~/lib/days/descents';
 import { holding } from '~/lib/days/stretch';
 import { middleOf, type Turn } from '~/model/run';
 import { Picked } from '~/views/components/chart/cursor';
@@ -46,7 +46,7 @@ export function DescentScene({ route: { params }, navigation }: SceneProps<'Desc
 }
 
 /** The turn list under all the rest. It shares the picked time with the trace and the charts. */
-function Turns({ detail }: { detail: DescentDetail }) {
+function Turns({ detail }: { detail: FullDescent }) {
   const { descent, turns } = detail;
   const later = useLater();
   const list = useRef<FlashListRef<Turn>>(null);

@@ -2,7 +2,7 @@ import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
-import type { DescentDetail } from '~/lib/days/skiDay';
+import type { FullDescent } from '~/lib/days/descents';
 import { heightsOf, holding, stretchOfDescent } from '~/lib/days/stretch';
 import { dotted } from '~/lib/text/format';
 import type { Turn } from '~/model/run';
@@ -18,7 +18,7 @@ import { TurnChart } from '~/views/components/track/turnChart';
 import { Column } from '~/views/components/stack';
 
 /** A descent's trace and charts, with the turn at the picked time. */
-export function LineCard({ detail, onPick }: { detail: DescentDetail; onPick(t: number): void }) {
+export function LineCard({ detail, onPick }: { detail: FullDescent; onPick(t: number): void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const picked = useContext(Picked);

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
-import { dayOfRun, type DescentDetail, refOf } from '~/lib/days/skiDay';
-import { sidesOf } from '~/lib/days/totals';
+import { type FullDescent, refOf } from '~/lib/days/descents';
+import { dayOf, sidesOf } from '~/lib/days/totals';
 import type { Turn } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import { ButtonRow } from '~/views/components/button/row';
@@ -24,7 +24,7 @@ import { PisteCard } from './pisteCard';
 import { usePiste } from './usePiste';
 
 interface Props {
-  detail: DescentDetail;
+  detail: FullDescent;
   /** Whether what lies below the first screenful is due. */
   whole: boolean;
   onPick(t: number): void;
@@ -55,7 +55,7 @@ export function Overview({ detail, whole, onPick, onShow, onTrackAt }: Props) {
           run={run}
           descent={descent}
           title={piste?.name || numbered}
-          when={`${format.day(dayOfRun(run))}\n${format.clock(descent.startT, run.utcOffsetMin)}`}
+          when={`${format.day(dayOf(run))}\n${format.clock(descent.startT, run.utcOffsetMin)}`}
         >
           {piste?.words && <Remark testID="standing" {...piste.words} />}
         </ScoreCard>

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/hooks/useFormat';
 import { useStored } from '~/hooks/useStored';
 import { standingOn } from '~/lib/days/findings';
-import { type DescentDetail, refOf } from '~/lib/days/skiDay';
+import { type FullDescent, refOf } from '~/lib/days/descents';
 import { isOwn } from '~/lib/days/totals';
 
 /** The piste of one of the owner's descents, read once it is `due`, and what to say of it. */
-export function usePiste(detail: DescentDetail, due: boolean) {
+export function usePiste(detail: FullDescent, due: boolean) {
   const { t } = useTranslation();
   const format = useFormat();
   const { data } = useStored(

@@ -1,4 +1,4 @@
-import { lessonBegunAt } from '~/lib/days/skiDay';
+import { lessonBegunAt } from '~/lib/days/descents';
 import type { ListedDay } from '~/lib/storage/types';
 import type { Run } from '~/model/run';
 import { DAY_MS } from '~/util/time';

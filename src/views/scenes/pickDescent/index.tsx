@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useHistory } from '~/hooks/useHistory';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
-import { isAt, readSkiDay, refOf } from '~/lib/days/skiDay';
+import { isAt, readFullDay, refOf } from '~/lib/days/descents';
 import { isOwn } from '~/lib/days/totals';
 import type { DescentRef } from '~/model/day';
 import { DayRow } from '~/views/components/day/row';
@@ -21,9 +21,9 @@ export function PickDescentScene({ route: { params }, navigation }: SceneProps<'
   const { t } = useTranslation();
   const { page, failed, readMore } = useHistory();
   const [openDay, setOpenDay] = useState<number | null>(null);
-  const { data: skiDay } = useStored(
+  const { data: fullDay } = useStored(
     useCallback(
-      async archive => (openDay === null ? null : readSkiDay(archive, openDay)),
+      async archive => (openDay === null ? null : readFullDay(archive, openDay)),
       [openDay],
     ),
   );
@@ -36,10 +36,10 @@ export function PickDescentScene({ route: { params }, navigation }: SceneProps<'
   if (days.length === 0 && !page.more) {
     return <Empty icon="git-compare-outline" text={t('compare.empty')} />;
   }
-  const others = skiDay?.descents.filter(found => !isAt(found, params)) ?? [];
+  const others = fullDay?.descents.filter(found => !isAt(found, params)) ?? [];
   const rows = days.flatMap(listed => [
     listed,
-    ...(listed.day === openDay && listed.day === skiDay?.day ? others : []),
+    ...(listed.day === openDay && listed.day === fullDay?.day ? others : []),
   ]);
 
   return (

@@ -7,7 +7,7 @@ import type { SceneProps } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
 import { useStored } from '~/hooks/useStored';
 import { sketchOfPoints } from '~/lib/days/sketch';
-import { readDescent, readSkiDay } from '~/lib/days/skiDay';
+import { readDescent, readFullDay } from '~/lib/days/descents';
 import { endOfRun, joined } from '~/lib/days/stretch';
 import { totalsOf } from '~/lib/days/totals';
 import type { Archive } from '~/lib/storage/types';
@@ -24,7 +24,7 @@ export function ShareScene({ route: { params } }: SceneProps<'Share'>) {
 }
 
 async function readDay(archive: Archive, day: number) {
-  const { note, own } = await readSkiDay(archive, day);
+  const { note, own } = await readFullDay(archive, day);
   const runs = own.map(({ run }) => run);
   const lists = await Promise.all(
     runs.map(run => archive.points(run.id, run.startedAt, endOfRun(run))),

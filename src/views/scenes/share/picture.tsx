@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSharePicture } from '~/hooks/useSharePicture';
 import { useTheme } from '~/hooks/useTheme';
 import { useWidth } from '~/hooks/useWidth';
-import type { Sketch as Lines } from '~/lib/storage/types';
+import type { Sketch as Lines } from '~/model/day';
 import { SIZES, SPACE } from '~/util/theme';
 import { Button } from '~/views/components/button';
 import { FigureGrid } from '~/views/components/figure/grid';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import { usePro } from '~/hooks/usePro';
-import type { DescentDetail } from '~/lib/days/skiDay';
+import type { FullDescent } from '~/lib/days/descents';
 import { sidesOf } from '~/lib/days/totals';
 import { dotted } from '~/lib/text/format';
 import { showsSubscore } from '~/lib/tiers';
@@ -14,12 +14,12 @@ import { MoreWithPro } from '~/views/components/score/moreWithPro';
 import { Table } from '~/views/components/table';
 
 export interface Compared {
-  both: DescentDetail[];
+  both: FullDescent[];
   names: string[];
 }
 
 /** What two scores rest on: their scales, and the subscores that could be measured. */
-const basisOf = ({ descent: { scoreVersion, subscores } }: DescentDetail) =>
+const basisOf = ({ descent: { scoreVersion, subscores } }: FullDescent) =>
   subscores && [scoreVersion, ...SUBSCORES.filter(name => subscores[name] !== null)].join();
 
 export function FiguresCard({ both, names }: Compared) {
@@ -29,7 +29,7 @@ export function FiguresCard({ both, names }: Compared) {
   const unknown = format.number(null);
   const subscores = SUBSCORES.filter(name => showsSubscore(pro, name));
   const bases = both.map(basisOf).filter(basis => basis !== null);
-  const row = (label: string, show: (detail: DescentDetail) => string) => ({
+  const row = (label: string, show: (detail: FullDescent) => string) => ({
     label,
     values: both.map(show),
   });

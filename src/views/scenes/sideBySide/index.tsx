@@ -5,7 +5,8 @@ import { useFormat } from '~/hooks/useFormat';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { sketchOfPoints } from '~/lib/days/sketch';
-import { dayOfRun, readDescent, refOf } from '~/lib/days/skiDay';
+import { readDescent, refOf } from '~/lib/days/descents';
+import { dayOf } from '~/lib/days/totals';
 import type { Archive } from '~/lib/storage/types';
 import { dotted } from '~/lib/text/format';
 import type { DescentRef } from '~/model/day';
@@ -59,7 +60,7 @@ export function SideBySideScene({ route: { params }, navigation }: SceneProps<'S
                 {names[i]}
               </AppText>
               <AppText size="small" color="muted" maxScale={1.2} centered>
-                {`${format.day(dayOfRun(detail.run))}\n${dotted([
+                {`${format.day(dayOf(detail.run))}\n${dotted([
                   format.clock(detail.descent.startT, detail.run.utcOffsetMin),
                   t('descent.numbered', { number: detail.number }),
                 ])}`}

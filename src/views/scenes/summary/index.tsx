@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDelete } from '~/hooks/useDelete';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
-import { descentsOf, firstNumberOf, refOf } from '~/lib/days/skiDay';
+import { descentsOf, firstNumberOf, refOf } from '~/lib/days/descents';
 import type { Archive } from '~/lib/storage/types';
 import { Button } from '~/views/components/button';
 import { DescentStepper } from '~/views/components/descent/stepper';

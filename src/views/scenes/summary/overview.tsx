@@ -5,9 +5,9 @@ import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
 import { useStored } from '~/hooks/useStored';
-import { type DayDescent, dayOfRun } from '~/lib/days/skiDay';
+import { type DayDescent } from '~/lib/days/descents';
 import { stretchOfRuns } from '~/lib/days/stretch';
-import { isOwn } from '~/lib/days/totals';
+import { dayOf, isOwn } from '~/lib/days/totals';
 import type { RunOverview } from '~/lib/storage/types';
 import { Button } from '~/views/components/button';
 import { FocusRow } from '~/views/components/coach/focus';
@@ -34,7 +34,7 @@ export function Overview({ quick, descents }: { quick: RunOverview; descents: Da
   const overview = inspected.data ?? quick;
   const stretch = useMemo(() => stretchOfRuns([overview]), [overview]);
   const { run, falls } = overview;
-  const day = dayOfRun(run);
+  const day = dayOf(run);
 
   return (
     <>

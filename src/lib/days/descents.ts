@@ -5,17 +5,14 @@ import type { Archive, RunOverview } from '~/lib/storage/types';
 import { ifDamaged } from '~/lib/storage/values';
 import type { DescentRef } from '~/model/day';
 import { type Descent, isDescent, type Run } from '~/model/run';
-import { localDay } from '~/util/time';
 
-import { isOwn, recordsOf } from './totals';
+import { dayOf, isOwn, middleT, recordsOf } from './totals';
 
 export interface DayDescent {
   run: Run;
   descent: Descent;
   number: number;
 }
-
-export const dayOfRun = (run: Run) => localDay(run.startedAt, run.utcOffsetMin);
 
 /** The lesson that begins with this run of a list, if one does. */
 export function lessonBegunAt(runs: Run[], index: number): string | null {
@@ -24,7 +21,7 @@ export function lessonBegunAt(runs: Run[], index: number): string | null {
 }
 
 export function refOf({ run, descent }: Pick<DayDescent, 'run' | 'descent'>): DescentRef {
-  return { runId: run.id, t: Math.round((descent.startT + descent.endT) / 2) };
+  return { runId: run.id, t: middleT(descent) };
 }
 
 export function isAt({ run, descent }: DayDescent, { runId, t }: DescentRef): boolean {
@@ -58,7 +55,7 @@ async function overviewsOf(archive: Archive, runs: Run[]): Promise<RunOverview[]
 /** The runs that are numbered together with this one: the owner's of its day, or its lesson's. */
 async function companionsOf(archive: Archive, run: Run): Promise<Run[]> {
   if (run.state !== 'finished') return [run];
-  const { runs } = await archive.day(dayOfRun(run));
+  const { runs } = await archive.day(dayOf(run));
   return runs.filter(({ state, sessionId }) => state === 'finished' && sessionId === run.sessionId);
 }
 
@@ -69,7 +66,7 @@ export async function firstNumberOf(archive: Archive, run: Run): Promise<number>
   return 1 + sum(runs.slice(0, Math.max(0, index)), ({ descentCount }) => descentCount);
 }
 
-export async function readSkiDay(archive: Archive, day: number) {
+export async function readFullDay(archive: Archive, day: number) {
   const { note, runs } = await archive.day(day);
   const own = await overviewsOf(archive, runs.filter(isOwn));
   // Reading a run of format 1 has counted its descents.
@@ -77,7 +74,7 @@ export async function readSkiDay(archive: Archive, day: number) {
   return { day, note, runs: current, own, descents: descentsOf(own) };
 }
 
-export type SkiDay = Awaited<ReturnType<typeof readSkiDay>>;
+export type FullDay = Awaited<ReturnType<typeof readFullDay>>;
 
 /** A descent in full, and its place among the others. `null` when it is no longer there. */
 export async function readDescent(archive: Archive, ref: DescentRef) {
@@ -93,4 +90,4 @@ export async function readDescent(archive: Archive, ref: DescentRef) {
   return { ...detail, number, series };
 }
 
-export type DescentDetail = NonNullable<Awaited<ReturnType<typeof readDescent>>>;
+export type FullDescent = NonNullable<Awaited<ReturnType<typeof readDescent>>>;
