@@ -37,11 +37,12 @@ test('a run and its descent name their style, and a subscore opens to each side�
   await expect(app.byId('tip')).toBeVisible();
   await app.stop();
   await expect(app.byId('style')).toHaveText(app.t('style.snowplough'));
-  await expect(app.byId('descent-row')).toContainText(app.t('style.snowplough'));
+  await app.byId('descent-row').click();
+  await expect(app.byId('style')).toHaveText(app.t('style.snowplough'));
   await app.byId('subscore-edgeControl').click();
   const edge = app.byId('measurements').getByRole('group').first();
   const label = await edge.getAttribute('aria-label');
-  const [, left, right] = label.match(/^Edge angle: left (\d+)°, right (\d+)°$/).map(Number);
+  const [, left, right] = label.match(/^Edge angle: Left (\d+)°, Right (\d+)°$/).map(Number);
   expect(right - left).toBeGreaterThanOrEqual(3);
 });
 

@@ -10,51 +10,80 @@ const threeRuns = async () => [
   await recorded('carver', NOON - HOUR_MS),
 ];
 
-async function swipeLeft(page, row) {
-  const { y, height } = await row.boundingBox();
-  const input = await page.context().newCDPSession(page);
-  const touch = (type, x) =>
-    input.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: x ? [{ x, y: y + height / 2 }] : [],
-    });
-  await touch('touchStart', 340);
-  for (let x = 320; x >= 140; x -= 20) await touch('touchMove', x);
-  await touch('touchEnd');
-}
-
-test('History groups by day, newest first; a swipe deletes after asking, and gives no run back', async ({
-  app,
-  page,
-}) => {
-  await app.open({ stored: await storageWith(await threeRuns()) });
+test('History lists days with their totals, each opening to its runs', async ({ app }) => {
+  const runs = await threeRuns();
+  await app.open({ stored: await storageWith(runs) });
   await app.tab('History');
+  const verticalM = runs[1].run.verticalM + runs[2].run.verticalM;
+  await expect(app.byId('day-row')).toHaveText([
+    new RegExp(`^Sat,? 13 Feb 2027.*2 descents · ↓\\s${verticalM}\\sm`),
+    /^Wed,? 3 Feb 2027.*1 descent/,
+  ]);
+  await expect(app.byId('sketch')).toHaveCount(2);
+  await expect(app.byId('run-row')).toHaveText([/11:00/, /10:00/]);
+  await app.unfold();
   await expect(app.byId('run-row')).toHaveText([/11:00/, /10:00/, /12:00/]);
-  await expect(app.text(/Wed,? 3 Feb 2027/)).toBeVisible();
-  await swipeLeft(page, app.byId('run-row').first());
-  await app.choose('Delete run');
-  await expect(app.byId('run-row')).toHaveCount(2);
-  await expect(app.byId('run-row').filter({ hasText: '11:00' })).toHaveCount(0);
+});
+
+test('a swiped run can be brought back for a few seconds, and then gives no free run back', async ({
+  app,
+}) => {
+  const runs = await threeRuns();
+  const isStored = async () => (await app.storedKeys()).some(key => key.includes(runs[2].run.id));
+  const swipe = () => app.slide(app.byId('run-row').first(), [[320, 20]], [[120, 20]]);
+  await app.open({ stored: await storageWith(runs) });
+  await app.tab('History');
+  await swipe();
+  await expect(app.byId('run-row')).toHaveText([/10:00/]);
+  await expect(app.byId('day-row').first()).toContainText('1 descent');
+  await app.tap('common.undo');
+  await expect(app.byId('run-row')).toHaveText([/11:00/, /10:00/]);
+
+  await swipe();
+  await expect(app.text(/13 Feb 2027 · 11:00 · Outdoor/)).toBeVisible();
+  expect(await isStored()).toBe(true);
+  await expect(app.button('common.undo')).toBeHidden();
+  await expect.poll(isStored).toBe(false);
+  await expect(app.byId('run-row')).toHaveText([/10:00/]);
   await app.tab('Home');
   await expect(app.figure('home.runsToday')).toContainText('2/3');
 });
 
-test('Run Summary lists descents, follows a drag, and deletes after asking', async ({
+test('Run Summary lists descents and the turns of each, and follows a drag', async ({
   app,
   page,
 }) => {
-  await app.open({
-    settings: { units: 'imperial' },
-    stored: await storageWith([await recorded('liftDay', NOON)]),
-  });
+  const record = await recorded('liftDay', NOON);
+  await app.open({ settings: { units: 'imperial' }, stored: await storageWith([record]) });
   await app.tab('History');
   await app.byId('run-row').click();
   await expect(app.byId('descent-row')).toHaveText([/ft.*mph/, /mph/, /mph/]);
-  await page.getByRole('img', { name: 'Speed over time' }).tap({ position: { x: 50, y: 80 } });
-  await expect(app.byId('reading')).toHaveText(/^\d:\d\d · \d+\smph/);
+  await page.getByRole('img', { name: 'Speed over time' }).tap({ position: { x: 50, y: 60 } });
+  await expect(app.byId('reading')).toHaveText(/^12:\d\d\sPM · \d+\smph · [\d,]+\sft · Descent 1/);
   await expect(app.byId('picked-spot')).toBeVisible();
-  await app.tap('delete.action');
-  await app.choose('Delete run');
+
+  const second = record.turns[record.segments.find(({ kind }) => kind === 'descent').turnCount];
+  await app.tap('descent.next');
+  await expect(app.byId('step')).toHaveText('Descent 2');
+  await expect(app.byId('turn-row').first()).toContainText(
+    `Edge ${Math.round(second.edgeAngleDeg)}°`,
+  );
+});
+
+test('deleting from a summary says which run, and History carries on without it', async ({
+  app,
+}) => {
+  await app.open({ stored: await storageWith(await threeRuns()) });
+  await app.tab('History');
+  await app.unfold();
+  for (const which of [/3 Feb 2027 · 12:00/, /13 Feb 2027 · 10:00/, /13 Feb 2027 · 11:00/]) {
+    await app.byId('run-row').last().click();
+    await app.tap('delete.action');
+    await expect(app.text(which)).toBeVisible();
+    await app.choose('Delete run');
+    await expect(app.heading('tabs.History')).toBeVisible();
+    await app.page.waitForTimeout(500);
+  }
   await expect(app.text('No runs yet')).toBeVisible();
 });
 
@@ -74,7 +103,7 @@ test('a drive adds nothing to a run and stays off its speed axis, and alone is n
   await expect(app.byId('run-row')).toHaveText([/30 turns\d{3}\sm/, /No descent/]);
   await app.byId('run-row').first().click();
   await expect(page.getByRole('img', { name: /Max 3\d\skm\/h/ })).toContainText(
-    /^km\/h010203040\D*0:00/,
+    /^km\/h0(10)?20(30)?40\D*0:00/,
   );
   await expect(app.text('In a vehicle')).toBeVisible();
   await app.tap('common.back');
@@ -93,7 +122,18 @@ test('Progress charts a period with two days, and hints at one without', async (
       name: `Average score per day: from ${first} to ${Math.round((a + b) / 2)}`,
     }),
   ).toBeVisible();
-  await expect(page.getByRole('img', { name: ': from' })).toHaveCount(3);
+  await expect(app.byId('trend').getByRole('heading')).toHaveText([
+    'Average score per day',
+    'Turns per run',
+    'Max speed',
+    'Edge control',
+    'Turn quality',
+  ]);
+  await expect(app.button('summary.moreWithPro')).toBeVisible();
+  await page.getByRole('img', { name: 'Average score' }).tap({ position: { x: 200, y: 60 } });
+  await expect(app.byId('reading').first()).toContainText(
+    new RegExp(`3 Feb 2027 · Score ${first}`),
+  );
   await app.pick('7 days');
   await expect(app.text('Ski on at least 2 days')).toBeVisible();
 });
@@ -118,6 +158,7 @@ test('a bad file says why and stores nothing, and the same file twice is one run
 test('all runs move to an empty phone as one zip, scores included', async ({ app }) => {
   await app.open({ stored: await storageWith(await threeRuns()) });
   await app.tab('History');
+  await app.unfold();
   await expect(app.byId('run-row')).toHaveCount(3);
   const rows = await app.byId('run-row').allTextContents();
   await app.tap('history.exportAll');

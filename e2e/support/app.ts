@@ -26,20 +26,34 @@ class App {
   pick = name => this.page.getByRole('radio', { name }).click();
   storedKeys = () => this.page.evaluate(() => Object.keys(localStorage));
 
-  /** `stored` is what the app's storage holds at first launch. `settings: null` is a fresh install. */
-  async open({ settings = {}, stored = {}, time = NOON } = {}) {
+  /**
+   * `stored` is what the app's storage holds at first launch. `settings: null` is a fresh install.
+   * A `roomy` storage has no quota, and does not outlast the page.
+   */
+  async open({ settings = {}, stored = {}, time = NOON, roomy = false } = {}) {
     this.language = settings?.language ?? 'en';
     const state =
       settings &&
       JSON.stringify({ state: { onboarded: true, units: 'metric', ...settings }, version: 1 });
     await this.page.clock.setSystemTime(time);
     await this.page.addInitScript(
-      items => {
+      ([items, inMemory]) => {
         if (window !== window.top || sessionStorage.seeded) return;
         sessionStorage.seeded = true;
-        Object.assign(localStorage, items);
+        if (!inMemory) return void Object.assign(localStorage, items);
+        const values = new Map(Object.entries(items));
+        const storage = {
+          getItem: key => values.get(key) ?? null,
+          setItem: (key, value) => values.set(key, value),
+          removeItem: key => values.delete(key),
+          key: index => [...values.keys()][index],
+          get length() {
+            return values.size;
+          },
+        };
+        Object.defineProperty(window, 'localStorage', { value: storage });
       },
-      { ...stored, ...(state && { 'ski/settings': state }) },
+      [{ ...stored, ...(state && { 'ski/settings': state }) }, roomy],
     );
     await this.page.goto('/');
     await expect(this.byId('simulator')).toBeVisible();
@@ -59,6 +73,32 @@ class App {
   async start() {
     await this.tap('home.start');
     await expect(this.heading('screens.Live')).toBeVisible();
+  }
+
+  /** Unfolds every day in History to its runs. */
+  async unfold() {
+    await expect(this.byId('day-row').first()).toBeVisible();
+    const folded = this.byId('day-toggle').and(this.page.locator('[aria-expanded=false]'));
+    while ((await folded.count()) > 0) await folded.first().click();
+  }
+
+  /** Fingers that go down at `from`, and slide to `to`. Each is a list of [x, y] within `element`. */
+  async slide(element, from, to) {
+    await element.scrollIntoViewIfNeeded();
+    const box = await element.boundingBox();
+    const input = await this.page.context().newCDPSession(this.page);
+    const touch = (type, share) =>
+      input.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: (type === 'touchEnd' ? [] : from).map(([x, y], id) => ({
+          id,
+          x: box.x + x + (to[id][0] - x) * share,
+          y: box.y + y + (to[id][1] - y) * share,
+        })),
+      });
+    await touch('touchStart', 0);
+    for (let step = 1; step <= 10; step++) await touch('touchMove', step / 10);
+    await touch('touchEnd', 1);
   }
 
   async hold(key) {

@@ -19,6 +19,34 @@ export async function recorded(played, time, changes = {}) {
   return { ...record, run: { ...record.run, utcOffsetMin: 60, ...changes } };
 }
 
+const LIFT_S = 230;
+const STAND = { kind: 'stand', seconds: 10 };
+
+/** A descent and the lift back. The simulator's lift runs due north, so its fixes are bent home. */
+function lap(technique, startT) {
+  const ski = { kind: 'ski', turns: 40, speedMs: 8, turnS: 2.3, dropM: 200, ...technique };
+  const lift = { kind: 'lift', seconds: LIFT_S, riseM: ski.dropM, speedMs: 3 };
+  const samples = [...simulate({ acts: [STAND, ski, STAND, lift], startT, seed: startT })];
+  const fixes = samples.filter(([kind]) => kind === 'fix');
+  const [[, , topLat, topLon], [, endT, endLat, endLon]] = [fixes[0], fixes.at(-1)];
+  for (const fix of fixes) {
+    const ridden = Math.max(0, 1 - (endT - fix[1]) / (LIFT_S * 1000));
+    fix[2] += ridden * (topLat - endLat);
+    fix[3] += ridden * (topLon - endLon);
+  }
+  return samples;
+}
+
+/** One run of descents from one top. Like techniques give the same piste, and unlike ones fan out. */
+export async function recordedLaps(techniques, time) {
+  let samples = [];
+  for (const technique of techniques) {
+    samples = samples.concat(lap(technique, (samples.at(-1)?.[1] ?? time - 10) + 10));
+  }
+  const [record] = await replay(samples, {});
+  return { ...record, run: { ...record.run, utcOffsetMin: 60 } };
+}
+
 /** The items of a storage that holds these runs and sessions. */
 export async function storageWith(records, sessions = []) {
   const store = createMemoryStore();
