@@ -59,7 +59,7 @@ test('the day marks its best descent and shows that the skier faded', async ({ a
     await expect(app.figure('run.score')).toHaveAccessibleName(`Score: ${scores[number - 1]}`);
   }
   await expect(app.button('descent.next')).toBeDisabled();
-  await expect(app.text('The left turn is the weaker one')).toBeVisible();
+  await expect(app.text('The left turn is the weaker on the edge')).toBeVisible();
 });
 
 test('a turn is one and the same in the list, the chart and the trace', async ({ app, page }) => {
@@ -159,7 +159,7 @@ test('a season holds one winter, its records open their descents, and old ones a
   const days = [december, await on('2026-01-03', WOBBLY), await on('2027-02-01', WOBBLY)];
   await app.open({ stored: await storageWith(days) });
   await app.tab('Progress');
-  await app.byId('season-line').click();
+  await app.byId('season-line').last().click();
   await expect(app.byId('season-totals')).toContainText(/Days skied1.Descents1/);
   await app.tap('season.earlier');
   await expect(app.byId('step')).toHaveText('Season 2025/26');

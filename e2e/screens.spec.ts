@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './support/app';
+import { eveningTour, skiWinter } from './support/eveningTour';
 import { skiWeek, tour } from './support/tour';
 
 const PHONES = [
@@ -10,6 +11,15 @@ const PHONES = [
   { language: 'it', width: 430, height: 932, colorScheme: 'dark', textScale: 1.5 },
   { language: 'en', width: 430, height: 932, colorScheme: 'light', textScale: 1 },
 ];
+const EVENING_PHONES = ['en', 'de', 'fr', 'it'].flatMap(language =>
+  ['light', 'dark'].map(colorScheme => ({
+    language,
+    width: 360,
+    height: 690,
+    colorScheme,
+    textScale: 1.5,
+  })),
+);
 
 /** Runs in the page. Lists small controls, and text that is cut off, split mid-word or not a number. */
 function flaws() {
@@ -41,26 +51,36 @@ function flaws() {
   return found;
 }
 
-for (const { language, width, height, colorScheme, textScale } of PHONES) {
-  const phone = `${language}-${width}-${colorScheme}-${textScale}`;
+async function inspect(page, folder, name) {
+  await page.screenshot({ path: `test-results/screens/${folder}/${name}.png` });
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  expect.soft([...serious, ...(await page.evaluate(flaws))], name).toEqual([]);
+}
 
-  test.describe(phone, () => {
-    test.use({ viewport: { width, height }, colorScheme });
-
-    test('every screen fits, and axe finds nothing serious', async ({ app, page }) => {
-      test.slow();
-      await app.open({
-        settings: { language, textScale, onboarded: false },
-        stored: await skiWeek(),
-      });
-      await tour(app, async name => {
-        await page.screenshot({ path: `test-results/screens/${phone}/${name}.png` });
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const serious = violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-        expect.soft([...serious, ...(await page.evaluate(flaws))], name).toEqual([]);
+function onEach(phones, title, go) {
+  for (const { language, width, height, colorScheme, textScale } of phones) {
+    const phone = `${language}-${width}-${colorScheme}-${textScale}`;
+    test.describe(phone, () => {
+      test.use({ viewport: { width, height }, colorScheme });
+      test(`${title} fit, and axe finds nothing serious`, async ({ app, page }) => {
+        test.slow();
+        await go(app, { language, textScale }, name => inspect(page, phone, name));
       });
     });
-  });
+  }
 }
+
+onEach(PHONES, 'the screens of a ski day', async (app, settings, visit) => {
+  await app.open({ settings: { ...settings, onboarded: false }, stored: await skiWeek() });
+  await tour(app, visit);
+});
+
+onEach(EVENING_PHONES, 'the screens of the evening', async (app, settings, visit) => {
+  // Pro has more subscores to show, and the free tier a button in their place.
+  const proUnlocked = ['de', 'fr'].includes(settings.language);
+  await app.open({ settings: { ...settings, proUnlocked }, stored: await skiWinter() });
+  await eveningTour(app, visit);
+});

@@ -11,10 +11,6 @@ const SESSION = {
 export async function skiWeek() {
   const inLesson = { sessionId: SESSION.id };
   const records = await Promise.all([
-    recorded('beginner', NOON - 24 * DAY_MS),
-    recorded('eightTurns', NOON - 15 * DAY_MS),
-    recorded('fall', NOON - 9 * DAY_MS),
-    recorded('carver', NOON - 5 * DAY_MS),
     recorded('beginner', SESSION.startedAt, inLesson),
     recorded('carver', SESSION.startedAt + HOUR_MS, inLesson),
     recorded([DRIVE], NOON - DAY_MS),
@@ -39,19 +35,15 @@ export async function tour(app, visit) {
   await app.tap('common.continue');
   await at('home', app.text('1/3'));
 
-  await app.tab('Progress');
-  await at('progress', page.getByRole('img').first());
   await app.tab('History');
-  await at('history', app.byId('session-row'));
+  await app.unfold();
+  await at('history-lesson', app.byId('session-row'));
   await app.byId('run-row').first().click();
   await at('summary', app.byId('stats'));
   await app.byId('subscore-turnQuality').click();
   await toTop(app.byId('subscore-edgeControl'));
   await at('summary-measurements', app.byId('measurements'));
-  await app.byId('descent-row').nth(2).click();
-  await toTop(app.heading('summary.descents'));
-  await at('summary-descents', app.byId('descent-detail'));
-  await toTop(app.heading('live.speed'));
+  await toTop(app.heading('chart.title'));
   await visit('summary-track');
   await toTop(app.heading('run.turnCount'));
   await at('summary-turns', app.byId('turn-row').first());

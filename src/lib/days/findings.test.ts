@@ -17,9 +17,15 @@ test('a day has faded only when its last third is lower by more than scores scat
 });
 
 test('the weaker side has clearly less edge, over enough measured turns', () => {
-  expect(weakerSide({ left: side(9, 30), right: side(9, 34) })).toBe('left');
-  expect(weakerSide({ left: side(9, 36), right: side(9, 30) })).toBe('right');
-  expect(weakerSide({ left: side(9, 31), right: side(9, 34) })).toBe('even');
+  expect(weakerSide({ left: side(9, 30), right: side(9, 34) })).toEqual({
+    side: 'left',
+    degrees: 4,
+  });
+  expect(weakerSide({ left: side(9, 36), right: side(9, 30) })).toEqual({
+    side: 'right',
+    degrees: 6,
+  });
+  expect(weakerSide({ left: side(9, 31), right: side(9, 34) }).side).toBe('even');
   expect(weakerSide({ left: side(2, 10), right: side(9, 34) })).toBeNull();
   expect(weakerSide({ left: side(9, null), right: side(9, null) })).toBeNull();
 });

@@ -2,8 +2,7 @@
 import { greatest, mean, sum } from 'd3-array';
 
 import { FAULTS } from '~/engine/score/faults';
-import type { Visit } from '~/lib/storage/types';
-import type { BySide, DescentRef, SideFigures } from '~/model/day';
+import type { BySide, DescentRef, SideFigures, Visit } from '~/model/day';
 import type { Scoring, Side } from '~/model/run';
 
 /** Half of all descents differ from the one before by more than this, on slope and snow alone. */
@@ -26,12 +25,13 @@ export function fatigue(descents: Scoring[]) {
 }
 
 /** The side with less edge, by the lead at which the coach would name it. */
-export function weakerSide({ left, right }: BySide): Side | 'even' | null {
+export function weakerSide({ left, right }: BySide) {
   const enough = Math.min(left.count, right.count) >= LEAST_TURNS_A_SIDE;
   if (!enough || left.edgeAngleDeg === null || right.edgeAngleDeg === null) return null;
   // As the screen shows them, so that the sentence agrees with the table under it.
   const leadDeg = Math.round(right.edgeAngleDeg) - Math.round(left.edgeAngleDeg);
-  return Math.abs(leadDeg) < FAULTS.weakLeft.named ? 'even' : leadDeg > 0 ? 'left' : 'right';
+  const side = Math.abs(leadDeg) < FAULTS.weakLeft.named ? 'even' : leadDeg > 0 ? 'left' : 'right';
+  return { side, degrees: Math.abs(leadDeg) } as const;
 }
 
 /** The sides of several days, each weighing as much as it has turns. */

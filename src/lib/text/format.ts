@@ -74,6 +74,12 @@ export function createFormat(language: Language, units: Units) {
       const [hours, minutes] = [Math.floor(s / 3600), Math.floor(s / 60) % 60];
       return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(s % 60)}`;
     },
+    /** A length of time in words, where `duration` could be taken for a time of day. */
+    span(seconds: number) {
+      const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+      if (hours > 0) return [hours, 'h', minutes, 'min'].join(NO_BREAK);
+      return (minutes > 0 ? [minutes, 'min'] : [Math.floor(seconds), 's']).join(NO_BREAK);
+    },
     clock: (t: number, utcOffsetMin: number) => clock.format(wallClock(t, utcOffsetMin)),
     day: (day: number) => longDate.format(day * DAY_MS),
     shortDay: (day: number) => shortDate.format(day * DAY_MS),

@@ -32,7 +32,7 @@ export interface Axis {
 interface Props {
   label: string;
   xAxis: Axis;
-  /** The y axis reaches out to round numbers. Without this the chart has none. */
+  /** From 0, the y axis reaches up to a round number. Without this the chart has none. */
   yRange: readonly [number, number] | null;
   yUnit: string;
   height?: number;
@@ -50,7 +50,8 @@ export function Plot(props: Props) {
   const [from, to] = xAxis.range;
   const tickCount = Math.floor(height / ROOM_A_TICK);
   const [least, most] = yRange ?? [0, 0];
-  const [low, high] = nice(least, Math.max(most, least + tickCount), tickCount);
+  const reach = Math.max(most, least + tickCount);
+  const [low, high] = least === 0 ? nice(0, reach, tickCount) : [least, reach];
   const [top, bottom, left] = [em * MARGIN.top, height - em * MARGIN.bottom, em * MARGIN.left];
   const span = width - left - em * MARGIN.right;
   const x = (value: number) => left + (span * (value - from)) / (to - from || 1);

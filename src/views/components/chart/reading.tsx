@@ -6,9 +6,9 @@ import { Tappable } from '../tappable';
 import { AppText } from '../text';
 
 interface Props {
-  /** `null` until something is picked. */
   text: string | null;
-  hint: string;
+  /** Stands in until something is picked. */
+  hint?: string;
   /** Opens what is picked. */
   onOpen?: () => void;
 }

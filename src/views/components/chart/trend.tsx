@@ -30,6 +30,8 @@ export interface TrendProps<Row> {
   height?: number;
   /** Rows on different scales are not joined, and not set against each other. */
   scaleOf?(row: Row): number | null;
+  /** What it reads before any tap. By default, the last that has a figure. */
+  first?: Row;
   onOpen(row: Row): void;
   /** Stands in for a chart of too few readings. */
   tooFew?: string;
@@ -45,6 +47,10 @@ export function countingAxis(first: number, last: number, label: Axis['label']):
 function scaleChanges(scales: (number | null)[]): boolean[] {
   let last: number | null = null;
   return scales.map(scale => {
+    const picked =
+      rows.find(row => xOf(row) === pickedX) ??
+      props.first ??
+      rows[readings[0]!.findLastIndex(value => value !== null)]!;
     const changed = scale !== null && last !== null && scale !== last;
     last = scale ?? last;
     return changed;
@@ -58,7 +64,6 @@ export function Trend<Row>(props: TrendProps<Row>) {
   const format = useFormat();
   const colors = useTheme();
   const [pickedX, setPickedX] = useState<number>();
-  const picked = rows.find(row => xOf(row) === pickedX);
   const readings = series.map(({ read }) => rows.map(read));
   const values = readings[0]!.filter(value => value !== null);
   if (values.length < LEAST_READINGS) return <AppText color="muted">{props.tooFew}</AppText>;
@@ -77,7 +82,8 @@ export function Trend<Row>(props: TrendProps<Row>) {
 
   return (
     <Column gap="xs">
-      <Picked value={picked ? xOf(picked) : null}>
+      <Reading text={readingOf(picked)} onOpen={() => onOpen(picked)} />
+      <Picked value={xOf(picked)}>
         <Plot
           label={readings.map(course).join('. ')}
           xAxis={xAxis}
@@ -113,11 +119,6 @@ export function Trend<Row>(props: TrendProps<Row>) {
           {t('progress.scalesChanged')}
         </AppText>
       )}
-      <Reading
-        text={picked ? readingOf(picked) : null}
-        hint={t('progress.tapHint')}
-        onOpen={picked && (() => onOpen(picked))}
-      />
     </Column>
   );
 }

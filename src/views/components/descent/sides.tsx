@@ -23,7 +23,7 @@ export function SidesCard({ sides, children }: { sides: BySide; children?: React
 
   return (
     <Card title={t('sides.title')}>
-      {weaker && <AppText>{t(`sides.${weaker}`)}</AppText>}
+      {weaker && <AppText>{t(`sides.${weaker.side}`, { degrees: weaker.degrees })}</AppText>}
       <Table
         testID="sides"
         heads={SIDES.map(side => t(`turn.${side}`))}

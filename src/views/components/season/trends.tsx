@@ -49,7 +49,7 @@ export function Trends({ days, firstDay, lastDay }: Props) {
     read: (day: DayTotals) => number | null,
     more?: Partial<TrendProps<DayTotals>>,
   ) => (
-    <Card key={title} title={title} testID="trend">
+    <Card key={title} title={title} testID="trend" style={{ gap: 0 }}>
       <Trend {...shared} title={title} unit={unit} series={[{ name: unit, read }]} {...more} />
     </Card>
   );

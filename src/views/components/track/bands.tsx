@@ -46,9 +46,11 @@ export function Bands({ stretch, scales }: { stretch: Stretch; scales: Scales })
               .join('')}
           />
         ))}
-      {falls.map(fall => (
-        <FallMark key={fall.id} at={[x(fall.t), bottom]} />
-      ))}
+      {falls
+        .filter(({ t }) => t === clamp(t, ...range))
+        .map(fall => (
+          <FallMark key={fall.id} at={[x(fall.t), bottom]} />
+        ))}
     </>
   );
 }

@@ -19,10 +19,11 @@ interface Props {
   picked: number | null;
   /** What the skier was doing then. */
   what: string | undefined;
+  hint?: string;
   onOpen?: () => void;
 }
 
-export function TrackReading({ stretch, points, picked, what, onOpen }: Props) {
+export function TrackReading({ stretch, points, picked, what, hint, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -42,7 +43,7 @@ export function TrackReading({ stretch, points, picked, what, onOpen }: Props) {
   return (
     <Reading
       text={picked === null ? null : readingAt(picked)}
-      hint={t('summary.dragHint')}
+      hint={hint ?? t('summary.dragHint')}
       onOpen={onOpen}
     />
   );

@@ -26,7 +26,7 @@ export function SegmentRow({ run, segment, onCorrect }: Props) {
   const title = dotted([format.clock(startT, run.utcOffsetMin), t(`segment.${kind}`)]);
   const moved = kind !== 'stop';
   const detail = dotted([
-    format.duration((endT - startT) / SECOND_MS),
+    format.span((endT - startT) / SECOND_MS),
     moved && measured.vertical && `↕\u00a0${format.height(verticalM)}`,
     moved && measured.speed && format.distance(distanceM),
   ]);

@@ -40,6 +40,7 @@ export function TrimCard({ overview, onCorrect }: Props) {
         stretch={stretch}
         points={stretch.points}
         picked={picked}
+        hint={t('correct.pickHint')}
         what={segment && t(`segment.${segment.kind}`)}
       />
       {picked !== null && (

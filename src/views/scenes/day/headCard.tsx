@@ -22,7 +22,7 @@ export function HeadCard({ fullDay: { day, note, runs, descents } }: { fullDay: 
 
   return (
     <Card testID="day-totals">
-      <Line style={{ alignItems: 'flex-start' }}>
+      <Line style={{ alignItems: 'flex-start', gap: 0 }}>
         <Column grow style={{ alignSelf: 'center' }}>
           <AppText role="heading" size="title" maxScale={1.2} weight="bold">
             {note.name || format.day(day)}
@@ -34,6 +34,13 @@ export function HeadCard({ fullDay: { day, note, runs, descents } }: { fullDay: 
           label={t('screens.DayNote')}
           onPress={() => router.push('DayNote', { day })}
         />
+        {descents.length > 0 && (
+          <IconButton
+            icon="share-outline"
+            label={t('screens.Share')}
+            onPress={() => router.push('Share', { day })}
+          />
+        )}
       </Line>
       {note.note !== '' && <AppText testID="day-note">{note.note}</AppText>}
       {descents.length > 0 ? (

@@ -1,11 +1,10 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type SceneProps, useRouter } from '~/hooks/useRouter';
+import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { readFullDay, type FullDay } from '~/lib/days/descents';
 import { stretchOfRuns } from '~/lib/days/stretch';
-import { Button } from '~/views/components/button';
 import { DescentList } from '~/views/components/descent/list';
 import { SidesCard } from '~/views/components/descent/sides';
 import { Later } from '~/views/components/later';
@@ -36,7 +35,6 @@ export function DayScene({ route: { params } }: SceneProps<'Day'>) {
 
 function Skied({ fullDay }: { fullDay: FullDay }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { day, own, descents, runs } = fullDay;
   const stretch = useMemo(() => stretchOfRuns(own), [own]);
 
@@ -49,11 +47,6 @@ function Skied({ fullDay }: { fullDay: FullDay }) {
         <ThroughCard descents={descents} />
         <DaySides day={day} />
         <Runs runs={runs} />
-        <Button
-          icon="image-outline"
-          label={t('screens.Share')}
-          onPress={() => router.push('Share', { day })}
-        />
       </Later>
     </>
   );

@@ -35,7 +35,7 @@ export function TimeCard({ overviews }: { overviews: RunOverview[] }) {
       </Line>
       <Line style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
         {parts.map(name => {
-          const [label, time] = [t(`day.spent.${name}`), format.duration(spent[name])];
+          const [label, time] = [t(`day.spent.${name}`), format.span(spent[name])];
           return (
             <Column key={name} accessible role="group" aria-label={`${label}: ${time}`}>
               <AppText weight="bold" maxScale={1.2} tabular>

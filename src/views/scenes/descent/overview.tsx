@@ -72,6 +72,12 @@ export function Overview({ detail, whole, onPick, onShow, onTrackAt }: Props) {
             <View onLayout={({ nativeEvent }) => onTrackAt(nativeEvent.layout.y)}>
               <LineCard key={descent.startT} detail={detail} onPick={onPick} />
             </View>
+            {best && worst && best.quality !== worst.quality && (
+              <Card style={{ padding: 0, gap: 0, overflow: 'hidden' }}>
+                {noted(best, t('turn.best'))}
+                {noted(worst, t('turn.worst'))}
+              </Card>
+            )}
             <SidesCard sides={sidesOf(turns)} />
             {piste && <PisteCard piste={piste} />}
             <ButtonRow
@@ -86,17 +92,16 @@ export function Overview({ detail, whole, onPick, onShow, onTrackAt }: Props) {
                   label: t('screens.Share'),
                   onPress: () => router.push('Share', ref),
                 },
+                run.state === 'finished' && {
+                  icon: 'cut-outline',
+                  label: t('screens.Correct'),
+                  onPress: () => router.push('Correct', { runId: run.id }),
+                },
               ]}
             />
           </>
         )}
       </Inset>
-      {whole && best && worst && best.quality !== worst.quality && (
-        <>
-          {noted(best, t('turn.best'))}
-          {noted(worst, t('turn.worst'))}
-        </>
-      )}
       {whole && turns.length > 0 && <SectionTitle title={t('run.turnCount')} />}
     </>
   );

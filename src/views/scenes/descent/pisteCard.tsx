@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
-import type { Visit } from '~/lib/storage/types';
 import { dotted } from '~/lib/text/format';
+import type { Visit } from '~/model/day';
 import { SIZES } from '~/util/theme';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -26,7 +26,10 @@ export function PisteCard({ piste: { name, visits, own } }: { piste: Piste }) {
   const scored = rows.filter(({ score }) => score !== null).length >= LEAST_READINGS;
   const series = scored
     ? { name: t('run.score'), read: ({ score }: Visit) => score }
-    : { name: t('run.maxSpeed'), read: ({ maxSpeedMs }: Visit) => format.inSpeedUnit(maxSpeedMs) };
+    : {
+        name: t('run.maxSpeed'),
+        read: ({ maxSpeedMs }: Visit) => maxSpeedMs && format.inSpeedUnit(maxSpeedMs),
+      };
 
   return (
     <Card title={name || t('piste.title')} testID="piste">
@@ -42,6 +45,7 @@ export function PisteCard({ piste: { name, visits, own } }: { piste: Piste }) {
             dotted([format.day(visit.day), format.clock(visit.startT, visit.utcOffsetMin)])
           }
           series={[series]}
+          first={rows[rows.indexOf(own) - 1] ?? rows.at(-1)}
           yMax={scored ? 100 : undefined}
           height={SIZES.lowChart}
           scaleOf={scored ? visit => visit.scoreVersion : undefined}
