@@ -79,9 +79,9 @@ test('a turn is one and the same in the list, the chart and the trace', async ({
   await page
     .getByRole('img', { name: 'The quality of each turn' })
     .tap({ position: { x: worst > 6 ? 80 : 280, y: 50 } });
-  await expect(app.byId('reading').first()).not.toContainText(`Turn ${worst} `);
+  await expect(app.byId('reading').first()).not.toContainText(`Turn ${worst} ·`);
   await page.touchscreen.tap(spot.x + spot.width / 2, spot.y + spot.height / 2);
-  await expect(app.byId('reading').first()).toContainText(`Turn ${worst} `);
+  await expect(app.byId('reading').first()).toContainText(`Turn ${worst} ·`);
 });
 
 test('the trace zooms and pans by touch, and then draws every point', async ({ app, page }) => {
@@ -98,12 +98,12 @@ test('the trace zooms and pans by touch, and then draws every point', async ({ a
   await app.slide(
     trace,
     [
-      [120, 120],
-      [160, 120],
-    ],
-    [
       [100, 120],
       [180, 120],
+    ],
+    [
+      [40, 120],
+      [240, 120],
     ],
   );
   await expect.poll(scale).toBeGreaterThan(1.3 * far);
@@ -188,6 +188,7 @@ test('corrections reach the sums and the exports, and can all be undone', async 
     await app.tap('screens.Correct');
     return JSON.parse(bytes.toString()).run;
   };
+  await page.setViewportSize({ width: 390, height: 1400 });
   await openDay(app, [record], { proUnlocked: true });
   await app.byId('run-row').click();
   await app.tap('screens.Correct');
@@ -198,7 +199,7 @@ test('corrections reach the sums and the exports, and can all be undone', async 
   await expect(app.byId('sums')).toContainText(`1 descent · ↓ ${first.verticalM} m`);
   await page.getByRole('img', { name: 'Height over time' }).tap({ position: { x: 110, y: 60 } });
   await app.tap('correct.endHere');
-  await expect(app.byId('segment-row').last()).toContainText('Lift');
+  await expect.poll(async () => (await app.rows('segment-row')).at(-1)).toContain('Lift');
   const cut = await exported();
   expect(cut).toMatchObject({ descentCount: 1, score: first.score, turnCount: first.turnCount });
   expect(cut.points.length).toBeLessThan(whole.points.length / 2);
@@ -259,13 +260,16 @@ test('a day and a descent are shared as pictures that hold only pixels', async (
   expect(await share()).toBe('descent-20270213-0900.png');
 });
 
-test('a day in a hall has laps and heights, and no speed or trace', async ({ app, page }) => {
+test('a day in a hall has laps and heights, and no speed or trace', async ({ app }) => {
   const laps = await replay(SCENARIOS.indoorLaps(MORNING), { indoorDropM: 80 });
   await openDay(app, laps);
   await expect(app.byId('descent-row')).toHaveCount(laps.length);
   await expect(app.figure('run.maxSpeed')).toBeHidden();
   await app.byId('descent-row').last().click();
-  await expect(page.getByRole('img')).toHaveText([/Quality: left above/, /above the lowest point/]);
+  await expect(app.byId('track').locator('svg text:first-child:not(g *)')).toHaveText([
+    /Quality: left above/,
+    /above the lowest point/,
+  ]);
   await expect(app.byId('stats')).not.toContainText('speed');
 });
 

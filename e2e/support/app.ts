@@ -75,6 +75,14 @@ class App {
     await expect(this.heading('screens.Live')).toBeVisible();
   }
 
+  /** The texts of a list's rows from top to bottom. A list that reuses rows shuffles their elements. */
+  rows = id =>
+    this.byId(id).evaluateAll(all =>
+      all
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map(row => row.textContent),
+    );
+
   /** Unfolds every day in History to its runs. */
   async unfold() {
     await expect(this.byId('day-row').first()).toBeVisible();

@@ -47,10 +47,6 @@ export function countingAxis(first: number, last: number, label: Axis['label']):
 function scaleChanges(scales: (number | null)[]): boolean[] {
   let last: number | null = null;
   return scales.map(scale => {
-    const picked =
-      rows.find(row => xOf(row) === pickedX) ??
-      props.first ??
-      rows[readings[0]!.findLastIndex(value => value !== null)]!;
     const changed = scale !== null && last !== null && scale !== last;
     last = scale ?? last;
     return changed;
@@ -68,6 +64,10 @@ export function Trend<Row>(props: TrendProps<Row>) {
   const values = readings[0]!.filter(value => value !== null);
   if (values.length < LEAST_READINGS) return <AppText color="muted">{props.tooFew}</AppText>;
 
+  const picked =
+    rows.find(row => xOf(row) === pickedX) ??
+    props.first ??
+    rows[readings[0]!.findLastIndex(value => value !== null)]!;
   const changed = scaleChanges(rows.map(row => scaleOf?.(row) ?? null));
   const course = (all: (number | null)[], index: number) => {
     const alike = all.slice(Math.max(0, changed.lastIndexOf(true))).filter(value => value !== null);
