@@ -37,7 +37,11 @@ export async function eveningTour(app, visit) {
     await visit(name);
   };
   const down = (name, landmark) => at(name, landmark, { scroll: true });
-  const back = () => app.tap('common.back');
+  const back = () =>
+    page
+      .getByRole('button', { name: app.t('common.back'), exact: true })
+      .last()
+      .click();
   const close = () => app.tap('common.close');
 
   await at('home', app.byId('season-line'));

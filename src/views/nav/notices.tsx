@@ -5,7 +5,6 @@ import { AccessibilityInfo } from 'react-native';
 import { useLiveStore } from '~/store/live';
 import { showNotice, useNoticeStore } from '~/store/notice';
 import { Banner } from '~/views/components/banner';
-import { Button } from '~/views/components/button';
 import { IconButton } from '~/views/components/button/iconButton';
 
 export function Notices({ tight }: { tight?: boolean }) {
@@ -26,16 +25,9 @@ export function Notices({ tight }: { tight?: boolean }) {
           icon={notice.tone === 'error' ? 'warning-outline' : undefined}
           text={notice.text}
           detail={notice.detail}
+          action={notice.undo && { label: t('common.undo'), onPress: notice.undo }}
           trail={
-            notice.undo ? (
-              <Button kind="outline" label={t('common.undo')} onPress={notice.undo} />
-            ) : (
-              <IconButton
-                icon="close"
-                label={t('common.dismiss')}
-                onPress={() => showNotice(null)}
-              />
-            )
+            <IconButton icon="close" label={t('common.dismiss')} onPress={() => showNotice(null)} />
           }
         />
       )}

@@ -16,7 +16,7 @@ import { Today } from './today';
 /** Today so far, what to work on, and the season. */
 export function Outlook() {
   return (
-    <Card style={{ gap: SPACE.xs, paddingVertical: SPACE.s }}>
+    <Card style={{ gap: SPACE.s, paddingVertical: SPACE.s }}>
       <Today />
       <FocusRow sessionId={null} />
       <DrillLine />
