@@ -1,7 +1,7 @@
 // The whole app with React Native's own components, which refuse things that a browser accepts.
 import 'react-native-gesture-handler/jestSetup';
 
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { replay } from '~/lib/replay/replay';
 import { Root } from '~/root';
@@ -54,13 +54,18 @@ async function press(text) {
   await act(async () => fireEvent.press(target));
 }
 const sees = async text => expect(await screen.findAllByText(text)).not.toHaveLength(0);
+async function pressRow(id, index = -1) {
+  const target = (await screen.findAllByTestId(id)).at(index);
+  await act(async () => fireEvent.press(target));
+}
+const back = () => fireEvent.press(screen.getAllByLabelText('Back').at(-1));
 function layOutCharts() {
   for (const chart of screen.getAllByRole('img')) {
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
   }
 }
 
-test('with every permission refused, each tab, a summary and Live Run render', async () => {
+test('with every permission refused, each tab, the evening’s screens and Live Run render', async () => {
   for (const [name, daysAgo] of [
     ['fall', 2],
     ['carver', 1],
@@ -72,29 +77,53 @@ test('with every permission refused, each tab, a summary and Live Run render', a
   render(<Root />);
   await press('Continue');
   await sees('Notifications');
+  await waitFor(() =>
+    expect(screen.getAllByRole('button', { name: 'Continue' }).at(-1)).toBeEnabled(),
+  );
   await press('Continue');
   await sees('0/3');
 
   await press('Progress');
   await sees('Turns per run');
   layOutCharts();
+  await press(/^Season/);
+  await sees('Records');
+  back();
   await press('Settings');
   await sees('Delete all data');
   await press('Check this phone');
   await sees('Start the check');
-  fireEvent.press(screen.getByLabelText('Back'));
+  back();
   await press('Stage, focus and drills');
   await press('Tap the tail');
   await sees('To pass');
-  fireEvent.press(screen.getAllByLabelText('Back').at(-1));
-  fireEvent.press(screen.getByLabelText('Back'));
+  back();
+  back();
   await press('History');
   await press(/1 fall/);
-  await sees('No response');
+  await sees('Timeline');
   layOutCharts();
   expect(screen.getAllByTestId('fall-mark', { includeHiddenElements: true })).toHaveLength(3);
+  await pressRow('descent-row');
+  await sees(/Best turn/);
+  layOutCharts();
+  await press('Compare');
+  await pressRow('day-row', 0);
+  await pressRow('descent-row');
+  await sees('Speed from top to bottom');
+  layOutCharts();
+  back();
+  await press('Share a picture');
+  await sees(/It has no coordinates/);
+  fireEvent.press(screen.getByLabelText('Close'));
+  back();
+  await pressRow('run-row');
+  await sees('No response');
+  await press('Put it right');
+  await sees('Tap what is wrong');
+  layOutCharts();
+  for (let screens = 3; screens > 0; screens--) back();
 
-  fireEvent.press(screen.getByLabelText('Back'));
   await press('Home');
   await press('Start Run');
   expect(await screen.findByLabelText('Open Settings')).toBeTruthy();

@@ -43,6 +43,16 @@ describe('the live state', () => {
     }
   });
 
+  test('has the best score of the descents that have ended', async () => {
+    const { states, segments } = await runOf(DAY);
+    const [first] = segments.filter(({ kind }) => kind === 'descent');
+    const during = (kind, count) =>
+      states.filter(s => s.doing === kind && s.descentCount === count);
+    expect(during('descent', 1)[0].bestScore).toBeNull();
+    expect(first.score).toBeGreaterThan(0);
+    expect(during('descent', 2).at(-1).bestScore).toBe(first.score);
+  });
+
   test('is sent at once for a fix, and never for a motion sample', async () => {
     const r = await recording();
     let changedByFix = 0;
