@@ -18,6 +18,31 @@ const UNUSED_PERMISSIONS = [
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
+/** What "Open with" offers the app for. iOS knows none of these unless an app declares them. */
+const TRACK_TYPES = [
+  { id: 'com.topografix.gpx', name: 'GPX', extension: 'gpx', isA: 'public.xml' },
+  { id: 'com.garmin.tcx', name: 'TCX', extension: 'tcx', isA: 'public.xml' },
+  { id: 'com.garmin.fit', name: 'FIT', extension: 'fit', isA: 'public.data' },
+  { id: `${APP_ID}.slopes`, name: 'Slopes', extension: 'slopes', isA: 'public.data' },
+  { id: `${APP_ID}.skiz`, name: 'Ski Tracks', extension: 'skiz', isA: 'public.data' },
+];
+/** Mail and file managers give most tracks the last, and their addresses often have no extension. */
+const MIME_TYPES = [
+  'application/gpx+xml',
+  'application/gpx',
+  'application/vnd.garmin.tcx+xml',
+  'application/vnd.ant.fit',
+  'application/fit',
+  'application/xml',
+  'text/xml',
+  'application/json',
+  'application/zip',
+  'application/x-zip-compressed',
+  'application/gzip',
+  'application/x-gzip',
+  'application/octet-stream',
+];
+
 const config: ExpoConfig = {
   name: 'Ski Coach',
   slug: 'offline-ski-coach',
@@ -32,6 +57,23 @@ const config: ExpoConfig = {
       UIBackgroundModes: ['audio'],
       RCTAsyncStorageExcludeFromBackup: true,
       NSAlarmKitUsageDescription: english.ios.NSAlarmKitUsageDescription,
+      // The app is given a copy.
+      LSSupportsOpeningDocumentsInPlace: false,
+      UTImportedTypeDeclarations: TRACK_TYPES.map(({ id, name, extension, isA }) => ({
+        UTTypeIdentifier: id,
+        UTTypeDescription: name,
+        UTTypeConformsTo: [isA],
+        UTTypeTagSpecification: { 'public.filename-extension': [extension] },
+      })),
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Tracks and archives',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          // Another app may own an extension under a type of its own, which only the last covers.
+          LSItemContentTypes: [...TRACK_TYPES.map(({ id }) => id), 'public.data'],
+        },
+      ],
     },
     // Lets the fall notification through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -46,6 +88,13 @@ const config: ExpoConfig = {
     // Keeps the scheduled "fall detection is off" notification across a restart of the phone.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: UNUSED_PERMISSIONS,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: MIME_TYPES.map(mimeType => ({ scheme: 'content', mimeType })),
+      },
+    ],
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [

@@ -11,7 +11,8 @@ Usage:
       Records each trace (.trace.jsonl, or .gz of it) as the app would, from one Start.
       With no file, a simulated run.
   ski-coach import FILE...
-      Imports each GPX file as the app would.
+      Imports each file as the app would: GPX, TCX, FIT, Slopes, Ski Tracks or the app's JSON,
+      also gzipped or in a zip.
   ski-coach export --format ${EXPORT_FORMATS.join('|')} [--run N] FILE
       Replays or imports FILE, and prints the file that the app would share.
       For a trace it also takes --indoor and --bpm.
@@ -19,7 +20,7 @@ Usage:
 Options:
   --indoor DROP_M  Count laps in a hall with this drop, in metres
   --bpm N          Score rhythm against music of this tempo, ${MIN_BPM} to ${MAX_BPM}
-  --run N          Which run to export, where a trace gives several; the first is 1
+  --run N          Which run to export, where a file gives several; the first is 1
   -h, --help       Show this help
   -v, --version    Show the version
 
@@ -94,7 +95,9 @@ export function parseCommand(args: string[]): Command {
       return { name, files: files.length > 0 ? files : [BUILT_IN], options: numbers(values) };
     case 'import':
       takesOnly();
-      return files.length > 0 ? { name, files } : refuse('import needs a GPX file.');
+      return files.length > 0
+        ? { name, files }
+        : refuse('import needs a GPX file, or another to import.');
     case 'export': {
       const format =
         EXPORT_FORMATS.find(known => known === values.format) ??

@@ -6,6 +6,7 @@ import { gzipSync } from 'node:zlib';
 
 import { SCENARIOS } from '~/sim/scenarios';
 import { DEFAULT_START_T as START_T } from '~/sim/simulate';
+import { gpxOf, later, skiedFixes, WRITERS, zipOf } from '~test/trackFiles';
 import { version } from '../package.json';
 
 const folder = mkdtempSync(join(tmpdir(), 'ski-cli-'));
@@ -92,7 +93,57 @@ test('import reads GPX, and refuses what is none', () => {
   ]);
 });
 
+test('an archive is one file, with all its runs and what went wrong in it', () => {
+  const fixes = skiedFixes(60);
+  const cut = gpxOf(fixes).subarray(0, 900);
+  const days = {
+    'b.fit': WRITERS.FIT(later(fixes, 86_400_000)),
+    'a.gpx': gpxOf(fixes),
+    'a.tcx': WRITERS.TCX(fixes),
+  };
+  write('all.zip', zipOf({ ...days, 'cut.gpx': cut, 'run.gpx': gpxOf(fixes, { type: 'Run' }) }));
+  write('bad.zip', zipOf({ 'cut.gpx': cut }));
+  const result = cli('import', 'all.zip', 'bad.zip');
+  const error = 'Unreadable GPX: the file is cut short';
+  expect(result.status).toBe(1);
+  expect(lines(result)).toEqual([
+    {
+      file: 'all.zip',
+      duplicates: 1,
+      leftOut: 1,
+      failures: [{ file: 'all.zip/cut.gpx', error }],
+      runs: ['10', '11'].map(day =>
+        expect.objectContaining({ startedAt: `2026-01-${day}T08:00:00.000Z` }),
+      ),
+    },
+    {
+      file: 'bad.zip',
+      error: `${error} in cut.gpx`,
+      failures: [{ file: 'bad.zip/cut.gpx', error }],
+    },
+  ]);
+  expect(onTerminal('import', 'all.zip')).toMatchObject({
+    stdout: expect.stringMatching(/Run 2:[^]*Already there: 1\n {2}Left out as other sports: 1\n$/),
+    stderr: `ski-coach: all.zip/cut.gpx: ${error}\n`,
+  });
+});
+
+test('import reads a pipe', () => {
+  expect(lines(shell('gzip < turns.gpx | "$0" "$1" import /dev/stdin'))).toMatchObject([
+    { runs: [{}] },
+  ]);
+});
+
 describe('export', () => {
+  test('keeps a backup’s labels', () => {
+    const backup = JSON.parse(cli('export', '--format', 'json', 'turns.trace.jsonl').stdout);
+    backup.labels.day = { name: 'Powder', note: 'Cold' };
+    write('backup.json.gz', gzipSync(JSON.stringify(backup)));
+    expect(JSON.parse(cli('export', '--format', 'json', 'backup.json.gz').stdout).labels).toEqual(
+      backup.labels,
+    );
+  });
+
   test('tells a trace from a GPX file by its content', () => {
     const modeOf = file => JSON.parse(cli('export', '--format', 'json', file).stdout).run.mode;
     expect(['turns.trace.jsonl', 'turns.gpx'].map(modeOf)).toEqual(['outdoor', 'imported']);

@@ -89,6 +89,19 @@ describe('Android', () => {
     expect(pairs).toContain(`"${kotlin}" to "${property('AsyncStorage_next_kspVersion')}"`);
   });
 
+  test('is offered for tracks and archives from mail and file managers', () => {
+    const filters = application.activity[0]['intent-filter'];
+    const { data } = filters.find(({ action }) => action[0].$['android:name'].endsWith('VIEW'));
+    expect(new Set(data.map(({ $ }) => $['android:scheme']))).toEqual(new Set(['content']));
+    expect(data.map(({ $ }) => $['android:mimeType'])).toEqual(
+      expect.arrayContaining([
+        'application/gpx+xml',
+        'application/zip',
+        'application/octet-stream',
+      ]),
+    );
+  });
+
   test('can find the voice installer', () => {
     const actions = manifest.queries[0].intent.map(({ action }) => action[0].$['android:name']);
     expect(actions).toContain('android.speech.tts.engine.INSTALL_TTS_DATA');
@@ -109,6 +122,19 @@ describe('iOS', () => {
     expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
       { UISceneDelegateClassName: expect.stringContaining('SceneDelegate') },
     ]);
+  });
+
+  test('is offered for each type that it declares, and is given a copy', () => {
+    const declared = infoPlist.UTImportedTypeDeclarations;
+    const extensions = declared.flatMap(
+      type => type.UTTypeTagSpecification['public.filename-extension'],
+    );
+    expect(extensions).toEqual(['gpx', 'tcx', 'fit', 'slopes', 'skiz']);
+    expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual([
+      ...declared.map(type => type.UTTypeIdentifier),
+      'public.data',
+    ]);
+    expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
   });
 
   test('has no push, no iCloud and no backup', () => {

@@ -12,6 +12,7 @@ import { feed } from '~/lib/device/feed';
 import { files } from '~/lib/device/files';
 import { isMusicPlaying } from '~/lib/device/music';
 import { notifier } from '~/lib/device/notifier';
+import { onOpened } from '~/lib/device/openWith';
 import { simulator } from '~/lib/device/simulator';
 import { speaker } from '~/lib/device/speaker';
 import { keyValueStore } from '~/lib/device/storage';
@@ -36,6 +37,7 @@ import { Warden } from '~/lib/watch/warden';
 import { isKept } from '~/model/run';
 import { useCoachingStore } from '~/store/coaching';
 import { useDiagnosisStore } from '~/store/diagnosis';
+import { forgetImports, queueOpened } from '~/store/imports';
 import { useLaunchStore } from '~/store/launch';
 import { useLiveStore } from '~/store/live';
 import { showNotice } from '~/store/notice';
@@ -165,6 +167,8 @@ export function callEmergency(): void {
 }
 
 export async function deleteAllData(): Promise<void> {
+  await transfer.stop();
+  forgetImports();
   await crew.reset();
   await coaching.drop();
   files.clearTemporary();
@@ -193,6 +197,8 @@ function reportUnreadable(error: unknown): undefined {
 }
 
 export async function launch(): Promise<void> {
+  // Before the clearing below, which spares the files that it has told of.
+  await onOpened(queueOpened);
   // A "Delete all data" that a kill cut short must end before the settings are read.
   await finishClearing(keyValueStore).catch(reportUnreadable);
   const settingsKept = await loadSettings();
@@ -220,7 +226,7 @@ export async function launch(): Promise<void> {
   // The store knows of a purchase that the settings have lost.
   if (!settingsKept) void purchases.refresh();
   notifier.onFallAction(action => (action === 'ok' ? alerts.answer('ok') : callEmergency()));
-  useLaunchStore.setState({ ready: true });
   files.clearTemporary();
+  useLaunchStore.setState({ ready: true });
   if (useDiagnosisStore.getState().trace === null) showTrace();
 }

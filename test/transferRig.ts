@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer';
 
+import { sourceOf } from '~/formats/content';
 import { createArchive } from '~/lib/storage/archive';
 import { createTransfer } from '~/lib/transfer/transfer';
 
@@ -14,11 +15,21 @@ export function cancelledAt(fraction) {
   return { onProgress, signal: controller.signal };
 }
 
+export function pickedFile(name, bytes) {
+  const picked = {
+    name,
+    discarded: false,
+    open: async () => sourceOf(typeof bytes === 'string' ? Buffer.from(bytes) : bytes),
+    discard: () => void (picked.discarded = true),
+  };
+  return picked;
+}
+
 /** The transfer service over the real archive, with a disk, a share sheet and a picker to watch. */
 export function transferRig(values = new Map()) {
   const disk = faultyStore(values);
   const archive = createArchive(disk.store);
-  const device = { canShare: true, freeBytes: Infinity, picked: null, created: [] };
+  const device = { canShare: true, freeBytes: Infinity, picked: [], created: [] };
   const files = {
     canShare: async () => device.canShare,
     create(name, mimeType) {
@@ -39,17 +50,20 @@ export function transferRig(values = new Map()) {
   };
   const transfer = createTransfer({ archive, files, utcOffsetMin: () => 60 });
 
+  /** Picks all of `named` at once. */
+  function importFiles(named, job = quietJob()) {
+    device.picked = Object.entries(named).map(([name, bytes]) => pickedFile(name, bytes));
+    return transfer.importPicked(job);
+  }
+
   return {
     disk,
     archive,
     device,
     files,
     transfer,
-    importBytes(bytes, job = quietJob()) {
-      const picked = { size: bytes.length, bytes: async () => bytes, discarded: false };
-      device.picked = Object.assign(picked, { discard: () => void (picked.discarded = true) });
-      return transfer.importPicked(job);
-    },
+    importFiles,
+    importBytes: (bytes, job) => importFiles({ file: bytes }, job),
     async zipOfAll(format) {
       await transfer.shareAll(format, quietJob());
       return device.created.at(-1).bytes();

@@ -3,8 +3,9 @@ import { XMLParser } from 'fast-xml-parser';
 
 import { anyLabel, anyRunFile, bytesOf, lesson, sampleRun, textOf } from '~test/runFiles';
 
+import { contentOf, peek, sourceOf } from './content';
 import { hasPosition } from './gpx';
-import { readGpx } from './readGpx';
+import { readXmlTrack } from './tracks/xmlTrack';
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -100,12 +101,13 @@ test('no label puts markup or a forbidden character into the file', () => {
   );
 });
 
-test('importing an export gives its times, positions and elevations back', () => {
-  fc.assert(
-    fc.property(anyRunFile, ({ record, session }) => {
+test('importing an export gives its times, positions and elevations back', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyRunFile, async ({ record, session }) => {
       const placed = record.points.filter(hasPosition);
       fc.pre(placed.length >= 10);
-      expect(readGpx(bytesOf(record, 'gpx', session)).fixes).toMatchObject(
+      const content = await peek(contentOf(sourceOf(bytesOf(record, 'gpx', session))));
+      expect((await readXmlTrack(content, false, async () => {})).fixes).toMatchObject(
         placed.map(({ t, lat, lon, altM }) => ({ t, lat, lon: lon === 180 ? -180 : lon, altM })),
       );
     }),

@@ -15,8 +15,10 @@ import { inChunks } from './chunks';
 import { FIGURE_DECIMALS, numbered, type Numbered } from './descents';
 import { isoTime, isoTimes, localTime } from './timeText';
 
+export const GPX_CREATOR = 'Offline Ski Coach';
+
 const OPENING = `<?xml version="1.0" encoding="UTF-8"?>
-<gpx version="1.1" creator="Offline Ski Coach" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2" xmlns:ski="urn:offline-ski-coach:gpx:1" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd http://www.garmin.com/xmlschemas/TrackPointExtension/v2 http://www.garmin.com/xmlschemas/TrackPointExtensionv2.xsd">
+<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2" xmlns:ski="urn:offline-ski-coach:gpx:1" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd http://www.garmin.com/xmlschemas/TrackPointExtension/v2 http://www.garmin.com/xmlschemas/TrackPointExtensionv2.xsd">
 `;
 
 /** Control characters and lone surrogates, which XML 1.0 cannot carry even when escaped. */

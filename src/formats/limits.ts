@@ -1,13 +1,16 @@
-import { FileError, type FileErrorKind } from './errors';
+import { refuse } from './errors';
 
-const MB = 1024 * 1024;
+export const MB = 1024 * 1024;
 
-export const MAX_GPX_BYTES = 50 * MB;
+/** One track, unpacked, in any format. */
+export const MAX_TRACK_BYTES = 50 * MB;
+/** More than the largest GPX has. Denser formats reach it first. */
+export const MAX_POINTS = 1_000_000;
 /** The largest GPX becomes a run whose JSON is about three times its size, and that must restore. */
-export const MAX_JSON_BYTES = 4 * MAX_GPX_BYTES;
-/** A zip is read whole. This is some thousand full ski days. */
-export const MAX_ZIP_BYTES = 500 * MB;
+export const MAX_JSON_BYTES = 4 * MAX_TRACK_BYTES;
+/** A single tag, comment or row, which cannot be read in pieces. */
+export const MAX_TOKEN_CHARS = MB;
 
-export function refuseOver(limit: number, size: number, kind: FileErrorKind): void {
-  if (size > limit) throw new FileError(kind, 'tooLarge', `> ${limit / MB} MB`);
+export function refuseOver(limit: number, size: number): void {
+  if (size > limit) refuse('tooLarge', `> ${limit / MB} MB`);
 }

@@ -1,36 +1,15 @@
-import { sum } from 'd3-array';
+import type { Content } from './content';
+import { refuse } from './errors';
+import { MAX_JSON_BYTES } from './limits';
+import { type RunFile, RunJsonReader } from './readJson';
+import { span, type Step, stepThrough } from './step';
+import { readText } from './text';
 
-import { FileError } from './errors';
-import { MAX_JSON_BYTES, refuseOver } from './limits';
-import { readRunJson, type RunFile } from './readJson';
-import { unzipEntry, type ZipEntry, zipEntries } from './zipReader';
-
-/** A track packs about 10 to 1, and one without any sensor data under 100 to 1. */
-const MAX_COMPRESSION = 250;
-/** JSON in any folder, but not the `._` shadows that macOS adds when it zips one again. */
-const JSON_NAME = /(^|\/)[^./][^/]*\.json$/i;
-
-/** The entries of an all-runs zip that may hold a run. Nothing is unpacked yet. */
-export function backupEntries(zip: Uint8Array): ZipEntry[] {
-  const entries = zipEntries(zip).filter(({ name }) => JSON_NAME.test(name));
-  if (sum(entries, ({ size }) => size) > MAX_COMPRESSION * zip.length) {
-    throw new FileError('backup', 'runaway');
-  }
-  for (const { size } of entries) refuseOver(MAX_JSON_BYTES, size, 'backup');
-  return entries;
-}
-
-/** `readRunJson` for an entry, with its name in any error. */
-export async function readBackupEntry(
-  entry: ZipEntry,
-  pause: () => Promise<void>,
-): Promise<RunFile | null> {
-  const bytes = await unzipEntry(entry, pause);
-  try {
-    return readRunJson(bytes);
-  } catch (error) {
-    if (!(error instanceof FileError)) throw error;
-    const detail = error.detail ? `${entry.name}: ${error.detail}` : entry.name;
-    throw new FileError(error.kind, error.reason, detail);
-  }
+/** The JSON export of one run, as it streams in. */
+export async function readBackup(content: Content, step: Step): Promise<RunFile> {
+  const reader = new RunJsonReader();
+  await readText(content, { maxBytes: MAX_JSON_BYTES }, span(step, 0, 0.5), text =>
+    reader.write(text),
+  );
+  return (await stepThrough(reader.end(), span(step, 0.5, 1))) ?? refuse('notGpx');
 }

@@ -1,16 +1,19 @@
 import * as v from 'valibot';
 
 import { upgradeRecord } from '~/engine/run/upgrade';
+import { atOnce, type Steps } from '~/engine/steps';
 import { POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
 import { isKept, type RunRecord, type Segment } from '~/model/run';
 import type { Session } from '~/model/session';
 
+import { ROWS_PER_CHUNK } from './chunks';
+import { CHUNK_BYTES } from './content';
 import { contradiction, correctionContradiction, segmentContradiction } from './contradictions';
 import { FileError } from './errors';
 import { JSON_FORMAT, JSON_VERSION } from './json';
+import { JsonLists, LONG_LISTS } from './jsonLists';
 import { FirstReleaseFileSchema, RunFileSchema } from './jsonSchema';
 import { type Labels, NO_LABELS } from './labels';
-import { MAX_JSON_BYTES, refuseOver } from './limits';
 import { readRows } from './rows';
 import { decodeText } from './text';
 
@@ -24,65 +27,102 @@ export interface RunFile {
 const FileSchema = v.variant('version', [RunFileSchema, FirstReleaseFileSchema]);
 type Checked = v.InferOutput<typeof FileSchema>;
 type CheckedRun = v.InferOutput<typeof RunFileSchema>['run'];
+type Lists = Partial<Record<(typeof LONG_LISTS)[number], unknown>>;
 
 const NewerFileSchema = v.object({ version: v.pipe(v.number(), v.gtValue(JSON_VERSION)) });
+const RUN = RunFileSchema.entries.run.entries;
+const FIRST_RELEASE_RUN = FirstReleaseFileSchema.entries.run.entries;
 
 /** Enough to see whether the outermost brackets close. */
 const TAIL_CHARS = 64;
-
-function parse(text: string): Checked {
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch {
-    const closed = /[\]}]\s*}\s*$/.test(text.slice(-TAIL_CHARS));
-    throw new FileError('backup', closed ? 'damaged' : 'cutShort');
-  }
-  if (v.is(NewerFileSchema, json)) throw new FileError('backup', 'newerVersion');
-  const result = v.safeParse(FileSchema, json, { abortEarly: true });
-  if (result.success) return result.output;
-  throw new FileError('backup', 'damaged', v.getDotPath(result.issues[0]) ?? undefined);
-}
 
 function refuse(field: string | null): void {
   if (field) throw new FileError('backup', 'damaged', field);
 }
 
-function listsOf({ points, turns, falls }: Checked['run']) {
+function checked<T>(
+  schema: v.GenericSchema<unknown, T>,
+  json: unknown,
+  at = (path: string) => path,
+): T {
+  const result = v.safeParse(schema, json, { abortEarly: true });
+  if (result.success) return result.output;
+  throw new FileError('backup', 'damaged', at(v.getDotPath(result.issues[0]) ?? '') || undefined);
+}
+
+/** Checks a long list a chunk at a time, and keeps what `read` makes of each. */
+function* rowsOf<Json, Row>(
+  schema: v.GenericSchema<unknown, Json[]>,
+  list: unknown,
+  path: string,
+  read: (rows: Json[]) => Row[],
+): Steps<Row[]> {
+  const json = list as unknown[];
+  const rows: Row[] = [];
+  for (let from = 0; from < json.length; from += ROWS_PER_CHUNK) {
+    yield from / json.length;
+    const at = (within: string) => `${path}.${within.replace(/^\d+/, row => `${from + +row}`)}`;
+    rows.push(...read(checked(schema, json.slice(from, from + ROWS_PER_CHUNK), at)));
+    // So that the rows are not in memory twice.
+    json.fill(null, from, from + ROWS_PER_CHUNK);
+  }
+  return rows;
+}
+
+function* listsOf(
+  { falls }: Checked['run'],
+  lists: Lists,
+  path: string,
+  version: Checked['version'],
+) {
+  const { points, turns } = version === 1 ? FIRST_RELEASE_RUN : RUN;
   return {
-    points: readRows(points, POINT_COLUMNS),
-    turns: readRows(turns, TURN_COLUMNS),
+    points: yield* rowsOf(points, lists.points, `${path}.points`, rows =>
+      readRows(rows, POINT_COLUMNS),
+    ),
+    turns: yield* rowsOf(turns, lists.turns, `${path}.turns`, rows => readRows(rows, TURN_COLUMNS)),
     falls: falls.map(({ runId, ...fall }) => fall),
   };
 }
 
+function segmentOf(segment: CheckedRun['segments'][number]): Segment {
+  if (segment.kind !== 'descent') return segment;
+  const { number, ...descent } = segment;
+  return descent;
+}
+
 /** `path` is where the file has the run. */
-function checkedRecord(json: CheckedRun, session: Session | null, path: string): RunRecord {
-  const { points, turns, falls, segments: listed, holes, ...run } = json;
-  const segments = listed.map((segment): Segment => {
-    if (segment.kind !== 'descent') return segment;
-    const { number, ...descent } = segment;
-    return descent;
-  });
-  const record = { run, segments, ...listsOf(json), ...(holes && { holes }) };
+function* checkedRecord(
+  json: CheckedRun,
+  lists: Lists,
+  session: Session | null,
+  path: string,
+): Steps<RunRecord> {
+  const { points, turns, falls, segments: _, holes, ...run } = json;
+  const rest = yield* listsOf(json, lists, path, JSON_VERSION);
+  const segments = yield* rowsOf(RUN.segments, lists.segments, `${path}.segments`, rows =>
+    rows.map(segmentOf),
+  );
+  const record = { run, segments, ...rest, ...(holes && { holes }) };
   const field = contradiction(record, session) ?? segmentContradiction(record);
   refuse(field && path + field.slice('run'.length));
   return record;
 }
 
-function toRecord(file: Checked): RunRecord {
+function* toRecord(file: Checked, lists: Lists, originalLists: Lists): Steps<RunRecord> {
+  const { session } = file;
   if (file.version === 1) {
     const { points, turns, falls, ...run } = file.run;
-    const record = { run, ...listsOf(file.run) };
-    refuse(contradiction(record, file.session));
+    const record = { run, ...(yield* listsOf(file.run, lists, 'run', 1)) };
+    refuse(contradiction(record, session));
     return upgradeRecord(record);
   }
-  const record = checkedRecord(file.run, file.session, 'run');
+  const record = yield* checkedRecord(file.run, lists, session, 'run');
   if (!file.corrected) return record;
-  const original = checkedRecord(file.corrected.original, file.session, 'corrected.original');
-  const corrected = { original, corrections: file.corrected.corrections };
-  refuse(correctionContradiction(record, corrected));
-  return { ...record, corrected };
+  const { corrections, original: json } = file.corrected;
+  const original = yield* checkedRecord(json, originalLists, session, 'corrected.original');
+  refuse(correctionContradiction(record, { original, corrections }));
+  return { ...record, corrected: { original, corrections } };
 }
 
 function labelsIn(file: Checked): Labels {
@@ -92,15 +132,57 @@ function labelsIn(file: Checked): Labels {
   return labels;
 }
 
-/** Reads the JSON export back. `null` for a file that some other program wrote. */
-export function readRunJson(bytes: Uint8Array): RunFile | null {
-  refuseOver(MAX_JSON_BYTES, bytes.length, 'backup');
-  const text = decodeText(bytes);
-  if (!text.includes(`"${JSON_FORMAT}"`)) return null;
+/** Reads the JSON export back, from its text in pieces. */
+export class RunJsonReader {
+  private readonly json = new JsonLists();
+  private isOurs = false;
+  private tail = '';
 
-  const file = parse(text);
-  const record = toRecord(file);
-  // The command line can export a recording that was too short to keep.
-  if (!isKept(record.run)) throw new FileError('backup', 'noRuns');
-  return { record, session: file.session, labels: labelsIn(file) };
+  write(text: string): void {
+    const recent = this.tail + text;
+    this.isOurs ||= recent.includes(`"${JSON_FORMAT}"`);
+    this.tail = recent.slice(-TAIL_CHARS);
+    if (!this.json.isOverrun) this.json.write(text);
+  }
+
+  /** `null` for a file that some other program wrote. */
+  *end(): Steps<RunFile | null> {
+    if (!this.isOurs) return null;
+    const json = this.json.isOverrun ? undefined : this.json.end();
+    if (json === undefined) {
+      throw new FileError('backup', /[\]}]\s*}\s*$/.test(this.tail) ? 'damaged' : 'cutShort');
+    }
+    if (v.is(NewerFileSchema, json)) throw new FileError('backup', 'newerVersion');
+
+    const { run, corrected } = Object(json) as {
+      run?: unknown;
+      corrected?: { original?: unknown };
+    };
+    const lists = [this.takeLists(run), this.takeLists(corrected?.original)] as const;
+    const file = checked(FileSchema, json);
+    const record = yield* toRecord(file, ...lists);
+    // The command line can export a recording that was too short to keep.
+    if (!isKept(record.run)) throw new FileError('backup', 'noRuns');
+    return { record, session: file.session, labels: labelsIn(file) };
+  }
+
+  /** Leaves a run's long lists empty, so that the rest of it can be checked at once. */
+  private takeLists(json: unknown): Lists {
+    const run = Object(json) as Lists;
+    const lists: Lists = {};
+    for (const name of LONG_LISTS) {
+      lists[name] = this.json.resolve(run[name]);
+      if (Array.isArray(lists[name])) run[name] = [];
+    }
+    return lists;
+  }
+}
+
+/** A whole file at once. */
+export function readRunJson(bytes: Uint8Array): RunFile | null {
+  const reader = new RunJsonReader();
+  const text = decodeText(bytes);
+  for (let at = 0; at < text.length; at += CHUNK_BYTES)
+    reader.write(text.slice(at, at + CHUNK_BYTES));
+  return atOnce(reader.end());
 }

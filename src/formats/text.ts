@@ -1,14 +1,28 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-/** UTF-8, or UTF-16 by its byte order mark. Latin-1 loses only accents, and GPX names go unread. */
+import { type Content, HEAD_BYTES, readChunks } from './content';
+import type { Step } from './step';
+
+/** UTF-8, or UTF-16 by its byte order mark. */
 export function decodeText(bytes: Uint8Array): string {
   return legacyHookDecode(bytes);
 }
 
-/** Enough for a byte order mark and any blank lines that an editor left at the top. */
-export const HEAD_BYTES = 1024;
-
 /** A file's first visible character, which tells XML from JSON without decoding all of it. */
 export function firstCharacter(bytes: Uint8Array): string {
   return decodeText(bytes.subarray(0, HEAD_BYTES)).trimStart().charAt(0);
+}
+
+/** `decodeText` a chunk at a time. `encoding` is for a file without a byte order mark. */
+export function readText(
+  content: Content,
+  { maxBytes, encoding }: { maxBytes: number; encoding?: string },
+  step: Step,
+  take: (text: string) => void,
+): Promise<void> {
+  let decoder: InstanceType<typeof TextDecoder> | undefined;
+  return readChunks(content, maxBytes, step, bytes => {
+    decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? encoding);
+    take(decoder.decode(bytes, { stream: true }));
+  });
 }

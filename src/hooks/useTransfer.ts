@@ -1,67 +1,77 @@
-import { useTranslation } from 'react-i18next';
-
 import { FileError } from '~/formats/errors';
 import type { ExportFormat } from '~/formats/export';
+import { i18n } from '~/lib/i18n';
 import { errorText } from '~/lib/text/errorText';
 import type { Job } from '~/lib/transfer/job';
 import { transfer } from '~/services';
-import { useJobStore } from '~/store/job';
+import { useImportsStore } from '~/store/imports';
+import { type JobKind, useJobStore } from '~/store/job';
 import { showNotice } from '~/store/notice';
 import { runsChanged } from '~/store/runs';
 
-const OUTCOMES = ['imported', 'repaired', 'partial', 'skipped'] as const;
-type Outcome = (typeof OUTCOMES)[number];
+/** The bar is drawn again only when it has moved by one of these. */
+const PROGRESS_STEPS = 100;
+
+async function run(kind: JobKind, work: (job: Job) => Promise<void>): Promise<void> {
+  if (useJobStore.getState().isBusy) return;
+  useJobStore.setState({ isBusy: true });
+  const controller = new AbortController();
+  const cancel = () => controller.abort();
+  function onProgress(fraction: number): void {
+    const progress = Math.floor(fraction * PROGRESS_STEPS) / PROGRESS_STEPS;
+    if (progress === useJobStore.getState().job?.progress) return;
+    useJobStore.setState({ job: { kind, progress, cancel } });
+  }
+  showNotice(null);
+  try {
+    await work({ onProgress, signal: controller.signal });
+  } catch (error) {
+    showNotice(
+      error instanceof FileError
+        ? {
+            tone: 'error',
+            text: i18n.t(`files.failed.${error.kind}`),
+            detail: i18n.t(`files.reason.${error.reason}`),
+          }
+        : { tone: 'error', text: errorText(error, 'errors.write'), detail: String(error) },
+    );
+  } finally {
+    useJobStore.setState({ job: null, isBusy: false });
+  }
+}
+
+async function finish(importing: ReturnType<typeof transfer.importPicked>): Promise<void> {
+  const { status, ...report } = await importing.finally(runsChanged);
+  if (status === 'imported') useImportsStore.setState({ report, isNews: true });
+}
+
+const actions = {
+  /** Without a run's id, all runs. */
+  share: (format: ExportFormat, runId?: string) =>
+    run('export', async job => {
+      const counts = await (runId
+        ? transfer.shareRun(runId, format, job)
+        : transfer.shareAll(format, job));
+      const text = (['partial', 'skipped'] as const)
+        .filter(outcome => counts[outcome] > 0)
+        .map(outcome => i18n.t(`files.${outcome}`, { count: counts[outcome] }))
+        .join(' ');
+      if (text) showNotice({ tone: 'error', text });
+    }),
+
+  /** The files' content decides what is done with them, and `kind` only what the bar says. */
+  importPicked: (kind: 'import' | 'restore') =>
+    run(kind, job => finish(transfer.importPicked(job))),
+
+  importOpened: () =>
+    run('import', job => {
+      const { opened } = useImportsStore.getState();
+      useImportsStore.setState({ opened: [] });
+      return finish(transfer.importOpened(opened, job));
+    }),
+};
 
 /** Runs exports and imports under the header's progress bar, and reports how they ended. */
 export function useTransfer() {
-  const { t } = useTranslation();
-
-  /** A sentence for each outcome that any run had. */
-  const tell = (counts: Partial<Record<Outcome, number>>) =>
-    OUTCOMES.filter(outcome => counts[outcome])
-      .map(outcome => t(`files.${outcome}`, { count: counts[outcome] }))
-      .join(' ');
-
-  async function run(kind: 'export' | 'import', work: (job: Job) => Promise<void>) {
-    if (useJobStore.getState().job) return;
-    const controller = new AbortController();
-    const onProgress = (progress: number) =>
-      useJobStore.setState({ job: { kind, progress, cancel: () => controller.abort() } });
-    showNotice(null);
-    try {
-      await work({ onProgress, signal: controller.signal });
-    } catch (error) {
-      showNotice(
-        error instanceof FileError
-          ? {
-              tone: 'error',
-              text: t(`files.failed.${error.kind}`),
-              detail: t(`files.reason.${error.reason}`),
-            }
-          : { tone: 'error', text: errorText(error, 'errors.write'), detail: String(error) },
-      );
-    } finally {
-      useJobStore.setState({ job: null });
-    }
-  }
-
-  return {
-    /** Without a run's id, all runs. */
-    share: (format: ExportFormat, runId?: string) =>
-      run('export', async job => {
-        const { skipped, partial } = await (runId
-          ? transfer.shareRun(runId, format, job)
-          : transfer.shareAll(format, job));
-        const text = tell({ skipped, partial });
-        if (text) showNotice({ tone: 'error', text });
-      }),
-
-    importFile: () =>
-      run('import', async job => {
-        const { status, added, repaired } = await transfer.importPicked(job).finally(runsChanged);
-        if (status !== 'imported') return;
-        const text = tell({ imported: added.length, repaired }) || t('files.duplicate');
-        showNotice({ tone: 'info', text });
-      }),
-  };
+  return actions;
 }

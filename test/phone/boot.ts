@@ -172,6 +172,7 @@ export function reboot(
     'expo-speech': outputs.expoSpeech(),
     'expo-task-manager': { defineTask: (_: string, task: never) => phone.listen('task', task) },
     '@react-native-async-storage/async-storage': asyncStorage(phone, values),
+    '~/lib/device/openWith': { onOpened: (listener: never) => phone.listen('opened', listener) },
     '~/lib/device/tones': { TONES: ['alarm0.wav', 'alarm1.wav', 'alarm2.wav'], CHIME: 'chime.wav' },
     '~/lib/i18n': { i18n: { t: (key: string) => key } },
   };

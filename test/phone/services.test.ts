@@ -1,6 +1,8 @@
 import { SCENARIOS } from '~/sim/scenarios';
 import { simulate } from '~/sim/simulate';
 import { FALL, INDOOR, lie, ski, stand } from '~test/recorderRig';
+import { gpxOf, later, skiedFixes } from '~test/trackFiles';
+import { pickedFile, quietJob } from '~test/transferRig';
 import tips from '../../assets/tips.json';
 import { appOn, lockedApp, PLATFORMS } from './appOn';
 import { START_T } from './fakePhone';
@@ -148,6 +150,43 @@ describe.each(PLATFORMS)('on a locked %s phone', os => {
       expect(records.length).toBeGreaterThan(0);
       expect(records.flatMap(({ points }) => points).filter(({ lat }) => lat !== null)).toEqual([]);
     });
+  });
+});
+
+describe('an import on a locked Android phone', () => {
+  const fixes = skiedFixes(30);
+  const days = Array.from({ length: 20 }, (_, i) =>
+    pickedFile(`${i}`, gpxOf(later(fixes, i * 86_400_000))),
+  );
+
+  /** It is left waiting for a timer that will not fire, with some of its runs stored. */
+  async function frozenImport(app) {
+    const onProgress = done => done >= 0.5 && (app.phone.wallErrorMs = 50);
+    const importing = app.transfer.importOpened(days, { ...quietJob(), onProgress });
+    await app.phone.settle();
+    jest.runOnlyPendingTimers();
+    await app.phone.settle();
+    expect((await app.archive.newest(Infinity)).runs).toHaveLength(10);
+    return { importing };
+  }
+
+  test('holds up neither an alert nor the saving of a run', async () => {
+    const app = await lockedApp('android');
+    await frozenImport(app);
+    await app.act([stand(25), ...FALL]);
+    expect(app.live().alert.stage).toBe('countdown');
+    await app.notifications.press('ok');
+    const [{ run }] = await app.recorder.stop();
+    expect((await app.archive.read(run.id)).falls).toMatchObject([{ outcome: 'ok' }]);
+  });
+
+  test('is stopped by Delete all data, and leaves no run behind', async () => {
+    const app = await appOn('android');
+    const { importing } = await frozenImport(app);
+    await app.deleteAllData();
+    jest.runOnlyPendingTimers();
+    expect((await importing).status).toBe('cancelled');
+    expect((await app.archive.newest(Infinity)).runs).toEqual([]);
   });
 });
 

@@ -1,31 +1,21 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { Files } from '~/lib/ports/files';
-import { attempt } from './attempt';
+import { clearIncoming, incoming, remove } from './incoming';
 
 // In the cache, which neither platform backs up.
 const EXPORTS = 'exports';
-const PICKER_COPIES = 'DocumentPicker';
 
-/** Deleting what is not there throws. */
-export const remove = (entry: File | Directory) => void attempt(() => entry.delete());
+export { remove };
 
 /** Through a handle, because on a full iPhone `File.write` with `append` crashes and does not throw. */
 export function append(file: File, chunk: string | Uint8Array): void {
   const handle = file.open(FileMode.Append);
   try {
     handle.writeBytes(typeof chunk === 'string' ? new TextEncoder().encode(chunk) : chunk);
-  } finally {
-    handle.close();
-  }
-}
-
-function head(file: File, count: number): Uint8Array {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    return handle.readBytes(count);
   } finally {
     handle.close();
   }
@@ -48,17 +38,18 @@ export const files: Files = {
     };
   },
   async pick() {
-    // With any narrower type, both platforms grey out some GPX files.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    if (!assets?.[0]) return null;
-    const file = new File(assets[0].uri);
-    return {
-      size: file.size,
-      bytes: async count => (count ? head(file, count) : file.bytes()),
-      discard: () => remove(file),
-    };
+    // With any narrower type, both platforms grey out some GPX files. Android would copy on the
+    // screen's thread, and fail for all files if one cannot be read.
+    const copyToCacheDirectory = Platform.OS === 'ios';
+    const { assets } = await getDocumentAsync({
+      type: '*/*',
+      multiple: true,
+      copyToCacheDirectory,
+    });
+    return (assets ?? []).map(({ uri, name }) => incoming(uri, name));
   },
   clearTemporary() {
-    for (const name of [EXPORTS, PICKER_COPIES]) remove(new Directory(Paths.cache, name));
+    remove(new Directory(Paths.cache, EXPORTS));
+    clearIncoming();
   },
 };

@@ -12,11 +12,9 @@ function download(name: string, blob: Blob): void {
 }
 
 function picked(file: File): PickedFile {
-  return {
-    size: file.size,
-    bytes: async count => new Uint8Array(await file.slice(0, count).arrayBuffer()),
-    discard() {},
-  };
+  const read = async (at: number, count: number) =>
+    new Uint8Array(await file.slice(at, at + count).arrayBuffer());
+  return { name: file.name, open: async () => ({ size: file.size, read }), discard() {} };
 }
 
 export const files: Files = {
@@ -34,11 +32,10 @@ export const files: Files = {
     new Promise(resolve => {
       const input = document.createElement('input');
       input.type = 'file';
-      input.hidden = true;
+      input.multiple = input.hidden = true;
       input.onchange = input.oncancel = () => {
-        const file = input.files?.[0];
         input.remove();
-        resolve(file ? picked(file) : null);
+        resolve(Array.from(input.files ?? [], picked));
       };
       // Safari sends no events to an input outside the page.
       document.body.append(input);

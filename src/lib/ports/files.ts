@@ -1,3 +1,5 @@
+import type { Source } from '~/formats/content';
+
 /** A temporary file on its way to the share sheet. */
 export interface OutgoingFile {
   /** Throws when the disk is full. */
@@ -7,18 +9,18 @@ export interface OutgoingFile {
 }
 
 export interface PickedFile {
-  size: number;
-  /** The first `count` bytes, or all. */
-  bytes(count?: number): Promise<Uint8Array>;
-  /** Removes the picker's copy. */
+  name: string;
+  /** May have to copy the file first. */
+  open(): Promise<Source>;
+  /** Removes the app's copy, never the original. */
   discard(): void;
 }
 
 export interface Files {
   canShare(): Promise<boolean>;
   create(name: string, mimeType: string): OutgoingFile;
-  /** `null` when the user cancels. */
-  pick(): Promise<PickedFile | null>;
-  /** Removes every exported and picked file. */
+  /** None when the user cancels. */
+  pick(): Promise<PickedFile[]>;
+  /** Removes every exported file, and the copies of those to import. */
   clearTemporary(): void;
 }

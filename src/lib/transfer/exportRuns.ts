@@ -2,6 +2,7 @@ import { ROWS_PER_CHUNK } from '~/formats/chunks';
 import { EXCEL, RFC_4180 } from '~/formats/csvDialect';
 import { FileError } from '~/formats/errors';
 import { type ExportFormat, exportRun, hasPositions } from '~/formats/export';
+import { part, type Step } from '~/formats/step';
 import { summaryFiles, type SummaryRow } from '~/formats/summaryCsv';
 import { fileStamp } from '~/formats/timeText';
 import { ZipWriter } from '~/formats/zipWriter';
@@ -11,7 +12,7 @@ import { ifDamaged } from '~/lib/storage/values';
 import { isDescent, type Run, type RunRecord } from '~/model/run';
 import type { Session } from '~/model/session';
 
-import { orFail, part, type Step } from './job';
+import { Cancelled, orFail } from './job';
 import { shareFile } from './shareFile';
 
 export interface TransferParts {
@@ -32,6 +33,11 @@ function unlessDamaged<T>(reading: Promise<T>): Promise<T | null> {
   return orFail('export', 'damagedRun', () => ifDamaged(reading, null));
 }
 
+/** Reading a run that was deleted meanwhile fails just as reading a damaged one does. */
+async function isDeleted(archive: Archive, id: string): Promise<boolean> {
+  return !(await orFail('export', 'damagedRun', () => archive.has(id)));
+}
+
 /** Reads each session once, however many runs it has. */
 function sessionReader(archive: Archive): (run: Run) => Promise<Session | null> {
   const known = new Map<string, Session | null>();
@@ -42,6 +48,12 @@ function sessionReader(archive: Archive): (run: Run) => Promise<Session | null> 
     }
     return known.get(sessionId) ?? null;
   };
+}
+
+/** Only a backup has them. */
+async function labelsFor(archive: Archive, record: RunRecord, format: ExportFormat) {
+  if (format !== 'json') return undefined;
+  return (await unlessDamaged(archive.labelsOf(record))) ?? undefined;
 }
 
 /** Gives the names `run-….csv`, `run-…-2.csv` and so on to runs of the same minute. */
@@ -75,8 +87,15 @@ export async function exportOne(
   format: ExportFormat,
   step: Step,
 ): Promise<Exported> {
-  const record = await orFail('export', 'damagedRun', () => archive.read(id));
-  const file = exportRun(record, await sessionReader(archive)(record.run), format);
+  const record = await unlessDamaged(archive.read(id));
+  if (!record)
+    throw (await isDeleted(archive, id)) ? new Cancelled() : new FileError('export', 'damagedRun');
+  const file = exportRun(
+    record,
+    await sessionReader(archive)(record.run),
+    format,
+    await labelsFor(archive, record, format),
+  );
   await shareFile(files, file, async append => {
     await write(file.chunks, record.points.length, append, step);
     await step(1);
@@ -108,15 +127,21 @@ export async function exportAll(
     let partial = 0;
     const parts = runs.length + 1;
 
-    for (const run of [...runs].reverse()) {
+    for (const [i, run] of [...runs].reverse().entries()) {
       const record = await unlessDamaged(archive.read(run.id));
+      if (!record && (await isDeleted(archive, run.id))) continue;
       const session = await sessionOf(run);
       let file = null;
       if (record?.holes) partial++;
       if (record) {
-        const exported = exportRun(record, session, formatFor(record, format));
+        const exported = exportRun(
+          record,
+          session,
+          formatFor(record, format),
+          await labelsFor(archive, record, format),
+        );
         file = distinct(exported.name);
-        const stepOfRun = part(step, rows.length, parts);
+        const stepOfRun = part(step, i, parts);
         await zip.add(file, put => write(exported.chunks, record.points.length, put, stepOfRun));
       }
       const descents = record?.segments.filter(isDescent) ?? [];

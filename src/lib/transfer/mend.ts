@@ -1,9 +1,11 @@
 // Fills the holes of a stored run from a backup, which may have holes of its own.
 import { sum } from 'd3-array';
 
+import { withCorrection } from '~/engine/run/correct';
+import { CorrectionError } from '~/engine/run/correctParts';
 import { endOf, startOf } from '~/engine/run/holes';
 import { contradiction, segmentContradiction } from '~/formats/contradictions';
-import type { Hole, RunRecord, TrackPoint, Turn } from '~/model/run';
+import { type Hole, originalOf, type RunRecord, type TrackPoint, type Turn } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 
 /** The holes of neighbouring chunks overlap between two points, where nothing is missing. */
@@ -54,8 +56,7 @@ function merged(base: RunRecord, other: RunRecord): RunRecord {
   return whole ? record : { ...record, holes };
 }
 
-/** The damaged run with all that the backup adds. `null` when it adds nothing. */
-export function mend(stored: RunRecord, backup: RunRecord): RunRecord | null {
+function asRecorded(stored: RunRecord, backup: RunRecord): RunRecord | null {
   const saysMore = lacksSummary(stored)
     ? !lacksSummary(backup)
     : !lacksSummary(backup) && backup.run.endedAt! > stored.run.endedAt!;
@@ -75,4 +76,26 @@ export function mend(stored: RunRecord, backup: RunRecord): RunRecord | null {
   const falls = record.falls.map(fall => stored.falls.find(({ id }) => id === fall.id) ?? fall);
   const { countsTowardLimit } = stored.run;
   return { ...record, run: { ...record.run, countsTowardLimit }, falls };
+}
+
+/**
+ * The damaged run with all that the backup adds. `null` when it adds nothing. It is the run as
+ * recorded that is mended, and then the phone's own corrections are made again.
+ */
+export function mend(stored: RunRecord, backup: RunRecord): RunRecord | null {
+  const own = originalOf(stored);
+  const original = own.holes ? asRecorded(own, originalOf(backup)) : own;
+  // Corrections are stored with the summary.
+  const corrections = (lacksSummary(stored) ? backup : stored).corrected?.corrections;
+  if (!original || !corrections) return original;
+  if (original.holes) {
+    return stored.corrected ? { ...stored, corrected: { original, corrections } } : original;
+  }
+  try {
+    return corrections.reduce(withCorrection, original);
+  } catch (error) {
+    // A file analysed anew may end a moment earlier than the run that was corrected.
+    if (error instanceof CorrectionError) return original;
+    throw error;
+  }
 }

@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 
+import { withCorrection } from '~/engine/run/correct';
 import { NewerFormatError } from '~/lib/storage/errors';
 import { errorText } from '~/lib/text/errorText';
 import { sizeOf } from '~test/faultyStore';
@@ -125,6 +126,22 @@ test('a repair keeps a later answer to a fall, and without room loses nothing', 
   await rig.importBytes(bytesOf(RUN, 'json'));
   expect(text(await rig.archive.read(ID))).toBe(text({ ...RUN, falls: before.falls }));
   expect(before.falls).toMatchObject([{ outcome: 'called' }]);
+});
+
+test('a repair keeps the corrections that were made since the backup', async () => {
+  const trim = { type: 'trim', startT: RUN.run.startedAt + 600_000, endT: RUN.run.endedAt };
+  const trimmed = withCorrection(RUN, trim);
+  const sound = transferRig();
+  await sound.archive.save(trimmed);
+  const keys = [...sound.disk.values.keys()].filter(key => key.includes('points.0'));
+  expect(keys).toHaveLength(2);
+  for (const lost of [[keys[0]], [keys[1]], keys]) {
+    const rig = await damaged(sound.disk.values, lost);
+    expect(await rig.importBytes(bytesOf(RUN, 'json'))).toMatchObject({ repaired: 1 });
+    const { corrected, ...record } = await rig.archive.read(ID);
+    expect(text(record)).toBe(text(trimmed));
+    expect([corrected.corrections, text(corrected.original)]).toEqual([[trim], text(RUN)]);
+  }
 });
 
 test('GPX breaks its track at a hole, and CSV leaves lost segments empty', async () => {

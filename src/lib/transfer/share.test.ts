@@ -128,6 +128,20 @@ test('a run without positions joins a GPX zip as CSV', async () => {
   ]);
 });
 
+test('a run that is deleted during an export is not reported as damaged', async () => {
+  const rig = transferRig();
+  for (const n of [0, 1, 2]) await rig.archive.save(sampleRun(n));
+  const deleting = { ...quietJob(), onProgress: () => void rig.archive.remove(idOf(1)) };
+  expect(await rig.transfer.shareAll('csv', deleting)).toEqual({
+    status: 'shared',
+    skipped: 0,
+    partial: 0,
+  });
+  const summary = strFromU8(unzipSync(rig.device.created[0].bytes())['summary.csv']);
+  expect(parse(summary, { columns: true }).map(row => row.run_id)).toEqual([idOf(0), idOf(2)]);
+  expect((await rig.transfer.shareRun(idOf(1), 'csv', quietJob())).status).toBe('cancelled');
+});
+
 test('damaged runs are counted and do not stop the others', async () => {
   const rig = await rigWith(sampleRun(0), sampleRun(1), sampleRun(2));
   damage(rig, idOf(0), 'points');

@@ -1,15 +1,18 @@
 import { FileError } from '~/formats/errors';
 import type { ExportFormat } from '~/formats/export';
+import type { Step } from '~/formats/step';
+import type { PickedFile } from '~/lib/ports/files';
 
 import { exportAll, type Exported, exportOne, type TransferParts } from './exportRuns';
-import { type Imported, importFile } from './importFile';
-import { Cancelled, type Job, orFail, type Step, stepsOf } from './job';
+import { importFiles } from './importFiles';
+import { Cancelled, type Job, orFail, Pace } from './job';
+import { emptyReport, type ImportReport } from './report';
 
 interface ShareResult extends Exported {
   status: 'shared' | 'cancelled' | 'busy';
 }
 
-interface ImportResult extends Imported {
+interface ImportResult extends ImportReport {
   status: 'imported' | 'cancelled' | 'busy';
 }
 
@@ -17,58 +20,65 @@ interface ImportResult extends Imported {
 interface Transfer {
   shareRun(id: string, format: ExportFormat, job: Job): Promise<ShareResult>;
   shareAll(format: ExportFormat, job: Job): Promise<ShareResult>;
+  /** A file that cannot be read is in the report, and no reason to reject. */
   importPicked(job: Job): Promise<ImportResult>;
+  /** The same for files that another app has handed over. Unless it is busy, it discards them. */
+  importOpened(files: PickedFile[], job: Job): Promise<ImportResult>;
+  /** Ends the job under way. Once this resolves, it changes the archive no more. */
+  stop(): Promise<void>;
 }
 
 export function createTransfer(parts: TransferParts): Transfer {
   const { archive, files, utcOffsetMin } = parts;
-  let busy = false;
+  let current: Pace | null = null;
+  let importing: Promise<unknown> = Promise.resolve();
 
   /** A second share sheet or picker would throw, so a double tap does nothing. */
-  async function alone<T>(work: () => Promise<T>): Promise<T | 'busy' | 'cancelled'> {
-    if (busy) return 'busy';
-    busy = true;
+  async function alone<T>(job: Job, work: (pace: Pace) => Promise<T>) {
+    if (current) return 'busy';
+    current = new Pace(job);
     try {
-      return await work();
+      return await work(current);
     } catch (error) {
       if (error instanceof Cancelled) return 'cancelled';
       throw error;
     } finally {
-      busy = false;
+      current = null;
     }
   }
 
   async function share(job: Job, write: (step: Step) => Promise<Exported>): Promise<ShareResult> {
-    const outcome = await alone(async () => {
+    const outcome = await alone(job, async ({ step }) => {
       const canShare = await orFail('export', 'noShareSheet', () => files.canShare());
       if (!canShare) throw new FileError('export', 'noShareSheet');
-      return write(stepsOf(job));
+      return write(step);
     });
     return typeof outcome === 'string'
       ? { status: outcome, skipped: 0, partial: 0 }
       : { status: 'shared', ...outcome };
   }
 
-  async function importPicked(job: Job): Promise<ImportResult> {
-    const outcome = await alone(async () => {
-      const picked = await orFail('gpx', 'cannotOpen', () => files.pick());
-      if (!picked) return 'cancelled';
-      try {
-        const imported = await importFile(archive, picked, utcOffsetMin, stepsOf(job));
-        job.onProgress(1);
-        return imported;
-      } finally {
-        picked.discard();
-      }
+  async function importFrom(choose: () => Promise<PickedFile[]>, job: Job): Promise<ImportResult> {
+    const outcome = await alone(job, async pace => {
+      const chosen = await orFail('file', 'cannotOpen', choose);
+      if (chosen.length === 0) return 'cancelled';
+      const work = importFiles(archive, chosen, utcOffsetMin, pace);
+      importing = work.catch(() => {});
+      return work.finally(() => chosen.forEach(file => file.discard()));
     });
     return typeof outcome === 'string'
-      ? { status: outcome, added: [], duplicates: 0, repaired: 0 }
+      ? { status: outcome, ...emptyReport() }
       : { status: 'imported', ...outcome };
   }
 
   return {
     shareRun: (id, format, job) => share(job, step => exportOne(parts, id, format, step)),
     shareAll: (format, job) => share(job, step => exportAll(parts, format, step)),
-    importPicked,
+    importPicked: job => importFrom(() => files.pick(), job),
+    importOpened: (opened, job) => importFrom(async () => opened, job),
+    async stop() {
+      current?.stop();
+      await importing;
+    },
   };
 }

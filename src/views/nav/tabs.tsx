@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useImportFlow } from '~/hooks/useImportFlow';
 import { useTheme } from '~/hooks/useTheme';
 import type { TabRoutes } from '~/lib/routes';
 import { SIZES } from '~/util/theme';
@@ -26,6 +27,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const colors = useTheme();
   const { bottom } = useSafeAreaInsets();
+  useImportFlow();
 
   return (
     <Tab.Navigator

@@ -8,19 +8,31 @@ import { Line } from '~/views/components/stack';
 
 export function Toolbar({ hasRuns }: { hasRuns: boolean }) {
   const { t } = useTranslation();
-  const { importFile } = useTransfer();
+  const { importPicked } = useTransfer();
   const exportRuns = useExport();
   const wide = { kind: 'outline', style: { flexGrow: 1 } } as const;
 
   return (
     <Line style={{ flexWrap: 'wrap', padding: SPACE.s }}>
-      <Button {...wide} icon="download-outline" label={t('history.import')} onPress={importFile} />
-      {hasRuns && (
+      <Button
+        {...wide}
+        icon="download-outline"
+        label={t('history.import')}
+        onPress={() => importPicked('import')}
+      />
+      {hasRuns ? (
         <Button
           {...wide}
           icon="share-outline"
           label={t('history.exportAll')}
           onPress={() => exportRuns()}
+        />
+      ) : (
+        <Button
+          {...wide}
+          icon="refresh-outline"
+          label={t('files.restore')}
+          onPress={() => importPicked('restore')}
         />
       )}
     </Line>

@@ -1,5 +1,51 @@
-import { Page } from '~/views/components/page';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Failure, ImportedDay } from '~/lib/transfer/report';
+import { useImportsStore } from '~/store/imports';
+import { SPACE } from '~/util/theme';
+import { SectionTitle } from '~/views/components/list/sectionTitle';
+
+import { DayRow } from './dayRow';
+import { FailureRow } from './failureRow';
+import { Outcomes } from './outcomes';
+
+type Row = string | Failure | ImportedDay;
+
+const typeOf = (row: Row) => (typeof row === 'string' ? 'title' : 'day' in row ? 'day' : 'failure');
+
+function renderRow({ item }: { item: Row }) {
+  if (typeof item === 'string') return <SectionTitle title={item} />;
+  return 'day' in item ? <DayRow key={item.day} {...item} /> : <FailureRow {...item} />;
+}
 
 export function ImportReportScene() {
-  return <Page>{null}</Page>;
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const report = useImportsStore(state => state.report);
+  const rows = useMemo(
+    () =>
+      (['failures', 'days'] as const).flatMap((list): Row[] => {
+        const items = report?.[list] ?? [];
+        return items.length > 0
+          ? [t(`files.report.${list}`, { count: items.length }), ...items]
+          : [];
+      }),
+    [report, t],
+  );
+  if (!report) return null;
+
+  return (
+    <FlashList
+      tabIndex={0}
+      data={rows}
+      renderItem={renderRow}
+      getItemType={typeOf}
+      ListHeaderComponent={<Outcomes report={report} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: SPACE.m + bottom }}
+    />
+  );
 }

@@ -5,6 +5,7 @@ import { useExport } from '~/hooks/useExport';
 import { useRecording } from '~/hooks/useRecording';
 import { useRouter } from '~/hooks/useRouter';
 import { useSettingName } from '~/hooks/useSettingName';
+import { useTransfer } from '~/hooks/useTransfer';
 import type { PickedSetting } from '~/lib/routes';
 import { changeSettings, useSettingsStore } from '~/store/settings';
 import type { IconName } from '~/views/components/icon';
@@ -28,6 +29,7 @@ export function SettingsScene() {
   const { testAlert } = useRecording();
   const { deleteAll } = useDelete();
   const exportRuns = useExport();
+  const { importPicked } = useTransfer();
   const emergencyNumber = useSettingsStore(state => state.emergencyNumber);
   const verbosity = useSettingsStore(state => state.verbosity);
   const liftsOnly = useSettingsStore(state => state.liftsOnly);
@@ -83,6 +85,18 @@ export function SettingsScene() {
 
       <SectionTitle title={t('settings.data')} />
       <ListItem lead="share-outline" title={t('files.exportAll')} onPress={() => exportRuns()} />
+      <ListItem
+        lead="refresh-outline"
+        title={t('files.restore')}
+        detail={t('files.restoreHint')}
+        onPress={() => importPicked('restore')}
+      />
+      <ListItem
+        lead="download-outline"
+        title={t('files.import')}
+        detail={t('files.importHint')}
+        onPress={() => importPicked('import')}
+      />
       <TraceRows />
       <ListItem
         lead="trash-outline"

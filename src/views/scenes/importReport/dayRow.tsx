@@ -1,0 +1,37 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '~/hooks/useFormat';
+import { useRouter } from '~/hooks/useRouter';
+import { useStored } from '~/hooks/useStored';
+import { totalsOf } from '~/lib/days/totals';
+import type { ImportedDay } from '~/lib/transfer/report';
+import { known } from '~/model/run';
+import { LinkItem } from '~/views/components/list/link';
+
+export function DayRow({ day, changed }: ImportedDay) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const router = useRouter();
+  const { data } = useStored(useCallback(archive => archive.day(day), [day]));
+  // It has been deleted since.
+  if (data?.runs.length === 0) return null;
+
+  const name = data?.note.name;
+  const totals = data && totalsOf(data.runs.filter(({ state }) => state === 'finished'));
+  const details = [
+    name && format.day(day),
+    totals && t('descent.count', { count: totals.descentCount }),
+    totals?.measured.vertical && format.drop(known(totals).verticalM),
+    !changed && t('files.report.alreadyThere'),
+  ];
+
+  return (
+    <LinkItem
+      testID="import-day"
+      title={name || format.day(day)}
+      detail={details.filter(Boolean).join(' · ')}
+      onPress={() => router.navigate('Day', { day })}
+    />
+  );
+}
