@@ -55,12 +55,8 @@ export function seasonsOf(days: readonly PlacedDay[], fallback: Hemisphere): Sea
 
 /** The few of `days` that give `seasonsOf` and `hemispheresBy` the same answers as all do. */
 export function landmarksOf(days: readonly PlacedDay[]): PlacedDay[] {
-  const alike = (a: PlacedDay, b: PlacedDay) =>
-    a[1] === b[1] &&
-    seasonOf(a[0], 'north').year === seasonOf(b[0], 'north').year &&
-    seasonOf(a[0], 'south').year === seasonOf(b[0], 'south').year;
-  return days.filter((day, i) => {
-    const [before, after] = [days[i - 1], days[i + 1]];
-    return !before || !after || day[1] !== before[1] || !alike(before, after);
-  });
+  // A season of one hemisphere or the other ends between two days that differ in this.
+  const terms = days.map(([day]) => seasonOf(day, 'north').year + seasonOf(day, 'south').year);
+  const alike = (a: number, b: number) => terms[a] === terms[b] && days[a]![1] === days[b]![1];
+  return days.filter((_, i) => !alike(i, i - 1) || !alike(i, i + 1));
 }

@@ -236,7 +236,19 @@ test.each([
     'walk',
     'vehicle',
   ]);
+  expect((await archive.day(FIRST_DAY)).note).toEqual({ name: 'Ischgl', note: 'Nebel' });
+  expect(await archive.piste({ runId: 'long', t: MORNING })).toMatchObject({
+    name: 'Red 7',
+    visits: [{ runId: 'long', startT: MORNING, score: 70, verticalM: 138 }, { distanceM: 611 }],
+  });
+  expect(await archive.seasons()).toEqual([{ hemisphere: 'north', year: 2025 }]);
+  expect((await archive.history(9)).days[1].sketches.long).toHaveLength(5);
+  expect((await archive.read('trimmed')).corrected).toMatchObject({
+    original: makeRecord('trimmed', 60, { startedAt: MORNING - DAY_MS }),
+    corrections: [{ type: 'trim' }],
+  });
   expect(await archive.days(0, Infinity)).toMatchObject([
+    { day: FIRST_DAY - 1, verticalM: 92, sides: { left: { count: 10, edgeAngleDeg: 30.35 } } },
     { day: FIRST_DAY, avgScore: 72.5, scoreVersion: 2, turnsPerDescent: 112.5, maxSpeedMs: 16.4 },
   ]);
   expect((await archive.session('lesson')).session).toMatchObject({
@@ -266,7 +278,7 @@ test.each(['', 'x', '0', '2.5', '-3', '3\0', null])(
     const archive = createArchive(disk.store);
     await archive.ready();
     await archive.open();
-    expect(await archive.newest(9)).toMatchObject({ runs: { length: 3 }, damagedIds: [] });
+    expect(await archive.newest(9)).toMatchObject({ runs: { length: 4 }, damagedIds: [] });
     expect(disk.values.get(FORMAT_KEY)).toBe('2');
   },
 );
@@ -278,7 +290,7 @@ test('an unreadable number blocks nothing, and is neither overwritten nor given 
   const archive = createArchive(disk.store);
   await archive.ready();
   await archive.save(makeRecord('a'));
-  expect((await archive.newest(9)).runs).toHaveLength(3);
+  expect((await archive.newest(9)).runs).toHaveLength(4);
   disk.unreadable.clear();
   await expect(archive.ready()).rejects.toThrow(NewerFormatError);
 });

@@ -47,7 +47,7 @@ export function summaryOf(head: Head): Run {
 /** A run counts toward the limit of the day it was recorded on, wherever a trim has moved it. */
 export const recordedOf = (head: Head): Run => head.corrected?.original.run ?? summaryOf(head);
 
-export const listingOf = (head: Head): Listing => ({ run: summaryOf(head), digest: head.digest });
+const listingOf = (head: Head): Listing => ({ run: summaryOf(head), digest: head.digest });
 
 export async function findHead(store: KeyValueStore, id: string): Promise<FoundHead> {
   const head = await ifDamaged(read<Head>(store, headKey(id)), 'damaged');

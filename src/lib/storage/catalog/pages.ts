@@ -6,6 +6,7 @@ import { DamagedRecordError } from '../errors';
 import { blockKey, dayKey, lessonKey, ROOT_KEY, sessionKey } from '../keys';
 import { erase, read, write } from '../values';
 import {
+  BLOCK_DAYS,
   type BlockRow,
   type DayRow,
   type Entry,
@@ -13,8 +14,6 @@ import {
   upgradeDayRow,
   upgradeEntry,
 } from './rows';
-
-const BLOCK_DAYS = 32;
 
 interface Root {
   /** The blocks that have runs, oldest first. */

@@ -6,7 +6,7 @@ import type { DayTotals, Hemisphere, Season, SeasonTotals } from '~/model/day';
 import { DAY_TOTALS } from '../shapes';
 import { readEach } from '../values';
 import type { Pages } from './pages';
-import type { DayRow } from './rows';
+import { type DayRow, unpackLandmarks } from './rows';
 
 async function rowsOf(pages: Pages, firstDay: number, lastDay: number): Promise<DayRow[]> {
   const blocks = await pages.blocksOver(firstDay, lastDay);
@@ -15,7 +15,7 @@ async function rowsOf(pages: Pages, firstDay: number, lastDay: number): Promise<
 }
 
 const totalsIn = ([, , totals]: DayRow) => DAY_TOTALS.unpack(totals!);
-const landmarks = async (pages: Pages) => (await pages.root()).blocks.flatMap(row => row[2] ?? []);
+const landmarks = async (pages: Pages) => (await pages.root()).blocks.flatMap(unpackLandmarks);
 
 export async function days(pages: Pages, firstDay: number, lastDay: number): Promise<DayTotals[]> {
   return (await rowsOf(pages, firstDay, lastDay)).map(totalsIn);

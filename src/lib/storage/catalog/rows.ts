@@ -1,10 +1,13 @@
 // The rows of the catalog's pages. One that ends at `scored` is **pending**: it stands for a run
 // whose head has no digest, as in format 1, and gets the rest once the run's detail has been read.
-import type { PlacedDay } from '~/lib/days/seasons';
+import { landmarksOf, type PlacedDay } from '~/lib/days/seasons';
 import type { DayTotals, Hemisphere } from '~/model/day';
 
 import type { Share } from '../shapes';
 import type { Tuple } from '../tuples';
+
+export const BLOCK_DAYS = 32;
+const PLACES = [null, 'north', 'south'] as const;
 
 export type Member = [id: string, startedAt: number, ...rest: unknown[]];
 
@@ -25,7 +28,8 @@ export type DayRow = [
   place?: [hemisphere: Hemisphere | null] | null,
 ];
 
-export type BlockRow = [block: number, scored: boolean, landmarks?: PlacedDay[]];
+/** Every save rewrites all of these, so a landmark is one small number. */
+export type BlockRow = [block: number, scored: boolean, landmarks?: number[]];
 
 type FirstEntry = [id: string, startedAt: number, own?: [score: number | null]];
 type FirstDayRow = [day: number, runs: number, turns: number, scored: number];
@@ -43,5 +47,14 @@ export function upgradeDayRow(row: DayRow | FirstDayRow): DayRow {
   return typeof row[1] === 'boolean' ? (row as DayRow) : [row[0], (row as FirstDayRow)[3] > 0];
 }
 
-export const placesOf = (rows: readonly DayRow[]): PlacedDay[] =>
-  rows.filter(([, , , place]) => place).map(([day, , , place]) => [day, place![0]]);
+export function packLandmarks(block: number, rows: readonly DayRow[]): number[] {
+  const skied = rows.filter(row => row[3]).map((row): PlacedDay => [row[0], row[3]![0]]);
+  return landmarksOf(skied).map(
+    ([day, place]) => PLACES.length * (day - block * BLOCK_DAYS) + PLACES.indexOf(place),
+  );
+}
+
+export function unpackLandmarks([block, , landmarks = []]: BlockRow): PlacedDay[] {
+  const { length } = PLACES;
+  return landmarks.map(n => [block * BLOCK_DAYS + Math.floor(n / length), PLACES[n % length]!]);
+}

@@ -1,4 +1,5 @@
-import { landmarksOf } from '~/lib/days/seasons';
+import { bisector } from 'd3-array';
+
 import { dayOf, dayTotalsOf, isOwn } from '~/lib/days/totals';
 import type { Run } from '~/model/run';
 
@@ -15,7 +16,7 @@ import {
   isPending,
   isPendingEntry,
   type Member,
-  placesOf,
+  packLandmarks,
 } from './rows';
 
 export const isCounted = (run: Run) => run.state === 'finished' && run.countsTowardLimit;
@@ -46,13 +47,15 @@ function dayRowOf(day: number, entries: readonly Entry[]): DayRow {
 
 function blockRowOf(block: number, days: readonly DayRow[]): BlockRow {
   const scored = days.some(row => row[1]);
-  return days.some(isPending) ? [block, scored] : [block, scored, landmarksOf(placesOf(days))];
+  return days.some(isPending) ? [block, scored] : [block, scored, packLandmarks(block, days)];
 }
+
+const byKey = bisector((row: [number, ...unknown[]]) => row[0]);
 
 /** `rows` in order, with `row` or nothing in the place of `key`. */
 function placed<Row extends [number, ...unknown[]]>(rows: Row[], key: number, row: Row | null) {
-  const others = rows.filter(([other]) => other !== key);
-  return row ? [...others, row].sort((a, b) => a[0] - b[0]) : others;
+  const at = byKey.left(rows, key);
+  return rows.slice(0, at).concat(row ? [row] : [], rows.slice(byKey.right(rows, key, at)));
 }
 
 /** Sets days of one block, and with them their rows in it and its row in the root. */
