@@ -3,12 +3,12 @@
 import { METRES_PER_DEG } from '~/util/geo';
 import { RAD_PER_DEG } from '~/util/math';
 import type { Line } from './line';
-import { ENDS_M } from './sameLine';
+import { SAME_PISTE } from './sameLine';
 
 /** 1.1 km. */
 const CELL_DEG = 0.01;
 /** A tenth more than a match needs, since the map is not quite flat. */
-const REACH_DEG = (1.1 * ENDS_M) / METRES_PER_DEG;
+const REACH_DEG = (1.1 * SAME_PISTE.endsM) / METRES_PER_DEG;
 
 function rowOf(lat: number): number {
   return Math.floor((lat + 90) / CELL_DEG);

@@ -1,4 +1,4 @@
-import { isLocated } from '~/engine/track/located';
+import { isLocated, type Located } from '~/engine/track/located';
 import type { TrackPoint } from '~/model/run';
 import { eastM, northM } from '~/util/geo';
 import { round } from '~/util/math';
@@ -21,27 +21,33 @@ const MAX_CORNERS = 32;
 const TOP_DECIMALS = 5;
 /** Turns and the receiver's scatter stay within this of the way. */
 const WEAVE_M = 10;
-/** A shorter descent is no longer than the slack between two that match. */
+/** Ends that are closer make a line hardly longer than a piste is wide. */
 const LEAST_M = 100;
+/** What lies between two passes this close to an end is a queue, or a trip to the hut and back. */
+const RETURN_M = 25;
 const LEAST_POSITIONS = 5;
 
 /** The line of one descent's points, or `null` if they show too little of it. */
 export function lineOf(points: readonly TrackPoint[]): Line | null {
-  const xs: number[] = [];
-  const ys: number[] = [];
-  let [lat, lon] = [0, 0];
-  for (let i = 0; i < points.length; i++) {
-    const point = points[i]!;
-    if (!isLocated(point) || point.speedMs === 0) continue;
-    if (xs.length === 0)
-      [lat, lon] = [round(point.lat, TOP_DECIMALS), round(point.lon, TOP_DECIMALS)];
-    xs.push(eastM(lat, lon, point.lon));
-    ys.push(northM(lat, point.lat));
-  }
-  if (xs.length < LEAST_POSITIONS || Math.hypot(xs.at(-1)!, ys.at(-1)!) < LEAST_M) return null;
-  const way = cornersOf(xs, ys, WEAVE_M, MAX_CORNERS).flatMap(i => [
-    round(xs[i]! / STEP_M, 0),
-    round(ys[i]! / STEP_M, 0),
+  const moving = points.filter(point => isLocated(point) && point.speedMs > 0) as Located[];
+  if (moving.length < LEAST_POSITIONS) return null;
+  const lat = round(moving[0]!.lat, TOP_DECIMALS);
+  const lon = round(moving[0]!.lon, TOP_DECIMALS);
+  const xs = moving.map(point => eastM(lat, lon, point.lon));
+  const ys = moving.map(point => northM(lat, point.lat));
+  const apartM = (a: number, b: number) => Math.hypot(xs[a]! - xs[b]!, ys[a]! - ys[b]!);
+  const foot = moving.length - 1;
+  if (apartM(0, foot) < LEAST_M) return null;
+
+  let arrived = 0;
+  while (apartM(arrived, foot) > RETURN_M) arrived++;
+  let left = arrived;
+  while (apartM(0, left) > RETURN_M) left--;
+  const skied = (values: number[]) => [0, ...values.slice(left + 1, arrived), values[foot]!];
+  const [easts, norths] = [skied(xs), skied(ys)];
+  const way = cornersOf(easts, norths, WEAVE_M, MAX_CORNERS).flatMap(i => [
+    round(easts[i]! / STEP_M, 0),
+    round(norths[i]! / STEP_M, 0),
   ]);
   return { lat, lon, way };
 }

@@ -73,6 +73,22 @@ test.each([
   expect(sameLine(line(winding), line(winding, half))).toBe(false);
 });
 
+test('nor does half of a short one, whose ends are all close', () => {
+  expect(sameLine(line(winding, { toM: 320 }), line(winding, { toM: 160 }))).toBe(false);
+});
+
+test('a swerve round a clump of trees matches, and another way for a third of it does not', () => {
+  const swerving = overM => m => winding(m) + (m > 600 && m < 600 + overM ? 90 : 0);
+  expect(sameLine(line(winding), line(swerving(60)))).toBe(true);
+  expect(sameLine(line(winding), line(swerving(500)))).toBe(false);
+});
+
+test('a trip to the hut and back is no part of the line', () => {
+  const toHut = skied(winding, { fromM: 1500, toM: 1900 });
+  const whole = lineOf([...skied(winding), ...toHut, ...toHut.toReversed()]);
+  expect(sameLine(whole, line(winding))).toBe(true);
+});
+
 test('the order of the two does not matter, and every match is in a cell nearby', () => {
   const near = fc.record({
     eastM: between(-70, 70),
