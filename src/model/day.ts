@@ -24,7 +24,7 @@ export interface DescentRef {
 export type Sketch = { kind: 'descent' | 'lift'; points: { lat: number; lon: number }[] }[];
 
 /** One time down a piste. A figure that was not measured is `null`. */
-export interface Visit extends DescentRef {
+export interface PisteVisit extends DescentRef {
   day: number;
   startT: number;
   endT: number;
@@ -40,7 +40,7 @@ export interface Piste {
   /** Empty until the skier gives it one. */
   name: string;
   /** The owner's, oldest first. */
-  visits: Visit[];
+  visits: PisteVisit[];
 }
 
 /** The turns to one side. The rest are their means, `null` where none was measured. */

@@ -2,7 +2,7 @@
 import { greatest, mean, sum } from 'd3-array';
 
 import { FAULTS } from '~/engine/score/faults';
-import type { BySide, DescentRef, SideFigures, Visit } from '~/model/day';
+import type { BySide, DescentRef, SideFigures, PisteVisit } from '~/model/day';
 import type { Scoring, Side } from '~/model/run';
 
 /** Half of all descents differ from the one before by more than this, on slope and snow alone. */
@@ -54,7 +54,7 @@ export function pooledSides(all: BySide[]): BySide {
 }
 
 /** Which time on its piste a descent is, and the best that another scored on the same scales. */
-export function standingOn(visits: Visit[], { runId, t }: DescentRef) {
+export function standingOn(visits: PisteVisit[], { runId, t }: DescentRef) {
   const index = visits.findIndex(
     visit => visit.runId === runId && visit.startT <= t && t <= visit.endT,
   );

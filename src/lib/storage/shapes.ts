@@ -1,7 +1,7 @@
 // The rows that heads and the catalog hold. The stored format depends on the order of their fields.
 import type { Line } from '~/engine/pistes/line';
 import type { Summable, Tally } from '~/lib/days/totals';
-import type { DayTotals, Hemisphere, Visit } from '~/model/day';
+import type { DayTotals, Hemisphere, PisteVisit } from '~/model/day';
 
 import { tupler } from './tuples';
 
@@ -14,7 +14,7 @@ export interface Share {
 }
 
 /** A descent that has a line. */
-export interface Traced extends Omit<Visit, 't'> {
+export interface Traced extends Omit<PisteVisit, 't'> {
   own: boolean;
   line: Line;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
 import { dotted } from '~/lib/text/format';
-import type { Visit } from '~/model/day';
+import type { PisteVisit } from '~/model/day';
 import { SIZES } from '~/util/theme';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -15,7 +15,7 @@ import type { Piste } from './usePiste';
 /** More would be a smear. The others are found under Compare. */
 const MOST_CHARTED = 60;
 
-const refTo = ({ runId, t }: Visit) => ({ runId, t });
+const refTo = ({ runId, t }: PisteVisit) => ({ runId, t });
 
 /** The same piste, then and now. */
 export function PisteCard({ piste: { name, visits, own } }: { piste: Piste }) {
@@ -25,10 +25,10 @@ export function PisteCard({ piste: { name, visits, own } }: { piste: Piste }) {
   const rows = visits.slice(-MOST_CHARTED);
   const scored = rows.filter(({ score }) => score !== null).length >= LEAST_READINGS;
   const series = scored
-    ? { name: t('run.score'), read: ({ score }: Visit) => score }
+    ? { name: t('run.score'), read: ({ score }: PisteVisit) => score }
     : {
         name: t('run.maxSpeed'),
-        read: ({ maxSpeedMs }: Visit) => maxSpeedMs && format.inSpeedUnit(maxSpeedMs),
+        read: ({ maxSpeedMs }: PisteVisit) => maxSpeedMs && format.inSpeedUnit(maxSpeedMs),
       };
 
   return (
