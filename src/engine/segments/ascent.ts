@@ -7,7 +7,7 @@ import type { Reading } from './gauge';
 /** The level stretch at either station lasts no longer than this. */
 export const STATION_MS = 20 * SECOND_MS;
 /** A cable keeps to its speed within this much. */
-const CABLE_SLACK = { factor: 1.3, mps: 1 };
+export const CABLE_SLACK = { factor: 1.3, mps: 1 };
 /** Its speed is the mean of about this many points. */
 const CABLE_POINTS = 10;
 /** The climb has gone on when it has gained this much. */
@@ -15,9 +15,9 @@ const CLIMB_STEP_M = 1;
 /** The deepest dip in a cable, unless that is more than half of the climb so far. */
 const MAX_DIP_M = 40;
 /** A cable runs straight, so a skier this far from its line has got off. */
-const OFF_LINE_M = 30;
+export const OFF_LINE_M = 30;
 /** The longest halt or level stretch. */
-const MAX_PAUSE_MS = 5 * MINUTE_MS;
+export const MAX_PAUSE_MS = 5 * MINUTE_MS;
 
 /** A climb under way. After its highest point it may be over, or only halted or in a dip. */
 export class Ascent {

@@ -28,7 +28,7 @@ export interface Climb {
 export class ClimbFinder {
   /** Those that are over, oldest first. */
   climbs: Climb[] = [];
-  ascent: Ascent | null = null;
+  private ascent: Ascent | null = null;
   /** How many of the last readings the climb in question spans. */
   private count = 0;
   private lastMeasured: Reading | null = null;
@@ -49,6 +49,12 @@ export class ClimbFinder {
 
   finish(): void {
     if (this.ascent && !this.ascent.atStation) this.end(this.ascent);
+  }
+
+  /** Oldest first. One that is under way reaches to `last`. */
+  lifts(last: Reading): readonly Climb[] {
+    const { climbs, ascent } = this;
+    return ascent ? [...climbs, { from: ascent.from, to: last }] : climbs;
   }
 
   clone(): ClimbFinder {

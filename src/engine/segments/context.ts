@@ -46,6 +46,7 @@ export function settleDoubts(pieces: Piece[], before: SegmentKind | null, open: 
   let first = 0;
   for (let i = 0; i <= pieces.length; i++) {
     const piece = pieces[i];
+    if (piece && before === 'lift' && glidesBlind(piece)) piece.sure = true;
     if (piece && !isLandmark(piece)) continue;
     const after = piece?.kind ?? null;
     if (i > first) settleRow(pieces.slice(first, i), before, after, open && !piece);
@@ -60,6 +61,12 @@ function spreadVehicles(pieces: readonly Piece[], inVehicle: boolean): void {
     if (inVehicle && piece.kind === 'lift' && !isSteep(piece.evidence!)) piece.kind = 'vehicle';
     if (isLandmark(piece)) inVehicle = piece.kind === 'vehicle';
   }
+}
+
+/** Where no height can show the way down from a lift, the pace has to. */
+function glidesBlind({ kind, evidence }: Piece): boolean {
+  if (kind !== 'descent' || !Number.isNaN(evidence!.dropM)) return false;
+  return evidence!.metres >= SHUFFLE_M && !evidence!.calm && !isAtWalkingPace(evidence!);
 }
 
 /** A piece that its neighbours can be judged by. Steps or a rest are one without ending a descent. */

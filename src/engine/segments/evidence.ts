@@ -44,6 +44,10 @@ export function isCalm(from: Reading, to: Reading): boolean {
   return mostly(to.calmS - from.calmS, from, to);
 }
 
+export function isLively(from: Reading, to: Reading): boolean {
+  return mostly(to.livelyS - from.livelyS, from, to);
+}
+
 export function evidenceOf(from: Reading, to: Reading, turns: number, fromRest: boolean): Evidence {
   const seconds = (to.t - from.t) / SECOND_MS;
   const locatedS = to.locatedS - from.locatedS;
@@ -67,7 +71,7 @@ export function evidenceOf(from: Reading, to: Reading, turns: number, fromRest: 
     grade: dropM / metres,
     missingDropM: coastingGrade * metres - dropM,
     calm: isCalm(from, to),
-    lively: mostly(to.livelyS - from.livelyS, from, to),
+    lively: isLively(from, to),
     onFoot: mostly(to.stepS - from.stepS, from, to),
     turns,
     fromRest,

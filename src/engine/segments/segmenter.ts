@@ -3,7 +3,8 @@ import type { Point } from '~/engine/track/pointMaker';
 import type { SegmentKind, Turn } from '~/model/run';
 import { byTime, countUntil } from '~/util/byTime';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
-import { ClimbFinder } from './climbFinder';
+import { CableFinder } from './cableFinder';
+import { type Climb, ClimbFinder } from './climbFinder';
 import { REST_MS, settleDoubts } from './context';
 import { Cutter } from './cutter';
 import { firstReading, Gauge, type Reading } from './gauge';
@@ -25,6 +26,7 @@ interface Progress {
   gauge: Gauge;
   cutter: Cutter;
   climbFinder: ClimbFinder;
+  cableFinder: CableFinder;
 }
 
 /** How often the progress is kept, which bounds the work that a revised point causes. */
@@ -61,6 +63,7 @@ export class Segmenter {
       gauge: new Gauge(this.first, indoor),
       cutter: new Cutter(this.readings, this.first),
       climbFinder: new ClimbFinder(this.readings, indoor),
+      cableFinder: new CableFinder(this.readings),
     };
     this.snapshots = [copyOf(this.progress)];
   }
@@ -94,12 +97,16 @@ export class Segmenter {
       progress.t = t;
       if (progress.cutter.add(reading)) this.reviewT = -Infinity;
       if (progress.climbFinder.add(reading)) this.reviewT = -Infinity;
+      if (progress.cableFinder.add(reading)) this.reviewT = -Infinity;
       if (t - snapshots[snapshots.length - 1]!.t >= SNAPSHOT_MS && fixedT < Infinity) {
         snapshots.push(copyOf(progress));
         while (snapshots[1]!.t < fixedT) snapshots.shift();
       }
     }
-    if (last) progress.climbFinder.finish();
+    if (last) {
+      progress.climbFinder.finish();
+      progress.cableFinder.finish();
+    }
     return changedT;
   }
 
@@ -118,7 +125,8 @@ export class Segmenter {
   forget(count: number): void {
     this.first = this.readings.splice(0, count).at(-1) ?? this.first;
     this.settled = this.settled.filter(part => part.endT > this.first.t);
-    const { cutter, climbFinder } = this.progress;
+    const { cutter, climbFinder, cableFinder } = this.progress;
+    cableFinder.forgetBefore(this.settledT);
     climbFinder.climbs = climbFinder.climbs.filter(climb => climb.to.t > this.settledT);
     // The cut before the first that is pending tells whether that began from rest.
     while ((cutter.cuts[2]?.from.t ?? Infinity) <= this.settledT) cutter.cuts.shift();
@@ -133,12 +141,11 @@ export class Segmenter {
   }
 
   private judge(now: number, open: boolean): number {
-    const { cutter, climbFinder } = this.progress;
-    const { climbs, ascent } = climbFinder;
+    const { cutter, climbFinder, cableFinder } = this.progress;
     const last = this.readings[this.readings.length - 1] ?? this.first;
     const sources = {
       cuts: cutter.cuts,
-      climbs: ascent ? [...climbs, { from: ascent.from, to: last }] : climbs,
+      climbs: inOrder(climbFinder.lifts(last), cableFinder.lifts(last)),
       turns: this.options.turns,
       readingAt: this.readingAt,
     };
@@ -174,8 +181,18 @@ export class Segmenter {
   }
 }
 
-function copyOf({ t, gauge, cutter, climbFinder }: Progress): Progress {
-  return { t, gauge: gauge.clone(), cutter: cutter.clone(), climbFinder: climbFinder.clone() };
+function copyOf({ t, gauge, cutter, climbFinder, cableFinder }: Progress): Progress {
+  return {
+    t,
+    gauge: gauge.clone(),
+    cutter: cutter.clone(),
+    climbFinder: climbFinder.clone(),
+    cableFinder: cableFinder.clone(),
+  };
+}
+
+function inOrder(climbs: readonly Climb[], rides: readonly Climb[]): readonly Climb[] {
+  return rides.length === 0 ? climbs : climbs.concat(rides).sort((a, b) => a.from.t - b.from.t);
 }
 
 function joined(earlier: readonly Part[], later: readonly Part[]): Part[] {

@@ -21,7 +21,7 @@ export const CLEAR_DROP_M = 30;
 /** Over twice what a receiver's altitude can explain. A straight, level 10 m/s takes 150 s to reach it. */
 export const POWERED_M = 60;
 /** The fastest chairs and gondolas. Cable cars and funiculars are faster, but also steep. */
-const CHAIR_MPS = 7;
+export const CHAIR_MPS = 7;
 /** A cable is straight and keeps its speed, but for the stations. */
 const CABLE = { straightness: 0.95, unevenness: 0.25, levelS: 60, steepS: 150 };
 /** A road this winding is no lift, which has one bend at most. */
