@@ -17,6 +17,10 @@ export interface RunPlan {
   sessionId: string | null;
 }
 
+export function isSamePlan(a: RunPlan, b: RunPlan): boolean {
+  return a.sessionId === b.sessionId && a.facility?.code === b.facility?.code;
+}
+
 /** What the recorder has been asked to go on with, and takes up again after a kill. */
 export interface Duty {
   /** For the runs that start by themselves. `null` when it only watches. */

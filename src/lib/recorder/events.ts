@@ -16,6 +16,8 @@ export type Notice =
   | 'resumed'
   /** A run has closed and the free tier allows no other today: now watching. */
   | 'limitReached'
+  /** The first descent of a Start that is too small a share of the hall's drop to be a lap. */
+  | 'lowerSlope'
   /** The battery is about to give out, and the run has been saved: now watching. */
   | 'batteryEmpty'
   /** Eight hours of watching or waiting: now idle. */
@@ -51,7 +53,7 @@ export interface RecorderEvents {
   fall(fall: FallEvent, where: { runId: string; position: Position | null }): void;
   /** The open run is worth keeping safe. `read` gives it as it would be if it ended then. */
   checkpoint(runId: string, read: () => RunRecord): void;
-  /** Finished or discarded. It comes again for a run that late fixes have since completed. */
+  /** Finished or discarded. It comes again for a run that late fixes or turns have since completed. */
   runClosed(record: RunRecord): void;
   /** What seemed to be a run's descent has turned out to be something else. */
   runDropped(runId: string): void;

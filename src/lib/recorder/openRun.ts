@@ -14,12 +14,14 @@ import type { RunPlan } from './duty';
 /** A descent in a hall is a counted lap from this share of the hall's drop. */
 const LAP_SHARE = 0.3;
 
+/** What the runs of one Start share. */
 export interface RunContext {
   trail: Trail;
   plan: RunPlan;
   /** The phone has an accelerometer or a gyroscope, so their silence is a gap. */
   expectsMotion: boolean;
   utcOffsetMin(t: number): number;
+  toldOfLowerSlope: boolean;
 }
 
 /** A run that is still being recorded. */

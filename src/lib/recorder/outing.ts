@@ -3,7 +3,14 @@ import type EventEmitter from 'eventemitter3';
 import { RunBuilder } from '~/engine/run/runBuilder';
 import { isClosed, type Part } from '~/engine/segments/parts';
 import { measuredIn } from '~/engine/segments/pieces';
-import { type FallEvent, isDescent, isKept, MIN_RUN_S, type RunRecord } from '~/model/run';
+import {
+  type FallEvent,
+  isDescent,
+  isKept,
+  MIN_RUN_S,
+  type Run,
+  type RunRecord,
+} from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import type { Allowance } from './allowance';
 import type { RecorderEvents } from './events';
@@ -11,6 +18,8 @@ import { OpenRun, type RunContext } from './openRun';
 
 /** With a tick's delay and the write's own time, a kill loses 10 s at most. */
 const CHECKPOINT_MS = 8 * SECOND_MS;
+/** A slow turn is found this long after its middle, when it must wait for the next two to bear it out. */
+const TURN_LAG_MS = 20 * SECOND_MS;
 
 /**
  * The skiing from a Start, or from a start by itself, to Stop or auto-stop. It is one run, but in a
@@ -29,7 +38,7 @@ export class Outing {
   private announcedT: number;
   private announcedParts: readonly Part[] = [];
   private checkpointed = { t: -Infinity, standing: false };
-  /** Runs that have closed while late fixes can still add to them. */
+  /** Runs that have closed while late fixes or turns can still add to them. */
   private incomplete: OpenRun[] = [];
 
   constructor(
@@ -54,11 +63,12 @@ export class Outing {
   /** Follows the trail, which has changed from `revisedT` on. */
   update(now: number, revisedT: number): void {
     this.whole.update(now, revisedT);
-    const { parts } = this.context.trail.segmenter;
+    const { trail } = this.context;
+    const { parts } = trail.segmenter;
     if (parts !== this.announcedParts) this.announce(parts, false);
     if (this.runPerDescent) {
       this.followDescents(now, revisedT, false);
-      this.complete(this.context.trail.track.settledT);
+      this.complete(Math.min(now - TURN_LAG_MS, trail.indoor ? now : trail.track.settledT));
     }
     const { open, checkpointed } = this;
     if (!open) return;
@@ -75,6 +85,14 @@ export class Outing {
     const closed = this.runPerDescent ? this.followDescents(endT, revisedT, true) : [this.close()];
     this.complete(Infinity);
     return closed.filter(record => record !== null);
+  }
+
+  /** In a lesson or a hall, ends the run under way where it has got to, if anything was skied in it. */
+  cut(): void {
+    const { open } = this;
+    if (!open || !this.runPerDescent) return;
+    const { turnCount, verticalM } = open.builder.totals.figures;
+    if (turnCount > 0 || verticalM > 0) this.closeDescent(open, this.whole.endT, false);
   }
 
   /** Gives the id of the run that took the fall, or `null` between runs. */
@@ -127,18 +145,31 @@ export class Outing {
       if (this.open.builder.startT !== startT) this.open.builder = new RunBuilder(trail, startT);
       this.open.builder.update(endT, revisedT);
       if (!ending && !isClosed(parts, index)) return closed;
-      if (!trail.indoor) this.incomplete.push(this.open);
-      this.closedT = Math.min(now, descent.endT);
-      closed.push(this.close());
+      closed.push(this.closeDescent(this.open, Math.min(now, descent.endT), ending));
     }
     if (this.open) closed.push(this.closeVanished(this.open, revisedT));
     return closed;
   }
 
-  /** Hindsight may undo what closed a run. The skiing since is then a run of its own. */
+  private closeDescent(open: OpenRun, atT: number, ending: boolean): RunRecord | null {
+    this.closedT = atT;
+    const record = this.close();
+    if (!record) return null;
+    this.incomplete.push(open);
+    if (!ending && !this.context.toldOfLowerSlope && isLowerSlope(record.run)) {
+      this.context.toldOfLowerSlope = true;
+      this.events.emit('notice', 'lowerSlope');
+    }
+    return record;
+  }
+
+  /** A press may have closed a run in mid-descent, or hindsight undone what did. The skiing since is then a run of its own. */
   private isUnrecorded({ kind, startT, endT }: Part, now: number): boolean {
     if (kind !== 'descent' || startT >= now) return false;
-    return startT >= this.closedT || Math.min(endT, now) - this.closedT >= MIN_RUN_S * SECOND_MS;
+    if (startT >= this.closedT) return true;
+    const rest = { startT: this.closedT, endT: Math.min(endT, now) };
+    const turned = measuredIn(rest, this.context.trail.turns).length > 0;
+    return turned || rest.endT - rest.startT >= MIN_RUN_S * SECOND_MS;
   }
 
   /** What seemed to be a descent was something else. A fall in it must still be kept. */
@@ -173,14 +204,19 @@ export class Outing {
     return null;
   }
 
-  /** Closes again each run, ended before `t`, whose fixes came only after its lift was recognised. */
+  /** Closes again each run, ended before `t`, whose last fixes or turns came only after it had closed. */
   private complete(t: number): void {
     while (this.incomplete[0] && this.incomplete[0].builder.endT < t) {
       const run = this.incomplete.shift()!;
       const { startT, endT, totals } = run.builder;
       run.builder = new RunBuilder(this.context.trail, startT).update(endT);
-      const gained = run.builder.totals.figures.distanceM > totals.figures.distanceM;
+      const { distanceM, turnCount } = run.builder.totals.figures;
+      const gained = distanceM > totals.figures.distanceM || turnCount > totals.figures.turnCount;
       if (gained) this.events.emit('runClosed', run.record());
     }
   }
+}
+
+function isLowerSlope({ mode, state, turnCount, measured }: Run): boolean {
+  return mode === 'indoor' && state === 'discarded' && turnCount > 0 && measured.vertical;
 }

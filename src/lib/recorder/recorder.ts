@@ -11,11 +11,12 @@ import type { Facility } from '~/model/facility';
 import type { RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import { Allowance, type AllowanceOptions } from './allowance';
-import { type Duty, hasDrivenAway, MAX_WATCH_MS, nextRunT, type RunPlan } from './duty';
+import { type Duty, hasDrivenAway, isSamePlan, MAX_WATCH_MS, nextRunT, type RunPlan } from './duty';
 import type { Notice, RecorderEvents } from './events';
 import { fallEventOf, type RunContext, runOfFall } from './openRun';
 import { Outing } from './outing';
 import { Sensors, type Spell } from './sensors';
+import { dutyOf, planOf, type Recording, type State } from './state';
 
 /** While nothing is recorded and no alert is up, nothing is urgent, and hours of it cost battery. */
 const IDLE_STEP_MS = 5 * SECOND_MS;
@@ -31,15 +32,6 @@ export interface RecorderOptions extends AllowanceOptions {
 
 /** What an alert asks of the recorder: the feed on with its fixes, and while it sounds no auto-stop. */
 export type Hold = 'sounding' | 'quiet';
-
-type State =
-  | { status: 'idle' }
-  | { status: 'watching'; plan: RunPlan | null; untilT: number }
-  /** `sinceT` is where the last run ended. */
-  | { status: 'waiting'; context: RunContext; sinceT: number; untilT: number }
-  | { status: 'recording'; context: RunContext; outing: Outing };
-
-type Recording = Extract<State, { status: 'recording' }>;
 
 /**
  * Turns presses and samples into runs, and announces what happens. All its deadlines are checked
@@ -73,8 +65,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
   }
 
   get plan(): RunPlan | null {
-    const { state } = this;
-    return 'context' in state ? state.context.plan : 'plan' in state ? state.plan : null;
+    return planOf(this.state);
   }
 
   /** Only while recording is the skier known to be in it. */
@@ -95,9 +86,16 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     return this.sensors.launch();
   }
 
-  /** Rejects when the feed fails to start, or the run could not be stored. */
+  /**
+   * Closes whatever goes on under another plan, also when it then starts nothing, and listeners
+   * see `watching` in between. Rejects when the feed fails to start, or the run could not be stored.
+   */
   start(plan: RunPlan): Promise<'started' | 'limitReached'> {
     return this.presses(async () => {
+      if (this.plan && !isSamePlan(this.plan, plan)) {
+        this.leavePlan(true);
+        void this.sensors.settle();
+      }
       if (this.state.status === 'recording') return 'started';
       if (this.options.refusal()) throw this.options.refusal();
       const loaded = this.allowance.load(this.now());
@@ -153,17 +151,30 @@ export class Recorder extends EventEmitter<RecorderEvents> {
    * Ends all but an alert, and but a watch from before the run. Gives the runs that it closed, once
    * saving them has been tried.
    */
-  async stop(): Promise<RunRecord[]> {
+  stop(): Promise<RunRecord[]> {
     if (this.state.status !== 'recording') this.enterIdle();
-    const { closed, saving } = await this.presses(() => {
-      if (this.state.status !== 'recording') return { closed: [], saving: this.sensors.settle() };
-      return {
-        closed: this.finish(this.state, this.watchAsked),
-        saving: this.sensors.release(this.options.saved),
-      };
+    return this.closing(() =>
+      this.state.status === 'recording' ? this.finish(this.state, this.watchAsked) : null,
+    );
+  }
+
+  /**
+   * For the beginning or the end of a lesson: nothing more is recorded, started or filed under the
+   * plan. An alert and a watch go on. Gives the runs that it closed, once saving them has been tried.
+   */
+  endPlan(): Promise<RunRecord[]> {
+    return this.closing(() => this.plan && this.leavePlan(this.watchAsked));
+  }
+
+  /** In a lesson or a hall, closes the run under way, and records on. Resolves once saving has been tried. */
+  async nextRun(): Promise<void> {
+    await this.presses(() => {
+      this.advance(this.now());
+      if (this.state.status !== 'recording') return;
+      this.state.outing.cut();
+      this.advance(this.now());
     });
-    await saving;
-    return closed;
+    await this.options.saved();
   }
 
   /** Saves the run while the battery still allows it, and goes on watching. */
@@ -209,7 +220,31 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     const trail = engine.follow({ startT, indoor, bpm: () => this.tempo.bpm });
     const expectsMotion = status.accelerometer || status.gyroscope;
     this.tempo.restart(startT);
-    return { trail, plan, expectsMotion, utcOffsetMin: this.options.utcOffsetMin };
+    const { utcOffsetMin } = this.options;
+    return { trail, plan, expectsMotion, utcOffsetMin, toldOfLowerSlope: false };
+  }
+
+  /** Takes its turn among the presses, but does not hold them up while what `close` gives is saved. */
+  private async closing(close: () => RunRecord[] | null): Promise<RunRecord[]> {
+    const { closed, saving } = await this.presses(() => {
+      const runs = close();
+      const { sensors, options } = this;
+      return {
+        closed: runs ?? [],
+        saving: runs ? sensors.release(options.saved) : sensors.settle(),
+      };
+    });
+    await saving;
+    return closed;
+  }
+
+  private leavePlan(watchOn: boolean): RunRecord[] {
+    const { state } = this;
+    if (state.status === 'recording') return this.finish(state, watchOn);
+    this.state = state.status === 'watching' ? { ...state, plan: null } : { status: 'idle' };
+    if (state.status === 'waiting' && watchOn) this.enterWatching(this.now());
+    this.advance(this.now());
+    return [];
   }
 
   private finish({ context: { trail }, outing }: Recording, watchOn: boolean): RunRecord[] {
@@ -287,15 +322,13 @@ export class Recorder extends EventEmitter<RecorderEvents> {
     const sensors = this.sensors.spell;
     const outing = state.status === 'recording' ? state.outing : null;
     const status = state.status === 'idle' && this.held && sensors ? 'watching' : state.status;
-    const untilT = 'untilT' in state ? state.untilT : now + MAX_WATCH_MS;
-    const duty = { plan: 'context' in state ? plan : null, watchAsked: this.watchAsked, untilT };
     this.emit('changed', {
       now,
       status,
       plan,
       sensors,
       fallWatch: this.sensors.check(now),
-      duty: state.status === 'idle' ? null : duty,
+      duty: dutyOf(state, this.watchAsked, now),
       skiing: outing?.whole ?? null,
       runCount: outing?.runCount ?? 0,
     });
