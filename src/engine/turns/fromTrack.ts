@@ -1,119 +1,89 @@
-import { along, type Scale } from '~/engine/score/marks';
+// The turns that positions alone show. They are an estimate, and say nothing of technique.
 import { atOnce, STEP_POINTS, type Steps } from '~/engine/steps';
-import { SKIING_MPS } from '~/engine/track/limits';
+import { MOVING_MPS } from '~/engine/track/limits';
 import type { Point } from '~/engine/track/pointMaker';
-import { DECIMALS, type Turn } from '~/model/run';
+import type { Turn } from '~/model/run';
 import { eastM, northM } from '~/util/geo';
-import { GRAVITY_MPS2, RAD_PER_DEG, round } from '~/util/math';
 import { SECOND_MS } from '~/util/time';
-import { MIN_TURN_MS } from './turnFinder';
+import { addSwings, LEAST_SWAY, type Step } from './trackSwings';
 
+/** A turn lasts 2.3 s, and needs two points. Most of the skiing must have them this close. */
+const CLOSE = { ms: 1.5 * SECOND_MS, share: 2 / 3 };
 /** Over a shorter step, the scatter of positions would decide its direction. */
-const LEAST_STEP_M = 4;
-/** Points further apart show no turn. */
-const LONGEST_STEP_MS = 6000;
-/** The course has to swing this far for a turn, and as far back to end it. */
-const LEAST_SWING = 25 * RAD_PER_DEG;
-/** A curve wider than this is the piste's. */
-const WIDEST_RADIUS_M = 100;
-/** A round turn's tightest part bends this much more than its mean. */
-const PEAK_OVER_MEAN = Math.PI / 2;
-/** Positions show nothing of technique but how far a turn was finished. */
-const FINISHED_DEG: Scale = [0, 90];
+const LEAST_STEP = { m: 4, ms: 0.7 * SECOND_MS };
+/** The time that such a step may take. */
+const LONGEST_STEP_MS = (LEAST_STEP.m / MOVING_MPS) * SECOND_MS;
+const FULL_CIRCLE = 2 * Math.PI;
 
-/** The middle of a step: its time, its unwrapped course (left is positive), and the way so far. */
-interface Waypoint {
-  t: number;
-  course: number;
-  metres: number;
-}
+/** Takes the points of a run's descents in order. */
+class TurnReader {
+  readonly turns: Turn[] = [];
+  private steps: Step[] = [];
+  private from: Point | null = null;
+  private course = 0;
+  private movingMs = 0;
+  private closeMs = 0;
 
-function addTurn(turns: Turn[], from: Waypoint, to: Waypoint): void {
-  const arc = Math.abs(to.course - from.course);
-  const metres = to.metres - from.metres;
-  const radiusM = metres / arc;
-  if (to.t - from.t < MIN_TURN_MS || !(radiusM <= WIDEST_RADIUS_M)) return;
-  const speedMs = (metres * SECOND_MS) / (to.t - from.t);
-  const lean = Math.atan((PEAK_OVER_MEAN * speedMs * speedMs) / (radiusM * GRAVITY_MPS2));
-  turns.push({
-    side: to.course > from.course ? 'left' : 'right',
-    startT: from.t,
-    endT: to.t,
-    edgeAngleDeg: round(lean / RAD_PER_DEG, DECIMALS.edgeAngleDeg),
-    radiusM: round(radiusM, DECIMALS.radiusM),
-    quality: Math.round(100 * along(arc / RAD_PER_DEG, FINISHED_DEG)),
-    measures: null,
-  });
-}
+  constructor(private readonly least: typeof LEAST_SWAY) {}
 
-/** Adds the swings of one unbroken stretch of skiing. */
-function addTurns(turns: Turn[], way: readonly Waypoint[]): void {
-  let left = way[0]!;
-  let right = left;
-  let sign = 0;
-  for (let i = 1; i < way.length; i++) {
-    const at = way[i]!;
-    const { course } = at;
-    if (course > left.course) left = at;
-    else if (course < right.course) right = at;
-    if (sign !== 1 && course - right.course > LEAST_SWING) {
-      if (sign !== 0) addTurn(turns, left, right);
-      sign = 1;
-      left = at;
-    } else if (sign !== -1 && left.course - course > LEAST_SWING) {
-      if (sign !== 0) addTurn(turns, right, left);
-      sign = -1;
-      right = at;
-    }
+  get showsTurns(): boolean {
+    return this.closeMs > CLOSE.share * this.movingMs;
   }
-  if (sign > 0) addTurn(turns, right, left);
-  if (sign < 0) addTurn(turns, left, right);
-}
 
-/** The turns that positions alone show. Those shorter than about two points go unseen. */
-export function* findTurns(points: readonly Point[]): Steps<Turn[]> {
-  const turns: Turn[] = [];
-  let way: Waypoint[] = [];
-  let from: Point | null = null;
-  let [course, metres] = [0, 0];
-  const endStretch = () => {
-    if (way.length > 0) addTurns(turns, way);
-    way = [];
-  };
+  add(point: Point, before: Point | undefined): void {
+    const { t, lat, lon, afterGap } = point;
+    if (lat === null || lon === null || !point.speedMs) return this.breakOff();
+    const spacingMs = before ? t - before.t : 0;
+    if (!afterGap) this.movingMs += spacingMs;
+    if (spacingMs <= CLOSE.ms) this.closeMs += spacingMs;
 
-  for (let i = 0; i < points.length; i++) {
-    if (i % STEP_POINTS === 0) yield i / points.length;
-    const point = points[i]!;
-    const { t, lat, lon } = point;
-    if (lat === null || lon === null || !point.speedMs) {
-      if (from) endStretch();
-      from = null;
-      continue;
+    const { from, steps } = this;
+    if (!from || afterGap || t - from.t > LONGEST_STEP_MS || steps.length === STEP_POINTS) {
+      this.breakOff();
+      this.from = point;
+      return;
     }
-    if (from === null || point.afterGap || t - from.t > LONGEST_STEP_MS) {
-      endStretch();
-      from = point;
-      continue;
-    }
+    const ms = t - from.t;
     const east = eastM(lat, from.lon!, lon);
     const north = northM(from.lat!, lat);
-    const stepM = Math.sqrt(east * east + north * north);
-    if (stepM < LEAST_STEP_M) continue;
-    const ms = t - from.t;
-    from = point;
-    if (stepM * SECOND_MS < SKIING_MPS * ms) {
-      endStretch();
-      continue;
-    }
-    const bend = Math.atan2(north, east) - course;
-    course += bend - 2 * Math.PI * Math.round(bend / (2 * Math.PI));
-    way.push({ t: t - (ms >> 1), course, metres: metres + stepM / 2 });
-    metres += stepM;
+    const lengthM = Math.sqrt(east * east + north * north);
+    if (lengthM < LEAST_STEP.m || ms < LEAST_STEP.ms) return;
+    const bend = Math.atan2(north, east) - this.course;
+    const course = (this.course += bend - FULL_CIRCLE * Math.round(bend / FULL_CIRCLE));
+    steps.push({ t: t - (ms >> 1), course, lengthM, mps: (lengthM * SECOND_MS) / ms });
+    this.from = point;
   }
-  endStretch();
-  return turns;
+
+  breakOff(): void {
+    this.from = null;
+    if (this.steps.length === 0) return;
+    addSwings(this.turns, this.steps, this.least);
+    this.steps = [];
+  }
 }
 
+/**
+ * The turns in the ranges of `points` that were skied, each from an index to before another.
+ * `null` when the points are too far apart to show them.
+ */
+export function* findTurns(
+  points: readonly Point[],
+  skied: readonly (readonly [number, number])[],
+  least = LEAST_SWAY,
+): Steps<Turn[] | null> {
+  const reader = new TurnReader(least);
+  let count = 0;
+  for (const [first, end] of skied) {
+    for (let i = first; i < end; i++) {
+      if (++count % STEP_POINTS === 0) yield i / points.length;
+      reader.add(points[i]!, points[i - 1]);
+    }
+    reader.breakOff();
+  }
+  return reader.showsTurns ? reader.turns : null;
+}
+
+/** The turns of one descent's points. */
 export function turnsFromPoints(points: readonly Point[]): Turn[] {
-  return atOnce(findTurns(points));
+  return atOnce(findTurns(points, [[0, points.length]])) ?? [];
 }

@@ -30,7 +30,7 @@ interface OpenSwing {
 }
 
 /** Skis cannot be put on edge and taken off it again any faster. */
-export const MIN_TURN_MS = 600;
+const MIN_TURN_MS = 600;
 /**
  * A wobble in a slow snowplough is larger than a whole short turn. So to end a swing, the skier must
  * steer back by this many degrees for each second that it has lasted.

@@ -4,10 +4,10 @@ import { SECOND_MS } from '~/util/time';
 import { Series } from './series';
 import { shapeOf, type TurnShape } from './shape';
 import { Steering, STRAIGHT_RATE } from './steering';
-import { MIN_TURN_MS, type Swing, Swings } from './swings';
+import { type Swing, Swings } from './swings';
 import type { Vector } from '~/util/vector';
 
-export { MIN_TURN_MS, type TurnShape };
+export type { TurnShape };
 
 /** A turn yaws or leans the body at least this far. Running out of the last one does neither. */
 const LEAST_TURN_DEG = 8;
