@@ -108,8 +108,8 @@ export function locationsCsv(fixes: Fix[]): Uint8Array {
 
 export function slopesFiles(fixes: Fix[], { name = 'Keystone' } = {}) {
   return {
-    'RawGPS.csv': locationsCsv(fixes),
-    'GPS.csv': locationsCsv(fixes.slice(1)),
+    'RawGPS.csv': locationsCsv([...later(fixes.slice(0, 1), -1000), ...fixes]),
+    'GPS.csv': locationsCsv(fixes),
     'Metadata.xml': strToU8(
       `<?xml version="1.0" encoding="UTF-8"?><Activity locationName="${name}" start="2026-01-10 01:00:00 -0700"><actions/></Activity>`,
     ),

@@ -1,5 +1,6 @@
 const CAUSES = {
   notGpx: 'this is not a GPX, TCX, FIT, Slopes or Ski Tracks file',
+  empty: 'the file is empty',
   cutShort: 'the file is cut short',
   damaged: 'the file is damaged',
   noTimes: 'it is a route without times, not a recorded track',

@@ -165,6 +165,7 @@ test('a turn has a valid uuid of its own, the same in every export', () => {
 test('a file that a script reformatted, respelt and gave new fields still restores', () => {
   const json = edited(({ run }) => (run.points[0].heartRate = run.weather = 1));
   json.run.startedAt = '2026-01-10T13:30:00+05:30';
+  json.run.points[0].t = json.run.points[0].t.replace('T', ' ').replace('Z', '+0000');
   const bytes = Buffer.from(`\uFEFF${JSON.stringify(json, null, '\t')}`, 'utf16le');
   expect(readRunJson(bytes)).toEqual(read(edited(() => {})));
 });
@@ -251,6 +252,8 @@ test('other causes are told apart', () => {
     2,
   ).replace(']', ',]');
   expect(refusal(() => readRunJson(strToU8(trailingComma)))).toBe('damaged');
+  const lastComma = textOf(sampleRun(), 'json').replace(/}\n$/, ',}');
+  expect(refusal(() => readRunJson(strToU8(lastComma)))).toBe('damaged');
   const tooShort = ({ run }) => Object.assign(run, { state: 'discarded', falls: [], fallCount: 0 });
   expect(refusal(() => read(edited(tooShort)))).toBe('noRuns');
   expect(read({ type: 'FeatureCollection' })).toBeNull();

@@ -21,9 +21,8 @@ import {
 } from '~/model/run';
 
 import { JSON_FORMAT, JSON_VERSION } from './json';
+import { MAX_MAGNITUDE, TIME_TEXT, timeOf } from './rows';
 
-/** Far above any measurement, and below where numbers are written with an exponent. */
-const MAX_MAGNITUDE = 1e15;
 const MAX_OFFSET_MIN = 15 * 60;
 /** Round the globe, and the 32 corners of a line. */
 const MAX_LINE_STEPS = 1e7;
@@ -35,13 +34,7 @@ const whole = (low: number, high: number) =>
   v.pipe(v.number(), v.integer(), v.minValue(low), v.maxValue(high));
 
 const Id = v.pipe(v.string(), v.uuid());
-/** Written in UTC with milliseconds, but a script that edits the file may spell it otherwise. */
-const Time = v.pipe(
-  v.string(),
-  v.regex(/^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/),
-  v.transform(Date.parse),
-  v.number(),
-);
+const Time = v.pipe(v.string(), v.regex(TIME_TEXT), v.transform(timeOf), v.number());
 const Measure = between(-MAX_MAGNITUDE, MAX_MAGNITUDE);
 const Amount = between(0, MAX_MAGNITUDE);
 const Count = whole(0, MAX_MAGNITUDE);

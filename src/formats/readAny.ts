@@ -13,8 +13,7 @@ import { isFit } from './tracks/fitPieces';
 import type { Log } from './tracks/log';
 import type { Listed } from './tracks/strava';
 import { isTcx, readXmlTrack } from './tracks/xmlTrack';
-import { gunzipped, isGzip } from './unpack/gzip';
-import { Allowance } from './unpack/inflate';
+import { Allowance, gunzipped, isGzip } from './unpack/inflate';
 import { seekable } from './unpack/seekable';
 import { firstName, isZip } from './unpack/zip';
 
@@ -57,13 +56,14 @@ function* failure(error: unknown, kind: FileErrorKind, place: Place): Generator<
   // Once the allowance is spent, every later file would fail too.
   if (!(error instanceof FileError) || (place.nesting > 0 && allowance.isSpent)) throw error;
   const promised = promisedBy(path);
-  if (error.reason !== 'notGpx') {
-    if (path && error.reason === 'notActivity') return;
-    yield { path, error: new FileError(kind, error.reason, error.detail) };
+  const { reason } = error;
+  if (reason !== 'notGpx' && reason !== 'empty') {
+    if (path && reason === 'notActivity') return;
+    yield { path, error: new FileError(kind, reason, error.detail) };
   } else if (promised === 'backup') {
     yield { path, error: new FileError('backup', 'damaged') };
   } else if (promised || !path) {
-    yield { path, error: new FileError(promised ?? 'gpx', 'notGpx') };
+    yield { path, error: new FileError(promised ?? 'gpx', reason) };
   }
 }
 
@@ -124,7 +124,7 @@ async function* read(unknown: Content, place: Place): AsyncGenerator<Found> {
       const backup = await readBackup(content, span(step, 0, READING));
       yield { path, backup, step: span(step, READING, 1) };
     } else {
-      refuse('notGpx');
+      refuse(head.length === 0 ? 'empty' : 'notGpx');
     }
   } catch (error) {
     yield* failure(error, kind, place);

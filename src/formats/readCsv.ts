@@ -2,9 +2,12 @@ import { parse } from 'papaparse';
 
 import type { Content } from './content';
 import { refuse } from './errors';
-import { MAX_TOKEN_CHARS, MAX_TRACK_BYTES } from './limits';
+import { MAX_TRACK_BYTES } from './limits';
 import type { Step } from './step';
 import { readText } from './text';
+
+/** With the chunk that follows it. */
+const MAX_ROW_CHARS = 128 * 1024;
 
 /** The end of the last whole row: a line break within quotes ends none. */
 function rowsEnd(text: string): number {
@@ -27,7 +30,7 @@ export async function readCsv(
   let pending = '';
   let delimiter: string | undefined;
   function takeRows(end: number): void {
-    const text = pending.slice(0, end).replaceAll('\r\n', '\n');
+    const text = pending.slice(0, end);
     pending = pending.slice(end);
     delimiter ??= /^[^\n";|\t]*([;|\t])/.exec(text)?.[1] ?? ',';
     const { data } = parse<string[]>(text, { delimiter, newline: '\n', skipEmptyLines: true });
@@ -35,8 +38,8 @@ export async function readCsv(
   }
 
   await readText(content, { maxBytes: MAX_TRACK_BYTES }, step, text => {
-    pending += text;
-    if (pending.length > MAX_TOKEN_CHARS) refuse('damaged');
+    pending += text.replaceAll('\r', '\n');
+    if (pending.length > MAX_ROW_CHARS) refuse('damaged');
     const end = rowsEnd(pending);
     if (end > 0) takeRows(end);
   });

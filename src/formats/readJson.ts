@@ -14,7 +14,7 @@ import { JSON_FORMAT, JSON_VERSION } from './json';
 import { JsonLists, LONG_LISTS } from './jsonLists';
 import { FirstReleaseFileSchema, RunFileSchema } from './jsonSchema';
 import { type Labels, NO_LABELS } from './labels';
-import { readRows } from './rows';
+import { readPlainRows, readRows } from './rows';
 import { decodeText } from './text';
 
 export interface RunFile {
@@ -56,13 +56,15 @@ function* rowsOf<Json, Row>(
   list: unknown,
   path: string,
   read: (rows: Json[]) => Row[],
+  readQuickly?: (rows: unknown[]) => Row[] | null,
 ): Steps<Row[]> {
   const json = list as unknown[];
   const rows: Row[] = [];
   for (let from = 0; from < json.length; from += ROWS_PER_CHUNK) {
     yield from / json.length;
     const at = (within: string) => `${path}.${within.replace(/^\d+/, row => `${from + +row}`)}`;
-    rows.push(...read(checked(schema, json.slice(from, from + ROWS_PER_CHUNK), at)));
+    const chunk = json.slice(from, from + ROWS_PER_CHUNK);
+    rows.push(...(readQuickly?.(chunk) ?? read(checked(schema, chunk, at))));
     // So that the rows are not in memory twice.
     json.fill(null, from, from + ROWS_PER_CHUNK);
   }
@@ -70,15 +72,20 @@ function* rowsOf<Json, Row>(
 }
 
 function* listsOf(
-  { falls }: Checked['run'],
+  { id, falls }: Checked['run'],
   lists: Lists,
   path: string,
   version: Checked['version'],
 ) {
   const { points, turns } = version === 1 ? FIRST_RELEASE_RUN : RUN;
+  const isOwn = (point: unknown) => (point as { runId?: unknown } | null)?.runId === id;
   return {
-    points: yield* rowsOf(points, lists.points, `${path}.points`, rows =>
-      readRows(rows, POINT_COLUMNS),
+    points: yield* rowsOf(
+      points,
+      lists.points,
+      `${path}.points`,
+      rows => readRows(rows, POINT_COLUMNS),
+      rows => (rows.every(isOwn) ? readPlainRows(rows, POINT_COLUMNS) : null),
     ),
     turns: yield* rowsOf(turns, lists.turns, `${path}.turns`, rows => readRows(rows, TURN_COLUMNS)),
     falls: falls.map(({ runId, ...fall }) => fall),
@@ -148,9 +155,9 @@ export class RunJsonReader {
   /** `null` for a file that some other program wrote. */
   *end(): Steps<RunFile | null> {
     if (!this.isOurs) return null;
-    const json = this.json.isOverrun ? undefined : this.json.end();
+    const json = this.json.end();
     if (json === undefined) {
-      throw new FileError('backup', /[\]}]\s*}\s*$/.test(this.tail) ? 'damaged' : 'cutShort');
+      throw new FileError('backup', this.json.isClosed(this.tail) ? 'damaged' : 'cutShort');
     }
     if (v.is(NewerFileSchema, json)) throw new FileError('backup', 'newerVersion');
 

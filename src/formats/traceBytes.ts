@@ -1,14 +1,11 @@
 // From a trace file's bytes to its text.
 import { contentOf, peek, type Source } from './content';
 import { decodeText, firstCharacter } from './text';
-import { checkedGunzip, gunzipped, isGzip } from './unpack/gzip';
-import { Allowance } from './unpack/inflate';
+import { Allowance, gunzipped, Inflater, isGzip } from './unpack/inflate';
 
 /** About ten hours of every stream at the app's own rates. */
 const MAX_TRACE_MB = 256;
 export const MAX_TRACE_BYTES = MAX_TRACE_MB * 2 ** 20;
-/** Unpacked a little at a time, so that a small file cannot swell far beyond the limit. */
-const SLICE_BYTES = 2 ** 16;
 
 export class TraceError extends Error {
   constructor(cause: string) {
@@ -25,14 +22,13 @@ export function checkTraceSize(size: number): void {
 function gunzip(packed: Uint8Array): Uint8Array {
   const chunks: Uint8Array[] = [];
   let size = 0;
-  const stream = checkedGunzip(chunk => {
-    checkTraceSize((size += chunk.length));
-    chunks.push(chunk);
-  });
+  const inflater = new Inflater('gzip');
   try {
-    for (let at = 0; at < packed.length; at += SLICE_BYTES) {
-      stream.push(packed.subarray(at, at + SLICE_BYTES), at + SLICE_BYTES >= packed.length);
+    for (const chunk of inflater.push(packed)) {
+      checkTraceSize((size += chunk.length));
+      chunks.push(chunk);
     }
+    inflater.end();
   } catch (error) {
     if (error instanceof TraceError) throw error;
     throw new TraceError('the .gz file is damaged or cut short');

@@ -1,7 +1,12 @@
-import { strToU8, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+import { buf as crc32 } from 'crc-32';
+import { strToU8, Zip, type ZipInputFile } from 'fflate';
+import { Deflate, Z_FULL_FLUSH } from 'pako';
 
+const DEFLATED = 8;
 /** The quickest level. Tracks repeat so much that the slower ones gain little. */
-const LEVEL = 1;
+const OPTIONS = { raw: true, level: 1, memLevel: 6, chunkSize: 16 * 1024 } as const;
+/** After one, the compressor starts afresh, which is quicker than sliding its window along. */
+const LONG_CHUNK_BYTES = 8 * 1024;
 
 /** Writes a zip of text files as they come, holding none of them. */
 export class ZipWriter {
@@ -18,20 +23,20 @@ export class ZipWriter {
     filename: string,
     fill: (put: (chunk: string) => Promise<void>) => Promise<void>,
   ): Promise<void> {
-    const deflater = new ZipDeflate(filename, { level: LEVEL });
-    // `Zip` keeps each file object until the end, so it gets this one and not the compressor's 200 kB.
-    const entry: ZipInputFile = { filename, compression: deflater.compression, size: 0, crc: 0 };
+    const entry: ZipInputFile = { filename, compression: DEFLATED, size: 0, crc: 0 };
     this.zip.add(entry);
-    deflater.ondata = (error, bytes, final) => {
-      entry.size = deflater.size;
-      entry.crc = deflater.crc;
-      entry.ondata!(error, bytes, final);
-    };
+    // Without a JIT, fflate's own compressor takes half as long again.
+    const deflater = new Deflate(OPTIONS);
+    deflater.onData = bytes => entry.ondata!(null, bytes, false);
     await fill(chunk => {
-      deflater.push(strToU8(chunk));
+      const bytes = strToU8(chunk);
+      entry.size += bytes.length;
+      entry.crc = crc32(bytes, entry.crc);
+      deflater.push(bytes, bytes.length > LONG_CHUNK_BYTES ? Z_FULL_FLUSH : false);
       return this.flush();
     });
     deflater.push(new Uint8Array(), true);
+    entry.ondata!(null, new Uint8Array(), true);
     await this.flush();
   }
 

@@ -10,6 +10,8 @@ import type { Log, Pressure } from './log';
 import { dropPlaceholders, isPlaced } from './placeholders';
 
 export const MIN_POINTS = 10;
+/** Far more than a day's name keeps. */
+const TITLE_CHARS = 1000;
 const NIGHT_MS = 8 * HOUR_MS;
 /** Clocks that have not been set count from 1970, from GPS's 1980 or from FIT's last day of 1989. */
 const UNSET_CLOCK_T = Date.UTC(1991, 0);
@@ -90,7 +92,7 @@ function titleOf({ title, trackTitles }: Log, startT: number, endT: number): str
   const within = trackTitles.filter(({ t }) => t >= startT && t <= endT);
   const titles = new Set((within.length > 0 ? within : trackTitles).map(track => track.title));
   const shared = titles.size === 1 ? [...titles][0]!.trim() : '';
-  return (shared || title).replace(/\s+/g, ' ').trim();
+  return (shared || title.trim()).slice(0, TITLE_CHARS).replace(/\s+/g, ' ').trim();
 }
 
 /** The runs in a file, oldest first. Without any, it is refused with the cause. */

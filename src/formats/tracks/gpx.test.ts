@@ -179,7 +179,7 @@ describe('several days', () => {
 const laughs = '<!DOCTYPE gpx [<!ENTITY a "ha"><!ENTITY b "&a;&a;&a;">]>';
 
 test.each([
-  ['an empty file', '', 'notGpx'],
+  ['an empty file', '', 'empty'],
   ['text', 'time,lat,lon\n', 'notGpx'],
   ['a picture', [0xff, 0xd8, 0xff, 0xe0, 0x3c], 'notGpx'],
   ['other XML', '<?xml version="1.0"?><kml><gpx/></kml>', 'notGpx'],

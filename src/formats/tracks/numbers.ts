@@ -10,7 +10,7 @@ export function numberOf(text: string | undefined, decimalComma: boolean): numbe
   const value = +text;
   // Blanks alone also give 0.
   if (value || (value === 0 && text.trim())) return value;
-  const plain = text.trim().replace('\u2212', '-');
+  const plain = text.normalize('NFKC').trim().replace('\u2212', '-');
   const [, thousands, separator, units, decimals] = GROUPED.exec(plain) ?? [];
   const isGrouped = units && (decimals || (separator === ',' ? !decimalComma : separator !== '.'));
   return Number(

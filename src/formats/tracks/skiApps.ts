@@ -54,9 +54,9 @@ const readSlopes: Reader = async (folder, _, step) => {
   const { locationName = '', start } = await rootOf(folder('metadata.xml'), step);
   log.title = locationName;
   log.utcOffsetMin = offsetNamedBy(start);
-  // The other is what Slopes has made of these.
-  const raw = folder('rawgps.csv');
-  await readFixes((raw?.size ? raw : folder('gps.csv')) ?? raw!, log, step);
+  // The same fixes as the raw ones, but for those that Slopes or the skier has thrown out.
+  const tidied = folder('gps.csv');
+  await readFixes((tidied?.size ? tidied : folder('rawgps.csv')) ?? tidied!, log, step);
   return log;
 };
 

@@ -1,5 +1,5 @@
 import { buf as crc32 } from 'crc-32';
-import { Inflate, strFromU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 
 import { type Chunk, chunksOf, type Content, type Source, viewOf } from '../content';
 import { refuse } from '../errors';
@@ -36,7 +36,7 @@ async function* unzip(zip: Source, entry: ZipEntry, allowance: Allowance): Async
   const { method } = entry;
   if (entry.encrypted || (method !== STORED && method !== DEFLATED)) refuse('locked');
   const packed = chunksOf(zip, await dataStart(zip, entry), entry.packedSize);
-  const chunks = method === STORED ? packed : inflated(packed, to => new Inflate(to), allowance);
+  const chunks = method === STORED ? packed : inflated(packed, 'raw', allowance);
   let size = 0;
   let crc = 0;
   for await (const chunk of chunks) {

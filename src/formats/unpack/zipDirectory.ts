@@ -1,9 +1,7 @@
-// fflate's own zip readers need the whole file in memory or cannot skip an entry, check no CRC, and
-// inflate past an entry's stated size. Hence the directory is read here, and only unpacking is its.
+// fflate's zip readers need the whole file in memory or cannot skip an entry, check no CRC, and
+// inflate past an entry's stated size. Hence the directory is read here.
 import { sort } from 'd3-array';
 import { strFromU8 } from 'fflate';
-
-import { STEP_POINTS } from '~/engine/steps';
 
 import { type Source, viewOf } from '../content';
 import { refuse } from '../errors';
@@ -74,7 +72,7 @@ async function readDirectory(zip: Source, step: Step): Promise<ZipEntry[]> {
   const entries: ZipEntry[] = [];
 
   for (let at = 0; at < bytes.length;) {
-    if (entries.length % STEP_POINTS === 0) await step(0);
+    await step(0);
     if (view.getUint32(at, true) !== HEADER.mark) refuse('damaged');
     const extrasAt = at + HEADER.bytes + view.getUint16(at + 28, true);
     const commentAt = extrasAt + view.getUint16(at + 30, true);

@@ -12,7 +12,7 @@ export interface Job {
 export class Cancelled extends Error {}
 
 /** Work between two turns of the screen. With the piece that ends it, it stays within 100 ms. */
-const SLICE_MS = 25;
+const SLICE_MS = 30;
 
 /**
  * Lets the screen and the recorder have their turns during a job. Timers freeze on a locked Android

@@ -93,7 +93,7 @@ test.each([
   ['a GPX export', 3000, bytesOf(RECORDS[0], 'gpx', SESSION)],
   ['TCX', 1000, WRITERS.TCX(FIXES)],
   ['FIT', 2000, WRITERS.FIT(FIXES), withoutCrc],
-  ['Slopes’ fixes', 1000, ...inZip(slopesFiles(FIXES), 'RawGPS.csv')],
+  ['Slopes’ fixes', 1000, ...inZip(slopesFiles(FIXES), 'GPS.csv')],
   ['a Ski Tracks file', 1000, WRITERS['Ski Tracks'](FIXES)],
   ['gzip', 1000, gzipSync(gpxOf(FIXES), { mtime: 0 })],
   ['a zip within a zip', 1000, ...inZip({ inner: zipOf(STRAVA, 0) }, 'inner')],

@@ -30,7 +30,7 @@ export function Toolbar({ hasRuns }: { hasRuns: boolean }) {
       ) : (
         <Button
           {...wide}
-          icon="refresh-outline"
+          icon="archive-outline"
           label={t('files.restore')}
           onPress={() => importPicked('restore')}
         />

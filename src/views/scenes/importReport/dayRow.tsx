@@ -20,7 +20,6 @@ export function DayRow({ day, changed }: ImportedDay) {
   const name = data?.note.name;
   const totals = data && totalsOf(data.runs.filter(({ state }) => state === 'finished'));
   const details = [
-    name && format.day(day),
     totals && t('descent.count', { count: totals.descentCount }),
     totals?.measured.vertical && format.drop(known(totals).verticalM),
     !changed && t('files.report.alreadyThere'),
@@ -30,7 +29,7 @@ export function DayRow({ day, changed }: ImportedDay) {
     <LinkItem
       testID="import-day"
       title={name || format.day(day)}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={(name ? `${format.day(day)}\n` : '') + details.filter(Boolean).join(' · ')}
       onPress={() => router.navigate('Day', { day })}
     />
   );

@@ -86,7 +86,7 @@ export function SettingsScene() {
       <SectionTitle title={t('settings.data')} />
       <ListItem lead="share-outline" title={t('files.exportAll')} onPress={() => exportRuns()} />
       <ListItem
-        lead="refresh-outline"
+        lead="archive-outline"
         title={t('files.restore')}
         detail={t('files.restoreHint')}
         onPress={() => importPicked('restore')}
