@@ -34,7 +34,8 @@ for (const language of ['en', 'de']) {
     await expect(app.text(app.t('summary.hole', { from: '11:17', to: '11:35' }))).toBeVisible();
     await picture(page, `damaged-${language}`);
     const chart = page.getByRole('img', { name: /km\/h/ });
-    const strokes = async () => (await chart.locator('path').first().getAttribute('d')).match(/M/g);
+    const line = chart.locator('path[fill=none]').last();
+    const strokes = async () => (await line.getAttribute('d')).match(/M/g);
     expect(await strokes()).toHaveLength(2);
     await expect(chart.locator('circle')).toHaveCount(0);
     await chart.scrollIntoViewIfNeeded();
@@ -49,8 +50,9 @@ for (const language of ['en', 'de']) {
     await app.importFile('run.json', [...exportRun(record, null, 'json').chunks].join(''));
     await expect(app.text(app.t('files.repaired', { count: 1 }))).toBeVisible();
     await picture(page, `repaired-${language}`);
+    await app.tap('common.back');
     await app.byId('run-row').click();
-    await expect(chart.locator('path').first()).toBeAttached();
+    await expect(line).toBeAttached();
     expect(await strokes()).toHaveLength(1);
     await expect(app.text(app.t('summary.damaged'))).toBeHidden();
   });
