@@ -6,6 +6,7 @@ import { strToU8 } from 'fflate';
 import { FileError } from '~/formats/errors';
 import { exportRun } from '~/formats/export';
 import { TURN_COLUMNS } from '~/model/columns';
+import { pupilOfLabel } from '~/model/pupil';
 import {
   FALL_OUTCOMES,
   NO_SCORE_REASONS,
@@ -23,6 +24,7 @@ export const idOf = n => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}
 export const lesson = (pupilLabel, n = 900) => ({
   id: idOf(n),
   startedAt: MORNING,
+  pupilId: pupilOfLabel(idOf(n), pupilLabel).id,
   pupilLabel,
   runIds: [],
 });

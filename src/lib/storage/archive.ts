@@ -8,6 +8,8 @@ import { Pages } from './catalog/pages';
 import { ALL_DAYS } from './catalog/pending';
 import { days, season, seasons } from './catalog/progress';
 import { countedOn, lastScored, newest, newestDays } from './catalog/queries';
+import { withCatalog } from './catalog/rebuild';
+import { roster } from './catalog/roster';
 import { answerFalls, checkNumbers, checkpoint, dropCheckpoint, save } from './changes';
 import { amend } from './corrections';
 import { DayLists } from './dayLists';
@@ -17,12 +19,15 @@ import { Held } from './held';
 import { Journal } from './journal';
 import { ALERT_KEY } from './keys';
 import { labelsOf, restoreLabels } from './labels';
+import { beginSession, endSession, runIdsOf, savePupil, saveSession } from './lessonChanges';
+import { listPupils, pupilFile, readLesson } from './lessonLists';
+import { moveRun } from './move';
 import { writeNote } from './notes';
 import { Pistes } from './pistes';
 import { Reader } from './reader';
 import { recover } from './recovery';
 import { removeRun } from './removal';
-import { readSession, saveSession } from './sessions';
+import { dropPupil, sweep } from './sweep';
 import type { Archive } from './types';
 import { erase, readOrNull, write } from './values';
 
@@ -45,9 +50,25 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
   /** The recordings under way, as of the latest call made rather than the latest carried out. */
   const journals = new Map<string, Journal>();
 
+  /** A call that may leave a lesson or a pupil without a run. */
+  const change = <T>(job: () => Promise<T>) => call(() => job().finally(() => sweep(pages, held)));
+  /** A query of lessons or pupils. The roster is read first, as that may take a rebuild. */
+  const swept = <T>(job: () => Promise<T>) =>
+    query(async () => {
+      await roster(pages);
+      await sweep(pages, held);
+      return job();
+    });
+
   function ending(id: string, job: () => Promise<void>): Promise<void> {
     journals.delete(id);
-    return call(job);
+    return change(job);
+  }
+
+  async function remove(id: string): Promise<void> {
+    await ending(id, () => removeRun(pages, held, id));
+    // The run is gone, whatever comes of this. The next `tidy` does what it leaves.
+    await pistes.tidy(id).catch(() => {});
   }
 
   return {
@@ -60,9 +81,13 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
     },
     open() {
       const live = [...journals.keys()];
-      return call(() => recover(pages, held, live));
+      return change(() => recover(pages, held, live));
     },
-    tidy: () => settled(ALL_DAYS, async () => {}).then(() => pistes.tidy()),
+    async tidy() {
+      await swept(async () => {});
+      await settled(ALL_DAYS, async () => {});
+      await pistes.tidy();
+    },
 
     async checkpoint(record) {
       const { id } = record.run;
@@ -87,11 +112,8 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
     correct: (id, correction) =>
       call(() => amend(pages, held, reader, id, record => withCorrection(record, correction))),
     undoCorrection: id => call(() => amend(pages, held, reader, id, withoutLastCorrection)),
-    async remove(id) {
-      await ending(id, () => removeRun(pages, held, id));
-      // The run is gone, whatever comes of this. The next `tidy` does what it leaves.
-      await pistes.tidy(id).catch(() => {});
-    },
+    remove,
+    moveRun: (runId, pupilId) => change(() => moveRun(pages, held, reader, runId, pupilId)),
     clear() {
       journals.clear();
       held.clear();
@@ -125,8 +147,18 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
     labelsOf: record => call(() => labelsOf(store, record)),
     restoreLabels: (record, labels) => call(() => restoreLabels(store, record, labels)),
 
-    saveSession: session => call(() => saveSession(pages, session)),
-    session: id => call(() => readSession(pages, held, id)),
+    pupils: () => swept(() => listPupils(pages, held)),
+    pupil: id => swept(() => pupilFile(pages, held, id)),
+    savePupil: pupil => swept(() => savePupil(pages, pupil)),
+    async removePupil(id) {
+      for (const runId of await query(() => runIdsOf(pages, held, id))) await remove(runId);
+      await query(() => dropPupil(pages, id));
+    },
+
+    beginSession: start => swept(() => beginSession(pages, start)),
+    endSession: id => change(() => withCatalog(pages, () => endSession(pages, id))),
+    saveSession: session => swept(() => saveSession(pages, session)),
+    session: id => swept(() => readLesson(pages, held, id)),
 
     saveAlert: alert =>
       call(() => (alert ? write(store, ALERT_KEY, alert) : erase(store, [ALERT_KEY]))),

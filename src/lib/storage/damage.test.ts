@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { endOf, startOf } from '~/engine/run/holes';
 import { DAY_MS, MINUTE_MS } from '~/util/time';
 import { faultyStore, HARMS } from '~test/faultyStore';
+import { begin, pupilNamed } from '~test/lessons';
 import FORMAT_1 from '~test/storageFormat1.json';
 import { FIRST_DAY, makeRecord, MORNING, upTo, withFall } from '~test/storedRuns';
 
@@ -23,7 +24,7 @@ const RECORDS = [
 async function filled() {
   const disk = faultyStore();
   const archive = createArchive(disk.store);
-  await archive.saveSession({ id: 's', startedAt: MORNING, pupilLabel: 'Pupil' });
+  await begin(archive, 's', pupilNamed('A'));
   for (const record of RECORDS) if (record !== KILLED) await archive.save(record);
   for (let s = 8; s < 400; s += 8) await archive.checkpoint({ ...upTo(KILLED, s), falls: [] });
   await archive.checkpoint(KILLED);
@@ -70,9 +71,7 @@ test.each(Object.keys(HARMS))('any one value %s costs only what it held', async 
     expect(await archive.countedOn(FIRST_DAY)).toBe(3);
     expect(await archive.days(0, Infinity)).toHaveLength(2);
     expect((await archive.lastScored(Infinity)).id).toBe('#d');
-    if (disk.values.has('ski/session/s')) {
-      expect((await archive.session('s')).session.runIds).toEqual(['#c']);
-    }
+    expect((await archive.session('s')).session.runIds).toEqual(['#c']);
     expect(await archive.newest(9)).toMatchObject({
       runs: RECORDS.map(record => record.run),
       damagedIds: [],

@@ -1,4 +1,5 @@
 import { faultyStore, sizeOf } from '~test/faultyStore';
+import { begin, pupilNamed } from '~test/lessons';
 import { FIRST_DAY, makeRecord, MORNING, withFall } from '~test/storedRuns';
 
 import { createArchive } from './archive';
@@ -106,7 +107,7 @@ describe('a held run', () => {
   let disk, archive, relaunch;
   beforeEach(async () => {
     ({ disk, archive, relaunch } = await withOneRun());
-    await archive.saveSession({ id: 's', startedAt: MORNING, pupilLabel: null });
+    await begin(archive, 's', pupilNamed('A'));
     disk.capacity = 0;
     archive.hold(LAP);
   });

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import * as fc from 'fast-check';
 
 import { faultyStore } from '~test/faultyStore';
+import { begin, pupilNamed } from '~test/lessons';
 import { FIRST_DAY, makeRecord, MORNING, withFall } from '~test/storedRuns';
 
 import { createArchive } from './archive';
@@ -24,7 +25,7 @@ const LESSON = { sessionId: 's' };
 
 const DAY = [
   {
-    act: archive => archive.saveSession({ id: 's', startedAt: 1, pupilLabel: null }),
+    act: archive => begin(archive, 's', pupilNamed('A')),
     outcome: runs => runs,
   },
   checkpoint(record('a', 30)),

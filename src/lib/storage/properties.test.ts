@@ -6,6 +6,7 @@ import { round } from '~/util/math';
 import { HOUR_MS, localDay } from '~/util/time';
 import { faultyStore } from '~test/faultyStore';
 import { anyMeasures, anyRunFile } from '~test/runFiles';
+import { begin, pupilNamed } from '~test/lessons';
 import { FIRST_DAY, makeRecord, makeRun, MORNING } from '~test/storedRuns';
 
 import { createArchive } from './archive';
@@ -107,7 +108,7 @@ test('after any saves, deletions and rebuilds, every list agrees with a plain ar
       async (steps, count) => {
         const { store, values } = faultyStore();
         const archive = createArchive(store);
-        await archive.saveSession({ id: 's', startedAt: MORNING, pupilLabel: null });
+        await begin(archive, 's', pupilNamed('A'));
         const model = new Map();
         const counted = new Set();
         for (const { save, remove } of steps) {

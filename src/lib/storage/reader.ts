@@ -37,6 +37,11 @@ export class Reader {
     private readonly held: Held,
   ) {}
 
+  /** For a run whose head has changed. */
+  forget(id: string): void {
+    this.outlines.delete(id);
+  }
+
   async has(id: string): Promise<boolean> {
     return Boolean(this.held.get(id) ?? (await findHead(this.pages.store, id)));
   }
@@ -133,8 +138,9 @@ export class Reader {
     const { falls } = head;
     const record = await readCheckpoint(this.pages.store, head.run.id, RECORDING);
     if (record && record !== 'damaged') {
-      // The head has each answer, also one given while the checkpoint could not be read.
-      return answered(record, id => falls.find(fall => fall.id === id)?.outcome);
+      // The head has each answer and move, also one made while the checkpoint could not be read.
+      const run = { ...record.run, sessionId: head.run.sessionId };
+      return answered({ ...record, run }, id => falls.find(fall => fall.id === id)?.outcome);
     }
     const lost = [null];
     return recordFrom({ run: summaryOf(head), falls, points: lost, turns: lost, segments: lost });

@@ -5,6 +5,7 @@ import { withCatalog } from './catalog/rebuild';
 import { findHead, recordedOf, summaryOf, usable } from './heads';
 import type { Held } from './held';
 import { noteKey } from './keys';
+import { noteLeaving } from './sweep';
 import { erase } from './values';
 
 /** Removes a run, and the note of a day that it leaves empty. After a kill, a rebuild does that. */
@@ -13,6 +14,7 @@ export async function removeRun(pages: Pages, held: Held, id: string): Promise<v
   // The note of the day that a trim has moved the run from is kept for an undo.
   const runs = [held.get(id)?.run ?? [], head ? [summaryOf(head), recordedOf(head)] : []].flat();
   await held.remove(id);
+  if (runs[0]) await noteLeaving(pages, runs[0]);
   for (const day of new Set(runs.map(dayOf))) {
     const { entries } = await withCatalog(pages, () => pages.day(day));
     if (entries.length > 0 || held.runs().some(other => dayOf(other) === day)) continue;

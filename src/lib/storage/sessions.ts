@@ -1,44 +1,36 @@
-import type { Run } from '~/model/run';
-import type { Session } from '~/model/session';
+// A stored session, in either format.
+import type { KeyValueStore } from '~/lib/ports/keyValueStore';
+import { type Pupil, pupilOfLabel } from '~/model/pupil';
 
-import type { Pages } from './catalog/pages';
-import { withCatalog } from './catalog/rebuild';
-import { byStart, lessonOf } from './catalog/update';
-import { readSummary } from './heads';
-import type { Held } from './held';
-import { lessonKey, sessionKey } from './keys';
-import { ifDamaged, read, readEach, write } from './values';
+import { pupilKey, sessionKey } from './keys';
+import { writePupil } from './pupils';
+import type { LessonStart } from './types';
+import { exists, ifDamaged, read, write } from './values';
 
-type StoredSession = Omit<Session, 'runIds'>;
+type FirstReleaseSession = Omit<LessonStart, 'pupilId'> & { pupilLabel: string | null };
 
-export async function saveSession(
-  pages: Pages,
-  { id, startedAt, pupilLabel }: StoredSession,
-): Promise<void> {
-  await withCatalog(pages, async () => {
-    await pages.beginChange();
-    pages.set(lessonKey(id), await pages.lesson(id));
-  });
-  await write(pages.store, sessionKey(id), { id, startedAt, pupilLabel });
+/** One of format 1 has `labelled`: its pupil, who may have no value of their own yet. */
+type FoundSession = LessonStart & { labelled?: Pupil };
+
+export async function findSession(
+  store: KeyValueStore,
+  id: string,
+): Promise<FoundSession | null | 'damaged'> {
+  const reading = read<LessonStart | FirstReleaseSession>(store, sessionKey(id));
+  const stored = await ifDamaged(reading, 'damaged');
+  if (!stored || stored === 'damaged' || 'pupilId' in stored) return stored;
+  const labelled = pupilOfLabel(id, stored.pupilLabel);
+  return { id, startedAt: stored.startedAt, pupilId: labelled.id, labelled };
 }
 
-export async function readSession(
-  pages: Pages,
-  held: Held,
-  id: string,
-): Promise<{ session: Session; runs: Run[] } | null> {
-  const stored = await ifDamaged(read<StoredSession>(pages.store, sessionKey(id)), 'damaged');
-  if (!stored) return null;
-  const entries = await withCatalog(pages, () => pages.lesson(id));
-  const summaries = await readEach(entries, ([runId]) => readSummary(pages.store, runId));
-  const runs = held
-    .among(summaries.filter(run => run !== null))
-    .filter(run => lessonOf(run) === id)
-    .sort(byStart);
-  // A damaged session costs its label, not its runs.
-  const session =
-    stored === 'damaged'
-      ? runs[0] && { id, startedAt: runs[0].startedAt, pupilLabel: null }
-      : stored;
-  return session ? { session: { ...session, runIds: runs.map(run => run.id) }, runs } : null;
+export function writeSession(store: KeyValueStore, { id, startedAt, pupilId }: LessonStart) {
+  return write(store, sessionKey(id), { id, startedAt, pupilId });
+}
+
+/** Moves the label of a session of format 1 to its pupil. */
+export async function convertSession(store: KeyValueStore, session: FoundSession): Promise<void> {
+  const { labelled } = session;
+  if (!labelled) return;
+  if (!(await exists(store, pupilKey(labelled.id)))) await writePupil(store, labelled);
+  await writeSession(store, session);
 }

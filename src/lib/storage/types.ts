@@ -1,5 +1,6 @@
 import type { Labels } from '~/formats/labels';
 import type { AlertState } from '~/lib/alert/state';
+import type { Learner } from '~/lib/coaching/learner';
 import type {
   DayNote,
   Piste,
@@ -9,6 +10,7 @@ import type {
   SeasonTotals,
   Sketch,
 } from '~/model/day';
+import type { Pupil } from '~/model/pupil';
 import type {
   Correction,
   Descent,
@@ -61,8 +63,31 @@ export interface DescentDetail extends Omit<RunRecord, 'holes' | 'corrected'> {
   corrections: number;
 }
 
+export type LessonStart = Pick<Required<Session>, 'id' | 'startedAt' | 'pupilId'>;
+
+export interface Lesson {
+  session: Required<Session>;
+  /** Every kept run, also those that do not count. Oldest first. */
+  runs: Run[];
+}
+
+export interface ListedPupil extends Pupil {
+  /** An open lesson counts before it has a run. */
+  lessonCount: number;
+  /** The local day of their last run. */
+  lastDay: number | null;
+}
+
+export interface PupilFile {
+  pupil: Pupil;
+  /** `null` until their coach has learned something. */
+  learner: Learner | null;
+  /** Oldest first. */
+  lessons: Lesson[];
+}
+
 /**
- * Stored runs and sessions. Calls take effect in the order made, but later ones may pass `piste`,
+ * Stored runs, lessons and pupils. Calls take effect in the order made, but later ones may pass `piste`,
  * and a query that has runs of format 1 to convert.
  * A failed write rejects and leaves
  * what was stored whole. A damaged run is read as far as it can be, and has `holes`. A read of one
@@ -110,8 +135,16 @@ export interface Archive {
   correct(id: string, correction: Correction): Promise<void>;
   /** Takes back the last one. It rejects likewise. */
   undoCorrection(id: string): Promise<void>;
-  /** A day's note goes with its last run, and a piste's name with its last descent. */
+  /**
+   * A day's note goes with its last run, and a piste's name with its last descent. So do a closed
+   * lesson and a pupil, but a pupil with an open lesson stays until it ends.
+   */
   remove(id: string): Promise<void>;
+  /**
+   * Gives a run to the owner, or to a pupil's lesson of its day, which is made if need be. For the
+   * lesson that it leaves it is as if deleted. One being recorded rejects with `CorrectionError`.
+   */
+  moveRun(runId: string, pupilId: string | null): Promise<void>;
   /** Removes everything in the store. */
   clear(): Promise<void>;
 
@@ -155,8 +188,24 @@ export interface Archive {
   /** Stores those that the phone does not have yet. The run must be stored first. */
   restoreLabels(record: RunRecord, labels: Labels): Promise<void>;
 
+  /** Most recently taught first, and then by name. */
+  pupils(): Promise<ListedPupil[]>;
+  pupil(id: string): Promise<PupilFile | null>;
+  /** Adds or renames. Trims both texts, and cuts them to their limits. */
+  savePupil(pupil: Pupil): Promise<void>;
+  /** With all their lessons and runs, which go on counting toward the limit. */
+  removePupil(id: string): Promise<void>;
+
+  /** Opens a lesson. The pupil must be stored first. */
+  beginSession(start: LessonStart): Promise<void>;
+  /**
+   * Without a run the lesson goes, and so does a pupil who has no other. One who has notes and
+   * never had a run stays.
+   */
+  endSession(id: string): Promise<void>;
+  /** Stores a closed lesson, for the pupil of its label. */
   saveSession(session: Omit<Session, 'runIds'>): Promise<void>;
-  session(id: string): Promise<{ session: Session; runs: Run[] } | null>;
+  session(id: string): Promise<Lesson | null>;
 
   /** The alert to bring back after a kill. */
   saveAlert(alert: AlertState | null): Promise<void>;

@@ -46,6 +46,11 @@ export function readText(store: KeyValueStore, key: string): Promise<string | nu
   );
 }
 
+/** Also true of a value that is damaged or unreadable. */
+export async function exists(store: KeyValueStore, key: string): Promise<boolean> {
+  return (await ifDamaged(readText(store, key), '')) !== null;
+}
+
 /** `null` when there is no such key. A value that passes its checksum has the type it was given. */
 export async function read<T>(store: KeyValueStore, key: string): Promise<T | null> {
   const text = await readText(store, key);

@@ -1,16 +1,16 @@
 // The catalog finds runs without reading them all: root, blocks of days, days. It follows from the
-// heads, checkpoints and sessions, and is rebuilt from them when a page is missing or damaged.
+// heads, checkpoints, sessions and pupils, and is rebuilt when a page is missing or damaged.
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
 import { DamagedRecordError } from '../errors';
-import { blockKey, dayKey, lessonKey, ROOT_KEY, sessionKey } from '../keys';
+import { blockKey, dayKey, ROOT_KEY } from '../keys';
 import { erase, read, write } from '../values';
+import type { LessonPage } from './roster';
 import {
   BLOCK_DAYS,
   type BlockRow,
   type DayRow,
   type Entry,
-  type Member,
   upgradeDayRow,
   upgradeEntry,
 } from './rows';
@@ -24,6 +24,10 @@ interface Root {
   damaged: string[];
   /** The blocks that have descents filed, oldest first. */
   filed?: number[];
+  /** How many the roster has. Absent in format 1. */
+  pupils?: number;
+  /** Pupils who may have lost their last run, or gained their first. */
+  unswept?: string[];
 }
 
 export interface Day {
@@ -69,12 +73,6 @@ export class Pages {
     return { ...page, entries: page.entries.map(upgradeEntry) };
   }
 
-  /** A session's finished runs, oldest first. */
-  async lesson(id: string): Promise<Member[]> {
-    const listed = async () => (await this.store.getItem(sessionKey(id)).catch(() => '')) !== null;
-    return this.getListed(lessonKey(id), listed, []);
-  }
-
   async get<T>(key: string): Promise<T | null> {
     if (this.unwritten.has(key)) return this.unwritten.get(key) as T;
     if (!this.known.has(key)) this.known.set(key, await read<T>(this.store, key));
@@ -82,7 +80,7 @@ export class Pages {
   }
 
   /** `null` removes the page. */
-  set(key: string, page: Root | Day | unknown[] | null): void {
+  set(key: string, page: Root | Day | LessonPage | unknown[] | null): void {
     this.unwritten.set(key, page);
   }
 
@@ -124,7 +122,8 @@ export class Pages {
     if (!root) return;
     // Looking into an empty store leaves it empty.
     const lists = [root.blocks, root.recording, root.damaged];
-    if (this.unwritten.size === 1 && lists.every(list => list.length === 0)) return this.forget();
+    const empty = !root.pupils && lists.every(list => list.length === 0);
+    if (this.unwritten.size === 1 && empty) return this.forget();
     try {
       for (const [key, page] of this.unwritten) {
         if (key === ROOT_KEY) continue;
@@ -138,7 +137,8 @@ export class Pages {
     }
   }
 
-  private async getListed<T>(key: string, listed: () => Promise<boolean>, empty: T): Promise<T> {
+  /** A page that should be there and is not counts as damaged. */
+  async getListed<T>(key: string, listed: () => Promise<boolean>, empty: T): Promise<T> {
     const page = await this.get<T>(key);
     if (page === null && (await listed())) throw new DamagedRecordError(key);
     return page ?? empty;

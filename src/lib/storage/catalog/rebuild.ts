@@ -11,20 +11,24 @@ import {
   DETAIL_PREFIX,
   HEAD_PREFIX,
   lessonKey,
+  lessonsKey,
   namesUnder,
   NOTE_PREFIX,
+  OPEN_PREFIX,
   ownerOf,
   RECORDING,
   ROOT_KEY,
-  SESSION_PREFIX,
   SPARE_PREFIX,
+  UNTAUGHT_PREFIX,
 } from '../keys';
 import { createMemoryStore } from '../memoryStore';
 import { readLines } from '../runs';
 import { erase, ifDamaged, readEach } from '../values';
 import { file } from './filing';
 import { blockOf, Pages, type Day } from './pages';
-import { entryOf, isCounted, lessonOf, memberOf, oldestFirst, setDays } from './update';
+import { rebuildRoster } from './rebuildRoster';
+import { oldestFirst } from './rows';
+import { entryOf, isCounted, setDays } from './update';
 
 const NEEDS_REBUILD = Symbol('needs rebuild');
 
@@ -76,11 +80,7 @@ export async function rebuild(pages: Pages): Promise<void> {
       days.flatMap(day => byDay.get(day) ?? []).flatMap(({ lines }) => lines),
     );
   }
-  const byLesson = group(runs, lessonOf);
-  for (const id of new Set([...namesUnder(SESSION_PREFIX, keys), ...byLesson.keys()])) {
-    if (id === null) continue;
-    fresh.set(lessonKey(id), (byLesson.get(id) ?? []).map(memberOf).sort(oldestFirst));
-  }
+  await rebuildRoster(pages, fresh, keys, runs);
 
   // A run of unknown day may be the one that a note belongs to.
   const knowsDays = damaged.length + recording.length === 0;
@@ -88,6 +88,10 @@ export async function rebuild(pages: Pages): Promise<void> {
   const current = new Set(fresh.unwrittenKeys());
   const isLeftover = (key: string) => {
     if (key.startsWith(CATALOG_PREFIX)) return !current.has(key);
+    if (key.startsWith(OPEN_PREFIX)) return !current.has(lessonKey(key.slice(OPEN_PREFIX.length)));
+    if (key.startsWith(UNTAUGHT_PREFIX)) {
+      return !current.has(lessonsKey(key.slice(UNTAUGHT_PREFIX.length)));
+    }
     if (key.startsWith(NOTE_PREFIX)) {
       return knowsDays && !skied.has(Number(key.slice(NOTE_PREFIX.length)));
     }

@@ -37,6 +37,19 @@ type FirstDayRow = [day: number, runs: number, turns: number, scored: number];
 export const isPendingEntry = (entry: Entry) => entry[3] === undefined;
 export const isPending = (row: DayRow | BlockRow) => row[2] === undefined;
 
+/** Ids break a tie, so that a rebuild gives the same order. */
+export const oldestFirst = (a: Member, b: Member) => a[1] - b[1] || (a[0] < b[0] ? -1 : 1);
+
+/** `members` with `member` or nothing in the place of `id`. */
+export function replaced<M extends Member>(
+  members: readonly M[],
+  id: string,
+  member: M | null,
+): M[] {
+  const others = members.filter(([other]) => other !== id);
+  return member ? [...others, member].sort(oldestFirst) : others;
+}
+
 export function upgradeEntry(entry: Entry | FirstEntry): Entry {
   const [id, startedAt, own] = entry;
   if (typeof own === 'boolean') return entry as Entry;

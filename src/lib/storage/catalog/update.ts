@@ -5,10 +5,11 @@ import type { Run } from '~/model/run';
 
 import type { Outline } from '../digest';
 import type { Listing } from '../heads';
-import { blockKey, dayKey, lessonKey, ROOT_KEY } from '../keys';
+import { blockKey, dayKey, ROOT_KEY } from '../keys';
 import { DAY_TOTALS, SHARE } from '../shapes';
 import { file, unfile } from './filing';
 import { blockOf, type Day, type Pages } from './pages';
+import { setMember } from './roster';
 import {
   type BlockRow,
   type DayRow,
@@ -16,12 +17,13 @@ import {
   isPending,
   isPendingEntry,
   type Member,
+  oldestFirst,
   packLandmarks,
+  replaced,
 } from './rows';
 
 export const isCounted = (run: Run) => run.state === 'finished' && run.countsTowardLimit;
-export const lessonOf = (run: Run) => (run.state === 'finished' ? run.sessionId : null);
-export const memberOf = (run: Run): Member => [run.id, run.startedAt];
+const memberOf = (run: Run): Member => [run.id, run.startedAt];
 
 /** Pending, without a digest. */
 export function entryOf({ run, digest }: Listing): Entry {
@@ -31,8 +33,6 @@ export function entryOf({ run, digest }: Listing): Entry {
     : [run.id, run.startedAt, scored];
 }
 
-/** Ids break a tie, so that a rebuild gives the same order. */
-export const oldestFirst = (a: Member, b: Member) => a[1] - b[1] || (a[0] < b[0] ? -1 : 1);
 export const byStart = (a: Run, b: Run) => oldestFirst(memberOf(a), memberOf(b));
 
 function dayRowOf(day: number, entries: readonly Entry[]): DayRow {
@@ -71,24 +71,12 @@ export async function setDays(pages: Pages, block: number, changed: [number, Day
   pages.set(ROOT_KEY, { ...root, blocks });
 }
 
-/** `members` with `member` or nothing in the place of `id`. */
-function replaced<M extends Member>(members: readonly M[], id: string, member: M | null): M[] {
-  const others = members.filter(([other]) => other !== id);
-  return member ? [...others, member].sort(oldestFirst) : others;
-}
-
 export async function setEntry(pages: Pages, day: number, id: string, entry: Entry | null) {
   const page = await pages.day(day);
   await unfile(pages, day, id, page.entries.find(([other]) => other === id)?.[4] ?? []);
   await setDays(pages, blockOf(day), [
     [day, { ...page, entries: replaced(page.entries, id, entry) }],
   ]);
-}
-
-async function setMember(pages: Pages, run: Run, member: Member | null) {
-  const lesson = lessonOf(run);
-  if (lesson === null) return;
-  pages.set(lessonKey(lesson), replaced(await pages.lesson(lesson), run.id, member));
 }
 
 /** Counts a run toward its day's limit. */
@@ -102,12 +90,12 @@ export async function list(pages: Pages, listing: Outline | { run: Run }): Promi
   const { run } = listing;
   await setEntry(pages, dayOf(run), run.id, entryOf(listing));
   if ('lines' in listing) await file(pages, listing.lines);
-  await setMember(pages, run, memberOf(run));
+  await setMember(pages, run, true);
 }
 
 export async function unlist(pages: Pages, run: Run): Promise<void> {
   await setEntry(pages, dayOf(run), run.id, null);
-  await setMember(pages, run, null);
+  await setMember(pages, run, false);
 }
 
 /** Puts a run on one of the root's lists, or takes it off. */
