@@ -20,7 +20,7 @@ export function useBin(listed: readonly Run[]) {
   const bin = (run: Run) => {
     setBinned(ids => [...ids, run.id]);
     offerUndo(
-      { text: t('delete.done'), detail: text.which(run) },
+      { text: t('delete.done'), detail: text.going(run) },
       () => putBack(run.id),
       () => removeRuns([run.id]).then(removed => removed || putBack(run.id)),
     );

@@ -38,10 +38,17 @@ export function useDelete() {
 
   return {
     deleteRun: (run: Run, onDeleted?: () => void) =>
-      confirmRuns([run.id], text.which(run), onDeleted),
+      confirmRuns([run.id], text.going(run), onDeleted),
     /** Of these, nothing is known but that they are there. */
     deleteDamaged: (ids: string[], onDeleted?: () => void) =>
       confirmRuns(ids, t('history.damaged', { count: ids.length }), onDeleted),
+    deletePupil: (name: string, remove: () => void) =>
+      confirm(
+        t('delete.pupilTitle', { name }),
+        `${t('delete.pupilBody')}\n${t('delete.runBody')}`,
+        t('pupil.delete'),
+        remove,
+      ),
     deleteAll: () =>
       confirm(t('delete.allTitle'), t('delete.allBody'), t('delete.confirmAll'), () =>
         changeStored(deleteAllData, 'errors.delete'),

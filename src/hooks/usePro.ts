@@ -8,7 +8,7 @@ export function usePro(): boolean {
   return useSettingsStore(state => state.proUnlocked);
 }
 
-/** Opens the Paywall. `resume` runs if the user leaves it with Pro. */
+/** Opens the Paywall. `resume` runs if the user buys or restores Pro there and then. */
 export function useOfferPro() {
   const router = useRouter();
   return (reason: PaywallReason, resume?: () => void) => {

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { dayOf } from '~/lib/days/totals';
 import { tapFeedback } from '~/lib/device/haptics';
 import { requestPermission } from '~/lib/device/permissions';
 import type { RunPlan } from '~/lib/recorder/duty';
 import { errorText } from '~/lib/text/errorText';
 import { MIN_RUN_S } from '~/model/run';
-import { alerts, phoneCheck, recorder } from '~/services';
+import { alerts, archive, phoneCheck, recorder } from '~/services';
 import { useLiveStore } from '~/store/live';
 import { showNotice } from '~/store/notice';
 import { useRunsStore } from '~/store/runs';
@@ -60,6 +61,10 @@ export function useRecording() {
     backTo(plan?.sessionId ?? null);
     if (status === 'watching') return;
     const runId = useRunsStore.getState().lastRecordedId;
+    if (runId && plan?.facility && !plan.sessionId) {
+      const day = dayOf((await archive.overview(runId)).run);
+      return router.navigate('Hall', { day, facilityId: plan.facility.code });
+    }
     if (runId) return router.navigate('Summary', { runId });
     if (status !== 'recording') return;
     const count = closed.reduce((turns, { run }) => turns + run.turnCount, 0);
@@ -73,6 +78,10 @@ export function useRecording() {
     start,
     watch,
     stop,
+    nextRun() {
+      tapFeedback();
+      void recorder.nextRun();
+    },
     testAlert: () => arm(() => alerts.test()),
     checkPhone: () => arm(() => phoneCheck.run()),
   };

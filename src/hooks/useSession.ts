@@ -1,37 +1,31 @@
 import { useCallback } from 'react';
-import { v4 as uuid } from 'uuid';
+import { useTranslation } from 'react-i18next';
 
-import { errorText } from '~/lib/text/errorText';
-import { archive } from '~/services';
-import { showNotice } from '~/store/notice';
-import { changeSettings } from '~/store/settings';
+import type { Archive } from '~/lib/storage/types';
+import { useRunsStore } from '~/store/runs';
 
-import { useRouter } from './useRouter';
 import { useStored } from './useStored';
 
-export function useSession(id: string) {
-  return useStored(useCallback(stored => stored.session(id), [id]));
+let reads = { revision: -1, byId: new Map<string, ReturnType<Archive['session']>>() };
+
+/** Every row of a lesson asks for it, and one read serves them all. */
+function readSession(archive: Archive, id: string) {
+  const { revision } = useRunsStore.getState();
+  if (reads.revision !== revision) reads = { revision, byId: new Map() };
+  if (!reads.byId.has(id)) reads.byId.set(id, archive.session(id));
+  return reads.byId.get(id)!;
 }
 
-export function useBeginSession() {
-  const router = useRouter();
+export function useSession(id: string | null) {
+  return useStored(
+    useCallback(async archive => (id === null ? null : readSession(archive, id)), [id]),
+  );
+}
 
-  return async (pupil: string) => {
-    const sessionId = uuid();
-    try {
-      await archive.saveSession({
-        id: sessionId,
-        startedAt: Date.now(),
-        pupilLabel: pupil.trim() || null,
-      });
-    } catch (error) {
-      return showNotice({
-        tone: 'error',
-        text: errorText(error, 'errors.write'),
-        detail: String(error),
-      });
-    }
-    changeSettings({ openSessionId: sessionId });
-    router.replace('Session', { sessionId });
-  };
+/** Whose lesson it is. `null` for the owner's own run, and until it is read. */
+export function usePupilName(sessionId: string | null): string | null {
+  const { t } = useTranslation();
+  const session = useSession(sessionId).data?.session;
+  // A list reuses its rows for other runs.
+  return session?.id === sessionId ? (session.pupilLabel ?? t('session.noLabel')) : null;
 }

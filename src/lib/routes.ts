@@ -1,3 +1,4 @@
+import type { Split } from '~/lib/lesson/comparison';
 import type { DescentRef, Season } from '~/model/day';
 import type { Settings } from '~/model/settings';
 
@@ -31,6 +32,11 @@ export type StackRoutes = {
   NewSession: undefined;
   Session: { sessionId: string };
   Comparison: { sessionId: string };
+  TakeHome: { sessionId: string; split: Split };
+  Pupil: { pupilId: string };
+  PupilNotes: { pupilId: string };
+  MoveRun: { runId: string };
+  Hall: { day: number; facilityId: string };
   Paywall: { reason: PaywallReason };
   Picker: { setting: PickedSetting };
   EmergencyNumber: undefined;

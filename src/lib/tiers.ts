@@ -8,8 +8,13 @@ export function runsLeft(pro: boolean, runsToday: number): number {
   return pro ? Infinity : Math.max(0, FREE_RUNS_PER_DAY - runsToday);
 }
 
-export function showsSubscore(pro: boolean, name: SubscoreName): boolean {
-  return pro || name === 'edgeControl' || name === 'turnQuality';
+export function showsSubscore(pro: boolean, name: 'score' | SubscoreName): boolean {
+  return pro || name === 'score' || name === 'edgeControl' || name === 'turnQuality';
+}
+
+/** Rhythm enters the score, and a score must not fall for a reason that the skier cannot see. */
+export function allowsMusicLink(pro: boolean): boolean {
+  return showsSubscore(pro, 'rhythm');
 }
 
 /** For tips and drills. */

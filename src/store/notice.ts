@@ -9,6 +9,8 @@ interface Notice {
   detail?: string;
   /** Takes back what the notice tells of. */
   undo?: () => void;
+  /** It tells of a limit that Pro lifts. */
+  leadsToPro?: boolean;
 }
 
 /** A notice that arrives together with a change of screen belongs to the new screen. */

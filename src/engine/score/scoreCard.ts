@@ -17,7 +17,7 @@ const EVENNESS_SHARE = 0.7;
 const points = (mark: number | null) => (mark === null ? null : Math.round(100 * mark));
 
 /** The weighted mean of the subscores that could be measured. */
-function total(subscores: Subscores): number {
+export function total(subscores: Subscores): number {
   let sum = 0;
   let weights = 0;
   for (const name of SUBSCORES) {

@@ -9,9 +9,9 @@ const BLIP_MS = 6 * SECOND_MS;
 /** No body changes its height by this much from one reading to the next, over and above its trend. */
 const STEP_M = 8;
 
-/** Height in the standard atmosphere, where a hPa is 8.3 m at sea level and 11.3 m at 3,000 m. */
-function standardHeightM(hPa: number): number {
-  return 44330.8 * (1 - (hPa / 1013.25) ** 0.190263);
+/** Outdoors by the standard atmosphere, where a hPa is 8.3 m at sea level and 11.3 m at 3,000 m. */
+export function pressureHeightM(hPa: number, indoor: boolean): number {
+  return indoor ? -HALL_METRES_PER_HPA * hPa : 44330.8 * (1 - (hPa / 1013.25) ** 0.190263);
 }
 
 /**
@@ -48,7 +48,7 @@ export class Barometer {
     this.changedT = t;
     this.hPa = hPa;
 
-    const m = (this.indoor ? -HALL_METRES_PER_HPA * hPa : standardHeightM(hPa)) + this.offsetM;
+    const m = pressureHeightM(hPa, this.indoor) + this.offsetM;
     const { doubt } = this;
     const seconds = (doubt ? t - this.t : stepMs) / SECOND_MS;
     const offM = m - this.m - this.climbMps * Math.min(seconds, BLIP_MS / SECOND_MS);

@@ -14,12 +14,6 @@ export interface DayDescent {
   number: number;
 }
 
-/** The lesson that begins with this run of a list, if one does. */
-export function lessonBegunAt(runs: Run[], index: number): string | null {
-  const { sessionId } = runs[index]!;
-  return sessionId === runs[index - 1]?.sessionId ? null : sessionId;
-}
-
 export function refOf({ run, descent }: Pick<DayDescent, 'run' | 'descent'>): DescentRef {
   return { runId: run.id, t: middleT(descent) };
 }

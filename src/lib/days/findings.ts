@@ -5,8 +5,8 @@ import { FAULTS } from '~/engine/score/faults';
 import type { BySide, DescentRef, SideFigures, PisteVisit } from '~/model/day';
 import type { Scoring, Side } from '~/model/run';
 
-/** Half of all descents differ from the one before by more than this, on slope and snow alone. */
-const SCORE_NOISE = 7;
+import { isClearChange } from './noise';
+
 const LEAST_A_THIRD = 2;
 const LEAST_TURNS_A_SIDE = 4;
 
@@ -18,8 +18,7 @@ export function fatigue(descents: Scoring[]) {
   if (count < LEAST_A_THIRD) return null;
   const meanOf = (part: Scoring[]) => Math.round(mean(part, ({ score }) => score)!);
   const [first, last] = [meanOf(alike.slice(0, count)), meanOf(alike.slice(-count))];
-  // Two standard errors: the median difference is about one deviation of a single score.
-  const clear = Math.abs(last - first) >= 2 * SCORE_NOISE * Math.sqrt(2 / count);
+  const clear = isClearChange('score', last - first, count);
   const trend = !clear ? 'held' : last < first ? 'faded' : 'rose';
   return { count, first, last, trend } as const;
 }

@@ -1,6 +1,6 @@
 import { extent } from 'd3-array';
 
-import { Barometer } from '~/engine/segments/barometer';
+import { pressureHeightM } from '~/engine/segments/barometer';
 import type { RunOverview } from '~/lib/storage/types';
 import {
   type Descent,
@@ -106,7 +106,7 @@ export function heightsOf(stretch: Stretch) {
   if (points.some(point => point.altM !== null)) {
     return { aboveSea: true, of: (point: TrackPoint) => point.altM };
   }
-  const byPressure = (hPa: number) => new Barometer(isIndoor(stretch)).read(0, hPa, false)!;
+  const byPressure = (hPa: number) => pressureHeightM(hPa, isIndoor(stretch));
   const [, lowestHpa] = extent(points, point => point.pressureHpa);
   if (lowestHpa === undefined) return null;
   const lowestM = byPressure(lowestHpa);

@@ -1,47 +1,80 @@
+// Before and after, like with like: on the same scales, and by the subscores that every run has.
 import { mean } from 'd3-array';
 
-import { SUBSCORES, type Run, type SubscoreName } from '~/model/run';
+import { total } from '~/engine/score/scoreCard';
+import { isClearChange, type ScoreName } from '~/lib/days/noise';
+import { type Run, SUBSCORES, type Subscores } from '~/model/run';
 
-const MIN_RUNS = 2;
+export const LEAST_RUNS = 2;
 
-interface ComparisonRow {
-  name: 'score' | SubscoreName;
-  /** The rounded mean of that side's runs that have this figure; `null` when none has. */
-  before: number | null;
-  after: number | null;
-  /** From the rounded means, so that the row adds up as shown. */
+export interface Change {
+  name: ScoreName;
+  /** The rounded mean of each side. */
+  before: number;
+  after: number;
+  /** From the rounded means, so that the row adds up as shown. `null` across a change of scales. */
   delta: number | null;
+  clear: boolean;
 }
 
-interface Comparison {
-  runsEachSide: number;
-  /** The runs were scored on different scales, so no row has a `delta`. */
-  scalesDiffer: boolean;
-  rows: ComparisonRow[];
-}
+export type Split = { by: 'ends' | 'thirds' } | { by: 'choice'; before: string; after: string };
+export type Pairing = Record<'before' | 'after', Run[]>;
 
-function meanOf(runs: readonly Run[], name: ComparisonRow['name']): number | null {
-  const value = mean(runs, run => (name === 'score' ? run.score : run.subscores?.[name]));
-  return value === undefined ? null : Math.round(value);
-}
-
-/**
- * A lesson's first finished run against its last, or its first third against its last third.
- * `null` with fewer than two.
- */
-export function compareRuns(runs: readonly Run[], split: 'ends' | 'thirds'): Comparison | null {
-  const finished = runs
-    .filter(run => run.state === 'finished')
+/** Oldest first. A glide to the lift has no score, and says nothing of technique. */
+export function scoredRuns(runs: readonly Run[]): Run[] {
+  return runs
+    .filter(run => run.state === 'finished' && run.subscores !== null)
     .sort((a, b) => a.startedAt - b.startedAt);
-  if (finished.length < MIN_RUNS) return null;
+}
 
-  const runsEachSide = split === 'ends' ? 1 : Math.max(1, Math.floor(finished.length / 3));
-  const [first, last] = [finished.slice(0, runsEachSide), finished.slice(-runsEachSide)];
-  const scalesDiffer = new Set([...first, ...last].flatMap(run => run.scoreVersion ?? [])).size > 1;
-  const rows = (['score', ...SUBSCORES] as const).map(name => {
-    const [before, after] = [meanOf(first, name), meanOf(last, name)];
-    const delta = scalesDiffer || before === null || after === null ? null : after - before;
-    return { name, before, after, delta };
+/** The subscores that all these scored runs have, and each run's score by those alone. */
+export function commonBasis(runs: readonly Run[]) {
+  const has = (name: keyof Subscores) => (run: Run) => run.subscores![name] !== null;
+  const names = SUBSCORES.filter(name => runs.every(has(name)));
+  const leftOut = SUBSCORES.filter(name => !names.includes(name) && runs.some(has(name)));
+  const without = Object.fromEntries(leftOut.map(name => [name, null]));
+  return {
+    names,
+    leftOut,
+    scoreOf: (run: Run) =>
+      leftOut.length > 0 ? total({ ...run.subscores!, ...without }) : run.score!,
+  };
+}
+
+/** How many runs make a third; `null` where that would be the first and the last again. */
+export function thirdOf(runs: readonly Run[]): number | null {
+  const third = Math.floor(runs.length / 3);
+  return third > 1 ? third : null;
+}
+
+/** A run that was chosen and has gone since gives way to the first or the last. */
+export function pairingOf(runs: readonly Run[], split: Split): Pairing {
+  const count = (split.by === 'thirds' && thirdOf(runs)) || 1;
+  const chosen = (side: keyof Pairing) =>
+    runs.filter(({ id }) => split.by === 'choice' && id === split[side]);
+  const [before, after] = [chosen('before'), chosen('after')];
+  return {
+    before: before.length > 0 ? before : runs.slice(0, count),
+    after: after.length > 0 ? after : runs.slice(-count),
+  };
+}
+
+/** Of scored runs, as many on each side. */
+export function compareRuns({ before, after }: Pairing) {
+  const all = [...before, ...after];
+  const { names, leftOut, scoreOf } = commonBasis(all);
+  const scalesDiffer = new Set(all.map(run => run.scoreVersion)).size > 1;
+  const changes = (['score', ...names] as const).map((name): Change => {
+    const meanOf = (runs: Run[]) =>
+      Math.round(mean(runs, run => (name === 'score' ? scoreOf(run) : run.subscores![name]))!);
+    const means = { before: meanOf(before), after: meanOf(after) };
+    const delta = scalesDiffer ? null : means.after - means.before;
+    return {
+      name,
+      ...means,
+      delta,
+      clear: delta !== null && isClearChange(name, delta, before.length),
+    };
   });
-  return { runsEachSide, scalesDiffer, rows };
+  return { changes, leftOut, scalesDiffer };
 }

@@ -9,22 +9,16 @@ export const MAX_BPM = 220;
 const BOUNCE_MS = 150;
 /** A pause this long starts a new count. */
 const PAUSE_MS = 2500;
-const MIN_BEATS = 3;
 const MAX_BEATS = 12;
 /** A beat further than this share from the usual one was missed or fumbled. */
 const STRAY_SHARE = 0.3;
-
-function wholeBpm(bpm: number): number | null {
-  const whole = Math.round(bpm);
-  return whole >= MIN_BPM && whole <= MAX_BPM ? whole : null;
-}
 
 /** Finds the tempo of taps along to music. */
 export class TapTempo {
   private lastT = -Infinity;
   private beatsMs: number[] = [];
 
-  /** The tempo so far: `null` before the fourth tap, and outside the range of music. */
+  /** The tempo so far, which need not be in the range of music. `null` at the first tap. */
   tap(t: number): number | null {
     const sinceMs = t - this.lastT;
     const continues = sinceMs >= 0 && sinceMs <= PAUSE_MS;
@@ -35,15 +29,16 @@ export class TapTempo {
   }
 
   private bpm(): number | null {
-    if (this.beatsMs.length < MIN_BEATS) return null;
+    if (this.beatsMs.length === 0) return null;
     const usualMs = this.beatsMs[medianIndex(this.beatsMs)]!;
     const steady = this.beatsMs.filter(ms => Math.abs(ms - usualMs) <= STRAY_SHARE * usualMs);
-    return wholeBpm(MINUTE_MS / mean(steady)!);
+    return Math.round(MINUTE_MS / mean(steady)!);
   }
 }
 
 /** A typed tempo, with a decimal point or comma, to the whole beat. `null` when it is none. */
 export function parseBpm(typed: string): number | null {
   const text = typed.trim().replace(',', '.');
-  return /^\d+(\.\d*)?$/.test(text) ? wholeBpm(Number(text)) : null;
+  const bpm = /^\d+(\.\d*)?$/.test(text) ? Math.round(Number(text)) : NaN;
+  return bpm >= MIN_BPM && bpm <= MAX_BPM ? bpm : null;
 }

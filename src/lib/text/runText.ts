@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { dayOf } from '~/lib/days/totals';
 import { findFacility } from '~/lib/indoor/facilities';
+import type { ListedPupil } from '~/lib/storage/types';
 import type { RecordName, Season, Totals } from '~/model/day';
 import { estimatesTurns, type Figures, known, type Run } from '~/model/run';
 
@@ -22,6 +23,9 @@ export function createRunText(t: TFunction, format: Format) {
   const when = (run: Run, time = run.startedAt) =>
     dotted([format.day(dayOf(run)), format.clock(time, run.utcOffsetMin)]);
 
+  /** Tells a run from the others of its day. */
+  const which = (run: Run) => dotted([when(run), t(`mode.${run.mode}`), sums(run)]);
+
   /** The figures of a day or a descent, without those that were not measured. */
   const headlines = (figures: Figures, turnsEstimated: boolean) => {
     const { verticalM, distanceM, maxSpeedMs, turnCount } = known(figures);
@@ -38,15 +42,16 @@ export function createRunText(t: TFunction, format: Format) {
 
   return {
     headlines,
-    dayHeadlines: (totals: Totals) => [
-      { label: t('summary.descents'), value: format.number(totals.descentCount) },
+    dayHeadlines: (totals: Totals, counted: string = t('summary.descents')) => [
+      { label: counted, value: format.number(totals.descentCount) },
       ...headlines(totals, totals.turnsEstimated),
       totals.avgScore !== null && { label: t('day.score'), value: format.number(totals.avgScore) },
     ],
     sums,
     when,
-    /** Tells a run from the others of its day. */
-    which: (run: Run) => dotted([when(run), t(`mode.${run.mode}`), sums(run)]),
+    which,
+    /** A run that is about to be deleted, and what may go with it. */
+    going: (run: Run) => (run.sessionId ? `${which(run)}\n${t('delete.lastOfPupil')}` : which(run)),
     where(run: Run) {
       const facility = run.facilityId === null ? null : findFacility(run.facilityId);
       return facility ? facilityName(facility, t, format) : t(`mode.${run.mode}`);
@@ -56,6 +61,8 @@ export function createRunText(t: TFunction, format: Format) {
       const { turnCount: count } = known(figures);
       return count !== null && t(estimatesTurns(run) ? 'run.aboutTurns' : 'run.turns', { count });
     },
+    taught: ({ lessonCount, lastDay }: ListedPupil) =>
+      dotted([t('pupil.lessons', { count: lessonCount }), lastDay !== null && format.day(lastDay)]),
     season: ({ hemisphere, year }: Season) =>
       t('season.named', {
         years: hemisphere === 'north' ? `${year}/${String(year + 1).slice(-2)}` : year,

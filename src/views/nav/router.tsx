@@ -14,9 +14,11 @@ import { DayNoteScene } from '~/views/scenes/dayNote';
 import { DescentScene } from '~/views/scenes/descent';
 import { DrillScene } from '~/views/scenes/drill';
 import { EmergencyNumberScene } from '~/views/scenes/emergencyNumber';
+import { HallScene } from '~/views/scenes/hall';
 import { ImportReportScene } from '~/views/scenes/importReport';
 import { IndoorSetupScene } from '~/views/scenes/indoorSetup';
 import { LiveScene } from '~/views/scenes/live';
+import { MoveRunScene } from '~/views/scenes/moveRun';
 import { NewSessionScene } from '~/views/scenes/newSession';
 import { PaywallScene } from '~/views/scenes/paywall';
 import { PermissionsScene } from '~/views/scenes/permissions';
@@ -24,11 +26,14 @@ import { PhoneCheckScene } from '~/views/scenes/phoneCheck';
 import { PickDescentScene } from '~/views/scenes/pickDescent';
 import { PickerScene } from '~/views/scenes/picker';
 import { PisteNameScene } from '~/views/scenes/pisteName';
+import { PupilScene } from '~/views/scenes/pupil';
+import { PupilNotesScene } from '~/views/scenes/pupilNotes';
 import { SeasonScene } from '~/views/scenes/season';
 import { SessionScene } from '~/views/scenes/session';
 import { ShareScene } from '~/views/scenes/share';
 import { SideBySideScene } from '~/views/scenes/sideBySide';
 import { SummaryScene } from '~/views/scenes/summary';
+import { TakeHomeScene } from '~/views/scenes/takeHome';
 import { TempoScene } from '~/views/scenes/tempo';
 import { WelcomeScene } from '~/views/scenes/welcome';
 
@@ -82,6 +87,8 @@ export function Router() {
               getId={({ params }) => params.sessionId}
             />
             <Stack.Screen name="Comparison" component={ComparisonScene} />
+            <Stack.Screen name="Pupil" component={PupilScene} />
+            <Stack.Screen name="Hall" component={HallScene} />
             <Stack.Screen name="Coach" component={CoachScene} />
             <Stack.Screen name="Drill" component={DrillScene} />
             <Stack.Screen name="PhoneCheck" component={PhoneCheckScene} />
@@ -98,6 +105,9 @@ export function Router() {
               <Stack.Screen name="PisteName" component={PisteNameScene} />
               <Stack.Screen name="PickDescent" component={PickDescentScene} />
               <Stack.Screen name="Share" component={ShareScene} />
+              <Stack.Screen name="PupilNotes" component={PupilNotesScene} />
+              <Stack.Screen name="MoveRun" component={MoveRunScene} />
+              <Stack.Screen name="TakeHome" component={TakeHomeScene} />
             </Stack.Group>
           </>
         ) : (

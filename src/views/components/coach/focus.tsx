@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useCoachText } from '~/hooks/useCoachText';
 import { useLearner } from '~/hooks/useLearner';
 import { useRouter } from '~/hooks/useRouter';
+import type { Learner } from '~/lib/coaching/learner';
 
-import { Remark } from './remark';
+import { Remark, type RemarkProps } from './remark';
+
+const LOOK = { icon: 'flag', testID: 'focus' } as const;
 
 /** Opens the coach's screen, which is the owner's alone. */
 export function useCoachLink(sessionId: string | null) {
@@ -12,24 +15,29 @@ export function useCoachLink(sessionId: string | null) {
   return sessionId === null ? () => router.navigate('Coach') : undefined;
 }
 
+type Props = { focus: NonNullable<Learner['focus']> } & Pick<RemarkProps, 'tight' | 'onPress'>;
+
 /** The one thing to work on, as every screen names it. */
-export function FocusRow({ sessionId, tight }: { sessionId: string | null; tight?: boolean }) {
+export function Focus({ focus, ...rest }: Props) {
   const { t } = useTranslation();
   const text = useCoachText();
+  return (
+    <Remark
+      {...LOOK}
+      {...rest}
+      lead={t('coach.named', { name: text.name(focus) })}
+      detail={text.standing(focus)}
+    />
+  );
+}
+
+/** The focus of the owner, or of a lesson's pupil. Only the owner is told how to get one. */
+export function FocusRow({ sessionId, tight }: { sessionId: string | null; tight?: boolean }) {
+  const { t } = useTranslation();
   const learner = useLearner(sessionId);
-  const onPress = useCoachLink(sessionId);
-  const shared = { icon: 'flag', testID: 'focus', onPress, tight } as const;
-  if (learner?.focus) {
-    const { focus } = learner;
-    return (
-      <Remark
-        {...shared}
-        lead={t('coach.named', { name: text.name(focus) })}
-        detail={text.standing(focus)}
-      />
-    );
-  }
-  if (!learner) return null;
+  const shared = { onPress: useCoachLink(sessionId), tight };
+  if (learner?.focus) return <Focus focus={learner.focus} {...shared} />;
+  if (!learner || sessionId !== null) return null;
   const detail = t(learner.recent.length > 0 ? 'coach.nothingToMend' : 'coach.noFocus');
-  return <Remark {...shared} lead={t('screens.Coach')} detail={detail} />;
+  return <Remark {...LOOK} {...shared} lead={t('screens.Coach')} detail={detail} />;
 }

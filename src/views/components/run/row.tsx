@@ -4,6 +4,7 @@ import type { PressableProps } from 'react-native';
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
+import { usePupilName } from '~/hooks/useSession';
 import { useUnsaved } from '~/hooks/useStored';
 import { dotted } from '~/lib/text/format';
 import { known, type Run } from '~/model/run';
@@ -11,17 +12,18 @@ import { known, type Run } from '~/model/run';
 import { Badge } from '../badge';
 import { ListItem } from '../list/item';
 
-type Props = { run: Run } & Pick<
-  PressableProps,
-  'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress'
->;
+type Props = {
+  run: Run; /** In a list of one skier's runs, which need not name them. */
+  title?: string;
+} & Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress'>;
 
 /** A run in a list. It opens the run's summary. */
-export function RunRow({ run, ...rest }: Props) {
+export function RunRow({ run, title, ...rest }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useRunText();
   const router = useRouter();
+  const pupil = usePupilName(title ? null : run.sessionId);
   const unsaved = useUnsaved(run.id);
   const { distanceM, verticalM } = known(run);
   const counted = run.state === 'finished';
@@ -43,7 +45,10 @@ export function RunRow({ run, ...rest }: Props) {
     <ListItem
       testID="run-row"
       lead={<Badge value={format.number(run.score)} />}
-      title={`${format.clock(run.startedAt, run.utcOffsetMin)} · ${t(`mode.${run.mode}`)}`}
+      title={
+        title ?? dotted([format.clock(run.startedAt, run.utcOffsetMin), t(`mode.${run.mode}`)])
+      }
+      tag={pupil === null ? undefined : { icon: 'person', text: pupil }}
       detail={dotted(details)}
       value={value}
       subvalue={subvalue}

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRouter } from '~/hooks/useRouter';
-import { useSession } from '~/hooks/useSession';
+import { usePupilName } from '~/hooks/useSession';
 
 import { LinkItem } from '../list/link';
 
 export function SessionRow({ sessionId }: { sessionId: string }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const pupil = useSession(sessionId).data?.session.pupilLabel;
+  const pupil = usePupilName(sessionId);
 
   return (
     <LinkItem

@@ -16,7 +16,10 @@ export function Starter({ sessionId }: { sessionId: string | null }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { start } = useRecording();
-  const recording = useLiveStore(state => state.status === 'recording');
+  const recording = useLiveStore(
+    ({ status, plan }) =>
+      status === 'recording' && (sessionId === null || plan?.sessionId === sessionId),
+  );
   const [mode, setMode] = useState<(typeof MODES)[number]>('outdoor');
   const big = {
     huge: true,

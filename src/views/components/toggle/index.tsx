@@ -11,15 +11,18 @@ interface Props<T> {
   options: readonly T[];
   chosen: T;
   nameOf(option: T): string;
+  /** For a name that is shown short. */
+  spokenAs?(option: T): string;
   onChoose(option: NoInfer<T>): void;
 }
 
-/** Two or three choices side by side. */
+/** A few choices side by side. */
 export function Toggle<T extends string | number>({
   label,
   options,
   chosen,
   nameOf,
+  spokenAs,
   onChoose,
 }: Props<T>) {
   const colors = useTheme();
@@ -34,6 +37,7 @@ export function Toggle<T extends string | number>({
         <Tappable
           key={option}
           role="radio"
+          aria-label={spokenAs?.(option)}
           aria-checked={option === chosen}
           onPress={() => onChoose(option)}
           style={[

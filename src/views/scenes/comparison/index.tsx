@@ -1,76 +1,72 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '~/hooks/useFormat';
 import { usePro } from '~/hooks/usePro';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useSession } from '~/hooks/useSession';
-import { compareRuns } from '~/lib/lesson/comparison';
+import {
+  compareRuns,
+  LEAST_RUNS,
+  pairingOf,
+  scoredRuns,
+  type Split,
+} from '~/lib/lesson/comparison';
 import { showsSubscore } from '~/lib/tiers';
 import { Banner } from '~/views/components/banner';
-import { ListItem } from '~/views/components/list/item';
+import { Button } from '~/views/components/button';
 import { Page } from '~/views/components/page';
 import { Empty } from '~/views/components/page/empty';
 import { Inset } from '~/views/components/page/inset';
 import { Pending } from '~/views/components/page/pending';
+import { BasisNote } from '~/views/components/score/basisNote';
 import { MoreWithPro } from '~/views/components/score/moreWithPro';
-import { Toggle } from '~/views/components/toggle';
-import { AppText } from '~/views/components/text';
 
-const SPLITS = ['ends', 'thirds'] as const;
+import { ChangeRow } from './changeRow';
+import { Charts } from './charts';
+import { Chooser } from './chooser';
 
-export function ComparisonScene({ route }: SceneProps<'Comparison'>) {
+export function ComparisonScene({ route: { params }, navigation }: SceneProps<'Comparison'>) {
   const { t } = useTranslation();
-  const format = useFormat();
   const pro = usePro();
-  const [split, setSplit] = useState<(typeof SPLITS)[number]>('ends');
-  const { data, failed } = useSession(route.params.sessionId);
-  if (!data) return <Pending failed={failed || data === null} />;
+  const { sessionId } = params;
+  const { data, failed } = useSession(sessionId);
+  const runs = useMemo(() => scoredRuns(data?.runs ?? []), [data]);
+  const [split, setSplit] = useState<Split>({ by: 'ends' });
+  if (data === undefined) return <Pending failed={failed} />;
+  if (!data || runs.length < LEAST_RUNS) {
+    return <Empty icon="git-compare-outline" text={t('comparison.tooFew')} />;
+  }
 
-  const comparison = compareRuns(data.runs, split);
-  if (!comparison) return <Empty icon="git-compare-outline" text={t('comparison.tooFew')} />;
-  const rows = comparison.rows.filter(({ name }) => name === 'score' || showsSubscore(pro, name));
+  const pairing = pairingOf(runs, split);
+  const { changes, leftOut, scalesDiffer } = compareRuns(pairing);
+  const shown = changes.filter(({ name }) => showsSubscore(pro, name));
+  const numberOf = (id: string) => data.session.runIds.indexOf(id) + 1;
 
   return (
     <Page rows>
       <Inset>
-        <Toggle
-          label={t('session.compare')}
-          options={SPLITS}
-          chosen={split}
-          nameOf={name => t(`comparison.${name}`)}
+        <Chooser
+          runs={runs}
+          numberOf={numberOf}
+          split={split}
+          pairing={pairing}
           onChoose={setSplit}
         />
-        <AppText color="muted">{t('comparison.basis', { count: comparison.runsEachSide })}</AppText>
-        {comparison.scalesDiffer && <Banner text={t('comparison.scalesDiffer')} />}
+        {scalesDiffer && <Banner text={t('comparison.scalesDiffer')} />}
+        <BasisNote leftOut={leftOut} />
       </Inset>
-      {rows.map(({ name, before, after, delta }) => (
-        <ListItem
-          key={name}
-          testID={`delta-${name}`}
-          title={name === 'score' ? t('run.score') : t(`subscore.${name}.name`)}
-          detail={t('comparison.change', {
-            before: format.number(before),
-            after: format.number(after),
-          })}
-          trail={
-            <AppText
-              size="figure"
-              maxScale={1}
-              weight="heavy"
-              color={delta && delta > 0 ? 'good' : 'muted'}
-              tabular
-            >
-              {format.signed(delta)}
-            </AppText>
-          }
-        />
+      {shown.map(change => (
+        <ChangeRow key={change.name} change={change} />
       ))}
-      {rows.length < comparison.rows.length && (
-        <Inset>
-          <MoreWithPro />
-        </Inset>
-      )}
+      <Inset>
+        {shown.length < changes.length && <MoreWithPro />}
+        <Button
+          icon="image-outline"
+          label={t('screens.TakeHome')}
+          onPress={() => navigation.push('TakeHome', { sessionId, split })}
+        />
+        <Charts runs={runs} numberOf={numberOf} />
+      </Inset>
     </Page>
   );
 }

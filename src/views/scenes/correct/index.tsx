@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { changeStored } from '~/hooks/changeStored';
@@ -23,11 +23,17 @@ export function CorrectScene({ route: { params } }: SceneProps<'Correct'>) {
   const text = useRunText();
   const { runId } = params;
   const { data, failed } = useStored(useCallback(archive => archive.overview(runId), [runId]));
+  const [busy, setBusy] = useState(false);
   if (!data) return <Pending failed={failed} />;
 
   const { run, segments, corrections } = data;
-  const correct = (correction: Correction) =>
-    changeStored(archive => archive.correct(runId, correction));
+  // A whole day takes a second to measure again, and a press meanwhile would be about the old one.
+  const change = (work: Parameters<typeof changeStored>[0]) => {
+    if (busy) return;
+    setBusy(true);
+    void changeStored(work).finally(() => setBusy(false));
+  };
+  const correct = (correction: Correction) => change(archive => archive.correct(runId, correction));
 
   return (
     <Column grow>
@@ -46,14 +52,14 @@ export function CorrectScene({ route: { params } }: SceneProps<'Correct'>) {
       />
       <Footer>
         <AppText testID="sums" aria-live="polite" weight="bold" maxScale={1.2} centered>
-          {text.sums(run)}
+          {busy ? t('correct.working') : text.sums(run)}
         </AppText>
         {corrections > 0 && (
           <Button
             kind="outline"
             icon="arrow-undo-outline"
             label={t('correct.undo', { count: corrections })}
-            onPress={() => changeStored(archive => archive.undoCorrection(runId))}
+            onPress={() => change(archive => archive.undoCorrection(runId))}
           />
         )}
       </Footer>

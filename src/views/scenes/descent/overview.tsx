@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
+import { usePupilName } from '~/hooks/useSession';
 import { type FullDescent, refOf } from '~/lib/days/descents';
 import { dayOf, sidesOf } from '~/lib/days/totals';
 import type { Turn } from '~/model/run';
@@ -41,6 +42,7 @@ export function Overview({ detail, whole, onPick, onShow, onTrackAt }: Props) {
   const { run, descent, number, turns } = detail;
   const ref = refOf(detail);
   const piste = usePiste(detail, whole);
+  const pupil = usePupilName(run.sessionId);
   const numbered = t('descent.numbered', { number });
   const best = greatest(turns, turn => turn.quality ?? NaN);
   const worst = least(turns, turn => turn.quality ?? NaN);
@@ -57,6 +59,7 @@ export function Overview({ detail, whole, onPick, onShow, onTrackAt }: Props) {
           title={piste?.name || numbered}
           when={`${format.day(dayOf(run))}\n${format.clock(descent.startT, run.utcOffsetMin)}`}
         >
+          {pupil !== null && <Remark testID="whose" icon="person" lead={pupil} />}
           {piste?.words && <Remark testID="standing" {...piste.words} />}
         </ScoreCard>
         <Card testID="stats">

@@ -5,22 +5,24 @@ import { useBin } from '~/hooks/useBin';
 import { useDelete } from '~/hooks/useDelete';
 import { useHistory } from '~/hooks/useHistory';
 import { useRouter } from '~/hooks/useRouter';
+import { useTheme } from '~/hooks/useTheme';
+import { SPACE } from '~/util/theme';
 import { Banner } from '~/views/components/banner';
 import { Button } from '~/views/components/button';
 import { DayRow } from '~/views/components/day/row';
 import { Rows } from '~/views/components/list/rows';
 import { Empty } from '~/views/components/page/empty';
 import { Pending } from '~/views/components/page/pending';
-import { SessionRow } from '~/views/components/run/sessionRow';
+import { ListingRow } from '~/views/components/run/listing';
 import { Column } from '~/views/components/stack';
 
 import { entriesOf, type Entry } from './entries';
 import { MonthHeader } from './monthHeader';
-import { SwipeRow } from './swipeRow';
 import { Toolbar } from './toolbar';
 
 export function HistoryScene() {
   const { t } = useTranslation();
+  const colors = useTheme();
   const router = useRouter();
   const { deleteDamaged } = useDelete();
   const { page, failed, readMore } = useHistory();
@@ -38,8 +40,13 @@ export function HistoryScene() {
 
   const renderEntry = ({ item }: { item: Entry }) => {
     if (item.type === 'month') return <MonthHeader day={item.day} />;
-    if (item.type === 'session') return <SessionRow key={item.key} sessionId={item.sessionId} />;
-    if (item.type === 'run') return <SwipeRow run={item.run} onSwiped={() => bin(item.run)} />;
+    if (item.type !== 'day') {
+      return (
+        <Column style={{ paddingLeft: SPACE.m, backgroundColor: colors.surface }}>
+          <ListingRow entry={item} bin={bin} />
+        </Column>
+      );
+    }
     const { listed, open } = item;
     return (
       <DayRow

@@ -1,10 +1,9 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import { usePro } from '~/hooks/usePro';
+import { useRunsToday } from '~/hooks/useRunsToday';
 import { useStored } from '~/hooks/useStored';
-import { useToday } from '~/hooks/useToday';
 import type { Archive } from '~/lib/storage/types';
 import { FREE_RUNS_PER_DAY } from '~/lib/tiers';
 import { SPACE } from '~/util/theme';
@@ -18,9 +17,8 @@ export function Allowance() {
   const { t } = useTranslation();
   const format = useFormat();
   const pro = usePro();
-  const day = useToday();
   const last = useStored(readLastScored).data;
-  const counted = useStored(useCallback(archive => archive.countedOn(day), [day])).data;
+  const counted = useRunsToday();
   const used = format.number(counted ?? null);
 
   return (

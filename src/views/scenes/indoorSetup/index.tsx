@@ -16,6 +16,7 @@ import { OptionItem } from '~/views/components/list/option';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Page } from '~/views/components/page';
 import { Inset } from '~/views/components/page/inset';
+import { FreeRuns } from '~/views/components/run/freeRuns';
 import { AppText } from '~/views/components/text';
 
 export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
@@ -49,6 +50,7 @@ export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
     <Page rows footer={footer}>
       <Inset>
         {noBarometer && <Banner icon="warning-outline" text={t('indoor.noBarometer')} />}
+        <FreeRuns each="lap" />
         <Field
           label={t('indoor.code')}
           autoCapitalize="characters"

@@ -32,7 +32,7 @@ export function CoachCard() {
     const detail = attempt?.drill === drill ? text.tally(attempt) : t('drill.waiting');
     said = { testID: 'drill', icon: 'school', lead, detail };
   }
-  if (!said && !learner) return null;
+  if (!said && sessionId && !learner?.focus) return null;
 
   return (
     <Card style={{ paddingVertical: SPACE.xs, paddingHorizontal: SPACE.s }}>

@@ -10,18 +10,21 @@ import { CoachCard } from './coachCard';
 import { FiguresCard } from './figuresCard';
 import { LapCard } from './lapCard';
 import { MuteButton } from './muteButton';
+import { NextButton } from './nextButton';
 import { NotRecording } from './notRecording';
 import { NowBand } from './nowBand';
 import { SensorBanners } from './sensorBanners';
 import { SpeedCard } from './speedCard';
 import { StatusLine } from './statusLine';
 import { Waiting } from './waiting';
+import { Whose } from './whose';
 
 export function LiveScene() {
   const { t } = useTranslation();
   const { stop } = useRecording();
   const status = useLiveStore(state => state.status);
   const facility = useLiveStore(state => state.plan?.facility);
+  const inLesson = useLiveStore(state => Boolean(state.plan?.sessionId));
   const recording = status === 'recording';
 
   const controls = (
@@ -29,6 +32,7 @@ export function LiveScene() {
       {recording && <CoachCard />}
       <Line>
         {recording && <MuteButton />}
+        {recording && inLesson && <NextButton />}
         <HoldButton
           icon="stop"
           label={t(status === 'watching' ? 'live.switchOff' : 'live.stop')}
@@ -42,7 +46,12 @@ export function LiveScene() {
   return (
     <Page tight footer={status !== 'idle' && controls}>
       {status !== 'idle' && <StatusLine />}
-      {(recording || status === 'waiting') && <NowBand />}
+      {(recording || status === 'waiting') && (
+        <>
+          <Whose />
+          <NowBand />
+        </>
+      )}
       <SensorBanners />
       {recording ? (
         <>

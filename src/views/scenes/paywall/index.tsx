@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { usePro } from '~/hooks/usePro';
 import { usePrice, usePurchase } from '~/hooks/usePurchase';
 import type { SceneProps } from '~/hooks/useRouter';
-import { FREE_RUNS_PER_DAY } from '~/lib/tiers';
+import { useRunsToday } from '~/hooks/useRunsToday';
+import { FREE_RUNS_PER_DAY, runsLeft } from '~/lib/tiers';
 import { usePaywallStore } from '~/store/paywall';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -24,16 +25,32 @@ export function PaywallScene({ route, navigation }: SceneProps<'Paywall'>) {
   const { status, buy, restore } = usePurchase();
   const busy = status === 'busy';
 
-  // Follows the setting and not the button, as a purchase can succeed after its timeout.
+  const resume = usePaywallStore(state => state.resume);
+  const { reason } = route.params;
+  // Midnight has come while it was open.
+  const freeAgain = runsLeft(false, useRunsToday() ?? Infinity) > 0 && reason === 'limit';
+
+  // A purchase can also go through hours after its press. That unlocks, and starts nothing.
   useEffect(() => {
-    if (!pro) return;
+    if (!pro || busy) return;
     navigation.goBack();
-    usePaywallStore.getState().resume?.();
-  }, [pro, navigation]);
+    if (status === 'success') resume?.();
+  }, [pro, busy, status, navigation, resume]);
+
+  const start = () => {
+    navigation.goBack();
+    resume?.();
+  };
 
   return (
     <Page>
-      <Card title={t(`pro.reason.${route.params.reason}`, { runs: FREE_RUNS_PER_DAY })}>
+      {freeAgain && (
+        <Card>
+          <AppText weight="bold">{t('pro.newDay', { runs: FREE_RUNS_PER_DAY })}</AppText>
+          {resume && <Button huge icon="play" label={t('home.start')} onPress={start} />}
+        </Card>
+      )}
+      <Card title={t(`pro.reason.${freeAgain ? 'general' : reason}`, { runs: FREE_RUNS_PER_DAY })}>
         {BENEFITS.map(benefit => (
           <Line key={benefit} gap="m">
             <Icon name="checkmark-circle" />

@@ -1,60 +1,82 @@
 import { useTranslation } from 'react-i18next';
 
+import { useBin } from '~/hooks/useBin';
 import { useFormat } from '~/hooks/useFormat';
+import { useLesson } from '~/hooks/useLesson';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useSession } from '~/hooks/useSession';
-import { changeSettings, useSettingsStore } from '~/store/settings';
-import { deviceOffsetMin, localDay } from '~/util/time';
+import { dayOfLesson } from '~/lib/lesson/day';
+import { dotted } from '~/lib/text/format';
+import { useSettingsStore } from '~/store/settings';
 import { Button } from '~/views/components/button';
-import { ListItem } from '~/views/components/list/item';
+import { FocusRow } from '~/views/components/coach/focus';
+import { LinkItem } from '~/views/components/list/link';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Page } from '~/views/components/page';
+import { Empty } from '~/views/components/page/empty';
 import { Inset } from '~/views/components/page/inset';
 import { Pending } from '~/views/components/page/pending';
-import { RunRow } from '~/views/components/run/row';
+import { FreeRuns } from '~/views/components/run/freeRuns';
 import { Starter } from '~/views/components/run/starter';
+import { SwipeRow } from '~/views/components/run/swipeRow';
 
 export function SessionScene({ route, navigation }: SceneProps<'Session'>) {
   const { sessionId } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
+  const lesson = useLesson();
   const { data, failed } = useSession(sessionId);
+  const { binned, bin } = useBin(data?.runs ?? []);
   const open = useSettingsStore(state => state.openSessionId === sessionId);
 
-  const end = () => {
-    changeSettings({ openSessionId: null });
-    navigation.goBack();
-  };
+  const end = async () => (await lesson.end()) && navigation.goBack();
   const footer = open && <Button kind="outline" label={t('session.end')} onPress={end} />;
-
   if (!data) {
     return (
       <Page rows footer={footer}>
-        <Pending failed={failed || data === null} />
+        {data === null ? (
+          <Empty icon="people-outline" text={t('session.gone')} />
+        ) : (
+          <Pending failed={failed} />
+        )}
       </Page>
     );
   }
-  const { session, runs } = data;
-  const utcOffsetMin = runs[0]?.utcOffsetMin ?? deviceOffsetMin(session.startedAt);
+
+  const { session } = data;
+  const runs = data.runs.filter(({ id }) => !binned.includes(id));
+  const counted = runs.filter(({ state }) => state === 'finished');
   return (
     <Page rows footer={footer}>
-      <ListItem
+      <LinkItem
+        testID="pupil-row"
         lead="person-outline"
         title={session.pupilLabel ?? t('session.noLabel')}
-        detail={format.day(localDay(session.startedAt, utcOffsetMin))}
+        detail={format.day(dayOfLesson(session, runs))}
+        onPress={() => navigation.navigate('Pupil', { pupilId: session.pupilId }, { pop: true })}
       />
       <Inset>
-        <Starter sessionId={sessionId} />
+        {open && <FreeRuns each="descent" />}
+        {open && <Starter sessionId={sessionId} />}
+        <FocusRow sessionId={sessionId} />
         <Button
-          kind="outline"
+          kind={open ? 'outline' : 'solid'}
           icon="git-compare-outline"
           label={t('session.compare')}
           onPress={() => navigation.navigate('Comparison', { sessionId })}
         />
       </Inset>
-      <SectionTitle title={t('session.runs', { count: runs.length })} />
+      <SectionTitle title={t('session.runs', { count: counted.length })} />
       {runs.map(run => (
-        <RunRow key={run.id} run={run} />
+        <SwipeRow
+          key={run.id}
+          run={run}
+          title={dotted([
+            counted.includes(run) && t('session.run', { number: counted.indexOf(run) + 1 }),
+            format.clock(run.startedAt, run.utcOffsetMin),
+          ])}
+          onSwiped={() => bin(run)}
+        />
       ))}
     </Page>
   );

@@ -17,7 +17,7 @@ import { SECOND_MS } from '~/util/time';
 import { Empty } from '~/views/components/page/empty';
 import { Pending } from '~/views/components/page/pending';
 
-import { Picture } from './picture';
+import { TracePicture } from './picture';
 
 export function ShareScene({ route: { params } }: SceneProps<'Share'>) {
   return 'day' in params ? <DayPicture day={params.day} /> : <DescentPicture of={params} />;
@@ -42,7 +42,7 @@ function DayPicture({ day }: { day: number }) {
   if (!runs[0]) return <Empty icon="snow-outline" text={t('day.empty')} />;
 
   return (
-    <Picture
+    <TracePicture
       fileName={`day-${fileStamp(runs[0].startedAt, runs[0].utcOffsetMin)}`}
       title={name || t('screens.Day')}
       when={format.day(day)}
@@ -69,7 +69,7 @@ function DescentPicture({ of }: { of: DescentRef }) {
   const { run, descent, number, piste, points } = data;
 
   return (
-    <Picture
+    <TracePicture
       fileName={`descent-${fileStamp(descent.startT, run.utcOffsetMin)}`}
       title={piste ?? t('descent.numbered', { number })}
       when={text.when(run, descent.startT)}

@@ -21,6 +21,7 @@ import { Actions } from './actions';
 import { Falls } from './falls';
 import { StatsCard } from './statsCard';
 import { StorageBanners } from './storageBanners';
+import { Whose } from './whose';
 
 /** Everything above the turn list. */
 export function Overview({ quick, descents }: { quick: RunOverview; descents: DayDescent[] }) {
@@ -45,6 +46,7 @@ export function Overview({ quick, descents }: { quick: RunOverview; descents: Da
           title={text.where(run)}
           when={`${format.day(day)}\n${format.clock(run.startedAt, run.utcOffsetMin)}`}
         >
+          <Whose run={run} />
           {run.score !== null && <FocusRow sessionId={run.sessionId} />}
         </ScoreCard>
         <StatsCard run={run} />

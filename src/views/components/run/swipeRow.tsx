@@ -6,12 +6,19 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { useDelete } from '~/hooks/useDelete';
 import { useTheme } from '~/hooks/useTheme';
 import type { Run } from '~/model/run';
-import { SIZES, SPACE } from '~/util/theme';
-import { Icon } from '~/views/components/icon';
-import { RunRow } from '~/views/components/run/row';
+import { SIZES } from '~/util/theme';
+
+import { Icon } from '../icon';
+import { RunRow } from './row';
+
+interface Props {
+  run: Run;
+  title?: string;
+  onSwiped(): void;
+}
 
 /** A run that can be swiped away. A long press or a screen reader's action asks first. */
-export function SwipeRow({ run, onSwiped }: { run: Run; onSwiped(): void }) {
+export function SwipeRow({ run, title, onSwiped }: Props) {
   const { t } = useTranslation();
   const colors = useTheme();
   const { deleteRun } = useDelete();
@@ -24,7 +31,7 @@ export function SwipeRow({ run, onSwiped }: { run: Run; onSwiped(): void }) {
   return (
     <Swipeable
       ref={row}
-      childrenContainerStyle={{ backgroundColor: colors.surface, paddingLeft: SPACE.m }}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
       onSwipeableOpen={() => {
         row.current?.reset();
         onSwiped();
@@ -44,6 +51,7 @@ export function SwipeRow({ run, onSwiped }: { run: Run; onSwiped(): void }) {
     >
       <RunRow
         run={run}
+        title={title}
         onLongPress={askToDelete}
         accessibilityActions={[{ name: 'delete', label: t('delete.action') }]}
         onAccessibilityAction={askToDelete}
