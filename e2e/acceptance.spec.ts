@@ -77,8 +77,11 @@ test('6. Indoor run counting', async ({ app, page }) => {
   await expect(app.figure('live.runs')).toHaveAccessibleName('Runs: 1');
   await expect(app.text('km/h')).toHaveCount(0);
   await app.stop();
+  await expect(app.figure('hall.lapCount')).toHaveAccessibleName('Laps: 1');
+  await app.byId('run-row').click();
   await expect(app.byId('stats')).toContainText(/Vertical(79|80|81)\sm/);
   await expect(app.text(/km\/h|speed/i)).toHaveCount(0);
+  await app.tap('common.back');
   await app.tap('common.back');
   await expect(app.figure('home.runsToday')).toContainText('1/3');
 });
@@ -97,6 +100,8 @@ test('8. GPX import', async ({ app }) => {
   await app.open();
   await app.tab('History');
   await app.importFile('day.gpx', gpxOf(await recorded('carver', NOON)));
+  await expect(app.heading('screens.Day')).toBeVisible();
+  await app.tap('common.back');
   await expect(app.byId('run-row')).toHaveText(/^—12:00 · Imported/);
   await app.byId('run-row').click();
   await expect(app.figure('run.score')).toHaveAccessibleName('Score: —');

@@ -34,9 +34,11 @@ test('with the music link on and a tempo typed, a run has a rhythm subscore', as
   await app.open({ settings: { proUnlocked: true } });
   await app.tab('Settings');
   await page.getByRole('checkbox', { name: 'Music rhythm link' }).click();
-  await page.getByRole('textbox').fill('9000');
-  await app.tap('common.save');
-  await expect(app.text('Enter a number from')).toBeVisible();
+  await app.tap('tempo.tap');
+  await page.waitForTimeout(1700);
+  await app.tap('tempo.again');
+  await expect(app.text('Enter a number from 40 to 220')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveValue(/^[23]\d$/);
   await page.getByRole('textbox').fill('60');
   await app.tap('common.save');
   await app.tab('Home');

@@ -12,6 +12,7 @@ export async function skiWeek() {
   const inLesson = { sessionId: SESSION.id };
   const records = await Promise.all([
     recorded('beginner', SESSION.startedAt, inLesson),
+    recorded('eightTurns', SESSION.startedAt + HOUR_MS / 2, inLesson),
     recorded('carver', SESSION.startedAt + HOUR_MS, inLesson),
     recorded([DRIVE], NOON - DAY_MS),
     recorded('wholeDay', NOON - 2 * HOUR_MS),
@@ -62,7 +63,17 @@ export async function tour(app, visit) {
   await app.byId('session-row').click();
   await at('session', app.button('session.compare'));
   await app.tap('session.compare');
-  await at('comparison', app.byId('delta-score'));
+  await at('comparison', app.byId('sides'));
+  await app.pick(app.t('comparison.choice'));
+  await at('comparison-choice', app.byId('step').first());
+  await app.tap('screens.TakeHome');
+  await at('take-home', app.byId('picture'));
+  await leave('common.close');
+  await leave();
+  await app.byId('run-row').first().click();
+  await app.byId('whose').click();
+  await at('move-run', page.getByRole('radiogroup').last());
+  await leave('common.close');
   await leave();
   await leave();
 
@@ -80,9 +91,6 @@ export async function tour(app, visit) {
   await app.tap('screens.EmergencyNumber');
   await at('emergency-number', page.getByRole('textbox'));
   await leave('common.close');
-  await page.getByRole('checkbox', { name: app.t('settings.music') }).click();
-  await at('tempo', app.button('tempo.tap'));
-  await leave('common.close');
   await app.tap('screens.PhoneCheck');
   await at('check', app.button('check.start'));
   await app.tap('check.start');
@@ -95,8 +103,16 @@ export async function tour(app, visit) {
 
   await app.tab('Home');
   await app.tap('screens.Session');
-  await at('new-session', app.button('session.begin'));
-  await leave();
+  await at('new-session', app.byId('pupil-row'));
+  await app.byId('pupil-row').click();
+  await at('pupil', app.byId('lesson-row'));
+  await app.tap('session.begin');
+  await at('session-open', app.button('session.end'));
+  await app.play('beginner', 1);
+  await app.start();
+  await at('live-lesson', app.button('live.nextRun'));
+  await app.stop();
+  await app.tap('session.end');
 
   await app.play('liftDay', 100);
   await app.start();
@@ -133,5 +149,14 @@ export async function tour(app, visit) {
   await app.simulate('1×');
   await at('live-indoor', app.figure('live.runs'));
   await app.stop();
+  await at('hall', app.byId('run-row').first());
+  await app.byId('run-row').first().click();
   await at('summary-indoor', app.byId('stats'));
+  await leave();
+  await leave();
+
+  await app.tab('Settings');
+  await page.getByRole('checkbox', { name: app.t('settings.music') }).click();
+  await app.tap('pro.buy');
+  await at('tempo', app.button('tempo.tap'));
 }

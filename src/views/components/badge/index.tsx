@@ -15,7 +15,7 @@ export function Badge({ value, large }: { value: string; large?: boolean }) {
   };
 
   return (
-    <View style={[circle, { alignItems: 'center', justifyContent: 'center' }]}>
+    <View testID="badge" style={[circle, { alignItems: 'center', justifyContent: 'center' }]}>
       <AppText
         size={large ? 'display' : value.length > 3 ? 'small' : 'body'}
         maxScale={1}

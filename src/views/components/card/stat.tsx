@@ -7,7 +7,7 @@ export function Stat({ icon, label, value }: { icon: IconName; label: string; va
     <Line accessible gap="m">
       <Icon name={icon} color="muted" />
       <AppText style={{ flex: 1 }}>{label}</AppText>
-      <AppText weight="bold" color="accent" tabular style={{ flexShrink: 0 }}>
+      <AppText testID="stat" weight="bold" color="accent" tabular style={{ flexShrink: 0 }}>
         {value}
       </AppText>
     </Line>

@@ -11,10 +11,12 @@ import { Banner } from '~/views/components/banner';
 import { Button } from '~/views/components/button';
 import { DayRow } from '~/views/components/day/row';
 import { Rows } from '~/views/components/list/rows';
+import { Page } from '~/views/components/page';
 import { Empty } from '~/views/components/page/empty';
 import { Pending } from '~/views/components/page/pending';
 import { ListingRow } from '~/views/components/run/listing';
 import { Column } from '~/views/components/stack';
+import { AppText } from '~/views/components/text';
 
 import { entriesOf, type Entry } from './entries';
 import { MonthHeader } from './monthHeader';
@@ -81,12 +83,17 @@ export function HistoryScene() {
           />
         </Column>
       ) : (
-        <Empty icon="snow-outline" text={t('history.empty')}>
-          <Button
-            label={t('history.toHome')}
-            onPress={() => router.navigate('Tabs', { screen: 'Home' })}
-          />
-        </Empty>
+        <Page rows>
+          <Empty icon="snow-outline" text={t('history.empty')}>
+            <AppText color="muted" centered>
+              {t('history.bringOver')}
+            </AppText>
+            <Button
+              label={t('history.toHome')}
+              onPress={() => router.navigate('Tabs', { screen: 'Home' })}
+            />
+          </Empty>
+        </Page>
       )}
     </Column>
   );
