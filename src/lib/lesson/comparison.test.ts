@@ -54,7 +54,14 @@ test.each([
 ])('the same skiing %s has not changed', async (_, first, second, leftOut) => {
   const acts = [
     { kind: 'stand', seconds: 5 },
-    { kind: 'ski', ...TECHNIQUES.skidded, leanDeg: 16, turns: 20, dropM: 80 },
+    {
+      kind: 'ski',
+      ...TECHNIQUES.skidded,
+      leanDeg: 16,
+      faults: ['zShaped', 'lateEdging'],
+      turns: 20,
+      dropM: 80,
+    },
   ];
   const [[before], [after]] = [
     await replay(simulate({ acts }), first),
