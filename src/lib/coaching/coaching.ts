@@ -3,29 +3,25 @@ import EventEmitter from 'eventemitter3';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { Standing } from '~/lib/recorder/events';
 import type { Recorder } from '~/lib/recorder/recorder';
-import { ifDamaged, read, write } from '~/lib/storage/values';
-import { WriteQueue } from '~/lib/storage/writeQueue';
 import type { CoachTip } from '~/model/tip';
 import { SECOND_MS } from '~/util/time';
-import { Coach, type CoachOptions } from './coach';
+import type { CoachOptions } from './coach';
 import type { Debrief } from './debrief';
 import type { Attempt } from './drills';
 import { type Learner, NEWCOMER } from './learner';
+import { Memory, type PupilArchive } from './memory';
+import { RememberingCoach } from './rememberingCoach';
 
-const KEY = 'ski/coach';
 /** By then a tip is about turns that are long past. */
 const TIP_MS = 30 * SECOND_MS;
 /** Turns that were held back come all at once, and get one sound. */
 const CHIME_MS = SECOND_MS / 2;
 
-interface Learners {
-  owner: Learner;
-  /** The pupil of the latest lesson, whose skiing teaches the coach nothing about the owner. */
-  lesson: { id: string; pupil: Learner } | null;
-}
-
 /** All that the screens show of the coach. */
-export interface CoachingView extends Learners {
+export interface CoachingView {
+  owner: Learner;
+  /** The lesson being skied, or skied last. Its pupil teaches the coach nothing about the owner. */
+  lesson: { id: string; pupil: Learner } | null;
   /** The last thing said, for as long as it holds. */
   remark: { tip: CoachTip } | { debrief: Debrief } | null;
   /** The running drill, on this descent. */
@@ -49,6 +45,8 @@ interface Events {
 interface Options {
   recorder: Recorder;
   store: KeyValueStore;
+  /** Without it, a pupil's coach lasts for one lesson. */
+  archive?: PupilArchive;
   settings(): CoachOptions;
   alarmSounds(): boolean;
 }
@@ -56,72 +54,84 @@ interface Options {
 /** Gives each turn and descent to the coach of whoever is skiing, and keeps what they learn. */
 export class Coaching extends EventEmitter<Events> {
   view = NO_COACHING;
-  readonly owner: Coach;
-  private skiing: Coach | null = null;
-  private readonly queue = new WriteQueue(() => {});
+  readonly owner: RememberingCoach;
+  private lesson: { id: string; coach: RememberingCoach } | null = null;
+  private readonly memory: Memory;
   private status: Standing['status'] = 'idle';
   private remarkT = 0;
   private chimedT = -Infinity;
 
   constructor(private readonly options: Options) {
     super();
-    const { recorder, alarmSounds } = options;
-    this.owner = this.coachOf(NEWCOMER, owner => ({ owner }));
+    const { recorder, store, archive, alarmSounds } = options;
+    this.memory = new Memory(store, archive);
+    this.owner = this.coachOf(null);
     recorder.on('changed', standing => this.follow(standing));
     recorder.on('turn', turn => {
       if (this.status !== 'recording') return;
       if (this.view.remark && 'debrief' in this.view.remark) this.show({ remark: null });
-      this.skiing?.hear(turn, !alarmSounds());
+      this.skiing.hear(turn, !alarmSounds());
     });
-    recorder.on('descentClosed', (descent, turns) => this.skiing?.close(descent, turns));
+    recorder.on('descentClosed', (descent, turns) => this.skiing.close(descent, turns));
   }
 
-  /** At launch, and after the store has been cleared. What is damaged is learned anew in a few descents. */
+  /** At launch, and after the store has been cleared. What is garbled is learned anew in a few descents. */
   async load(): Promise<void> {
-    const reading = () => read<Learners>(this.options.store, KEY);
-    const stored = await ifDamaged(reading().catch(reading), null);
-    this.owner.learner = stored?.owner ?? NEWCOMER;
-    this.show({ ...NO_COACHING, ...stored });
-    this.owner.followTier();
+    this.lesson = null;
+    await this.owner.startOver();
+    this.show({ ...NO_COACHING, ...this.learners() });
   }
 
   /** Forgets every write that has not begun. */
   drop(): Promise<void> {
-    this.queue.drop();
-    return this.queue.tried();
+    return this.memory.drop();
+  }
+
+  private get skiing(): RememberingCoach {
+    return this.lesson?.coach ?? this.owner;
+  }
+
+  private learners(): Pick<CoachingView, 'owner' | 'lesson'> {
+    const { owner, lesson } = this;
+    return {
+      owner: owner.learner,
+      lesson: lesson && { id: lesson.id, pupil: lesson.coach.learner },
+    };
   }
 
   private follow({ now, status, plan }: Standing): void {
-    this.queue.tick(now);
-    const began = status === 'recording' && this.status !== 'recording';
+    this.memory.queue.tick(now);
+    const id = plan?.sessionId ?? null;
+    // A run that starts by itself may close a descent before it is announced.
+    const armed = status === 'recording' || status === 'waiting';
+    const otherSkier = armed && id !== (this.lesson?.id ?? null);
+    const began = otherSkier || (status === 'recording' && this.status !== 'recording');
     const ended = status === 'idle' && this.status !== 'idle';
     this.status = status;
-    if (began) this.begin(plan?.sessionId ?? null);
+    if (began) this.begin(id);
     const { remark } = this.view;
     const stale =
       remark &&
       'tip' in remark &&
       (now - this.remarkT > TIP_MS || this.options.settings().verbosity === 'off');
-    if (stale || began || ended) this.show({ remark: null, attempt: null });
+    if (stale || began || ended) this.show({ ...this.learners(), remark: null, attempt: null });
   }
 
   private begin(id: string | null): void {
-    const { lesson } = this.view;
-    const pupil = lesson?.id === id ? lesson.pupil : NEWCOMER;
-    this.skiing = id
-      ? this.coachOf(pupil, learned => ({ lesson: { id, pupil: learned } }))
-      : this.owner;
+    if (id !== this.lesson?.id) this.lesson = id === null ? null : { id, coach: this.coachOf(id) };
     this.skiing.setOff();
+    this.skiing.followTier();
+    void this.skiing.recall();
   }
 
-  private coachOf(learner: Learner, place: (learner: Learner) => Partial<Learners>): Coach {
-    const { recorder, settings, store } = this.options;
-    const coach = new Coach(learner, settings);
-    coach.on('learned', learned => {
-      this.show(place(learned));
-      const { owner, lesson } = this.view;
-      void this.queue.put(KEY, () => write(store, KEY, { owner, lesson } satisfies Learners));
-    });
+  /** For a lesson's pupil, or else the owner. */
+  private coachOf(sessionId: string | null): RememberingCoach {
+    const { recorder, settings } = this.options;
+    const coach = new RememberingCoach(
+      () => this.memory.recall(sessionId),
+      settings,
+      () => this.show(this.learners()),
+    );
     coach.on('tip', tip => {
       this.remarkT = recorder.now();
       this.show({ remark: { tip } });

@@ -49,6 +49,20 @@ export function stageOf({ chosenStage, shownStage }: Learner): Stage | null {
   return chosenStage ?? shownStage;
 }
 
+/**
+ * `stored`, with what was learned `since` by a coach who could not read it. The long record decides
+ * stage and focus, and the skier's latest choices and results hold.
+ */
+export function joined(stored: Learner, since: Learner): Learner {
+  return {
+    ...(stored.recent.length > 0 ? stored : since),
+    chosenStage: since.chosenStage ?? stored.chosenStage,
+    lastScore: since.lastScore ?? stored.lastScore,
+    drillId: since.drillId ?? stored.drillId,
+    passedDrills: [...new Set([...stored.passedDrills, ...since.passedDrills])],
+  };
+}
+
 export function recentHabits({ recent }: Learner): Habits {
   return recent
     .slice(-POOLED_DESCENTS)

@@ -19,6 +19,7 @@ import { Held } from './held';
 import { Journal } from './journal';
 import { ALERT_KEY } from './keys';
 import { labelsOf, restoreLabels } from './labels';
+import { learnerOf, saveLearner } from './learners';
 import { beginSession, endSession, runIdsOf, savePupil, saveSession } from './lessonChanges';
 import { listPupils, pupilFile, readLesson } from './lessonLists';
 import { moveRun } from './move';
@@ -154,6 +155,8 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
       for (const runId of await query(() => runIdsOf(pages, held, id))) await remove(runId);
       await query(() => dropPupil(pages, id));
     },
+    learnerOf: id => call(() => learnerOf(pages, id)),
+    saveLearner: (id, learner) => swept(() => saveLearner(pages, id, learner)),
 
     beginSession: start => swept(() => beginSession(pages, start)),
     endSession: id => change(() => withCatalog(pages, () => endSession(pages, id))),

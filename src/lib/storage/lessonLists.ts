@@ -9,7 +9,8 @@ import { type LessonPage, lessonPage, lessonsOf, type PupilRow, roster } from '.
 import { byStart } from './catalog/update';
 import { readSummary } from './heads';
 import type { Held } from './held';
-import { readLearner, readPupil } from './pupils';
+import { readLearner } from './learners';
+import { readPupil } from './pupils';
 import { findSession } from './sessions';
 import type { Lesson, ListedPupil, PupilFile } from './types';
 import { readEach } from './values';
@@ -49,7 +50,7 @@ export async function pupilFile(pages: Pages, held: Held, id: string): Promise<P
     const page = await lessonPage(pages, lessonId);
     if (page) lessons.push(await lessonFrom(pages, held, lessonId, page, pupil));
   }
-  return { pupil, learner: await readLearner(pages.store, id), lessons };
+  return { pupil, learner: await readLearner(pages, id), lessons };
 }
 
 async function rosterWith(pages: Pages, held: Held): Promise<PupilRow[]> {

@@ -195,6 +195,10 @@ export interface Archive {
   savePupil(pupil: Pupil): Promise<void>;
   /** With all their lessons and runs, which go on counting toward the limit. */
   removePupil(id: string): Promise<void>;
+  /** Of a lesson's pupil; `null` without the lesson. Rejects when a stored one cannot be read now. */
+  learnerOf(sessionId: string): Promise<{ pupilId: string; learner: Learner | null } | null>;
+  /** Does nothing for a pupil who is gone. */
+  saveLearner(pupilId: string, learner: Learner): Promise<void>;
 
   /** Opens a lesson. The pupil must be stored first. */
   beginSession(start: LessonStart): Promise<void>;

@@ -53,7 +53,15 @@ export async function exists(store: KeyValueStore, key: string): Promise<boolean
 
 /** `null` when there is no such key. A value that passes its checksum has the type it was given. */
 export async function read<T>(store: KeyValueStore, key: string): Promise<T | null> {
-  const text = await readText(store, key);
+  return parse<T>(key, await readText(store, key));
+}
+
+/** Rejects only when the store cannot deliver the value, which may then still be whole. */
+export async function readUnlessGarbled<T>(store: KeyValueStore, key: string): Promise<T | null> {
+  return ifDamaged(parse<T>(key, await readText(store, key)), null);
+}
+
+async function parse<T>(key: string, text: string | null): Promise<T | null> {
   if (text === null) return null;
   const json = text.slice(CHECKSUM_CHARS).trimEnd();
   if (!text.startsWith(checksum(key + json))) throw new DamagedRecordError(key);

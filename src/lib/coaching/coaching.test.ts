@@ -1,0 +1,164 @@
+import EventEmitter from 'eventemitter3';
+
+import { createArchive } from '~/lib/storage/archive';
+import { learnerKey } from '~/lib/storage/keys';
+import { faultyStore, HARMS } from '~test/faultyStore';
+import { begin, pupilNamed, runAt, tracesOf } from '~test/lessons';
+import { resultOf, turnsOf } from '~test/skiedTurns';
+
+import { Coaching } from './coaching';
+import { NEWCOMER } from './learner';
+
+const [A, B] = [pupilNamed('A'), pupilNamed('B')];
+const WEEK_H = 7 * 24;
+const RATES = { rates: { accel: 50, gyro: 25 } };
+const [WEAK_LEFT, WEAK_RIGHT] = ['weakLeft', 'weakRight'].map(fault =>
+  turnsOf({ faults: [fault] }, { seed: 1, ...RATES }),
+);
+
+const settle = () => new Promise(resolve => setImmediate(resolve));
+
+let disk;
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  disk = faultyStore();
+});
+afterEach(() => jest.useRealTimers());
+
+async function launch() {
+  const archive = createArchive(disk.store);
+  const recorder = Object.assign(new EventEmitter(), { now: () => 0 });
+  const coaching = new Coaching({
+    recorder,
+    archive,
+    store: disk.store,
+    settings: () => ({ verbosity: 'key', pro: true }),
+    alarmSounds: () => false,
+  });
+  await coaching.load();
+  const after = (...event) => (recorder.emit(...event), settle());
+  const record = sessionId =>
+    after('changed', { now: 0, status: 'recording', plan: { facility: null, sessionId } });
+  return {
+    archive,
+    coaching,
+    record,
+    ski: turns => after('descentClosed', resultOf(turns), turns),
+    learnerOf: async ({ id }) => (await archive.pupil(id)).learner,
+    async teach(id, pupil, hours) {
+      await begin(archive, id, pupil, hours);
+      await archive.save(runAt(`${id}0`, hours, id));
+      await record(id);
+    },
+  };
+}
+
+async function afterOneLesson() {
+  const app = await launch();
+  await app.teach('first', A, 0);
+  await app.ski(WEAK_LEFT);
+  await app.archive.endSession('first');
+  return app;
+}
+
+test("a pupil's coach goes on a week later, and a new name changes nothing", async () => {
+  const first = await afterOneLesson();
+  await first.archive.savePupil({ ...A, name: 'Renamed' });
+  const app = await launch();
+  await app.teach('second', A, WEEK_H);
+  expect(app.coaching.view.lesson).toEqual({
+    id: 'second',
+    pupil: first.coaching.view.lesson.pupil,
+  });
+  await app.ski(WEAK_LEFT);
+  expect(app.coaching.view.remark.debrief).toMatchObject({ change: 0, reviewed: {} });
+  expect(await app.learnerOf(A)).toMatchObject({ focus: { fault: 'weakLeft', descents: 1 } });
+  expect(app.coaching.view.owner).toBe(NEWCOMER);
+  expect(disk.values.has('ski/coach')).toBe(false);
+});
+
+test('each descent goes to the coach of the plan, also when the recording never pauses', async () => {
+  const app = await afterOneLesson();
+  await app.teach('next', B, 1);
+  expect(app.coaching.view).toMatchObject({
+    lesson: { id: 'next', pupil: NEWCOMER },
+    remark: null,
+  });
+  await app.ski(WEAK_RIGHT);
+  await app.record(null);
+  expect(app.coaching.view.lesson).toBeNull();
+  await app.ski(WEAK_RIGHT);
+  const learners = [await app.learnerOf(A), await app.learnerOf(B), app.coaching.view.owner];
+  expect(learners.map(({ focus, recent }) => [focus.fault, recent.length])).toEqual([
+    ['weakLeft', 1],
+    ['weakRight', 1],
+    ['weakRight', 1],
+  ]);
+});
+
+test('what is learned of a deleted pupil is stored nowhere', async () => {
+  const app = await afterOneLesson();
+  await app.archive.removePupil(A.id);
+  await app.archive.save(runAt('late', 1, 'first'));
+  await app.ski(WEAK_LEFT);
+  expect([...tracesOf(disk.values, '#'), ...tracesOf(disk.values, 'passedDrills')]).toEqual([]);
+});
+
+test('a learner that found no room serves the next lesson, and is stored in the end', async () => {
+  const app = await afterOneLesson();
+  await begin(app.archive, 'second', A, 1);
+  disk.capacity = 0;
+  await app.ski(WEAK_LEFT);
+  await app.record('second');
+  await app.ski(WEAK_LEFT);
+  disk.capacity = Infinity;
+  await jest.advanceTimersByTimeAsync(3000);
+  await settle();
+  expect((await app.learnerOf(A)).recent).toHaveLength(3);
+});
+
+describe.each([
+  ['the owner', 'ski/coach', null, view => view.owner],
+  ['a pupil', learnerKey(A.id), 'open', view => view.lesson.pupil],
+])('the stored learner of %s', (_, key, sessionId, shown) => {
+  async function skiing() {
+    const app = await launch();
+    await app.record(sessionId);
+    return app;
+  }
+
+  beforeEach(async () => {
+    const app = await launch();
+    await begin(app.archive, 'open', A);
+    const learner = { ...NEWCOMER, passedDrills: ['shortTurns'] };
+    await app.archive.saveLearner(A.id, learner);
+    app.coaching.owner.learner = learner;
+    await app.record(sessionId);
+    await app.ski(WEAK_LEFT);
+  });
+
+  test('is left alone while it cannot be read, and taken up once it can', async () => {
+    const before = disk.values.get(key);
+    HARMS.unreadable(disk, key);
+    const app = await skiing();
+    await app.ski(WEAK_RIGHT);
+    expect(shown(app.coaching.view).focus.fault).toBe('weakRight');
+    expect(disk.values.get(key)).toBe(before);
+
+    disk.unreadable.clear();
+    await app.ski(WEAK_RIGHT);
+    const learner = shown(app.coaching.view);
+    expect(learner).toMatchObject({
+      passedDrills: ['shortTurns'],
+      focus: { fault: 'weakLeft' },
+      lastScore: { score: resultOf(WEAK_RIGHT).score },
+    });
+    expect(shown((await skiing()).coaching.view)).toEqual(learner);
+  });
+
+  test('is learned anew when it is garbled', async () => {
+    HARMS['cut short'](disk, key);
+    await (await skiing()).ski(WEAK_RIGHT);
+    expect(shown((await skiing()).coaching.view).focus.fault).toBe('weakRight');
+  });
+});

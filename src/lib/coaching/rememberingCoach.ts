@@ -1,0 +1,46 @@
+import pLimit from 'p-limit';
+
+import { Coach, type CoachOptions } from './coach';
+import { joined, NEWCOMER } from './learner';
+import type { Recalled } from './memory';
+
+/** Coaches from the first turn, and takes up what is stored of its skier as soon as that can be read. */
+export class RememberingCoach extends Coach {
+  private recalled: Recalled | null = null;
+  private readonly inTurn = pLimit(1);
+
+  constructor(
+    private readonly read: () => Promise<Recalled | null>,
+    options: () => CoachOptions,
+    private readonly onChange: () => void,
+  ) {
+    super(NEWCOMER, options);
+    this.on('learned', learner => {
+      onChange();
+      if (this.recalled) this.recalled.keep(learner);
+      else void this.recall();
+    });
+  }
+
+  /** Does nothing once it has succeeded. */
+  recall(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.recalled || !(this.recalled = await this.read())) return;
+      const since = this.learner;
+      const stored = this.recalled.learner ?? NEWCOMER;
+      this.learner = since === NEWCOMER ? stored : joined(stored, since);
+      if (since !== NEWCOMER) this.recalled.keep(this.learner);
+      this.onChange();
+      this.followTier();
+    });
+  }
+
+  /** Starts from what is stored now, as after the store has been cleared. */
+  async startOver(): Promise<void> {
+    await this.inTurn(() => {
+      this.recalled = null;
+      this.learner = NEWCOMER;
+    });
+    await this.recall();
+  }
+}
