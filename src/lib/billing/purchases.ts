@@ -11,6 +11,11 @@ interface Entitlement {
   onRevoke(): void;
 }
 
+/** Of a store that tells a running app when Pro may no longer be paid for. */
+export interface RefundNews {
+  onRefund(listener: () => void): void;
+}
+
 /** `answer`, or `late` after the timeout, unless `waitsForUser` holds by then. */
 function inTime<T>(answer: Promise<T>, late: T, waitsForUser = () => false): Promise<T> {
   return new Promise((resolve, reject) => {
@@ -24,10 +29,12 @@ export class Purchases {
   private unlocks = 0;
 
   constructor(
-    private readonly billing: Billing,
+    private readonly billing: Billing & Partial<RefundNews>,
     private readonly entitlement: Entitlement,
   ) {
     billing.onPurchase(receiptId => this.unlock(receiptId));
+    // The news may be of an earlier purchase than the one that holds.
+    billing.onRefund?.(() => void this.refresh());
   }
 
   price(): Promise<string | null> {

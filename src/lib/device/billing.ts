@@ -1,6 +1,7 @@
 import { requireOptionalNativeModule } from 'expo';
 
 import type { MemoryBilling } from '~/lib/billing/memoryBilling';
+import type { RefundNews } from '~/lib/billing/purchases';
 import type { Billing, PurchaseResult } from '~/lib/ports/billing';
 import { attempt } from './attempt';
 
@@ -37,17 +38,24 @@ async function ask<T>(question: (store: ProStore) => Promise<T>, otherwise: T): 
   return nativeStore ? question(nativeStore).catch(() => otherwise) : otherwise;
 }
 
+const isPro = ({ productId }: StorePurchase) => productId === PRODUCT_ID;
+
 /** Pro among these purchases, if it is paid for. */
 function settle(store: ProStore, purchases: StorePurchase[]): PurchaseResult | null {
-  const pro = purchases.find(({ productId, paid }) => productId === PRODUCT_ID && paid);
+  const pro = purchases.find(purchase => isPro(purchase) && purchase.paid);
   if (!pro) return null;
   // Google refunds a purchase that is not acknowledged in three days. Each query tries again.
   if (!pro.finished) void attempt(() => store.finish(pro.receiptId));
   return { status: 'success', receiptId: pro.receiptId };
 }
 
-async function ownership(store: ProStore): Promise<PurchaseResult> {
-  const owned = settle(store, await store.purchases());
+/** Likewise, or that it awaits its payment. */
+function standing(store: ProStore, purchases: StorePurchase[]): PurchaseResult | null {
+  return settle(store, purchases) ?? (purchases.some(isPro) ? { status: 'pending' } : null);
+}
+
+async function ownership(store: ProStore, among = settle): Promise<PurchaseResult> {
+  const owned = among(store, await store.purchases());
   // The list comes from a cache, which can be empty offline. Only a store in reach may take Pro away.
   return owned ?? ((await store.price(PRODUCT_ID)) ? { status: 'notOwned' } : UNAVAILABLE);
 }
@@ -56,15 +64,17 @@ async function purchase(store: ProStore): Promise<PurchaseResult> {
   const { outcome, purchases } = await store.purchase(PRODUCT_ID);
   if (outcome === 'cancelled' || outcome === 'pending') return { status: outcome };
   const known = outcome === 'alreadyOwned' ? await store.purchases() : purchases;
-  const awaitsPayment = known.some(({ productId }) => productId === PRODUCT_ID);
-  return settle(store, known) ?? (awaitsPayment ? { status: 'pending' } : UNAVAILABLE);
+  return standing(store, known) ?? UNAVAILABLE;
 }
 
 async function restore(store: ProStore): Promise<PurchaseResult> {
-  return (await store.sync()) ? ownership(store) : { status: 'cancelled' };
+  const synced = await store.sync().catch(() => null);
+  // Without a connection the phone's own list can still give Pro, but not take it away.
+  if (synced === null) return settle(store, await store.purchases()) ?? UNAVAILABLE;
+  return synced ? ownership(store, standing) : { status: 'cancelled' };
 }
 
-export const billing: Billing = {
+export const billing: Billing & RefundNews = {
   price: () => ask(store => store.price(PRODUCT_ID), null),
   purchasePro: () => ask(purchase, UNAVAILABLE),
   restore: () => ask(restore, UNAVAILABLE),
@@ -73,6 +83,11 @@ export const billing: Billing = {
     nativeStore?.addListener('purchases', ({ purchases }) => {
       const result = settle(nativeStore, purchases);
       if (result?.status === 'success') listener(result.receiptId);
+    });
+  },
+  onRefund(listener) {
+    nativeStore?.addListener('purchases', ({ purchases }) => {
+      if (purchases.some(purchase => isPro(purchase) && !purchase.paid)) listener();
     });
   },
 };
