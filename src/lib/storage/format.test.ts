@@ -255,6 +255,12 @@ test.each([
     pupilLabel: 'Schüler',
     runIds: ['phases'],
   });
+  const pupils = await archive.pupils();
+  expect(pupils).toMatchObject([
+    { name: 'Neu', lessonCount: 1, lastDay: null },
+    { name: 'Schüler', notes: 'Pflug', lessonCount: 1, lastDay: FIRST_DAY + 1 },
+  ]);
+  expect((await archive.pupil(pupils[1].id)).learner.shownStage).toBe('snowplough');
 });
 
 test('a newer format is refused untouched, and can only be cleared', async () => {
