@@ -35,14 +35,18 @@ export function lineOf(points: readonly TrackPoint[]): Line | null {
   const lon = round(moving[0]!.lon, TOP_DECIMALS);
   const xs = moving.map(point => eastM(lat, lon, point.lon));
   const ys = moving.map(point => northM(lat, point.lat));
-  const apartM = (a: number, b: number) => Math.hypot(xs[a]! - xs[b]!, ys[a]! - ys[b]!);
+  const within = (metres: number, a: number, b: number) => {
+    const x = xs[a]! - xs[b]!;
+    const y = ys[a]! - ys[b]!;
+    return x * x + y * y <= metres * metres;
+  };
   const foot = moving.length - 1;
-  if (apartM(0, foot) < LEAST_M) return null;
+  if (within(LEAST_M, 0, foot)) return null;
 
   let arrived = 0;
-  while (apartM(arrived, foot) > RETURN_M) arrived++;
+  while (!within(RETURN_M, arrived, foot)) arrived++;
   let left = arrived;
-  while (apartM(0, left) > RETURN_M) left--;
+  while (!within(RETURN_M, 0, left)) left--;
   const skied = (values: number[]) => [0, ...values.slice(left + 1, arrived), values[foot]!];
   const [easts, norths] = [skied(xs), skied(ys)];
   const way = cornersOf(easts, norths, WEAVE_M, MAX_CORNERS).flatMap(i => [

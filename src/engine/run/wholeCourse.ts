@@ -1,8 +1,11 @@
 import { Segmenter } from '~/engine/segments/segmenter';
-import { atOnce, STEP_POINTS, type Steps } from '~/engine/steps';
+import { atOnce, stage, STEP_POINTS, type Steps } from '~/engine/steps';
 import type { Point } from '~/engine/track/pointMaker';
 import type { Turn } from '~/model/run';
 import type { Course } from './runBuilder';
+
+/** Of the time that dividing takes. The rest is judging. */
+const READ_SHARE = 0.95;
 
 /** Divides a track that is known whole and has no motion data. */
 export function* segmentWhole(
@@ -15,9 +18,9 @@ export function* segmentWhole(
   do {
     points.push(...track.slice(points.length, points.length + STEP_POINTS));
     segmenter.read(Infinity, points.length === track.length);
-    yield points.length / track.length;
+    yield (READ_SHARE * points.length) / track.length;
   } while (points.length < track.length);
-  segmenter.finish(points[points.length - 1]?.t ?? startT);
+  yield* stage(segmenter.finishWhole(), READ_SHARE, 1);
   return segmenter;
 }
 

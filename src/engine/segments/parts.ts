@@ -24,10 +24,9 @@ const PAUSE_MS: Record<SegmentKind, number> = {
 
 /**
  * Joins pieces into parts. This is the rule of what a descent is: skiing, with all that lies
- * between it and more skiing, until a sure lift, walk or ride.
+ * between it and more skiing, until a sure lift, walk or ride. They are added to `parts`.
  */
-export function partsOf(pieces: readonly Part[]): Part[] {
-  const parts: Part[] = [];
+export function partsOf(pieces: readonly Part[], parts: Part[] = []): Part[] {
   for (const { kind, startT, endT, sure } of pieces) {
     const lastIndex = joinedIndex(parts, kind, startT);
     const last = parts[lastIndex];

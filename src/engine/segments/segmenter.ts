@@ -1,4 +1,5 @@
 import type { Carried } from '~/engine/motion/carriage';
+import type { Steps } from '~/engine/steps';
 import type { Point } from '~/engine/track/pointMaker';
 import type { SegmentKind, Turn } from '~/model/run';
 import { byTime, countUntil } from '~/util/byTime';
@@ -8,8 +9,9 @@ import { type Climb, ClimbFinder } from './climbFinder';
 import { REST_MS, settleDoubts } from './context';
 import { Cutter } from './cutter';
 import { firstReading, Gauge, type Reading } from './gauge';
+import { judgeWhole } from './judgeWhole';
 import { firstDifferenceT, LONGEST_HALT_MS, type Part, partsOf } from './parts';
-import { piecesOf } from './pieces';
+import { piecesOf, type Sources } from './pieces';
 
 interface Options {
   startT: number;
@@ -121,6 +123,12 @@ export class Segmenter {
     return this.judge(now, false);
   }
 
+  /** In place of `finish`, for a track that was read whole and never reviewed. */
+  *finishWhole(): Steps<void> {
+    const last = this.readings.at(-1) ?? this.first;
+    this.parts = yield* judgeWhole(this.sources(last), this.first, last);
+  }
+
   /** The caller drops as many points. Nothing from `settledT` on may go. */
   forget(count: number): void {
     this.first = this.readings.splice(0, count).at(-1) ?? this.first;
@@ -140,16 +148,19 @@ export class Segmenter {
     this.reviewT = -Infinity;
   }
 
-  private judge(now: number, open: boolean): number {
+  private sources(last: Reading): Sources {
     const { cutter, climbFinder, cableFinder } = this.progress;
-    const last = this.readings[this.readings.length - 1] ?? this.first;
-    const sources = {
+    return {
       cuts: cutter.cuts,
       climbs: inOrder(climbFinder.lifts(last), cableFinder.lifts(last)),
       turns: this.options.turns,
       readingAt: this.readingAt,
     };
-    const pieces = piecesOf(sources, this.pendingFrom, last, Math.max(now, last.t + 1));
+  }
+
+  private judge(now: number, open: boolean): number {
+    const last = this.readings[this.readings.length - 1] ?? this.first;
+    const pieces = piecesOf(this.sources(last), this.pendingFrom, last, Math.max(now, last.t + 1));
     const { kind, sure } = pieces[pieces.length - 1]!;
     this.reviewT = now + (sure || kind === 'stop' ? REVIEW_MS.plain : REVIEW_MS.doubtful);
     settleDoubts(pieces, this.before, open);
