@@ -34,7 +34,7 @@ for (const language of ['en', 'de']) {
     await expect(app.text(app.t('summary.hole', { from: '11:17', to: '11:35' }))).toBeVisible();
     await picture(page, `damaged-${language}`);
     const chart = page.getByRole('img', { name: /km\/h/ });
-    const line = chart.locator('path[fill=none]').last();
+    const line = chart.locator('path[fill=none]').first();
     const strokes = async () => (await line.getAttribute('d')).match(/M/g);
     expect(await strokes()).toHaveLength(2);
     await expect(chart.locator('circle')).toHaveCount(0);

@@ -32,7 +32,7 @@ test('one day opens under the file’s own title, and is not imported twice', as
 
   await pick(app, 'history.import', { 'day.fit': WRITERS.FIT(FIXES) });
   await expect(app.text(app.t('files.report.duplicates', { count: 1 }))).toBeVisible();
-  await expect(app.byId('import-day')).toHaveText(/^Keystone.*2 descents.*Already in History/);
+  await expect(app.byId('import-day')).toHaveText(/^Keystone.*2 descents.*Already in History/s);
   expect(await storedRuns(app)).toHaveLength(1);
 });
 

@@ -76,6 +76,22 @@ test('files in a row are all read, and padding after them is not', async () => {
   expect(days.map(({ fixes }) => fixes.length)).toEqual([600, 600]);
 });
 
+test('a west and south position, an unknown one, and a field of the wrong size are read', async () => {
+  const fields = [253, 4, 0x86, 0, 4, 0x85, 1, 4, 0x85, 2, 2, 0x84, 5, 1, 0x86, 9, 0, 2];
+  const records = Array.from({ length: 12 }, (_, i) => {
+    const [lat, lon] = i === 0 ? [0x7fffffff, 0x7fffffff] : [-33.3, -70.2].map(semicircles);
+    const altitude = i === 1 ? [0xff, 0xff] : int32((3000 + i + 500) * 5).slice(0, 2);
+    // With the reserved bit that some devices set.
+    return [0x10, ...[fitTime(MORNING_T) + i, lat, lon].flatMap(n => int32(n)), ...altitude, 7];
+  });
+  const { fixes } = await dayIn(fileOf([0x40, 0, 0, 20, 0, 6, ...fields, ...records.flat()]));
+  const place = { lat: expect.closeTo(-33.3, 6), lon: expect.closeTo(-70.2, 6) };
+  expect(fixes.slice(0, 2)).toMatchObject([
+    { t: MORNING_T + 1000, ...place, altM: null },
+    { t: MORNING_T + 2000, ...place, altM: 3002 },
+  ]);
+});
+
 const changed = (at, value) => FILE.with(at, value);
 
 test.each([

@@ -1,38 +1,44 @@
 // The FIT library reads a file in one go, which takes seconds and a hundred times its size. So the
 // messages that matter are copied into small FIT files as they stream in, and it reads each of those.
+// It is strict, so they are copied in their plainest form.
 import { joined, viewOf } from '../content';
 import { refuse } from '../errors';
 
 const SIGNATURE = [...'.FIT'].map(letter => letter.charCodeAt(0));
 const SHORT_HEADER_BYTES = 12;
 const CRC_BYTES = 2;
-/** File id, sport, session, record and activity. */
-const WANTED = [0, 12, 18, 20, 34];
-const TIMESTAMP_FIELD = 253;
-const NO_TIMESTAMP = 0xffffffff;
+const TIMESTAMP = { field: 253, size: 4, type: 0x86, none: 0xffffffff };
 /** The bits of a message's first byte. */
 const COMPRESSED = 0x80;
 const DEFINITION = 0x40;
 const DEVELOPER = 0x20;
 /** A compressed header holds the last five bits of the time. */
 const TIME_BITS = 0x1f;
-/** A message that only sets the clock, with its definition. The time's four bytes follow. */
-const CLOCK_SLOT = 15;
-const CLOCK = [DEFINITION | CLOCK_SLOT, 0, 0, 162, 0, 1, TIMESTAMP_FIELD, 4, 0x86, CLOCK_SLOT];
+/** The size of each base type. A field that is no multiple of it is only bytes. */
+const TYPE_SIZES = [1, 1, 1, 2, 2, 4, 4, 1, 4, 8, 1, 2, 4, 1, 8, 8, 8];
+const BYTES_TYPE = 13;
 
 const CRC_TABLE = Uint16Array.from({ length: 256 }, (_, crc) => {
   for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? (crc >>> 1) ^ 0xa001 : crc >>> 1;
   return crc;
 });
 
+function crcOf(bytes: ArrayLike<number>, from: number, to: number, crc: number): number {
+  for (let i = from; i < to; i++) crc = (crc >>> 8) ^ CRC_TABLE[(crc ^ bytes[i]!) & 0xff]!;
+  return crc;
+}
+
 interface Definition {
-  bytes: Uint8Array;
-  wanted: boolean;
+  ownSize: number;
+  message: number;
   littleEndian: boolean;
-  /** Of a message, with its first byte. */
+  /** Of a message with its first byte, up to its developers' fields and with them. */
+  nativeSize: number;
   size: number;
   /** Where a message has its time, or 0. */
   timeAt: number;
+  /** For the pieces: without developers' fields, and with the time last if it had none. */
+  plain: number[];
 }
 
 export function isFit(head: Uint8Array): boolean {
@@ -44,16 +50,31 @@ function definitionAt(bytes: Uint8Array, at: number): Definition | null {
   const fieldsEnd = at + 6 + 3 * bytes[at + 5]!;
   const end = bytes[at]! & DEVELOPER ? fieldsEnd + 1 + 3 * bytes[fieldsEnd]! : fieldsEnd;
   if (!(end <= bytes.length)) return null;
-  let size = 1;
+  const fields: number[] = [];
+  let nativeSize = 1;
   let timeAt = 0;
-  for (let field = at + 6; field < fieldsEnd; field += 3) {
-    if (bytes[field] === TIMESTAMP_FIELD && bytes[field + 1] === 4) timeAt = size;
-    size += bytes[field + 1]!;
+  for (let i = at + 6; i < fieldsEnd; i += 3) {
+    const [field, size, type] = [bytes[i]!, bytes[i + 1]!, bytes[i + 2]!];
+    if (field === TIMESTAMP.field && size === TIMESTAMP.size) timeAt = nativeSize;
+    const fits = size % TYPE_SIZES[type & 0x7f]! === 0;
+    if (size > 0) fields.push(field, size, fits ? type : BYTES_TYPE);
+    nativeSize += size;
   }
-  for (let field = fieldsEnd + 1; field < end; field += 3) size += bytes[field + 1]!;
+  if (!timeAt) fields.push(TIMESTAMP.field, TIMESTAMP.size, TIMESTAMP.type);
+  let size = nativeSize;
+  for (let i = fieldsEnd + 1; i < end; i += 3) size += bytes[i + 1]!;
+
   const littleEndian = bytes[at + 2] === 0;
-  const wanted = WANTED.includes(viewOf(bytes).getUint16(at + 3, littleEndian));
-  return { bytes: Uint8Array.from(bytes.subarray(at, end)), wanted, littleEndian, size, timeAt };
+  const message = viewOf(bytes).getUint16(at + 3, littleEndian);
+  const slot = bytes[at]! & 0xf;
+  const plain = [
+    DEFINITION | slot,
+    0,
+    ...bytes.subarray(at + 2, at + 5),
+    fields.length / 3,
+    ...fields,
+  ];
+  return { ownSize: end - at, message, littleEndian, nativeSize, size, timeAt, plain };
 }
 
 /** Follows the framing of a FIT file, or of several in a row, and checks their CRCs. */
@@ -64,14 +85,15 @@ export class FitCutter {
   private hasEnded = false;
   private crc = 0;
   private definitions: Definition[] = [];
-  private time = NO_TIMESTAMP;
+  private time = TIMESTAMP.none;
 
-  private piece: Uint8Array[] = [];
+  private piece: number[] = [];
   private defined: Definition[] = [];
-  private pieceTime = NO_TIMESTAMP;
+
+  constructor(private readonly wanted: readonly number[]) {}
 
   /** A FIT file of the wanted messages that `bytes` complete, or `null` without any. */
-  cut(bytes: Uint8Array): Uint8Array<ArrayBuffer> | null {
+  cut(bytes: Uint8Array): Uint8Array | null {
     const all = joined(this.pending, bytes);
     const view = viewOf(all);
     let at = 0;
@@ -106,10 +128,7 @@ export class FitCutter {
       size = this.takeMessage(bytes, view, at);
       if ((this.left -= size) < 0) refuse('damaged');
     }
-    let { crc } = this;
-    for (let i = at, end = at + size; i < end; i++)
-      crc = (crc >>> 8) ^ CRC_TABLE[(crc ^ bytes[i]!) & 0xff]!;
-    this.crc = crc;
+    this.crc = crcOf(bytes, at, at + size, this.crc);
     return size;
   }
 
@@ -120,45 +139,38 @@ export class FitCutter {
     if (!compressed && header & DEFINITION) {
       const definition = definitionAt(bytes, at);
       if (definition) this.definitions[slot] = definition;
-      return definition?.bytes.length ?? 0;
+      return definition?.ownSize ?? 0;
     }
 
     const definition = this.definitions[slot] ?? refuse('damaged');
-    const { size, timeAt } = definition;
+    const { size, timeAt, littleEndian } = definition;
     if (at + size > bytes.length) return 0;
-    if (definition.wanted) {
-      if (compressed && this.pieceTime !== this.time) this.setClock();
-      if (this.defined[slot] !== definition) this.piece.push(definition.bytes);
-      this.defined[slot] = definition;
-      this.piece.push(bytes.subarray(at, at + size));
+    // A compressed time counts on from the message before, which may not be in the piece.
+    if (timeAt) this.time = view.getUint32(at + timeAt, littleEndian);
+    else if (compressed && this.time < TIMESTAMP.none)
+      this.time += (header - this.time) & TIME_BITS;
+    if (!this.wanted.includes(definition.message)) return size;
+
+    const { piece } = this;
+    if (this.defined[slot] !== definition) piece.push(...definition.plain);
+    this.defined[slot] = definition;
+    piece.push(slot);
+    for (let i = 1; i < definition.nativeSize; i++) piece.push(bytes[at + i]!);
+    if (!timeAt) {
+      const time = compressed ? this.time : TIMESTAMP.none;
+      for (let i = 0; i < 4; i++) piece.push((time >>> (8 * (littleEndian ? i : 3 - i))) & 0xff);
     }
-    if (!compressed && !timeAt) return size;
-    this.time = compressed
-      ? this.time + ((header - this.time) & TIME_BITS)
-      : view.getUint32(at + timeAt, definition.littleEndian);
-    if (definition.wanted) this.pieceTime = this.time;
     return size;
   }
 
-  /** A compressed time counts from the message before, which may not be in this piece. */
-  private setClock(): void {
-    const clock = Uint8Array.of(...CLOCK, 0, 0, 0, 0);
-    viewOf(clock).setUint32(CLOCK.length, this.time, true);
-    this.piece.push(clock);
-    delete this.defined[CLOCK_SLOT];
-  }
-
-  private closePiece(): Uint8Array<ArrayBuffer> {
-    const size = this.piece.reduce((total, { length }) => total + length, 0);
-    const file = new Uint8Array(SHORT_HEADER_BYTES + size + CRC_BYTES);
+  private closePiece(): Uint8Array {
+    const end = SHORT_HEADER_BYTES + this.piece.length;
+    const file = new Uint8Array(end + CRC_BYTES);
     file.set([SHORT_HEADER_BYTES, 0x20, 0, 0, 0, 0, 0, 0, ...SIGNATURE]);
-    viewOf(file).setUint32(4, size, true);
-    let at = SHORT_HEADER_BYTES;
-    for (const bytes of this.piece) {
-      file.set(bytes, at);
-      at += bytes.length;
-    }
-    [this.piece, this.defined, this.pieceTime] = [[], [], NO_TIMESTAMP];
+    viewOf(file).setUint32(4, this.piece.length, true);
+    file.set(this.piece, SHORT_HEADER_BYTES);
+    viewOf(file).setUint16(end, crcOf(file, 0, end, 0), true);
+    [this.piece, this.defined] = [[], []];
     return file;
   }
 }
