@@ -117,7 +117,7 @@ test('Next run splits a descent, and a run moves to the owner and takes the last
 }) => {
   await app.open(PRO);
   await begin(app, NAME);
-  await app.play('carver', 5);
+  await app.play('carver', 4);
   await app.start();
   await app.elapsed(35);
   await app.tap('live.nextRun');

@@ -10,7 +10,7 @@ import { expect, test } from './support/app';
 const FOLDER = process.env.REAL_DAYS ?? '../shared/accuracy/cases/native';
 const SEASONS = {
   '2020/21': ['skitracks-ios_2021-03-21_georgian-peaks.skiz'],
-  '2022/23': ['garmin_12_27_22.zip'],
+  '2022/23': ['garmin_12_27_22.tcx'],
   '2023/24': [
     'slopes-android_2024-01-25_keystone.slopes',
     'slopes-android_2024-01-27_keystone.slopes',
