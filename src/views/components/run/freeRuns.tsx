@@ -1,28 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOfferPro, usePro } from '~/hooks/usePro';
+import { usePro } from '~/hooks/usePro';
 import { useRunsToday } from '~/hooks/useRunsToday';
 import { FREE_RUNS_PER_DAY, runsLeft } from '~/lib/tiers';
 
-import { Banner } from '../banner';
-import { IconButton } from '../button/iconButton';
+import { Icon } from '../icon';
+import { Line } from '../stack';
+import { AppText } from '../text';
 
-/** Tells a free user, before Start, that here every descent is a run. */
+/** Tells a free user, beside Start, that here every descent is a run. */
 export function FreeRuns({ each }: { each: 'lap' | 'descent' }) {
   const { t } = useTranslation();
-  const offerPro = useOfferPro();
   const used = useRunsToday();
   const left = runsLeft(usePro(), used ?? 0);
-  if (left === Infinity) return null;
+  if (left === Infinity || used === undefined) return null;
 
   return (
-    <Banner
-      tight
-      text={t(`pro.each.${each}`, { runs: FREE_RUNS_PER_DAY })}
-      detail={used === undefined ? undefined : t('pro.left', { count: left })}
-      trail={
-        <IconButton icon="star-outline" label={t('pro.get')} onPress={() => offerPro('general')} />
-      }
-    />
+    <Line>
+      <Icon name="information-circle-outline" />
+      <AppText size="small" maxScale={1.1}>
+        {`${t(`pro.each.${each}`, { runs: FREE_RUNS_PER_DAY })} ${t('pro.left', { count: left })}`}
+      </AppText>
+    </Line>
   );
 }

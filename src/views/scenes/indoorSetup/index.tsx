@@ -42,6 +42,7 @@ export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
           {`${facilityName(facility, t, format)} · ${t('indoor.drop', { drop: format.height(facility.dropM) })}`}
         </AppText>
       )}
+      <FreeRuns each="lap" />
       <Button huge icon="play" label={t('home.start')} disabled={noBarometer} onPress={begin} />
     </>
   );
@@ -50,7 +51,6 @@ export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
     <Page rows footer={footer}>
       <Inset>
         {noBarometer && <Banner icon="warning-outline" text={t('indoor.noBarometer')} />}
-        <FreeRuns each="lap" />
         <Field
           label={t('indoor.code')}
           autoCapitalize="characters"

@@ -4,7 +4,7 @@ import { useRecording } from '~/hooks/useRecording';
 import { useLiveStore } from '~/store/live';
 import { HoldButton } from '~/views/components/button/holdButton';
 import { Page } from '~/views/components/page';
-import { Line } from '~/views/components/stack';
+import { Column, Line } from '~/views/components/stack';
 
 import { CoachCard } from './coachCard';
 import { FiguresCard } from './figuresCard';
@@ -26,13 +26,13 @@ export function LiveScene() {
   const facility = useLiveStore(state => state.plan?.facility);
   const inLesson = useLiveStore(state => Boolean(state.plan?.sessionId));
   const recording = status === 'recording';
+  const underWay = recording || status === 'waiting';
 
   const controls = (
     <>
       {recording && <CoachCard />}
       <Line>
         {recording && <MuteButton />}
-        {recording && inLesson && <NextButton />}
         <HoldButton
           icon="stop"
           label={t(status === 'watching' ? 'live.switchOff' : 'live.stop')}
@@ -45,13 +45,16 @@ export function LiveScene() {
 
   return (
     <Page tight footer={status !== 'idle' && controls}>
-      {status !== 'idle' && <StatusLine />}
-      {(recording || status === 'waiting') && (
-        <>
-          <Whose />
-          <NowBand />
-        </>
+      {status !== 'idle' && (
+        <Line>
+          <Column grow gap="xs">
+            <StatusLine />
+            {underWay && <Whose />}
+          </Column>
+          {recording && inLesson && <NextButton />}
+        </Line>
       )}
+      {underWay && <NowBand />}
       <SensorBanners />
       {recording ? (
         <>
