@@ -1,4 +1,7 @@
 import * as fc from 'fast-check';
+import { getCountries, getExampleNumber, parsePhoneNumberFromString } from 'libphonenumber-js';
+import examples from 'libphonenumber-js/mobile/examples';
+
 import {
   DEFAULT_EMERGENCY_NUMBER,
   parseEmergencyNumber,
@@ -94,5 +97,29 @@ test('gives only digits and a leading plus, which parse to themselves', () => {
       expect(number).toMatch(/^\+?\d+$/);
       expect(parseEmergencyNumber(number, 'AT')).toBe(number);
     }),
+  );
+});
+
+test('reads every country’s example as libphonenumber does, from abroad and at home', () => {
+  const misread = getCountries().filter(region => {
+    const example = getExampleNumber(region, examples);
+    const digits = example.formatNational().replace(/\D/g, '');
+    return (
+      parseEmergencyNumber(example.formatInternational(), 'AT') !== example.number ||
+      (digits.length >= 7 && parseEmergencyNumber(digits, region) !== digits)
+    );
+  });
+  expect(misread).toEqual([]);
+});
+
+test('accepts from abroad whatever libphonenumber holds valid, and dials the same', () => {
+  const code = fc.constantFrom(1, 33, 34, 39, 41, 43, 44, 46, 47, 49, 56, 61, 64, 81, 82, 421);
+  fc.assert(
+    fc.property(code, fc.stringMatching(/^0?[2-9][0-9]{6,9}$/), (country, rest) => {
+      const parsed = parsePhoneNumberFromString(`+${country} ${rest}`);
+      fc.pre(parsed?.isValid());
+      expect(parseEmergencyNumber(`+${country} ${rest}`, null)).toBe(parsed.number);
+    }),
+    { numRuns: 500 },
   );
 });

@@ -1,4 +1,4 @@
-import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import NUMBERING_PLANS from '../../../assets/numberingPlans.json';
 
 export const DEFAULT_EMERGENCY_NUMBER = '112';
 
@@ -25,7 +25,7 @@ export function regionalNumber(region: string | null): UsualNumber | undefined {
 
 /** The invisible direction marks around a number that is copied from Contacts. */
 const MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
-/** The library knows no short numbers: France's 15, Spain's 061, Australia's 000, Europe's 116117. */
+/** No numbering plan lists short numbers: France's 15, Spain's 061, Australia's 000, Europe's 116117. */
 const SHORT = /^([1-9]\d{1,4}|0[1-9]\d?|000|116\d{3})$/;
 /** Such as `144/1414`, which in a small country could pass for one long number. */
 const TWO_SHORT = /^(000|[1-9]\d{1,3})\D+\d{2,4}$/;
@@ -33,26 +33,43 @@ const SPELLED_OUT = /^\d(\s+\d)+$/;
 /** Fewer could be two short numbers run together. */
 const LEAST_NATIONAL_DIGITS = 7;
 /** A skier abroad may type the piste patrol's number as it stands on the map. */
-const ALPINE_REGIONS = ['AT', 'CH', 'DE', 'FR', 'IT'];
+const ALPINE = { regions: ['AT', 'CH', 'DE', 'FR', 'IT'], firstDigit: /^[03]/ };
+const ABROAD = /^\(?(\+|00)/;
+
+/** A country's calling code, what it dials before its own numbers, and how long they are. */
+interface Plan {
+  code: string;
+  trunk: string;
+  lengths: number[];
+}
+
+const PLANS: Record<string, Plan> = NUMBERING_PLANS;
+
+/** Whether digits are a whole number as a country dials it: with its trunk zero. */
+function isWhole(digits: string, { trunk, lengths }: Plan): boolean {
+  return digits.startsWith(trunk) && lengths.includes(digits.length - trunk.length);
+}
+
+/** `digits` begin with a calling code. A trunk zero after it is not dialled from abroad. */
+function fromAbroad(digits: string): string | null {
+  for (const { code, trunk, lengths } of Object.values(PLANS)) {
+    if (!digits.startsWith(code)) continue;
+    const rest = digits.slice(code.length);
+    const own = trunk.startsWith('0') && rest.startsWith(trunk) ? rest.slice(trunk.length) : rest;
+    if (lengths.includes(own.length) && !(trunk && own.startsWith('0'))) return `+${code}${own}`;
+  }
+  return null;
+}
 
 /** The number as a dialler takes it, or `null` when the text is not one phone number. */
 export function parseEmergencyNumber(typed: string, region: string | null): string | null {
   const text = typed.replace(MARKS, '').trim();
   const digits = text.replace(/\D/g, '');
   if (SHORT.test(digits) && (text === digits || SPELLED_OUT.test(text))) return digits;
-  if (TWO_SHORT.test(text) || /[^\d\s\u2010-\u2015+()./-]/.test(text)) return null;
-
-  const parse = (number: string, defaultCountry?: CountryCode) => {
-    const parsed = parsePhoneNumberFromString(number, { defaultCountry, extract: false });
-    return parsed?.isValid() ? parsed : undefined;
-  };
-  const abroad = /^\(?(\+|00)/;
-  if (abroad.test(text)) return parse(text.replace(abroad, '+'))?.number ?? null;
-  if (digits.length < LEAST_NATIONAL_DIGITS) return null;
-  // Kept without a country, so it must be whole as that country dials it: with its trunk zero.
-  const isWholeIn = (code: string) =>
-    parse(text, code as CountryCode)
-      ?.formatNational()
-      .replace(/\D/g, '') === digits;
-  return [...(region ? [region] : []), ...ALPINE_REGIONS].some(isWholeIn) ? digits : null;
+  const number = text.replace(ABROAD, '');
+  if (TWO_SHORT.test(text) || /[^\d\s\u2010-\u2015()./-]/.test(number)) return null;
+  if (number !== text) return fromAbroad(number.replace(/\D/g, ''));
+  if (digits.length < LEAST_NATIONAL_DIGITS || digits.startsWith('00')) return null;
+  const regions = [region ?? '', ...(ALPINE.firstDigit.test(digits) ? ALPINE.regions : [])];
+  return regions.some(code => PLANS[code] && isWhole(digits, PLANS[code])) ? digits : null;
 }
