@@ -1,5 +1,5 @@
 import type { Sample } from '~/model/sample';
-import type { Act, Pause, Script } from './script';
+import type { Act, Mistake, Pause, Script, Ski } from './script';
 import { simulate } from './simulate';
 import { TECHNIQUES } from './skiing';
 
@@ -8,7 +8,9 @@ export const SCENARIO_NAMES = [
   'carver',
   'liftDay',
   'wholeDay',
+  'nurseryLesson',
   'indoorLaps',
+  'hallVisit',
   'steadySpeed',
   'eightTurns',
   'fall',
@@ -101,6 +103,44 @@ export const WHOLE_DAY: Act[] = [
   stand(10),
 ];
 
+const CARPET: Act = { kind: 'lift', seconds: 70, riseM: 12, speedMs: 0.9, seated: false };
+/** A pupil who leans more with each descent, and learns to round the turns. */
+const NURSERY_LESSON = [0, 1, 2, 3].flatMap((descent): Act[] => [
+  ...(descent > 0 ? [CARPET] : []),
+  stand(8),
+  {
+    kind: 'ski',
+    ...TECHNIQUES.snowplough,
+    leanDeg: 8 + 3 * descent,
+    speedMs: 2.5,
+    turnS: 4,
+    turns: 8,
+    dropM: 12,
+    faults: descent < 2 ? ['zShaped'] : [],
+  },
+  stand(8),
+]);
+
+const VISIT = { laps: 20, dropM: 30, lowerSlopeM: 7, lowerSlopeAfter: 8 };
+const VISIT_FAULTS: Mistake[][] = [['weakLeft', 'zShaped'], ['weakLeft'], ['unsteadyEdge'], []];
+const hallRound = (dropM: number, ski: Partial<Ski>): Act[] => [
+  { kind: 'lift', seconds: 15 + dropM, riseM: dropM, speedMs: 2.5, seated: false },
+  stand(8),
+  { kind: 'ski', ...TECHNIQUES.skidded, turns: 10, dropM, ...ski },
+  stand(8),
+];
+/** Better lap by lap, though not with every one. It begins at the top. */
+const HALL_VISIT = Array.from({ length: VISIT.laps }, (_, lap) => [
+  ...(lap === VISIT.lowerSlopeAfter ? hallRound(VISIT.lowerSlopeM, { turns: 6, speedMs: 4 }) : []),
+  ...hallRound(VISIT.dropM, {
+    leanDeg: 20 + 0.7 * lap,
+    skidDeg: 28 - 0.8 * lap,
+    faults: VISIT_FAULTS[Math.floor(lap / 6)]!.slice(lap % 3 === 2 ? 1 : 0),
+  }),
+])
+  .flat()
+  .slice(1);
+
 const SCRIPTS: Record<ScenarioName, Script> = {
   beginner: {
     acts: [
@@ -141,6 +181,8 @@ const SCRIPTS: Record<ScenarioName, Script> = {
     ],
   },
   wholeDay: { origin: { lat: 46.96, lon: 11.01, altM: 1700 }, acts: WHOLE_DAY },
+  nurseryLesson: { acts: NURSERY_LESSON },
+  hallVisit: { ...HALL, acts: HALL_VISIT },
   indoorLaps: {
     ...HALL,
     acts: [...HALL_DESCENT, HALL_LIFT, ...HALL_DESCENT, HALL_LIFT, ...HALL_DESCENT],

@@ -290,7 +290,7 @@ describe('the stream', () => {
       lastT = t;
       if (t > 1e6) break;
     }
-    expect(lastT > 1e6).toBe(name === 'steadySpeed' || name === 'wholeDay');
+    expect(lastT > 1e6).toBe(['steadySpeed', 'wholeDay', 'hallVisit'].includes(name));
   });
 
   test('the indoor descent is a rise of 9.6 hPa', () => {
