@@ -27,7 +27,8 @@ export class ZipWriter {
     this.zip.add(entry);
     // Without a JIT, fflate's own compressor takes half as long again.
     const deflater = new Deflate(OPTIONS);
-    deflater.onData = bytes => entry.ondata!(null, bytes, false);
+    // A copy, since each comes in a buffer of the full chunk size.
+    deflater.onData = bytes => entry.ondata!(null, bytes.slice(), false);
     await fill(chunk => {
       const bytes = strToU8(chunk);
       entry.size += bytes.length;
