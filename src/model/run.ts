@@ -239,6 +239,11 @@ export function isKept({ state, fallCount, mode, turnCount }: Run): boolean {
   return state !== 'discarded' || fallCount > 0 || (mode === 'indoor' && turnCount > 0);
 }
 
+/** What a score rests on: its scales, and the subscores that could be measured. */
+export function basisOf({ scoreVersion, subscores }: Pick<Scoring, 'scoreVersion' | 'subscores'>) {
+  return [scoreVersion, ...SUBSCORES.filter(name => subscores?.[name] !== null)].join();
+}
+
 /** Turns read from positions are an estimate. No sensor measured them. */
 export function estimatesTurns({ mode }: Pick<Run, 'mode'>): boolean {
   return mode === 'imported';

@@ -1,19 +1,19 @@
 // What a skier should take from a series of figures, where they say anything.
-import { greatest, mean, sum } from 'd3-array';
+import { greatest, group, mean, sum } from 'd3-array';
 
 import { FAULTS } from '~/engine/score/faults';
 import type { BySide, DescentRef, SideFigures, PisteVisit } from '~/model/day';
-import type { Scoring, Side } from '~/model/run';
+import { basisOf, type Scoring, type Side } from '~/model/run';
 
 import { isClearChange } from './noise';
 
 const LEAST_A_THIRD = 2;
 const LEAST_TURNS_A_SIDE = 4;
 
-/** The first third of a day's scores against the last. `null` with too few on the same scales. */
+/** The first third of a day's scores against the last. `null` with too few on the same basis. */
 export function fatigue(descents: Scoring[]) {
   const scored = descents.filter(({ score }) => score !== null);
-  const alike = scored.filter(({ scoreVersion }) => scoreVersion === scored.at(-1)!.scoreVersion);
+  const alike = greatest(group(scored, basisOf).values(), all => all.length) ?? [];
   const count = Math.floor(alike.length / 3);
   if (count < LEAST_A_THIRD) return null;
   const meanOf = (part: Scoring[]) => Math.round(mean(part, ({ score }) => score)!);

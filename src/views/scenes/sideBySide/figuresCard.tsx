@@ -6,7 +6,7 @@ import type { FullDescent } from '~/lib/days/descents';
 import { sidesOf } from '~/lib/days/totals';
 import { dotted } from '~/lib/text/format';
 import { showsSubscore } from '~/lib/tiers';
-import { estimatesTurns, known, SIDES, SUBSCORES } from '~/model/run';
+import { basisOf, estimatesTurns, known, SIDES, SUBSCORES } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import { Banner } from '~/views/components/banner';
 import { Card } from '~/views/components/card';
@@ -18,17 +18,13 @@ export interface Compared {
   names: string[];
 }
 
-/** What two scores rest on: their scales, and the subscores that could be measured. */
-const basisOf = ({ descent: { scoreVersion, subscores } }: FullDescent) =>
-  subscores && [scoreVersion, ...SUBSCORES.filter(name => subscores[name] !== null)].join();
-
 export function FiguresCard({ both, names }: Compared) {
   const { t } = useTranslation();
   const format = useFormat();
   const pro = usePro();
   const unknown = format.number(null);
   const subscores = SUBSCORES.filter(name => showsSubscore(pro, name));
-  const bases = both.map(basisOf).filter(basis => basis !== null);
+  const bases = both.flatMap(({ descent }) => (descent.score === null ? [] : basisOf(descent)));
   const row = (label: string, show: (detail: FullDescent) => string) => ({
     label,
     values: both.map(show),
