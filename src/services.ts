@@ -5,11 +5,13 @@ import { isSounding } from '~/lib/alert/fallAlert';
 import { assemble } from '~/lib/assemble';
 import { Purchases } from '~/lib/billing/purchases';
 import { Coaching } from '~/lib/coaching/coaching';
+import { hemisphereOfRegion } from '~/lib/days/seasons';
 import { alarm } from '~/lib/device/alarm';
 import { billing } from '~/lib/device/billing';
 import { dial } from '~/lib/device/dialer';
 import { feed } from '~/lib/device/feed';
 import { files } from '~/lib/device/files';
+import { deviceLocale } from '~/lib/device/locale';
 import { isMusicPlaying } from '~/lib/device/music';
 import { notifier } from '~/lib/device/notifier';
 import { onOpened } from '~/lib/device/openWith';
@@ -32,6 +34,7 @@ import { errorText } from '~/lib/text/errorText';
 import { createCoachText } from '~/lib/text/coachText';
 import { FallPost } from '~/lib/text/fallPost';
 import { createFormat } from '~/lib/text/format';
+import { allowsMusicLink } from '~/lib/tiers';
 import { createTransfer } from '~/lib/transfer/transfer';
 import { Warden } from '~/lib/watch/warden';
 import { isKept } from '~/model/run';
@@ -50,7 +53,9 @@ const narrator = new Narrator(speaker, () => feed.now());
 const announcer = new Announcer(notifier, narrator);
 const fallPost = new FallPost(notifier, () => settings().emergencyNumber);
 
-export const archive = createArchive(keyValueStore);
+export const archive = createArchive(keyValueStore, {
+  hemisphere: hemisphereOfRegion(deviceLocale().regionCode),
+});
 export const transfer = createTransfer({ archive, files, utcOffsetMin: deviceOffsetMin });
 
 export const purchases = new Purchases(billing, {
@@ -65,7 +70,10 @@ const crew = assemble({
   archive,
   alarm,
   tempo: playingTempo(
-    () => (settings().musicLinkEnabled ? settings().musicBpm : null),
+    () =>
+      settings().musicLinkEnabled && allowsMusicLink(settings().proUnlocked)
+        ? settings().musicBpm
+        : null,
     isMusicPlaying,
   ),
   isPro: () => settings().proUnlocked,
@@ -75,7 +83,11 @@ export const { recorder, alerts } = crew;
 const warden = new Warden(recorder, vitals);
 
 recorder.on('notice', notice =>
-  showNotice({ tone: 'info', text: announcer.notice(notice, warden.blindness) }),
+  showNotice({
+    tone: 'info',
+    text: announcer.notice(notice, warden.blindness),
+    leadsToPro: notice === 'limitReached',
+  }),
 );
 
 warden.on('alive', watching => announcer.alive(watching));
@@ -111,6 +123,7 @@ crew.display.on('changed', state => {
 export const coaching = new Coaching({
   recorder,
   store: keyValueStore,
+  archive,
   settings: () => ({ verbosity: settings().verbosity, pro: settings().proUnlocked }),
   alarmSounds: () => isSounding(alerts.state),
 });
@@ -229,4 +242,6 @@ export async function launch(): Promise<void> {
   files.clearTemporary();
   useLaunchStore.setState({ ready: true });
   if (useDiagnosisStore.getState().trace === null) showTrace();
+  // What this leaves undone, the first query that needs it does.
+  void archive.tidy().catch(() => {});
 }

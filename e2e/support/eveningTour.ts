@@ -98,8 +98,13 @@ export async function eveningTour(app, visit) {
   await back();
 
   await app.tab('History');
-  await app.importFile('old.gpx', gpxOf(await recorded('liftDay', NOON - 40 * DAY_MS)));
+  const gpx = gpxOf(await recorded('liftDay', NOON - 40 * DAY_MS));
+  await app.importFile('old.gpx', gpx);
   await at('day-imported', app.byId('descent-row').first());
   await app.byId('descent-row').first().click();
   await at('descent-imported', app.byId('track'));
+  await back();
+  await back();
+  await app.importFile('old.gpx', gpx);
+  await at('import-report', app.byId('import-day'));
 }

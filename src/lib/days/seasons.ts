@@ -14,6 +14,14 @@ const byDay = bisector(([day]: PlacedDay) => day);
 
 export const hemisphereAt = (lat: number): Hemisphere => (lat < 0 ? 'south' : 'north');
 
+/** The southern countries that have snow or a hall to ski. */
+const SOUTHERN_REGIONS = ['AR', 'AU', 'BR', 'CL', 'LS', 'NZ', 'ZA'];
+
+/** For a skier none of whose days has a position. */
+export function hemisphereOfRegion(regionCode: string | null): Hemisphere {
+  return SOUTHERN_REGIONS.includes(regionCode ?? '') ? 'south' : 'north';
+}
+
 export function seasonOf(day: number, hemisphere: Hemisphere): Season {
   const date = new Date(day * DAY_MS);
   const year = date.getUTCFullYear() - (date.getUTCMonth() < FIRST_MONTH[hemisphere] ? 1 : 0);

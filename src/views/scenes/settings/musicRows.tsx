@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOfferPro, usePro } from '~/hooks/usePro';
 import { useRouter } from '~/hooks/useRouter';
+import { allowsMusicLink } from '~/lib/tiers';
 import { changeSettings, useSettingsStore } from '~/store/settings';
 import { CheckItem } from '~/views/components/list/check';
 import { LinkItem } from '~/views/components/list/link';
@@ -8,7 +10,9 @@ import { LinkItem } from '~/views/components/list/link';
 export function MusicRows() {
   const { t } = useTranslation();
   const router = useRouter();
-  const on = useSettingsStore(state => state.musicLinkEnabled);
+  const offerPro = useOfferPro();
+  const allowed = allowsMusicLink(usePro());
+  const on = useSettingsStore(state => state.musicLinkEnabled) && allowed;
   const bpm = useSettingsStore(state => state.musicBpm);
   const toggle = () => {
     changeSettings({ musicLinkEnabled: !on });
@@ -20,9 +24,9 @@ export function MusicRows() {
       <CheckItem
         checked={on}
         lead="musical-notes-outline"
-        title={t('settings.music')}
+        title={allowed ? t('settings.music') : t('files.proFormat', { name: t('settings.music') })}
         detail={t('settings.musicHint')}
-        onPress={toggle}
+        onPress={allowed ? toggle : () => offerPro('general', toggle)}
       />
       {on && (
         <LinkItem
