@@ -175,7 +175,13 @@ export const anyRunFile = fc
     fc.array(anyTurn, { maxLength: 12 }),
     fc.array(anyFall, { maxLength: 3 }),
     fc.array(anySegment, { minLength: 1, maxLength: 8 }),
-    maybe(fc.record({ id: fc.uuid({ version: 4 }), pupilLabel: maybe(anyLabel) })),
+    maybe(
+      fc.record({
+        id: fc.uuid({ version: 4 }),
+        pupilId: fc.uuid({ version: 4 }),
+        pupilLabel: maybe(anyLabel),
+      }),
+    ),
   )
   .map(([summary, somePoints, someTurns, someFalls, someSegments, someSession]) => {
     const { id, startedAt } = summary;

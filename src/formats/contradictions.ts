@@ -5,7 +5,7 @@ import { sum } from 'd3-array';
 import { CorrectionError, correctParts } from '~/engine/run/correctParts';
 import type { FirstReleaseRecord } from '~/model/firstRelease';
 import { isDescent, type RunRecord } from '~/model/run';
-import type { Session } from '~/model/session';
+import type { BackedUpSession } from '~/model/session';
 
 const SUMMED = ['distanceM', 'verticalM', 'movingS', 'turnCount'] as const;
 const UNCORRECTED = ['id', 'mode', 'sessionId', 'state', 'utcOffsetMin', 'fallCount'] as const;
@@ -14,7 +14,7 @@ const SUM_TOLERANCE = 1e-9;
 
 export function contradiction(
   { run, points, turns, falls, holes }: FirstReleaseRecord & Pick<RunRecord, 'holes'>,
-  session: Session | null,
+  session: BackedUpSession | null,
 ): string | null {
   if (run.endedAt !== null && run.endedAt < run.startedAt) return 'run.endedAt';
   if (points.some((point, i) => i > 0 && point.t < points[i - 1]!.t)) return 'run.points';

@@ -234,6 +234,7 @@ describe('a corrected run', () => {
       'corrected.corrections',
       ({ corrected }) => (corrected.corrections[0].endT = '2030-01-01T00:00:00Z'),
     ],
+    ['labels.pupil.id', json => (json.labels.pupil = { id: idOf(7), name: '', notes: '' })],
     ['labels.day.name', json => (json.labels.day.name = 7)],
     ['labels.pistes.0.line.way', json => json.labels.pistes[0].line.way.pop()],
   ])('is refused with a wrong %s', (field, change) => {

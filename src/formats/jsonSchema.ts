@@ -21,6 +21,8 @@ import {
 } from '~/model/run';
 
 import { JSON_FORMAT, JSON_VERSION } from './json';
+import { LearnerSchema } from './learnerSchema';
+import { Amount, between, Count, Measure, Score, whole } from './numberSchemas';
 import { MAX_MAGNITUDE, TIME_TEXT, timeOf } from './rows';
 
 const MAX_OFFSET_MIN = 15 * 60;
@@ -28,17 +30,8 @@ const MAX_OFFSET_MIN = 15 * 60;
 const MAX_LINE_STEPS = 1e7;
 const MAX_LINE_NUMBERS = 64;
 
-const between = (low: number, high: number) =>
-  v.pipe(v.number(), v.minValue(low), v.maxValue(high));
-const whole = (low: number, high: number) =>
-  v.pipe(v.number(), v.integer(), v.minValue(low), v.maxValue(high));
-
 const Id = v.pipe(v.string(), v.uuid());
 const Time = v.pipe(v.string(), v.regex(TIME_TEXT), v.transform(timeOf), v.number());
-const Measure = between(-MAX_MAGNITUDE, MAX_MAGNITUDE);
-const Amount = between(0, MAX_MAGNITUDE);
-const Count = whole(0, MAX_MAGNITUDE);
-const Score = whole(0, 100);
 const DescentNumber = whole(1, MAX_MAGNITUDE);
 const Measured = v.object({ speed: v.boolean(), vertical: v.boolean(), turns: v.boolean() });
 const Subscores = v.object(v.entriesFromList(SUBSCORES, v.nullable(Score)));
@@ -155,6 +148,7 @@ const RunSchema = v.object({
 const SessionSchema = v.object({
   id: Id,
   startedAt: Time,
+  pupilId: v.optional(Id),
   pupilLabel: v.nullable(v.string()),
   runIds: v.array(Id),
 });
@@ -178,6 +172,15 @@ const LineSchema = v.object({
 const LabelsSchema = v.object({
   day: v.object({ name: v.string(), note: v.string() }),
   pistes: v.array(v.object({ name: v.string(), line: LineSchema })),
+  pupil: v.optional(
+    v.object({
+      id: Id,
+      name: v.string(),
+      notes: v.string(),
+      // The coach can learn it anew, so one of another shape must not cost the run.
+      learner: v.fallback(v.nullable(LearnerSchema), null),
+    }),
+  ),
 });
 
 const fileSchema = <const Version extends number, Run extends v.GenericSchema>(

@@ -1,5 +1,8 @@
 import type { Line } from '~/engine/pistes/line';
 import type { DayNote } from '~/model/day';
+import type { Pupil } from '~/model/pupil';
+
+import type { BackedUpLearner } from './learnerSchema';
 
 /** Any descent that matches the line has the name. */
 export interface NamedLine {
@@ -7,10 +10,12 @@ export interface NamedLine {
   line: Line;
 }
 
-/** What the skier has written about a run's day and its pistes. */
+/** What the skier has written about a run's day, its pistes and its pupil. */
 export interface Labels {
   day: DayNote;
   pistes: NamedLine[];
+  /** Only for a run of a lesson. */
+  pupil?: Pupil & { learner: BackedUpLearner | null };
 }
 
 export const NO_LABELS: Labels = { day: { name: '', note: '' }, pistes: [] };

@@ -4,7 +4,7 @@ import { upgradeRecord } from '~/engine/run/upgrade';
 import { atOnce, type Steps } from '~/engine/steps';
 import { POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
 import { isKept, type RunRecord, type Segment } from '~/model/run';
-import type { Session } from '~/model/session';
+import type { BackedUpSession } from '~/model/session';
 
 import { ROWS_PER_CHUNK } from './chunks';
 import { CHUNK_BYTES } from './content';
@@ -19,7 +19,7 @@ import { decodeText } from './text';
 
 export interface RunFile {
   record: RunRecord;
-  session: Session | null;
+  session: BackedUpSession | null;
   /** Absent where the format has none. */
   labels?: Labels;
 }
@@ -102,7 +102,7 @@ function segmentOf(segment: CheckedRun['segments'][number]): Segment {
 function* checkedRecord(
   json: CheckedRun,
   lists: Lists,
-  session: Session | null,
+  session: BackedUpSession | null,
   path: string,
 ): Steps<RunRecord> {
   const { points, turns, falls, segments: _, holes, ...run } = json;
@@ -136,6 +136,7 @@ function labelsIn(file: Checked): Labels {
   const labels = (file.version === 1 ? undefined : file.labels) ?? NO_LABELS;
   const odd = labels.pistes.findIndex(({ line }) => line.way.length % 2 !== 0);
   refuse(odd < 0 ? null : `labels.pistes.${odd}.line.way`);
+  refuse(labels.pupil && labels.pupil.id !== file.session?.pupilId ? 'labels.pupil.id' : null);
   return labels;
 }
 

@@ -20,7 +20,8 @@ import { Journal } from './journal';
 import { ALERT_KEY } from './keys';
 import { labelsOf, restoreLabels } from './labels';
 import { learnerOf, saveLearner } from './learners';
-import { beginSession, endSession, runIdsOf, savePupil, saveSession } from './lessonChanges';
+import { saveInSession, saveSession } from './lessonBackup';
+import { beginSession, endSession, runIdsOf, savePupil } from './lessonChanges';
 import { listPupils, pupilFile, readLesson } from './lessonLists';
 import { moveRun } from './move';
 import { writeNote } from './notes';
@@ -99,7 +100,12 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
       return call(() => checkpoint(pages, journal));
     },
     dropCheckpoint: id => ending(id, () => dropCheckpoint(pages, id)),
-    save: record => ending(record.run.id, () => save(pages, record)),
+    save: (record, session) =>
+      ending(record.run.id, () =>
+        session?.id === record.run.sessionId
+          ? saveInSession(pages, record, session)
+          : save(pages, record),
+      ),
     hold: record => held.add(record),
     saveHeld: id => ending(id, () => held.save(id)),
     isHeld: id => held.get(id) !== undefined,
@@ -145,8 +151,8 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
     piste: ref => pistes.piste(ref),
     namePiste: (ref, name) => pistes.name(ref, name),
     pisteNames: id => pistes.namesIn(id),
-    labelsOf: record => call(() => labelsOf(store, record)),
-    restoreLabels: (record, labels) => call(() => restoreLabels(store, record, labels)),
+    labelsOf: record => query(() => labelsOf(pages, record)),
+    restoreLabels: (record, labels) => query(() => restoreLabels(pages, record, labels)),
 
     pupils: () => swept(() => listPupils(pages, held)),
     pupil: id => swept(() => pupilFile(pages, held, id)),

@@ -2,15 +2,17 @@
 import { sameLine } from '~/engine/pistes/sameLine';
 import type { Labels } from '~/formats/labels';
 import { dayOf } from '~/lib/days/totals';
-import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { MAX_NAME_LENGTH } from '~/model/day';
 import type { RunRecord } from '~/model/run';
 
+import type { Pages } from './catalog/pages';
 import { tracedOf } from './digest';
+import { pupilLabelsOf, restorePupil } from './lessonBackup';
 import { readNote, tidied, writeNote } from './notes';
 import { isIdentical, readNames, writeNames } from './pisteNames';
 
-export async function labelsOf(store: KeyValueStore, record: RunRecord): Promise<Labels> {
+export async function labelsOf(pages: Pages, record: RunRecord): Promise<Labels> {
+  const { store } = pages;
   const names = await readNames(store);
   const descents = names.length > 0 ? tracedOf(record) : [];
   const pistes = names
@@ -18,11 +20,15 @@ export async function labelsOf(store: KeyValueStore, record: RunRecord): Promise
       ({ line, runId }) => runId === record.run.id || descents.some(d => sameLine(line, d.line)),
     )
     .map(({ name, line }) => ({ name, line }));
-  return { day: await readNote(store, dayOf(record.run)), pistes };
+  const day = await readNote(store, dayOf(record.run));
+  return { day, pistes, ...(await pupilLabelsOf(pages, record.run)) };
 }
 
 /** What the phone has wins. */
-export async function restoreLabels(store: KeyValueStore, { run }: RunRecord, labels: Labels) {
+export async function restoreLabels(pages: Pages, { run }: RunRecord, labels: Labels) {
+  const { store } = pages;
+  if (labels.pupil) await restorePupil(pages, labels.pupil);
+
   const own = await readNote(store, dayOf(run));
   const note = { name: own.name || labels.day.name, note: own.note || labels.day.note };
   if (note.name !== own.name || note.note !== own.note) await writeNote(store, dayOf(run), note);

@@ -1,6 +1,5 @@
 // Each change to a pupil or a lesson. All may be done twice, as they are when they meet a damaged page.
-import { type Pupil, pupilOfLabel } from '~/model/pupil';
-import type { Session } from '~/model/session';
+import type { Pupil } from '~/model/pupil';
 
 import type { Pages } from './catalog/pages';
 import {
@@ -17,7 +16,7 @@ import { openKey, pupilKey, untaughtKey } from './keys';
 import { readPupil, writePupil } from './pupils';
 import { convertSession, findSession, writeSession } from './sessions';
 import type { LessonStart } from './types';
-import { erase, exists, write } from './values';
+import { erase, write } from './values';
 
 /** Rejects when there is no such pupil. */
 export async function lessonsOfKnown(pages: Pages, pupilId: string): Promise<LessonRow[]> {
@@ -77,14 +76,6 @@ export async function endSession(pages: Pages, id: string): Promise<void> {
   await pages.beginChange();
   await erase(store, [...(keepsPlace ? [] : [untaughtKey(pupilId)]), openKey(id)]);
   await setUnswept(pages, pupilId, true);
-}
-
-export async function saveSession(pages: Pages, session: Omit<Session, 'runIds'>): Promise<void> {
-  const { id, startedAt, pupilLabel } = session;
-  const pupil = pupilOfLabel(id, pupilLabel);
-  await pages.beginChange();
-  if (!(await exists(pages.store, pupilKey(pupil.id)))) await writePupil(pages.store, pupil);
-  await addLesson(pages, { id, startedAt, pupilId: pupil.id });
 }
 
 /** Stored, damaged and held ones. */

@@ -16,7 +16,7 @@ import type { Lesson, ListedPupil, PupilFile } from './types';
 import { readEach } from './values';
 
 /** Without a value of their own, a pupil has the label of a session of format 1, or no name. */
-async function pupilOf(pages: Pages, id: string): Promise<Pupil> {
+export async function pupilOf(pages: Pages, id: string): Promise<Pupil> {
   const stored = await readPupil(pages.store, id);
   if (stored) return stored;
   const [first] = (await lessonsOf(pages, id)) ?? [];

@@ -20,7 +20,7 @@ import type {
   TrackPoint,
   Turn,
 } from '~/model/run';
-import type { Session } from '~/model/session';
+import type { BackedUpSession, Session } from '~/model/session';
 
 /** All that Run Summary draws. Its points are a few hundred, however long the run. */
 export interface RunOverview extends Omit<RunRecord, 'turns' | 'corrected'> {
@@ -63,10 +63,10 @@ export interface DescentDetail extends Omit<RunRecord, 'holes' | 'corrected'> {
   corrections: number;
 }
 
-export type LessonStart = Pick<Required<Session>, 'id' | 'startedAt' | 'pupilId'>;
+export type LessonStart = Pick<Session, 'id' | 'startedAt' | 'pupilId'>;
 
 export interface Lesson {
-  session: Required<Session>;
+  session: Session;
   /** Every kept run, also those that do not count. Oldest first. */
   runs: Run[];
 }
@@ -117,9 +117,10 @@ export interface Archive {
   dropCheckpoint(id: string): Promise<void>;
   /**
    * Stores an ended run, whole or not at all, in place of any with its id. It joins its session
-   * and the day's count. One that `isKept` leaves out only ends its recording.
+   * and the day's count. One that `isKept` leaves out only ends its recording. With its `session`
+   * from a backup, it does `saveSession` too: both or neither.
    */
-  save(record: RunRecord): Promise<void>;
+  save(record: RunRecord, session?: BackedUpSession | null): Promise<void>;
   /**
    * Takes an ended run into memory at once. Until it is saved or removed it is listed, read and
    * counted like a stored one, but for `lastScored`, `days` and the seasons.
@@ -183,7 +184,7 @@ export interface Archive {
   namePiste(ref: DescentRef, name: string): Promise<void>;
   /** By the `startT` of each descent that has one. */
   pisteNames(runId: string): Promise<Record<number, string>>;
-  /** For the run's backup. */
+  /** For the run's backup, with its pupil. */
   labelsOf(record: RunRecord): Promise<Labels>;
   /** Stores those that the phone does not have yet. The run must be stored first. */
   restoreLabels(record: RunRecord, labels: Labels): Promise<void>;
@@ -207,8 +208,8 @@ export interface Archive {
    * never had a run stays.
    */
   endSession(id: string): Promise<void>;
-  /** Stores a closed lesson, for the pupil of its label. */
-  saveSession(session: Omit<Session, 'runIds'>): Promise<void>;
+  /** For stored runs from a backup: their lesson, closed, and its pupil, unless the phone has them. */
+  saveSession(session: BackedUpSession): Promise<void>;
   session(id: string): Promise<Lesson | null>;
 
   /** The alert to bring back after a kill. */

@@ -7,7 +7,7 @@ import { dayOf } from '~/lib/days/totals';
 import type { Archive } from '~/lib/storage/types';
 import { ifDamaged } from '~/lib/storage/values';
 import type { Run, RunRecord } from '~/model/run';
-import type { Session } from '~/model/session';
+import type { BackedUpSession } from '~/model/session';
 
 import { mend } from './mend';
 import { emptyReport } from './report';
@@ -20,7 +20,6 @@ export class Importer {
 
   private readonly twins: Twins;
   private readonly days = new Map<number, { title: string; changed: boolean }>();
-  private readonly sessionIds = new Set<string>();
   /** The runs of backups never make way for each other. */
   private readonly restoredIds = new Set<string>();
   /** Imported runs of which a backup has brought the recording. */
@@ -46,9 +45,10 @@ export class Importer {
     const record = { ...backup, run: { ...backup.run, countsTowardLimit: false } };
     const { id } = record.run;
     this.restoredIds.add(id);
-    if (await this.archive.has(id)) await this.repair(id, async () => record);
+    if (await this.archive.has(id)) await this.repair(id, async () => record, session);
     else await this.restoreNew(record, session, step);
-    const hasLabels = labels && (labels.day.name || labels.day.note || labels.pistes.length > 0);
+    const hasLabels =
+      labels && (labels.pupil || labels.day.name || labels.day.note || labels.pistes.length > 0);
     if (hasLabels && (await this.archive.has(id))) await this.archive.restoreLabels(record, labels);
   }
 
@@ -73,7 +73,11 @@ export class Importer {
     }
   }
 
-  private async restoreNew(record: RunRecord, session: Session | null, step: Step): Promise<void> {
+  private async restoreNew(
+    record: RunRecord,
+    session: BackedUpSession | null,
+    step: Step,
+  ): Promise<void> {
     const { run } = record;
     const isImport = run.mode === 'imported';
     const matters = ({ id, mode }: Run) =>
@@ -87,12 +91,7 @@ export class Importer {
       if (twin.mode === 'imported' && !isCorrected) this.outdone.set(twin.id, twin);
     }
 
-    // The session first, so that a kill never leaves a run without it.
-    if (session && !this.sessionIds.has(session.id)) {
-      if (!(await this.archive.session(session.id))) await this.archive.saveSession(session);
-      this.sessionIds.add(session.id);
-    }
-    await this.add(record, '');
+    await this.add(record, '', session);
   }
 
   private async analyse(day: TrackDay, step: Step): Promise<RunRecord> {
@@ -101,10 +100,14 @@ export class Importer {
     return stepThrough(runOfDay(day, id, utcOffsetMin), step);
   }
 
-  private async add(record: RunRecord, title: string): Promise<void> {
+  private async add(
+    record: RunRecord,
+    title: string,
+    session?: BackedUpSession | null,
+  ): Promise<void> {
     // Before the save, since one that fails late has stored the run.
     this.report.added.push(record.run);
-    await this.archive.save(record);
+    await this.archive.save(record, session);
     await this.twins.added(record.run);
     this.touch(record.run, true, title);
   }
@@ -120,11 +123,18 @@ export class Importer {
   }
 
   /** Leaves a stored run as it is, unless it is damaged and the file has anything that it lacks. */
-  private async repair(id: string, fromFile: () => Promise<RunRecord>): Promise<void> {
+  private async repair(
+    id: string,
+    fromFile: () => Promise<RunRecord>,
+    session?: BackedUpSession | null,
+  ): Promise<void> {
     const stored = await ifDamaged(this.archive.read(id), null);
     const mended = stored ? stored.holes && mend(stored, await fromFile()) : await fromFile();
-    if (!mended) return this.alreadyThere(stored!.run);
-    await this.archive.save(mended);
+    if (!mended) {
+      if (session?.id === stored!.run.sessionId) await this.archive.saveSession(session);
+      return this.alreadyThere(stored!.run);
+    }
+    await this.archive.save(mended, session);
     this.report.repaired++;
     this.touch(mended.run, true);
   }

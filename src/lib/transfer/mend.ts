@@ -75,7 +75,9 @@ function asRecorded(stored: RunRecord, backup: RunRecord): RunRecord | null {
   // A fall may have been answered since the backup was made.
   const falls = record.falls.map(fall => stored.falls.find(({ id }) => id === fall.id) ?? fall);
   const { countsTowardLimit } = stored.run;
-  return { ...record, run: { ...record.run, countsTowardLimit }, falls };
+  // And the run may have been moved.
+  const { sessionId } = (lacksSummary(stored) ? record : stored).run;
+  return { ...record, run: { ...record.run, countsTowardLimit, sessionId }, falls };
 }
 
 /**
