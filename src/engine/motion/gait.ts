@@ -1,5 +1,7 @@
 /** A step lasts at least this many tenths of a second. */
 const SHORTEST_STEP = 3;
+/** The softest step changes the load by this much. Less is the snow's own flutter, however even. */
+const LEAST_BOUNCE_G = 0.1;
 
 /** The longest step or stride in tenths of a second, and how exactly it repeats. */
 interface Gait {
@@ -23,6 +25,7 @@ export function showsGait({ longest, repetition }: Gait, loadsG: readonly number
     energy += g * g;
   }
   const count = bounce.length;
+  if (energy < count * LEAST_BOUNCE_G ** 2) return false;
   for (let lag = SHORTEST_STEP; lag <= longest && lag <= count / 3; lag++) {
     let match = 0;
     for (let i = lag, j = 0; i < count; i++, j++) match += bounce[i]! * bounce[j]!;

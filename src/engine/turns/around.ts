@@ -1,5 +1,5 @@
 // What the track says of a turn.
-import { SKIING_MPS } from '~/engine/track/limits';
+import { MOVING_MPS, SKIING_MPS } from '~/engine/track/limits';
 import type { Point } from '~/engine/track/pointMaker';
 import { byTime } from '~/util/byTime';
 import { SECOND_MS } from '~/util/time';
@@ -8,6 +8,8 @@ import { SECOND_MS } from '~/util/time';
 const FROZEN_MPS = 0.5;
 /** Pressure rises this fast, about 0.5 m/s downwards, on a piste but not on stairs. */
 const DESCENT_HPA_S = 0.055;
+/** And this fast, about 0.1 m/s, at walking pace on the gentlest slope that skis run on. */
+const GLIDE_HPA_S = 0.012;
 /** Speed ebbs and flows within a turn, so its trend is taken from this long before it. */
 const TREND_LEAD_MS = 3000;
 /** A point a second: a short turn may have none of its own. */
@@ -39,14 +41,19 @@ function meanSpeed(points: readonly Point[], span: Span, leastMps: number): numb
   return count > 0 ? sum / count : null;
 }
 
-function trend(points: readonly Point[], span: Span, key: 'speedMs' | 'pressureHpa'): Trend | null {
+function trend(
+  points: readonly Point[],
+  span: Span,
+  key: 'speedMs' | 'pressureHpa',
+  leadMs = TREND_LEAD_MS,
+): Trend | null {
   let n = 0;
   let sumS = 0;
   let sum = 0;
   let sumSS = 0;
   let sumProducts = 0;
   let least = Infinity;
-  for (let i = byTime.left(points, span.startT - TREND_LEAD_MS); points[i]?.t! <= span.endT; i++) {
+  for (let i = byTime.left(points, span.startT - leadMs); points[i]?.t! <= span.endT; i++) {
     const point = points[i]!;
     const value = point[key];
     if (value === null) continue;
@@ -76,9 +83,12 @@ export function gainAround(points: readonly Point[], turn: Span): number | null 
 }
 
 /** The track can vouch for a gentle turn, but never speak against one: its speed may freeze at 0. */
-export function vouches(points: readonly Point[], turn: Span): boolean {
-  return (
-    (meanSpeed(points, turn, 0) ?? 0) >= SKIING_MPS ||
-    (trend(points, turn, 'pressureHpa')?.slope ?? 0) >= DESCENT_HPA_S
-  );
+export function vouches(points: readonly Point[], turn: Span & { stepless: boolean }): boolean {
+  const speedMs = meanSpeed(points, turn, 0) ?? 0;
+  if (speedMs >= SKIING_MPS) return true;
+  const sinking = (leadMs: number) => trend(points, turn, 'pressureHpa', leadMs)?.slope ?? 0;
+  if (!turn.stepless) return sinking(TREND_LEAD_MS) >= DESCENT_HPA_S;
+  // The wait before it hides the slope of a first turn.
+  const hPaS = Math.max(sinking(TREND_LEAD_MS), sinking(0));
+  return hPaS >= GLIDE_HPA_S || (speedMs >= MOVING_MPS && hPaS > -GLIDE_HPA_S);
 }

@@ -9,6 +9,8 @@ export interface Footing {
   sideG: number;
   /** Whether the motion sensors alone take it for skiing. */
   onSkis: boolean;
+  /** It yaws as a turn does, and without steps, so any travel bears it out. */
+  stepless: boolean;
   /** It needs no other turns to bear that out. */
   beyondDoubt: boolean;
 }
@@ -48,11 +50,12 @@ function forcesOf(moments: readonly Moment[]) {
 export function footingOf({ moments, lately, seconds }: Swing, sweptDeg: number): Footing {
   const { sideG, shakeG, spreadG } = forcesOf(moments);
   const yaws = sweptDeg > LEAST_YAW_RATE * seconds;
-  if (spreadG < DEAD_SPREAD_G) return { sideG, onSkis: yaws, beyondDoubt: yaws };
+  if (spreadG < DEAD_SPREAD_G) return { sideG, onSkis: yaws, stepless: yaws, beyondDoubt: yaws };
 
   const firm = sideG >= SIDE_G.firm;
   const glides = firm || (yaws && Math.max(sideG, shakeG) >= GLIDING_G);
   const loadsG = lately.map(moment => moment.loadG);
-  const onSkis = glides && !showsGait(firm ? RUNNING : WALKING, loadsG);
-  return { sideG, onSkis, beyondDoubt: onSkis && sideG >= SIDE_G.certain };
+  const stepless = (firm || yaws) && !showsGait(firm ? RUNNING : WALKING, loadsG);
+  const onSkis = glides && stepless;
+  return { sideG, onSkis, stepless, beyondDoubt: onSkis && sideG >= SIDE_G.certain };
 }

@@ -118,7 +118,8 @@ export class Swings {
     const first = byTime.left(moments, this.closedT);
     let i = moments.length - 1;
     while (i > first && sign * moments[i]!.turnRate > STRAIGHT_RATE) i--;
-    const { t } = moments[i]!;
+    // The moment before may be from before the finder fell asleep.
+    const t = Math.max(moments[i]!.t, (moments[i + 1] ?? now).t - 2 * MOMENT_MS);
     this.open = { sign, fromT: t, startT: t, extreme: now };
     this.forgetBefore(t);
   }
