@@ -2,7 +2,7 @@ import { isLocated } from '~/engine/track/located';
 import type { Point } from '~/engine/track/pointMaker';
 import { eastM, northM } from '~/util/geo';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
-import type { Reading } from './gauge';
+import { type Reading, SHIFT } from './gauge';
 
 /** The level stretch at either station lasts no longer than this. */
 export const STATION_MS = 20 * SECOND_MS;
@@ -55,7 +55,10 @@ export class Ascent {
     const pauseMs = reading.t - top.t;
     const fast = this.outruns(reading);
     const dipping = dipM > reading.noiseM;
+    // A carpet is too slow for the receiver, and takes many seconds over its last step.
+    const creeps = !speedMs && reading.heightM - this.to.heightM > SHIFT.near * reading.noiseM;
     if (fast || dipping || pauseMs > STATION_MS) this.atStation = false;
+    else if (creeps && reading.byBarometer) this.to = reading;
     if (this.atStation && speedMs === 0) {
       this.to = reading;
       this.atStation = false;

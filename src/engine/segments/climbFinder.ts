@@ -3,10 +3,13 @@ import { SKIING_MPS } from '~/engine/track/limits';
 import { metresBetween } from '~/engine/track/located';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { Ascent, STATION_MS } from './ascent';
+import { isCalm } from './evidence';
 import type { Reading } from './gauge';
 
 /** No glide carries a skier this high for this long. The noise in the height comes on top. */
 const CLIMB = { minRiseM: 12, minMs: 25 * SECOND_MS };
+/** Nobody glides uphill with the body calm for this long, nor at all in a hall. */
+const CARRIED_MS = 10 * SECOND_MS;
 /** At walking pace nobody glides uphill at all, so the barometer may show a nursery's carpet. */
 const SMALL_RISE_M = 1;
 /** The rise must come within this time, which leaves out weather and drifting altitudes. */
@@ -102,7 +105,9 @@ export class ClimbFinder {
     const start = isBlank(readings[foot]!) ? lastMeasured : readings[foot]!;
     let crest = foot;
     while (heightAt(crest) < reading.heightM - levelM) crest++;
-    if (readings[crest]!.t - start.t < CLIMB.minMs || !isTravelled(start, reading, riseM)) return;
+    const carried = this.indoor || (reading.byBarometer && isCalm(start, reading));
+    if (readings[crest]!.t - start.t < (carried ? CARRIED_MS : CLIMB.minMs)) return;
+    if (!isTravelled(start, reading, riseM)) return;
 
     const cableMps = median(readings.slice(foot), ({ point }) => point.speedMs || null) ?? 0;
     const ascent = new Ascent(start, cableMps, this.indoor);

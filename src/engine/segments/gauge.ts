@@ -37,9 +37,9 @@ export interface Reading {
 /** Steps above this speed are a skier's: skating, or short turns. */
 const RUNNING_MPS = 2.5;
 /** As shares of the barometer's noise: a height that has moved, and one that has not yet left. */
-const SHIFT = { moved: 1 / 2, near: 1 / 8 };
+export const SHIFT = { moved: 1 / 2, near: 1 / 8 };
 /** Five times as fast as a storm front. */
-const LEAST_CLIMB_MPS = 0.06;
+export const LEAST_CLIMB_MPS = 0.06;
 /** Without a speed, a change in height stands for movement for this long, or until it levels out. */
 const SHIFT_HOLDS_MS = 2 * SECOND_MS;
 

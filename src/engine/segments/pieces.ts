@@ -5,6 +5,7 @@ import type { Climb } from './climbFinder';
 import type { Cut } from './cutter';
 import { type Evidence, evidenceOf } from './evidence';
 import type { Movement, Reading } from './gauge';
+import { LAG_MS, slopeWithin, withCarpets } from './slope';
 import {
   judgeClimb,
   judgeReturn,
@@ -28,11 +29,14 @@ export interface Sources {
   cuts: readonly Cut[];
   climbs: readonly Climb[];
   turns: readonly Turn[];
+  readings: readonly Reading[];
   readingAt(t: number): Reading;
+  /** More readings will come. */
+  open: boolean;
 }
 
 /** Turns further apart are two bouts of skiing. */
-const BOUT_MS = MINUTE_MS;
+export const BOUT_MS = MINUTE_MS;
 /** Where turns are all there is to go by, the skier glides on for this long after the last. */
 const RUN_OUT_MS = 6 * SECOND_MS;
 
@@ -45,19 +49,28 @@ const JUDGES: Record<Movement | 'climb', (evidence: Evidence) => Verdict> = {
 
 export const byMiddle = bisector((turn: Turn, t: number) => middleOf(turn) - t);
 
+function between(turns: readonly Turn[], fromT: number, toT: number): Turn[] {
+  return turns.slice(byMiddle.left(turns, fromT), byMiddle.left(turns, toT));
+}
+
 /** The turns of a stretch, but for any that no sensor measured. */
 export function measuredIn(
   { startT, endT }: { startT: number; endT: number },
   turns: readonly Turn[],
 ): MeasuredTurn[] {
-  return turns
-    .slice(byMiddle.left(turns, startT), byMiddle.left(turns, endT))
-    .filter((turn): turn is MeasuredTurn => turn.measures !== null);
+  return between(turns, startT, endT).filter(
+    (turn): turn is MeasuredTurn => turn.measures !== null,
+  );
 }
 
 /** The time from `from` on, in order: the climbs, and what lies between them cut by movement. */
 export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: number): Piece[] {
-  const { cuts, climbs, turns, readingAt } = sources;
+  const { cuts, turns, readingAt } = sources;
+  const first = byMiddle.left(turns, from.t);
+  const skiedTurns = between(turns, from.t, endT).filter(
+    (_, i) => !isSwivel(turns, first + i, readingAt),
+  );
+  const climbs = withCarpets(sources, skiedTurns, last.t);
   const pieces: Piece[] = [];
 
   /** The last piece that looked like skiing. */
@@ -65,14 +78,15 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
 
   function add(a: Reading, b: Reading, movement: Movement | 'climb', fromRest: boolean): void {
     const toT = b === last ? endT : b.t;
-    const [first, end] = [byMiddle.left(turns, a.t), byMiddle.left(turns, toT)];
-    const evidence = evidenceOf(a, b, end - first, fromRest);
+    const evidence = evidenceOf(
+      a,
+      b,
+      byMiddle.left(turns, toT) - byMiddle.left(turns, a.t),
+      fromRest,
+    );
     const back = skied && movement !== 'climb' && judgeReturn(skied, b, evidence);
     const { kind, sure } = back || JUDGES[movement](evidence);
-    if (kind === 'stop') {
-      const skiedIn = (turn: Turn, i: number) => !isSwivel(turns, first + i, readingAt(turn.endT));
-      return addHalt(a.t, toT, turns.slice(first, end).filter(skiedIn));
-    }
+    if (kind === 'stop') return addHalt(a.t, toT, between(skiedTurns, a.t, toT));
     const piece = { kind, sure, startT: a.t, endT: toT, evidence };
     pieces.push(piece);
     // The way back up shows that there was a slope.
@@ -92,13 +106,23 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
     for (const bout of boutsOf(made)) {
       stopUntil(Math.max(t, readingAt(bout[0]!.startT).t));
       const lastTurnT = bout.at(-1)!.endT;
-      const runOut = readingAt(Math.min(toT, lastTurnT + RUN_OUT_MS));
+      const runOutMs = readingAt(lastTurnT).byBarometer ? LAG_MS : RUN_OUT_MS;
+      const runOut = readingAt(Math.min(toT, lastTurnT + runOutMs));
       const boutEndT = runOut === last || runOut.t < lastTurnT ? toT : runOut.t;
       const evidence = evidenceOf(readingAt(t), runOut, bout.length, false);
       pieces.push({ ...judgeTurns(evidence), startT: t, endT: boutEndT, evidence });
       t = boutEndT;
     }
     stopUntil(toT);
+  }
+
+  /** The barometer's noise drags a way down out into the waits at either end. */
+  function addTravel(a: Reading, b: Reading, fromRest: boolean): void {
+    const slope = slopeWithin(sources, a, b, between(skiedTurns, a.t, b.t));
+    const [top, foot] = [slope.from, sources.open && b === last ? b : slope.to];
+    if (top.t > a.t) add(a, top, 'still', false);
+    add(top, foot, 'moving', fromRest || top.t > a.t);
+    if (foot.t < b.t) add(foot, b, 'still', false);
   }
 
   let at = from;
@@ -109,7 +133,9 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
       const next = cuts[cut + 1]?.from;
       const to = next && next.t < until.t ? next : until;
       const { from: cutFrom, movement } = cuts[cut]!;
-      add(at, to, movement, cutFrom.t === at.t && cut > 0 && cuts[cut - 1]!.movement !== 'moving');
+      const fromRest = cutFrom.t === at.t && cut > 0 && cuts[cut - 1]!.movement !== 'moving';
+      if (movement === 'moving') addTravel(at, to, fromRest);
+      else add(at, to, movement, fromRest);
       at = to;
     } while (at.t < until.t);
   }

@@ -126,7 +126,7 @@ export class Segmenter {
   /** In place of `finish`, for a track that was read whole and never reviewed. */
   *finishWhole(): Steps<void> {
     const last = this.readings.at(-1) ?? this.first;
-    this.parts = yield* judgeWhole(this.sources(last), this.first, last);
+    this.parts = yield* judgeWhole(this.sources(last, false), this.first, last);
   }
 
   /** The caller drops as many points. Nothing from `settledT` on may go. */
@@ -148,19 +148,26 @@ export class Segmenter {
     this.reviewT = -Infinity;
   }
 
-  private sources(last: Reading): Sources {
+  private sources(last: Reading, open: boolean): Sources {
     const { cutter, climbFinder, cableFinder } = this.progress;
     return {
       cuts: cutter.cuts,
       climbs: inOrder(climbFinder.lifts(last), cableFinder.lifts(last)),
       turns: this.options.turns,
+      readings: this.readings,
+      open,
       readingAt: this.readingAt,
     };
   }
 
   private judge(now: number, open: boolean): number {
     const last = this.readings[this.readings.length - 1] ?? this.first;
-    const pieces = piecesOf(this.sources(last), this.pendingFrom, last, Math.max(now, last.t + 1));
+    const pieces = piecesOf(
+      this.sources(last, open),
+      this.pendingFrom,
+      last,
+      Math.max(now, last.t + 1),
+    );
     const { kind, sure } = pieces[pieces.length - 1]!;
     this.reviewT = now + (sure || kind === 'stop' ? REVIEW_MS.plain : REVIEW_MS.doubtful);
     settleDoubts(pieces, this.before, open);

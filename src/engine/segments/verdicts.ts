@@ -4,7 +4,7 @@ import { metresBetween } from '~/engine/track/located';
 import type { SegmentKind, Turn } from '~/model/run';
 import { MAX_LIFT_MPS } from './climbFinder';
 import type { Evidence } from './evidence';
-import type { Reading } from './gauge';
+import { type Reading, SHIFT } from './gauge';
 
 /** One that is not `sure` gives way to its neighbours, and ends no descent. */
 export interface Verdict {
@@ -42,7 +42,7 @@ const LEAST_WALK_S = 8;
 export const SURE_S = { direct: 60, indirect: 180 };
 
 /** More than a standing receiver drifts, and half of the way back. */
-const RETURN = { leastM: 20, share: 0.5, longestS: 300, skiedS: 15, maxGrade: 0.3 };
+export const RETURN = { leastM: 20, share: 0.5, longestS: 300, skiedS: 15, maxGrade: 0.3 };
 const BEGINNER_MPS = 4;
 /** Nobody skates faster than this for long. */
 const SKATING_MPS = 6;
@@ -92,14 +92,26 @@ export function judgeSteps(e: Evidence): Verdict {
   return verdict(seconds < LEAST_WALK_S ? 'stop' : 'walk', seconds >= SURE_S.direct);
 }
 
-/** A lone turn with no lean, where a sensor would have shown travel, is turning round on the spot. */
-export function isSwivel(turns: readonly Turn[], index: number, at: Reading): boolean {
+/**
+ * Turning round on the spot, as onto a lift and off it, where a sensor would have shown travel.
+ * A turn at the end of a series, or alone, must lose height, unless it is linked and leans.
+ */
+export function isSwivel(
+  turns: readonly Turn[],
+  index: number,
+  readingAt: (t: number) => Reading,
+): boolean {
   const { startT, endT, edgeAngleDeg } = turns[index]!;
-  const linked =
-    startT - turns[index - 1]?.endT! < LINKED_MS || turns[index + 1]?.startT! - endT < LINKED_MS;
-  return (
-    !linked && (edgeAngleDeg ?? 0) < EDGED_DEG && (at.point.speedMs !== null || at.byBarometer)
-  );
+  const follows = startT - turns[index - 1]?.endT! < LINKED_MS;
+  const leadsOn = turns[index + 1]?.startT! - endT < LINKED_MS;
+  if (follows && leadsOn) return false;
+  const [linked, leans] = [follows || leadsOn, (edgeAngleDeg ?? 0) >= EDGED_DEG];
+  const [from, to] = [readingAt(startT), readingAt(endT)];
+  if (to.byBarometer && to.heightFresh && to.fastS === from.fastS) {
+    const [riseM, levelM] = [to.heightM - from.heightM, SHIFT.near * to.noiseM];
+    if (riseM > (leans && linked ? levelM : -levelM)) return true;
+  }
+  return !linked && !leans && (to.point.speedMs !== null || to.byBarometer);
 }
 
 /** Whether a way back up from it may be looked for. Stray positions have no turns and no slope. */
@@ -122,7 +134,9 @@ export function judgeReturn(
   // The way from the foot, along the line to the top.
   const [awayM, shortM] = [metresBetween(foot, now.place), metresBetween(top, now.place)];
   const regainedM = (slopeM ** 2 + awayM ** 2 - shortM ** 2) / (2 * slopeM);
-  if (!(regainedM >= Math.max(RETURN.leastM, RETURN.share * slopeM))) return null;
+  // A body that is carried needs no proof that it keeps to that line, and a carpet may run beside it.
+  const backM = e.calm && regainedM > 0 ? awayM : regainedM;
+  if (!(backM >= Math.max(RETURN.leastM, RETURN.share * slopeM))) return null;
   return verdict(e.onFoot ? 'walk' : 'lift', true);
 }
 
