@@ -43,6 +43,7 @@ export class Display extends EventEmitter<{ changed(state: LiveState): void }> {
     sensors,
     fallWatch,
     skiing,
+    descents,
     runCount,
   }: Standing): LiveState {
     const { saveFailed, alert } = this.state;
@@ -54,6 +55,7 @@ export class Display extends EventEmitter<{ changed(state: LiveState): void }> {
       next.gps = receiver.state(now);
       if (skiing && !plan?.facility) next.speedMs = trail!.track.speedMs(now);
     }
+    if (descents) [next.descentCount, next.descent] = [descents.descentCount, descents.last];
     if (skiing) this.addSkiing(next, skiing, now);
     this.shown = skiing && { skiing, totals: skiing.totals, ended: skiing.segments.at(-2) };
     return next;
@@ -68,8 +70,6 @@ export class Display extends EventEmitter<{ changed(state: LiveState): void }> {
       measured.vertical === sensed.vertical &&
       measured.turns === skiing.course.measuresTurns;
     next.totals = totals === this.shown?.totals && sameSensors ? before.totals : figuresOf(skiing);
-    next.descentCount = totals.descentCount;
-    next.descent = totals.last;
     next.doing = segments[segments.length - 1]!.kind;
     const ended = segments.at(-2);
     next.bestScore =

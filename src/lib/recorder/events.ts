@@ -4,6 +4,7 @@ import type { FeedStatus } from '~/lib/ports/sensorFeed';
 import type { FallWatch, Position } from '~/model/live';
 import type { Descent, FallEvent, MeasuredTurn, RunRecord } from '~/model/run';
 import type { Duty, RunPlan } from './duty';
+import type { Descents } from './outing';
 
 /** `watching` looks for falls alone. `waiting` does too, and starts the next run by itself. */
 export type RecorderStatus = 'idle' | 'watching' | 'waiting' | 'recording';
@@ -37,6 +38,8 @@ export interface Standing {
   duty: Duty | null;
   /** The open run, or in a lesson or a hall all its runs; `null` unless recording. */
   skiing: RunBuilder | null;
+  /** Those of `skiing`. */
+  descents: Descents | null;
   runCount: number;
 }
 

@@ -28,6 +28,8 @@ export interface RunContext {
 export class OpenRun {
   readonly id = uuid();
   readonly falls: FallEvent[] = [];
+  /** A lift has followed, which shows that there was a slope, however short. */
+  confirmed = false;
 
   constructor(
     private readonly context: RunContext,
@@ -40,7 +42,12 @@ export class OpenRun {
   get stands(): boolean {
     const { trail, plan } = this.context;
     const { totals, endT } = this.builder;
-    if (plan.facility) return totals.figures.verticalM >= LAP_SHARE * plan.facility.dropM;
+    const { verticalM, turnCount } = totals.figures;
+    const skied = verticalM > 0 || turnCount > 0;
+    if (plan.facility && verticalM >= LAP_SHARE * plan.facility.dropM) return true;
+    // A hall's beginners are taught on its lower slope.
+    if (plan.facility && !(plan.sessionId && skied)) return false;
+    if (this.confirmed && skied) return true;
     return trail.deliveries.data.coveredMs(this.dataFromT, endT) >= MIN_RUN_S * SECOND_MS;
   }
 
@@ -51,10 +58,13 @@ export class OpenRun {
     const gapMs = expectsMotion
       ? trail.deliveries.motion.missingMs(builder.startT, builder.endT)
       : 0;
+    // A lesson's glide to the lift is in no comparison, so it must not use up a free run.
+    const glide =
+      plan.sessionId !== null && trail.measuresTurns && builder.totals.scoring.score === null;
     const label: RunLabel = {
       ...uncounted(this.id, plan, utcOffsetMin(builder.startT)),
       state: stands ? 'finished' : 'discarded',
-      countsTowardLimit: stands && builder.totals.descentCount > 0,
+      countsTowardLimit: stands && builder.totals.descentCount > 0 && !glide,
       sensorGapS: Math.round(gapMs / SECOND_MS),
     };
     return recordOf(builder, label, this.falls.slice());

@@ -1,25 +1,25 @@
 import type EventEmitter from 'eventemitter3';
 
 import { RunBuilder } from '~/engine/run/runBuilder';
-import { isClosed, type Part } from '~/engine/segments/parts';
-import { measuredIn } from '~/engine/segments/pieces';
-import {
-  type FallEvent,
-  isDescent,
-  isKept,
-  MIN_RUN_S,
-  type Run,
-  type RunRecord,
-} from '~/model/run';
+import { isClosed } from '~/engine/segments/parts';
+import { type Descent, type FallEvent, isKept, type RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import type { Allowance } from './allowance';
 import type { RecorderEvents } from './events';
+import { hasRested, isLowerSlope, unrecordedT } from './laps';
+import { Milestones } from './milestones';
 import { OpenRun, type RunContext } from './openRun';
 
 /** With a tick's delay and the write's own time, a kill loses 10 s at most. */
 const CHECKPOINT_MS = 8 * SECOND_MS;
 /** A slow turn is found this long after its middle, when it must wait for the next two to bear it out. */
 const TURN_LAG_MS = 20 * SECOND_MS;
+
+export interface Descents {
+  descentCount: number;
+  /** The one under way, or else the last. */
+  last: Descent | null;
+}
 
 /**
  * The skiing from a Start, or from a start by itself, to Stop or auto-stop. It is one run, but in a
@@ -33,10 +33,11 @@ export class Outing {
   private readonly runPerDescent: boolean;
   private open: OpenRun | null = null;
   private countedRuns = 0;
-  /** Where the last run ended, and up to when descents and lifts have been announced. */
+  private readonly milestones: Milestones;
+  /** Where the last run ended. */
   private closedT: number;
-  private announcedT: number;
-  private announcedParts: readonly Part[] = [];
+  /** The descents that have closed, where each is a run. */
+  private closed: Descents = { descentCount: 0, last: null };
   private checkpointed = { t: -Infinity, standing: false };
   /** Runs that have closed while late fixes or turns can still add to them. */
   private incomplete: OpenRun[] = [];
@@ -48,9 +49,10 @@ export class Outing {
     private readonly events: EventEmitter<RecorderEvents>,
   ) {
     const { trail, plan } = context;
-    this.closedT = this.announcedT = startT;
+    this.closedT = startT;
     this.whole = new RunBuilder(trail, startT).update(startT);
     this.runPerDescent = plan.facility !== null || plan.sessionId !== null;
+    this.milestones = new Milestones(this.whole, events, !this.runPerDescent);
     if (!this.runPerDescent) this.open = new OpenRun(context, this.whole);
   }
 
@@ -60,16 +62,22 @@ export class Outing {
     return this.countedRuns + (lap ? 1 : 0);
   }
 
+  /** As the runs divide them, which a press may do where the segmenter sees one. */
+  get descents(): Descents {
+    if (!this.runPerDescent) return this.whole.totals;
+    const last = this.open?.builder.totals.last;
+    return last ? { descentCount: this.closed.descentCount + 1, last } : this.closed;
+  }
+
   /** Follows the trail, which has changed from `revisedT` on. */
   update(now: number, revisedT: number): void {
     this.whole.update(now, revisedT);
     const { trail } = this.context;
-    const { parts } = trail.segmenter;
-    if (parts !== this.announcedParts) this.announce(parts, false);
     if (this.runPerDescent) {
       this.followDescents(now, revisedT, false);
       this.complete(Math.min(now - TURN_LAG_MS, trail.indoor ? now : trail.track.settledT));
     }
+    this.milestones.follow(false);
     const { open, checkpointed } = this;
     if (!open) return;
     // A run is checkpointed the moment that it is worth keeping, or a kill would cost it whole.
@@ -81,7 +89,7 @@ export class Outing {
   end(atT: number, revisedT: number): RunRecord[] {
     const endT = Math.max(atT, this.whole.startT, this.open?.falls.at(-1)?.t ?? -Infinity);
     this.whole.update(endT, revisedT);
-    this.announce(this.context.trail.segmenter.parts, true);
+    this.milestones.follow(true);
     const closed = this.runPerDescent ? this.followDescents(endT, revisedT, true) : [this.close()];
     this.complete(Infinity);
     return closed.filter(record => record !== null);
@@ -109,42 +117,27 @@ export class Outing {
     this.events.emit('checkpoint', open.id, () => open.record());
   }
 
-  private announce(parts: readonly Part[], ending: boolean): void {
-    this.announcedParts = parts;
-    for (let index = 0; index < parts.length; index++) {
-      const { kind, startT, endT, sure } = parts[index]!;
-      if (startT < this.announcedT) continue;
-      if (kind === 'lift' && sure) {
-        this.events.emit('liftBoarded', startT);
-      } else if (kind === 'descent' && (ending || isClosed(parts, index))) {
-        const descent = this.whole.segments
-          .filter(isDescent)
-          .find(found => found.startT === startT);
-        if (descent)
-          this.events.emit('descentClosed', descent, measuredIn(descent, this.whole.turns));
-      } else {
-        continue;
-      }
-      // Hindsight may still move either end of the part, but not its middle.
-      this.announcedT = (startT + Math.min(endT, this.whole.endT)) / 2;
-    }
-  }
-
   private followDescents(now: number, revisedT: number, ending: boolean): (RunRecord | null)[] {
     const { trail } = this.context;
     const { parts } = trail.segmenter;
     const closed: (RunRecord | null)[] = [];
     while (!this.limitReached) {
-      const index = parts.findIndex(part => this.isUnrecorded(part, now));
+      const index = parts.findIndex(part => unrecordedT(trail, part, this.closedT, now) !== null);
       const descent = parts[index];
       if (!descent) break;
       const falls = this.open?.falls ?? [];
-      const startT = Math.min(Math.max(descent.startT, this.closedT), falls[0]?.t ?? Infinity);
+      const startT = Math.min(
+        unrecordedT(trail, descent, this.closedT, now)!,
+        falls[0]?.t ?? Infinity,
+      );
       const endT = Math.min(now, Math.max(descent.endT, falls.at(-1)?.t ?? -Infinity));
       this.open ??= new OpenRun(this.context, new RunBuilder(trail, startT), this.closedT);
       if (this.open.builder.startT !== startT) this.open.builder = new RunBuilder(trail, startT);
       this.open.builder.update(endT, revisedT);
-      if (!ending && !isClosed(parts, index)) return closed;
+      if (!ending && !isClosed(parts, index) && !hasRested(this.open.builder, now)) return closed;
+      this.open.confirmed =
+        startT <= descent.startT &&
+        parts.slice(index).some(({ kind, sure }) => kind === 'lift' && sure);
       closed.push(this.closeDescent(this.open, Math.min(now, descent.endT), ending));
     }
     if (this.open) closed.push(this.closeVanished(this.open, revisedT));
@@ -153,6 +146,9 @@ export class Outing {
 
   private closeDescent(open: OpenRun, atT: number, ending: boolean): RunRecord | null {
     this.closedT = atT;
+    const { last } = open.builder.totals;
+    this.closed = this.descents;
+    if (last) this.milestones.announce(last);
     const record = this.close();
     if (!record) return null;
     this.incomplete.push(open);
@@ -161,15 +157,6 @@ export class Outing {
       this.events.emit('notice', 'lowerSlope');
     }
     return record;
-  }
-
-  /** A press may have closed a run in mid-descent, or hindsight undone what did. The skiing since is then a run of its own. */
-  private isUnrecorded({ kind, startT, endT }: Part, now: number): boolean {
-    if (kind !== 'descent' || startT >= now) return false;
-    if (startT >= this.closedT) return true;
-    const rest = { startT: this.closedT, endT: Math.min(endT, now) };
-    const turned = measuredIn(rest, this.context.trail.turns).length > 0;
-    return turned || rest.endT - rest.startT >= MIN_RUN_S * SECOND_MS;
   }
 
   /** What seemed to be a descent was something else. A fall in it must still be kept. */
@@ -215,8 +202,4 @@ export class Outing {
       if (gained) this.events.emit('runClosed', run.record());
     }
   }
-}
-
-function isLowerSlope({ mode, state, turnCount, measured }: Run): boolean {
-  return mode === 'indoor' && state === 'discarded' && turnCount > 0 && measured.vertical;
 }

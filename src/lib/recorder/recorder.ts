@@ -330,6 +330,7 @@ export class Recorder extends EventEmitter<RecorderEvents> {
       fallWatch: this.sensors.check(now),
       duty: dutyOf(state, this.watchAsked, now),
       skiing: outing?.whole ?? null,
+      descents: outing?.descents ?? null,
       runCount: outing?.runCount ?? 0,
     });
   }
