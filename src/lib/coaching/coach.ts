@@ -9,7 +9,7 @@ import type { Verbosity } from '~/model/settings';
 import type { CoachTip, Stage } from '~/model/tip';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { groundsOf, type Debrief, debrief, word } from './debrief';
-import { type Attempt, findDrill, withTurn } from './drills';
+import { type Attempt, drillOn, findDrill, withTurn } from './drills';
 import { chooseFocus, evidentFault, meets, rested } from './focus';
 import { stageShown, suits, teaches } from './ladder';
 import { type Focus, type Learner, stageOf } from './learner';
@@ -68,7 +68,7 @@ export class Coach extends EventEmitter<CoachEvents> {
     slope.sinceSpoken.add(turn, signs);
     if (slope.latest.push(turn) > MOST_KEPT) slope.latest.shift();
 
-    const drill = findDrill(this.learner.drillId);
+    const drill = drillOn(this.learner, slope.latest);
     if (drill) {
       const before = slope.attempt?.drill === drill ? slope.attempt : { drill, good: 0, turns: 0 };
       const attempt = (slope.attempt = withTurn(before, signs));

@@ -3,7 +3,7 @@ import { Habits } from '~/engine/score/habits';
 import { SignReader } from '~/engine/score/signs';
 import { type Descent, type MeasuredTurn, SUBSCORES } from '~/model/run';
 import type { CoachTip, Stage } from '~/model/tip';
-import { type Attempt, type Drill, drillFor, findDrill, passes, withTurn } from './drills';
+import { type Attempt, type Drill, drillFor, drillOn, passes, withTurn } from './drills';
 import {
   type Grounds,
   chooseFocus,
@@ -114,7 +114,7 @@ export function debrief(
   const scored = { ...before, lastScore: { score, basis } };
 
   // A drill is not the skier's own way of skiing, so it moves neither stage nor focus.
-  const drill = findDrill(before.drillId);
+  const drill = drillOn(before, turns);
   if (drill) {
     const attempt = attemptAt(drill, turns);
     const passedDrills = [...new Set([...before.passedDrills, drill.id])];

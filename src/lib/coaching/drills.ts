@@ -1,6 +1,7 @@
 import type { Fault } from '~/engine/score/faults';
 import type { Sign, Signs } from '~/engine/score/signs';
 import { gives } from '~/lib/tiers';
+import type { MeasuredTurn } from '~/model/run';
 import type { Level, Stage, Wording } from '~/model/tip';
 import bundled from '../../../assets/drills.json';
 import { rungOf } from './ladder';
@@ -57,6 +58,13 @@ export function drillFor(fault: Fault, stage: Stage, pro: boolean): Drill | null
 export function drillForFocus(learner: Learner, pro: boolean): Drill | null {
   const { focus } = learner;
   return focus && drillFor(focus.fault, stageOf(learner) ?? 'snowplough', pro);
+}
+
+/** The chosen drill, unless it goes by a speed that these turns lack, as in a hall. It then waits. */
+export function drillOn({ drillId }: Learner, turns: readonly MeasuredTurn[]): Drill | null {
+  const drill = findDrill(drillId);
+  const needsSpeed = drill?.good.some(({ sign }) => sign === 'gain');
+  return needsSpeed && turns.every(turn => turn.radiusM === null) ? null : drill;
 }
 
 /** One descent's go at a drill. */
