@@ -202,7 +202,7 @@ async function applyLanguage(): Promise<void> {
 /** A voice may have been installed, or a purchase approved, while the app was away. */
 function catchUp(): void {
   void applyLanguage();
-  if (settings().purchaseAttempted) void purchases.refresh();
+  if (settings().purchaseAttempted || settings().proUnlocked) void purchases.refresh();
 }
 
 function reportUnreadable(error: unknown): undefined {

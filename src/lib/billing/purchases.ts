@@ -11,11 +11,6 @@ interface Entitlement {
   onRevoke(): void;
 }
 
-/** Of a store that tells a running app when Pro may no longer be paid for. */
-export interface RefundNews {
-  onRefund(listener: () => void): void;
-}
-
 /** `answer`, or `late` after the timeout, unless `waitsForUser` holds by then. */
 function inTime<T>(answer: Promise<T>, late: T, waitsForUser = () => false): Promise<T> {
   return new Promise((resolve, reject) => {
@@ -29,7 +24,7 @@ export class Purchases {
   private unlocks = 0;
 
   constructor(
-    private readonly billing: Billing & Partial<RefundNews>,
+    private readonly billing: Billing,
     private readonly entitlement: Entitlement,
   ) {
     billing.onPurchase(receiptId => this.unlock(receiptId));

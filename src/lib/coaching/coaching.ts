@@ -45,8 +45,7 @@ interface Events {
 interface Options {
   recorder: Recorder;
   store: KeyValueStore;
-  /** Without it, a pupil's coach lasts for one lesson. */
-  archive?: PupilArchive;
+  archive: PupilArchive;
   settings(): CoachOptions;
   alarmSounds(): boolean;
 }

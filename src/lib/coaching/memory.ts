@@ -22,7 +22,7 @@ export class Memory {
 
   constructor(
     private readonly store: KeyValueStore,
-    private readonly archive?: PupilArchive,
+    private readonly archive: PupilArchive,
   ) {}
 
   /** The learner of a lesson's pupil, or else the owner's. `null` when it cannot be read now. */
@@ -49,8 +49,8 @@ export class Memory {
   private async pupil(sessionId: string): Promise<Recalled | null> {
     const { archive, queue, unsaved } = this;
     await queue.tried();
-    const found = await archive?.learnerOf(sessionId);
-    if (!archive || !found) return null;
+    const found = await archive.learnerOf(sessionId);
+    if (!found) return null;
     const { pupilId } = found;
     return {
       learner: unsaved.get(pupilId) ?? found.learner,

@@ -1,7 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 
 import type { MemoryBilling } from '~/lib/billing/memoryBilling';
-import type { RefundNews } from '~/lib/billing/purchases';
 import type { Billing, PurchaseResult } from '~/lib/ports/billing';
 import { attempt } from './attempt';
 
@@ -74,7 +73,7 @@ async function restore(store: ProStore): Promise<PurchaseResult> {
   return synced ? ownership(store, standing) : { status: 'cancelled' };
 }
 
-export const billing: Billing & RefundNews = {
+export const billing: Billing = {
   price: () => ask(store => store.price(PRODUCT_ID), null),
   purchasePro: () => ask(purchase, UNAVAILABLE),
   restore: () => ask(restore, UNAVAILABLE),

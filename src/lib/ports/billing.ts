@@ -13,4 +13,6 @@ export interface Billing {
   isPro(): Promise<PurchaseResult>;
   /** A purchase that completes outside a call, such as a pending one. */
   onPurchase(listener: (receiptId: string) => void): void;
+  /** Only of a store that tells a running app when Pro may no longer be paid for. */
+  onRefund?(listener: () => void): void;
 }
