@@ -98,8 +98,12 @@ warden.on('warning', warnings => {
   if (!warnings.includes('lockPauses')) showNotice({ tone: 'error', text });
 });
 
+/** When Start was last pressed. A run that this closed, of another skier, is saved only afterwards. */
+let pressedT = -Infinity;
+
 crew.keeper.on('stored', runsChanged);
 crew.keeper.on('tried', ({ run }) => {
+  if (run.endedAt! <= pressedT) return;
   // The run of a fall alone is in History, but is not what a Stop leads to.
   if (run.state === 'finished' || (isKept(run) && run.fallCount === 0)) {
     useRunsStore.setState({ lastRecordedId: run.id });
@@ -115,7 +119,10 @@ crew.display.on('changed', state => {
   // A run that starts by itself carries on the same Start.
   const pressed =
     state.status === 'recording' && before.status !== 'recording' && before.status !== 'waiting';
-  if (pressed) useRunsStore.setState({ lastRecordedId: null });
+  if (pressed) {
+    pressedT = recorder.now();
+    useRunsStore.setState({ lastRecordedId: null });
+  }
   useLiveStore.setState(state);
   if (pressed && before.status === 'watching') simulator?.playFromStart();
 });

@@ -87,6 +87,22 @@ test('where no turns were kept they are unknown, but an import reads them from i
   expect(descentsOf(found)[0].turnCount).toBeGreaterThan(0.8 * first.turnCount);
 });
 
+test('the turns of an import whose points are too far apart stay unknown', () => {
+  const imported = firstRelease('imported');
+  const unknown = figures => ({
+    ...figures,
+    turnCount: 0,
+    measured: { ...figures.measured, turns: false },
+  });
+  const segments = imported.segments.map(segment =>
+    isDescent(segment) ? unknown(segment) : segment,
+  );
+  const sparse = { ...imported, run: unknown(imported.run), segments, turns: [] };
+  const [first] = descentsOf(sparse);
+  const { run, turns } = withCorrection(sparse, trim(first.startT, first.endT - 5000));
+  expect([run.measured.turns, turns]).toEqual([false, []]);
+});
+
 test('a trim keeps a fall that it leaves outside', () => {
   const record = withFall(skied);
   const trimmed = withCorrection(record, trim(liftOf(skied).endT, skied.run.endedAt));

@@ -81,7 +81,7 @@ export class Remeasurer {
       turns: this.turnsOf(sources),
       // A recording keeps no turns from outside its descents.
       measuresTurns:
-        estimatesTurns(original.run) ||
+        (estimatesTurns(original.run) && original.run.measured.turns) ||
         sources.some(s => s.segment.measured.turns && isDescent(s.segment)),
       indoor,
     };

@@ -1,7 +1,7 @@
 // What a closed descent teaches the coach, and what the skier is told of it.
 import { Habits } from '~/engine/score/habits';
 import { SignReader } from '~/engine/score/signs';
-import { type Descent, type MeasuredTurn, SUBSCORES } from '~/model/run';
+import { type Descent, type MeasuredTurn, basisOf } from '~/model/run';
 import type { CoachTip, Stage } from '~/model/tip';
 import { type Attempt, type Drill, drillFor, drillOn, passes, withTurn } from './drills';
 import {
@@ -98,7 +98,7 @@ export function debrief(
   pro: boolean,
 ): { learner: Learner; debrief: Debrief } | null {
   if (score === null) return null;
-  const basis = [scoreVersion, ...SUBSCORES.filter(name => subscores?.[name] !== null)].join();
+  const basis = basisOf({ scoreVersion, subscores });
   const change = before.lastScore?.basis === basis ? score - before.lastScore.score : null;
   const told: Debrief = {
     score,

@@ -52,6 +52,9 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
   /** The recordings under way, as of the latest call made rather than the latest carried out. */
   const journals = new Map<string, Journal>();
 
+  /** The runs that the skier has deleted, corrected or moved since launch. */
+  const handled = new Set<string>();
+
   /** A call that may leave a lesson or a pupil without a run. */
   const change = <T>(job: () => Promise<T>) => call(() => job().finally(() => sweep(pages, held)));
   /** A query of lessons or pupils. The roster is read first, as that may take a rebuild. */
@@ -67,8 +70,17 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
     return change(job);
   }
 
+  /** One that is refused leaves the run to the recorder. */
+  async function handle(id: string, done: Promise<void>): Promise<void> {
+    await done;
+    handled.add(id);
+  }
+
   async function remove(id: string): Promise<void> {
-    await ending(id, () => removeRun(pages, held, id));
+    await handle(
+      id,
+      ending(id, () => removeRun(pages, held, id)),
+    );
     // The run is gone, whatever comes of this. The next `tidy` does what it leaves.
     await pistes.tidy(id).catch(() => {});
   }
@@ -106,7 +118,9 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
           ? saveInSession(pages, record, session)
           : save(pages, record),
       ),
-    hold: record => held.add(record),
+    hold(record) {
+      if (!handled.has(record.run.id)) held.add(record);
+    },
     saveHeld: id => ending(id, () => held.save(id)),
     isHeld: id => held.get(id) !== undefined,
     setFallOutcome: (runId, fallId, outcome) =>
@@ -117,10 +131,17 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
       }),
     setDayNote: (day, note) => call(() => writeNote(store, day, note)),
     correct: (id, correction) =>
-      call(() => amend(pages, held, reader, id, record => withCorrection(record, correction))),
+      handle(
+        id,
+        call(() => amend(pages, held, reader, id, record => withCorrection(record, correction))),
+      ),
     undoCorrection: id => call(() => amend(pages, held, reader, id, withoutLastCorrection)),
     remove,
-    moveRun: (runId, pupilId) => change(() => moveRun(pages, held, reader, runId, pupilId)),
+    moveRun: (runId, pupilId) =>
+      handle(
+        runId,
+        change(() => moveRun(pages, held, reader, runId, pupilId)),
+      ),
     clear() {
       journals.clear();
       held.clear();

@@ -174,3 +174,20 @@ describe('a kill', () => {
     }
   });
 });
+
+test('a run that closes again does not undo what the skier has done with it', async () => {
+  const r = await recording();
+  await r.act([ski(14), stand(6)]);
+  const [record] = await r.recorder.stop();
+  const { id, startedAt, endedAt } = record.run;
+  const closeAgain = async () => {
+    r.recorder.emit('runClosed', record);
+    await r.keeper.tried();
+  };
+  await r.archive.correct(id, { type: 'trim', startT: startedAt, endT: endedAt - 9000 });
+  await closeAgain();
+  expect((await r.archive.overview(id)).run.endedAt).toBe(endedAt - 9000);
+  await r.archive.remove(id);
+  await closeAgain();
+  expect(await r.archive.has(id)).toBe(false);
+});

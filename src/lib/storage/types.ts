@@ -123,7 +123,8 @@ export interface Archive {
   save(record: RunRecord, session?: BackedUpSession | null): Promise<void>;
   /**
    * Takes an ended run into memory at once. Until it is saved or removed it is listed, read and
-   * counted like a stored one, but for `lastScored`, `days` and the seasons.
+   * counted like a stored one, but for `lastScored`, `days` and the seasons. The recorder may close a
+   * run again minutes later, which does nothing once it has been deleted, corrected or moved.
    */
   hold(record: RunRecord): void;
   /** Does nothing for a run that is no longer held. */
