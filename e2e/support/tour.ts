@@ -139,13 +139,13 @@ export async function tour(app, visit) {
   await app.stop();
   await leave();
 
-  await app.play('indoorLaps');
+  await app.play('indoorLaps', 4);
   await app.pick(app.t('mode.indoor'));
   await app.tap('home.start');
   await app.pick('SNØ');
   await at('indoor-setup', app.byId('hall'));
   await app.start();
-  await app.elapsed(40);
+  await app.elapsed(35);
   await app.simulate('1×');
   await at('live-indoor', app.figure('live.runs'));
   await app.stop();
