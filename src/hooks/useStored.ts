@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import type { Archive } from '~/lib/storage/types';
 import { archive } from '~/services';
@@ -11,23 +11,33 @@ export interface Stored<T> {
   failed: Error | false;
 }
 
-/** Reads from the archive, and again when it changes. `read` must keep its identity between renders. */
+/**
+ * Reads from the archive, and again when it has changed and the screen is in front. A screen that
+ * is only covered or uncovered does not render. `read` must keep its identity between renders.
+ */
 export function useStored<T>(read: (archive: Archive) => Promise<T>): Stored<T> {
   const revision = useRunsStore(state => state.revision);
-  const focused = useIsFocused();
   const [stored, setStored] = useState<Stored<T>>({ failed: false });
+  const shown = useRef<{ read: typeof read; revision: number }>(null);
 
-  useEffect(() => {
-    if (!focused) return;
-    let wanted = true;
-    read(archive).then(
-      data => wanted && setStored({ data, failed: false }),
-      (error: Error) => wanted && setStored({ failed: error }),
-    );
-    return () => {
-      wanted = false;
-    };
-  }, [read, revision, focused]);
+  useFocusEffect(
+    useCallback(() => {
+      if (shown.current?.read === read && shown.current.revision === revision) return;
+      shown.current = null;
+      let wanted = true;
+      read(archive).then(
+        data => {
+          if (!wanted) return;
+          shown.current = { read, revision };
+          setStored({ data, failed: false });
+        },
+        (error: Error) => wanted && setStored({ failed: error }),
+      );
+      return () => {
+        wanted = false;
+      };
+    }, [read, revision]),
+  );
 
   return stored;
 }

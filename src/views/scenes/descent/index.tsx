@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLater } from '~/hooks/useLater';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { type FullDescent, readDescent, refOf } from '~/lib/days/descents';
@@ -10,7 +11,6 @@ import { middleOf, type Turn } from '~/model/run';
 import { Picked } from '~/views/components/chart/cursor';
 import { DescentStepper } from '~/views/components/descent/stepper';
 import { TurnRow } from '~/views/components/descent/turnRow';
-import { useLater } from '~/views/components/later';
 import { Rows } from '~/views/components/list/rows';
 import { Footer } from '~/views/components/page';
 import { Empty } from '~/views/components/page/empty';

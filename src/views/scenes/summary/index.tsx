@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDelete } from '~/hooks/useDelete';
+import { useLater } from '~/hooks/useLater';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { descentsOf, firstNumberOf, refOf } from '~/lib/days/descents';
@@ -9,7 +10,6 @@ import type { Archive } from '~/lib/storage/types';
 import { Button } from '~/views/components/button';
 import { DescentStepper } from '~/views/components/descent/stepper';
 import { TurnRow } from '~/views/components/descent/turnRow';
-import { useLater } from '~/views/components/later';
 import { Rows } from '~/views/components/list/rows';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Page } from '~/views/components/page';

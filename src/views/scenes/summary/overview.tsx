@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
+import { useLater } from '~/hooks/useLater';
 import { useRouter } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
 import { useStored } from '~/hooks/useStored';
@@ -31,7 +32,10 @@ export function Overview({ quick, descents }: { quick: RunOverview; descents: Da
   const router = useRouter();
   const runId = quick.run.id;
   // Looking for damage reads the whole run, so the screen is drawn first.
-  const inspected = useStored(useCallback(archive => archive.inspect(runId), [runId]));
+  const later = useLater();
+  const inspected = useStored(
+    useCallback(async archive => (later ? archive.inspect(runId) : null), [runId, later]),
+  );
   const overview = inspected.data ?? quick;
   const stretch = useMemo(() => stretchOfRuns([overview]), [overview]);
   const { run, falls } = overview;
