@@ -29,7 +29,7 @@ module.exports = {
       moduleNameMapper: aliases,
       transformIgnorePatterns: [allowed.replace('(?!(', `(?!(${ESM_ONLY}|`), ...rest],
       sandboxInjectedGlobals: ['Math', 'Number'],
-      setupFiles: ['<rootDir>/test/seed.js'],
+      setupFiles: ['<rootDir>/test/seed.js', '<rootDir>/test/listLayout.js'],
     },
   ],
 };

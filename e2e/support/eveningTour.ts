@@ -60,6 +60,7 @@ export async function eveningTour(app, visit) {
   await app.tap('screens.Share');
   await at('share', app.byId('picture').getByTestId('sketch'));
   await close();
+  await expect(app.button('common.undo')).toBeHidden();
 
   await app.byId('descent-row').nth(2).click();
   await at('descent', app.byId('standing'));
@@ -82,6 +83,7 @@ export async function eveningTour(app, visit) {
   await app.byId('segment-row').nth(1).click();
   await at('correct-kind', app.text(app.t('correct.ask')));
   await app.choose(app.t('common.cancel'));
+  await page.getByRole('button', { name: app.t('correct.undo', { count: 1 }) }).click();
   await back();
   await back();
   await back();

@@ -16,15 +16,6 @@ jest.mock(
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const size = height => () => ({ x: 0, y: 0, width: 400, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: size(900),
-    measureFirstChildLayout: size(900),
-    measureItemLayout: size(100),
-  };
-});
 jest.mock('~/lib/device/storage', () => ({
   keyValueStore: jest.requireActual('~/lib/storage/memoryStore').createMemoryStore(),
 }));
