@@ -1,7 +1,5 @@
-import { useTheme } from '~/hooks/useTheme';
-import { SIZES } from '~/util/theme';
-
 import { IconButton } from '../button/iconButton';
+import { Card } from '../card';
 import { Line } from '../stack';
 import { AppText } from '../text';
 
@@ -13,13 +11,6 @@ interface Step {
 
 /** The place in a series, between the buttons that lead along it. */
 export function Stepper({ title, back, on }: { title: string; back: Step; on: Step }) {
-  const colors = useTheme();
-  const look = {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: SIZES.hairline,
-    borderRadius: SIZES.corner,
-  };
   const button = ({ label, onPress }: Step) => ({
     label,
     onPress: () => onPress?.(),
@@ -28,19 +19,21 @@ export function Stepper({ title, back, on }: { title: string; back: Step; on: St
   });
 
   return (
-    <Line style={look}>
-      <IconButton icon="chevron-back" {...button(back)} />
-      <AppText
-        testID="step"
-        aria-live="polite"
-        weight="bold"
-        centered
-        maxScale={1.3}
-        style={{ flex: 1 }}
-      >
-        {title}
-      </AppText>
-      <IconButton icon="chevron-forward" {...button(on)} />
-    </Line>
+    <Card style={{ padding: 0 }}>
+      <Line>
+        <IconButton icon="chevron-back" {...button(back)} />
+        <AppText
+          testID="step"
+          aria-live="polite"
+          weight="bold"
+          centered
+          maxScale={1.3}
+          style={{ flex: 1 }}
+        >
+          {title}
+        </AppText>
+        <IconButton icon="chevron-forward" {...button(on)} />
+      </Line>
+    </Card>
   );
 }
