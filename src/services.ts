@@ -217,8 +217,7 @@ function reportUnreadable(error: unknown): undefined {
 }
 
 export async function launch(): Promise<void> {
-  // Before the clearing below, which spares the files that it has told of.
-  await onOpened(queueOpened);
+  const opened = onOpened(queueOpened);
   // A "Delete all data" that a kill cut short must end before the settings are read.
   await finishClearing(keyValueStore).catch(reportUnreadable);
   const settingsKept = await loadSettings();
@@ -246,6 +245,8 @@ export async function launch(): Promise<void> {
   // The store knows of a purchase that the settings have lost.
   if (!settingsKept) void purchases.refresh();
   notifier.onFallAction(action => (action === 'ok' ? alerts.answer('ok') : callEmergency()));
+  // The clearing spares the files that this has told of.
+  await opened;
   files.clearTemporary();
   useLaunchStore.setState({ ready: true });
   if (useDiagnosisStore.getState().trace === null) showTrace();
