@@ -1,10 +1,10 @@
-import type { RunRecord, TrackPoint } from '~/model/run';
+import { hasPosition, type RunRecord, type TrackPoint } from '~/model/run';
 import type { Session } from '~/model/session';
 
 import { csvChunks } from './csv';
 import { EXCEL, RFC_4180 } from './csvDialect';
 import { FileError } from './errors';
-import { gpxChunks, hasPosition } from './gpx';
+import { gpxChunks } from './gpx';
 import { jsonChunks } from './json';
 import type { Labels } from './labels';
 import { fileStamp } from './timeText';

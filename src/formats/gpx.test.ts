@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { XMLParser } from 'fast-xml-parser';
 
+import { hasPosition } from '~/model/run';
 import { anyLabel, anyRunFile, bytesOf, lesson, sampleRun, textOf } from '~test/runFiles';
 
 import { contentOf, peek, sourceOf } from './content';
-import { hasPosition } from './gpx';
 import { readXmlTrack } from './tracks/xmlTrack';
 
 const parser = new XMLParser({

@@ -3,6 +3,7 @@ import { least } from 'd3-array';
 import {
   DECIMALS,
   type FallEvent,
+  hasPosition,
   isDescent,
   known,
   type RunRecord,
@@ -26,12 +27,6 @@ const NOT_XML = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 function escaped(text: string): string {
   return text.replace(NOT_XML, '\uFFFD').replace(/[&<>\r]/g, sign => `&#${sign.charCodeAt(0)};`);
-}
-
-export function hasPosition<T extends TrackPoint | FallEvent>(
-  place: T,
-): place is T & { lat: number; lon: number } {
-  return place.lat !== null && place.lon !== null;
 }
 
 function coordinates(lat: number, lon: number): string {

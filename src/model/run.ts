@@ -1,4 +1,5 @@
 // Every time is a whole number of epoch milliseconds.
+import { SECOND_MS } from '~/util/time';
 
 export const RUN_MODES = ['outdoor', 'indoor', 'imported'] as const;
 export const RUN_STATES = ['recording', 'finished', 'discarded'] as const;
@@ -220,6 +221,20 @@ export const MIN_RUN_S = 20;
 
 export function isDescent(segment: Segment): segment is Descent {
   return segment.kind === 'descent';
+}
+
+export function secondsOf({ startT, endT }: Pick<Segment, 'startT' | 'endT'>): number {
+  return (endT - startT) / SECOND_MS;
+}
+
+export function endOfRun({ startedAt, endedAt }: Pick<Run, 'startedAt' | 'endedAt'>): number {
+  return endedAt ?? startedAt;
+}
+
+export function hasPosition<T extends TrackPoint | FallEvent>(
+  place: T,
+): place is T & { lat: number; lon: number } {
+  return place.lat !== null && place.lon !== null;
 }
 
 export function middleOf({ startT, endT }: Turn): number {

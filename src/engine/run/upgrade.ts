@@ -7,6 +7,7 @@ import { type Part, partsOf } from '~/engine/segments/parts';
 import type { FirstReleaseRecord, FirstReleaseRun } from '~/model/firstRelease';
 import {
   type Descent,
+  endOfRun,
   estimatesTurns,
   isDescent,
   middleOf,
@@ -45,7 +46,7 @@ export function upgradeRecord(
   { partial = false } = {},
 ): RunRecord {
   const run = upgradeSummary(old);
-  const endT = run.endedAt ?? run.startedAt;
+  const endT = endOfRun(run);
   // That release gave turns read from positions an edge angle and a quality, which it had guessed.
   const turns = estimatesTurns(run)
     ? oldTurns.map(turn => ({ ...turn, edgeAngleDeg: null, quality: null }))

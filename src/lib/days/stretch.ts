@@ -4,6 +4,7 @@ import { pressureHeightM } from '~/engine/segments/barometer';
 import type { RunOverview } from '~/lib/storage/types';
 import {
   type Descent,
+  endOfRun,
   type FallEvent,
   type Figures,
   isDescent,
@@ -33,8 +34,6 @@ export interface Stretch {
 
 /** How much of what came before and after is shown, as a share of the skiing's own time. */
 const MARGIN_SHARE = 0.1;
-
-export const endOfRun = (run: Run) => run.endedAt ?? run.startedAt;
 
 /** The segment or turn that holds a time. */
 export function holding<Span extends { startT: number; endT: number }>(spans: Span[], t: number) {

@@ -1,16 +1,10 @@
 import { pairs, sum } from 'd3-array';
 
 import type { RunOverview } from '~/lib/storage/types';
-import { known, type Segment, type SegmentKind } from '~/model/run';
-import { SECOND_MS } from '~/util/time';
-
-import { endOfRun } from './stretch';
+import { endOfRun, known, secondsOf, type SegmentKind } from '~/model/run';
 
 export const PASTIMES = ['skiing', 'lifts', 'rest', 'other'] as const;
 export type TimeSpent = Record<(typeof PASTIMES)[number], number>;
-
-const secondsOf = ({ startT, endT }: Pick<Segment, 'startT' | 'endT'>) =>
-  (endT - startT) / SECOND_MS;
 
 /**
  * Whole seconds that add up to the time from the first run's start to the last one's end. A halt

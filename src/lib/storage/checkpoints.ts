@@ -4,7 +4,7 @@ import { range } from 'd3-array';
 import { recordFrom, type Remains } from '~/engine/run/holes';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { FirstReleaseRun } from '~/model/firstRelease';
-import type { RunRecord } from '~/model/run';
+import { endOfRun, type RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 
 import { Chunks } from './chunks';
@@ -73,7 +73,7 @@ async function fromSheets(
 }
 
 function withoutTail(remains: Remains): Remains {
-  const startT = remains.run.endedAt ?? remains.run.startedAt;
+  const startT = endOfRun(remains.run);
   const hole = { lost: 'points', startT, endT: startT + TAIL_MS } as const;
   return { ...remains, holes: [...(remains.holes ?? []), hole] };
 }

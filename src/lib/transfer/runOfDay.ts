@@ -2,9 +2,8 @@ import { v5 as nameUuid } from 'uuid';
 
 import { runFromSamples } from '~/engine/run/fromSamples';
 import { STEP_POINTS, type Steps } from '~/engine/steps';
-import { hasPosition } from '~/formats/gpx';
 import type { TrackDay } from '~/formats/tracks/days';
-import type { RunRecord } from '~/model/run';
+import { hasPosition, type RunRecord } from '~/model/run';
 import type { Fix } from '~/model/sample';
 
 const IMPORTED_RUNS = '6f1d3c52-8b0e-4a77-9c41-d2e5a9b37f08';

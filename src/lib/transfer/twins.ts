@@ -1,13 +1,12 @@
 // Finds the stored runs that are the same skiing as a track: at the same time and in the same place.
 import { sort } from 'd3-array';
 
-import { hasPosition } from '~/formats/gpx';
 import type { Step } from '~/formats/step';
 import { MIN_POINTS, type TrackDay } from '~/formats/tracks/days';
 import { dayOf } from '~/lib/days/totals';
 import type { Archive } from '~/lib/storage/types';
 import { ifDamaged } from '~/lib/storage/values';
-import { originalOf, type Run, type TrackPoint } from '~/model/run';
+import { hasPosition, originalOf, type Run, type TrackPoint } from '~/model/run';
 import { byTime } from '~/util/byTime';
 import { distanceM } from '~/util/geo';
 import { localDay, SECOND_MS } from '~/util/time';

@@ -30,12 +30,6 @@ export interface Box {
 /** So that standing still, or a receiver's noise, is not blown up to fill the box. */
 const LEAST_SPAN_M = 30;
 
-export function isPlaced<T extends { lat: number | null; lon: number | null }>(
-  item: T,
-): item is T & Place {
-  return item.lat !== null && item.lon !== null;
-}
-
 export function groundAround(origin: Place): (place: Place) => Ground {
   return ({ lat, lon }) => ({
     east: eastM(origin.lat, origin.lon, lon),

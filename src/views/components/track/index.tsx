@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useRouter } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { type DayDescent, refOf } from '~/lib/days/descents';
-import { endOfRun, heightsOf, holding, joined, type Stretch } from '~/lib/days/stretch';
+import { heightsOf, holding, joined, type Stretch } from '~/lib/days/stretch';
+import { endOfRun } from '~/model/run';
 import { SIZES } from '~/util/theme';
 
 import { Card } from '../card';

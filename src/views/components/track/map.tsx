@@ -5,12 +5,12 @@ import { Circle } from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
 import { isIndoor, type Stretch } from '~/lib/days/stretch';
-import type { TrackPoint } from '~/model/run';
+import { hasPosition, type TrackPoint } from '~/model/run';
 import { type Colors, SIZES } from '~/util/theme';
 
 import { Picked } from '../chart/cursor';
 import { type Layer, Trace } from '../trace';
-import { type Ground, groundAround, isPlaced } from '../trace/camera';
+import { type Ground, groundAround } from '../trace/camera';
 import { groundAtTime, type Step, stepsOf, strandsBetween, strandsByLook } from '../trace/strands';
 import { FallMark } from './fallMark';
 import { gradeOf, GRADES, isPassage, PASSAGES, phaseLook } from './looks';
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export const isMapped = (stretch: Stretch) =>
-  !isIndoor(stretch) && stretch.points.some(point => isPlaced(point) && point.speedMs !== null);
+  !isIndoor(stretch) && stretch.points.some(point => hasPosition(point) && point.speedMs !== null);
 
 /** The way to and from the slopes may run off the edge. */
 function framed(steps: Step[]): Step[] {
@@ -70,7 +70,7 @@ export function TrackMap({ stretch, detail, lit, onPick, onZoom }: Props) {
   const { t } = useTranslation();
   const colors = useTheme();
   const picked = useContext(Picked);
-  const groundOf = useMemo(() => groundAround(stretch.points.find(isPlaced)!), [stretch]);
+  const groundOf = useMemo(() => groundAround(stretch.points.find(hasPosition)!), [stretch]);
   const rough = useMemo(() => stepsOf(stretch.points, groundOf), [stretch, groundOf]);
   const frame = useMemo(() => framed(rough), [rough]);
   const steps = useMemo(
@@ -105,7 +105,7 @@ export function TrackMap({ stretch, detail, lit, onPick, onZoom }: Props) {
         const ring = { cx, cy, r: 6, fill: colors.surface, stroke: colors.text, strokeWidth: 3 };
         return (
           <>
-            {stretch.falls.filter(isPlaced).map(fall => (
+            {stretch.falls.filter(hasPosition).map(fall => (
               <FallMark key={fall.id} at={project(groundOf(fall))} />
             ))}
             {focus && <Circle testID="picked-spot" {...ring} />}

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useChoice } from '~/hooks/useChoice';
 import { useFormat } from '~/hooks/useFormat';
 import { dotted } from '~/lib/text/format';
-import { type Correction, type Run, type Segment, SEGMENT_KINDS } from '~/model/run';
-import { SECOND_MS } from '~/util/time';
+import { type Correction, type Run, secondsOf, type Segment, SEGMENT_KINDS } from '~/model/run';
 import { Icon } from '~/views/components/icon';
 import { ListItem } from '~/views/components/list/item';
 import { SEGMENT_LOOKS } from '~/views/components/track/looks';
@@ -26,7 +25,7 @@ export function SegmentRow({ run, segment, onCorrect }: Props) {
   const title = dotted([format.clock(startT, run.utcOffsetMin), t(`segment.${kind}`)]);
   const moved = kind !== 'stop';
   const detail = dotted([
-    format.span((endT - startT) / SECOND_MS),
+    format.span(secondsOf(segment)),
     moved && measured.vertical && `↕\u00a0${format.height(verticalM)}`,
     moved && measured.speed && format.distance(distanceM),
   ]);

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { endOfRun, holding, stretchOfRuns } from '~/lib/days/stretch';
+import { holding, stretchOfRuns } from '~/lib/days/stretch';
 import type { RunOverview } from '~/lib/storage/types';
-import type { Correction } from '~/model/run';
+import { type Correction, endOfRun } from '~/model/run';
 import { ButtonRow } from '~/views/components/button/row';
 import { Card } from '~/views/components/card';
 import { Picked } from '~/views/components/chart/cursor';

@@ -1,5 +1,4 @@
-import { endOfRun } from '~/lib/days/stretch';
-import { type Correction, MIN_RUN_S, type Run } from '~/model/run';
+import { type Correction, endOfRun, MIN_RUN_S, type Run } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 
 /** The trims that start a run at one time and end it at another, of those that leave a run. */

@@ -7,8 +7,7 @@ import { useRouter } from '~/hooks/useRouter';
 import { usePupilName } from '~/hooks/useSession';
 import { type FullDescent, refOf } from '~/lib/days/descents';
 import { dayOf, sidesOf } from '~/lib/days/totals';
-import type { Turn } from '~/model/run';
-import { SECOND_MS } from '~/util/time';
+import { secondsOf, type Turn } from '~/model/run';
 import { ButtonRow } from '~/views/components/button/row';
 import { Card } from '~/views/components/card';
 import { Stat } from '~/views/components/card/stat';
@@ -67,7 +66,7 @@ export function Overview({ detail, whole, onPick, onShow, onTrackAt }: Props) {
           <Stat
             icon="time-outline"
             label={t('run.time')}
-            value={format.duration((descent.endT - descent.startT) / SECOND_MS)}
+            value={format.duration(secondsOf(descent))}
           />
         </Card>
         {whole && (

@@ -8,12 +8,11 @@ import { useRunText } from '~/hooks/useRunText';
 import { useStored } from '~/hooks/useStored';
 import { sketchOfPoints } from '~/lib/days/sketch';
 import { readDescent, readFullDay } from '~/lib/days/descents';
-import { endOfRun, joined } from '~/lib/days/stretch';
+import { joined } from '~/lib/days/stretch';
 import { totalsOf } from '~/lib/days/totals';
 import type { Archive } from '~/lib/storage/types';
 import type { DescentRef } from '~/model/day';
-import { estimatesTurns } from '~/model/run';
-import { SECOND_MS } from '~/util/time';
+import { endOfRun, estimatesTurns, secondsOf } from '~/model/run';
 import { Empty } from '~/views/components/page/empty';
 import { Pending } from '~/views/components/page/pending';
 
@@ -79,7 +78,7 @@ function DescentPicture({ of }: { of: DescentRef }) {
         ...text.headlines(descent, estimatesTurns(run)),
         {
           label: t('run.time'),
-          value: format.duration((descent.endT - descent.startT) / SECOND_MS),
+          value: format.duration(secondsOf(descent)),
         },
       ]}
     />

@@ -6,8 +6,7 @@ import type { FullDescent } from '~/lib/days/descents';
 import { sidesOf } from '~/lib/days/totals';
 import { dotted } from '~/lib/text/format';
 import { showsSubscore } from '~/lib/tiers';
-import { basisOf, estimatesTurns, known, SIDES, SUBSCORES } from '~/model/run';
-import { SECOND_MS } from '~/util/time';
+import { basisOf, estimatesTurns, known, secondsOf, SIDES, SUBSCORES } from '~/model/run';
 import { Banner } from '~/views/components/banner';
 import { Card } from '~/views/components/card';
 import { MoreWithPro } from '~/views/components/score/moreWithPro';
@@ -46,9 +45,7 @@ export function FiguresCard({ both, names }: Compared) {
         format.degrees(sidesOf(turns)[side].edgeAngleDeg),
       ),
     ),
-    row(t('run.time'), ({ descent }) =>
-      format.duration((descent.endT - descent.startT) / SECOND_MS),
-    ),
+    row(t('run.time'), ({ descent }) => format.duration(secondsOf(descent))),
     row(t('run.vertical'), ({ descent }) => format.height(known(descent).verticalM)),
     row(t('run.distance'), ({ descent }) => format.distance(known(descent).distanceM)),
     row(t('run.maxSpeed'), ({ descent }) => format.speed(known(descent).maxSpeedMs)),

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
-import { endOfRun } from '~/lib/days/stretch';
-import type { Run } from '~/model/run';
+import { endOfRun, type Run } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import { Banner } from '~/views/components/banner';
 import { Card } from '~/views/components/card';
