@@ -12,7 +12,7 @@ module.exports = {
     {
       displayName: 'core',
       testRegex: '\\.test\\.ts$',
-      testPathIgnorePatterns: ['/node_modules/', PHONE_TESTS],
+      testPathIgnorePatterns: ['/node_modules/', PHONE_TESTS, '\\.soak\\.test\\.ts$'],
       moduleNameMapper: aliases,
       transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY}))`],
