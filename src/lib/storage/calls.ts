@@ -7,7 +7,7 @@ import { type DaySpan, settleNext } from './catalog/pending';
 import { withCatalog } from './catalog/rebuild';
 import { clearStore, finishClearing } from './clear';
 import type { FormatGuard } from './format';
-import { pacer } from './pace';
+import { Pacer } from './pace';
 import type { Reader } from './reader';
 
 /** The archive's queue. A long job is many calls, so that a checkpoint waits for one at most. */
@@ -40,7 +40,7 @@ export class Calls {
   /** A query that needs no run of `span` to be pending. Each that is takes a call of its own first. */
   settled = async <T>(span: DaySpan | (() => Promise<DaySpan>), job: () => Promise<T>) => {
     const done = new Set<string>();
-    const pause = pacer();
+    const pacer = new Pacer();
     for (;;) {
       const outcome = await this.query(async () => {
         const within = typeof span === 'function' ? await span() : span;
@@ -48,7 +48,7 @@ export class Calls {
         return more ? null : { answer: await job() };
       });
       if (outcome) return outcome.answer;
-      await pause();
+      await pacer.rest();
     }
   };
 

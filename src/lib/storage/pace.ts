@@ -1,12 +1,21 @@
-/** Work between two turns of the screen. */
+/** Work between two turns of the screen. With the piece that ends it, it stays within 100 ms. */
 const SLICE_MS = 30;
 
-/** Gives a pause to await between the steps of a long job. It lets touches and drawing through. */
-export function pacer(): () => Promise<void> {
-  let rested = Date.now();
-  return async () => {
-    if (Math.abs(Date.now() - rested) < SLICE_MS) return;
-    await new Promise(resolve => setTimeout(resolve, 0));
-    rested = Date.now();
-  };
+/**
+ * Lets touches, drawing and the recorder through during a long job. Timers freeze on a locked
+ * Android phone, so a job may rest only between calls to the archive, never within one.
+ */
+export class Pacer {
+  /** Ends a rest whose timer is frozen. */
+  wake = () => {};
+
+  constructor(private restedT = Date.now()) {}
+
+  /** To await between the steps of the job. It returns at once until a slice is used up. */
+  async rest(): Promise<void> {
+    if (Math.abs(Date.now() - this.restedT) < SLICE_MS) return;
+    // A promise alone would let nothing through.
+    await new Promise<void>(resolve => setTimeout((this.wake = resolve), 0));
+    this.restedT = Date.now();
+  }
 }

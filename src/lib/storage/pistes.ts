@@ -12,7 +12,7 @@ import { reversed } from './catalog/queries';
 import { holding } from './descents';
 import type { Held } from './held';
 import { tidied } from './notes';
-import { pacer } from './pace';
+import { Pacer } from './pace';
 import { isIdentical, nameOf, readNames, renamed, writeNames } from './pisteNames';
 import type { Reader } from './reader';
 import type { Traced } from './shapes';
@@ -88,12 +88,12 @@ export class Pistes {
       found.push(...(await calls.call(() => reader.lines(id))).filter(matches));
 
     const cells = cellsNear(line);
-    const pause = pacer();
+    const pacer = new Pacer();
     for (const block of reversed(await calls.settled(ALL_DAYS, () => filedBlocks(pages)))) {
       if (found.length >= enough) break;
       const filed = await calls.settled(ALL_DAYS, () => filedIn(pages, block, cells));
       found.push(...filed.filter(descent => !apart.has(descent.runId) && matches(descent)));
-      await pause();
+      await pacer.rest();
     }
     return found;
   }
