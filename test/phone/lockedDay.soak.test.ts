@@ -1,10 +1,9 @@
 import { simulate } from '~/sim/simulate';
 import { HOUR_MS, SECOND_MS } from '~/util/time';
-import { START_T, type PhoneOptions } from './fakePhone';
+import { START_T } from './fakePhone';
 import { recorderOn } from './recorderOn';
 
-/** Each platform has a test file of its own for this, so that the two days run side by side. */
-export async function expectWholeLockedDay(os: PhoneOptions['os']): Promise<void> {
+test.each(['ios', 'android'])('on %s, a locked eight-hour day with a fall ends whole', async os => {
   const TURNS = 60;
   const LAPS = 47;
   const ski = { kind: 'ski', turns: TURNS, turnS: 2.5, dropM: 300 };
@@ -44,4 +43,4 @@ export async function expectWholeLockedDay(os: PhoneOptions['os']): Promise<void
   expect(falls).toMatchObject([{ outcome: 'ok', lat: expect.any(Number) }]);
   expect(phone).toMatchObject({ sensorsOn: false, serviceOn: false, locates: false });
   expect(outputs.musicDucked).toBe(false);
-}
+});
