@@ -2,6 +2,7 @@ import { deviation, max, maxIndex, mean } from 'd3-array';
 import * as fc from 'fast-check';
 
 import { GRAVITY_MPS2, RAD_PER_DEG } from '~/util/math';
+import { quickOrSoak } from '~test/soaking';
 import { FLAT } from './inertial';
 import { PLACEMENTS } from './placement';
 import { SCENARIO_NAMES, SCENARIOS } from './scenarios';
@@ -283,14 +284,16 @@ describe('the stream', () => {
 
   test.each(SCENARIO_NAMES)('%s is finite and in time order', name => {
     let lastT = 5000;
+    const endless = ['steadySpeed', 'wholeDay', 'hallVisit'].includes(name);
+    const untilT = quickOrSoak(1e5, 1e6);
     for (const [, t, ...values] of SCENARIOS[name](5000)) {
       if (!(t >= lastT && Number.isInteger(t)) || values.some(v => v !== null && !isFinite(v))) {
         throw new Error(`at ${t}: ${values}`);
       }
       lastT = t;
-      if (t > 1e6) break;
+      if (t > untilT) break;
     }
-    expect(lastT > 1e6).toBe(['steadySpeed', 'wholeDay', 'hallVisit'].includes(name));
+    expect(endless ? lastT > untilT : lastT <= 1e6).toBe(true);
   });
 
   test('the indoor descent is a rise of 9.6 hPa', () => {

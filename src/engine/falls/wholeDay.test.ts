@@ -1,10 +1,11 @@
-// Simulated days through the real recorder. FALL_DAYS=100 runs a hundred of each kind.
+// Simulated days through the real recorder. FALL_DAYS sets how many of each kind.
 import { range } from 'd3-array';
 import { DEFAULT_START_T, simulate } from '~/sim/simulate';
 import { variedDay } from '~/sim/variedDay';
 import { recording } from '~test/recorderRig';
+import { quickOrSoak } from '~test/soaking';
 
-const SEEDS = range(1, Number(process.env.FALL_DAYS ?? 2) + 1);
+const SEEDS = range(1, Number(process.env.FALL_DAYS ?? quickOrSoak(1, 10)) + 1);
 
 /** Gives the act in which each alert's impact came. The skier answers an alert on getting up. */
 async function alertsOf(script) {

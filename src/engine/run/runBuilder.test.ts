@@ -6,6 +6,7 @@ import { deliver } from '~/model/sample';
 import { quietEngine } from '~test/quietEngine';
 import { drive, lift, samplesOf, ski, stand, T0, walk } from '~test/recorderRig';
 import { resultOf } from '~test/skiedTurns';
+import { quickOrSoak } from '~test/soaking';
 import { figuresOf } from './record';
 import { RunBuilder } from './runBuilder';
 
@@ -59,7 +60,7 @@ test('following a day ends on the run that reading it whole gives', () => {
       );
       expect(live.totals.figures).toEqual(whole.totals.figures);
     }),
-    { numRuns: 60 },
+    { numRuns: quickOrSoak(10, 60) },
   );
 });
 
@@ -75,7 +76,7 @@ test('letting go of what has settled changes nothing, even when the app sleeps',
   const rowsOf = ({ segments, points, turns }) => JSON.stringify([segments, points, turns]);
   fc.assert(
     fc.property(longDays, day => rowsOf(follow({ ...day, forgets: true })) === rowsOf(follow(day))),
-    { numRuns: 8 },
+    { numRuns: quickOrSoak(1, 8) },
   );
 });
 
@@ -100,7 +101,7 @@ test('segments cover the run, which is the exact sum of its descents', () => {
         );
       }
     }),
-    { numRuns: 40 },
+    { numRuns: quickOrSoak(8, 40) },
   );
 });
 
@@ -116,6 +117,6 @@ test('a row that is replaced takes every later one with it, which checkpoints re
         }),
       );
     }),
-    { numRuns: 30 },
+    { numRuns: quickOrSoak(6, 30) },
   );
 });

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { descent, flat, imported, lift, record, route, stand } from '~test/route';
+import { quickOrSoak } from '~test/soaking';
 
 const blind = (legs, jitterM = 1) => route(legs, { jitterM }).map(fix => ({ ...fix, altM: null }));
 /** Northward, bending and changing pace as a piste does. */
@@ -27,7 +28,7 @@ describe.each([
         const rideM = segments.find(segment => segment.kind === 'lift').distanceM;
         expect(Math.abs(rideM / (liftS * liftMps) - 1)).toBeLessThan(0.07);
       }),
-      { numRuns: 15 },
+      { numRuns: quickOrSoak(4, 15) },
     );
   });
 

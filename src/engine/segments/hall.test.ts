@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { replay } from '~/lib/replay/replay';
 import { noise, T0 } from '~test/route';
+import { quickOrSoak } from '~test/soaking';
 
 /** Seconds, and the metres descended in them; no seconds makes it a step. */
 type Stretch = readonly [seconds: number, downM: number];
@@ -92,6 +93,6 @@ test('any number of laps, in any hall, at any rate, is counted and measured', as
         expect(startS).toBeGreaterThanOrEqual(found[i - 1]?.endS ?? 0);
       });
     }),
-    { numRuns: 40 },
+    { numRuns: quickOrSoak(8, 40) },
   );
 });

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { barometer, descent, lift, noise, pressureAt, record, route, stand } from '~test/route';
+import { quickOrSoak } from '~test/soaking';
 
 /** Three descents of 300 m, which start 20, 420 and 820 s in. */
 const LAP = [stand(20), descent(120), stand(10), lift(250)];
@@ -34,7 +35,7 @@ describe.each([
         const pressure = sensor(s => (s > 5 && s % everyS < lastsS ? sizeM : 0));
         expectWhole(record(DAY, { deliver, pressure }), 0.05);
       }),
-      { numRuns: 30 },
+      { numRuns: quickOrSoak(6, 30) },
     );
   });
 

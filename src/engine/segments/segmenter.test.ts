@@ -4,6 +4,7 @@ import { replay } from '~/lib/replay/replay';
 import { TECHNIQUES } from '~/sim/skiing';
 import { drive, lift, samplesOf, ski, stand, T0, walk } from '~test/recorderRig';
 import { descent, flat, imported, route } from '~test/route';
+import { quickOrSoak } from '~test/soaking';
 
 const SENSORS = {
   'every sensor': {},
@@ -30,21 +31,28 @@ function expectSameSkiing(run, alone) {
   expect(Math.abs(run.verticalM - alone.verticalM)).toBeLessThan(8);
 }
 
-describe.each(Object.entries(SENSORS))('with %s', (_, rates) => {
-  test.each([
-    ['a drive through town', drive(450, 12, { bends: 'town', halts }), 'vehicle'],
-    ['a drive over cobbles', drive(450, 12, { bends: 'town', halts, rough: 3 }), 'vehicle'],
-    ['a drive down a pass', drive(600, 13, { bends: 'mountain', riseM: -550 }), 'vehicle'],
-    ['a drive up a pass', drive(400, 11, { bends: 'mountain', riseM: 330 }), 'vehicle'],
-    ['a gondola down', lift(300, -500, { speedMs: 6, seated: false }), 'lift'],
-    ['a level lift', lift(200, 1), 'lift'],
-    ['a long walk', walk(400), 'walk'],
-  ])('%s adds nothing to the descent before it', async (_name, act, kind) => {
-    const alone = await runOf(SKIED, rates);
-    const { run, kinds } = await runOf([...SKIED, walk(20), stand(10), act, stand(10)], rates);
-    expectSameSkiing(run, alone.run);
-    if (!('fix' in rates)) expect(kinds.at(-1)).toBe(kind);
-  });
+const RIDES = [
+  ['a drive through town', drive(450, 12, { bends: 'town', halts }), 'vehicle'],
+  ['a drive over cobbles', drive(450, 12, { bends: 'town', halts, rough: 3 }), 'vehicle'],
+  ['a drive down a pass', drive(600, 13, { bends: 'mountain', riseM: -550 }), 'vehicle'],
+  ['a drive up a pass', drive(400, 11, { bends: 'mountain', riseM: 330 }), 'vehicle'],
+  ['a gondola down', lift(300, -500, { speedMs: 6, seated: false }), 'lift'],
+  ['a level lift', lift(200, 1), 'lift'],
+  ['a long walk', walk(400), 'walk'],
+];
+
+describe.each(Object.entries(SENSORS))('with %s', (sensors, rates) => {
+  const turn = Object.keys(SENSORS).indexOf(sensors);
+  const some = RIDES.filter((_, i) => i % Object.keys(SENSORS).length === turn);
+  test.each(quickOrSoak(some, RIDES))(
+    '%s adds nothing to the descent before it',
+    async (_name, act, kind) => {
+      const alone = await runOf(SKIED, rates);
+      const { run, kinds } = await runOf([...SKIED, walk(20), stand(10), act, stand(10)], rates);
+      expectSameSkiing(run, alone.run);
+      if (!('fix' in rates)) expect(kinds.at(-1)).toBe(kind);
+    },
+  );
 
   test('cat tracks, a schuss, a flat and halts stay inside their descent', async () => {
     const way = [
@@ -123,7 +131,7 @@ test('a drive alone has no descent, whatever the road, the traffic and the senso
     // With no speed to go by, cobbles downhill are as good as a gentle slope.
     if (run.measured.speed) expect(run.countsTowardLimit).toBe(false);
   });
-  await fc.assert(property, { numRuns: 25 });
+  await fc.assert(property, { numRuns: quickOrSoak(4, 25) });
 });
 
 describe('skiing is the default', () => {

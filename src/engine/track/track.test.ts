@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import type { Fix } from '~/model/sample';
 import { barometer, descent, flat, imported, lift, record, route, stand, T0 } from '~test/route';
+import { quickOrSoak } from '~test/soaking';
 import { Track } from './track';
 
 const DAY = route([descent(90), stand(30), lift(150), stand(20), descent(120, 7), stand(300)], {
@@ -33,7 +34,7 @@ describe('arrival', () => {
         expect(settled.length).toBeGreaterThan(50);
         expect(settled.every((p, i) => p === late.trail.track.points[i])).toBe(true);
       }),
-      { numRuns: 60 },
+      { numRuns: quickOrSoak(6, 60) },
     );
   });
 
@@ -170,6 +171,6 @@ test('any input gives ordered, finite points and possible figures', () => {
         expect(figures.maxSpeedMs).toBeLessThanOrEqual(200 / 3.6);
       },
     ),
-    { numRuns: 200 },
+    { numRuns: quickOrSoak(25, 200) },
   );
 });

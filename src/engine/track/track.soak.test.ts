@@ -1,0 +1,2 @@
+// Runs these tests over all of their cases.
+import './track.test';
