@@ -1,6 +1,6 @@
 #!/usr/bin/env bash
 # Installs the committed tree in an empty folder, from `npm pack` and from a git URL, and has
-# `ski-coach replay` score the built-in run each time.
+# `ski-coach replay` score the built-in run each time. No other package may come with it.
 set -euo pipefail
 
 root=$(git -C "$(dirname "$0")" rev-parse --show-toplevel)
@@ -13,6 +13,7 @@ check() {
   mkdir "$work/$name"
   cd "$work/$name"
   npm install --prefix . "$spec"
+  diff <(echo offline-ski-coach) <(ls node_modules)
   node_modules/.bin/ski-coach replay | node -e '
     const { score, turnCount } = JSON.parse(require("fs").readFileSync(0, "utf8")).runs[0];
     console.log(`${process.argv[1]}: score ${score} from ${turnCount} turns`);
