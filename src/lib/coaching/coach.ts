@@ -185,7 +185,7 @@ export class Coach extends EventEmitter<CoachEvents> {
     this.learn({ ...learner, focus: grounds && chooseFocus(grounds) });
   }
 
-  private learn(learner: Learner): void {
+  protected learn(learner: Learner): void {
     if (learner.focus?.fault !== this.learner.focus?.fault) this.unheeded = 0;
     this.learner = learner;
     this.emit('learned', learner);

@@ -117,6 +117,45 @@ test('a learner that found no room serves the next lesson, and is stored in the 
   expect((await app.learnerOf(A)).recent).toHaveLength(3);
 });
 
+describe("a backup of the owner's learner", () => {
+  async function ownerAfter(...descents) {
+    disk = faultyStore();
+    const app = await launch();
+    await app.record(null);
+    for (const turns of descents) await app.ski(turns);
+    return app.coaching.owner;
+  }
+  const backupAfter = async (...descents) => ({
+    ...(await ownerAfter(...descents)).learner,
+    drillId: 'shortTurns',
+    passedDrills: ['garlands'],
+  });
+
+  test('is what a new phone knows, also after a relaunch and a second restore', async () => {
+    const backup = { ...(await backupAfter(WEAK_LEFT)), chosenStage: 'carving' };
+    const owner = await ownerAfter();
+    await owner.restore(backup);
+    await owner.restore(backup);
+    await settle();
+    expect((await launch()).coaching.view.owner).toEqual(backup);
+  });
+
+  test('outweighs a shorter record', async () => {
+    const backup = await backupAfter(WEAK_LEFT, WEAK_LEFT);
+    const owner = await ownerAfter(WEAK_RIGHT);
+    await owner.restore(backup);
+    expect(owner.learner.focus).toEqual(backup.focus);
+  });
+
+  test('adds only its passed drills to one that is as long', async () => {
+    const backup = await backupAfter(WEAK_LEFT);
+    const owner = await ownerAfter(WEAK_RIGHT);
+    const before = owner.learner;
+    await owner.restore(backup);
+    expect(owner.learner).toEqual({ ...before, passedDrills: ['garlands'] });
+  });
+});
+
 describe.each([
   ['the owner', 'ski/coach', null, view => view.owner],
   ['a pupil', learnerKey(A.id), 'open', view => view.lesson.pupil],
@@ -134,7 +173,7 @@ describe.each([
     await app.archive.saveLearner(A.id, learner);
     app.coaching.owner.learner = learner;
     await app.record(sessionId);
-    await app.ski(WEAK_LEFT);
+    for (let descent = 0; descent < 3; descent++) await app.ski(WEAK_LEFT);
   });
 
   test('is left alone while it cannot be read, and taken up once it can', async () => {

@@ -50,16 +50,17 @@ export function stageOf({ chosenStage, shownStage }: Learner): Stage | null {
 }
 
 /**
- * `stored`, with what was learned `since` by a coach who could not read it. The long record decides
- * stage and focus, and the skier's latest choices and results hold.
+ * `earlier`, which is from a backup or could not be read before, with what was learned `since`. The
+ * longer record decides stage and focus, and the skier's latest choices and results hold.
  */
-export function joined(stored: Learner, since: Learner): Learner {
+export function joined(earlier: Learner, since: Learner): Learner {
+  const longer = since.recent.length >= Math.max(1, earlier.recent.length) ? since : earlier;
   return {
-    ...(stored.recent.length > 0 ? stored : since),
-    chosenStage: since.chosenStage ?? stored.chosenStage,
-    lastScore: since.lastScore ?? stored.lastScore,
-    drillId: since.drillId ?? stored.drillId,
-    passedDrills: [...new Set([...stored.passedDrills, ...since.passedDrills])],
+    ...longer,
+    chosenStage: since.chosenStage ?? longer.chosenStage,
+    lastScore: since.lastScore ?? longer.lastScore,
+    drillId: since.drillId ?? longer.drillId,
+    passedDrills: [...new Set([...earlier.passedDrills, ...since.passedDrills])],
   };
 }
 

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { Coach, type CoachOptions } from './coach';
-import { joined, NEWCOMER } from './learner';
+import { joined, type Learner, NEWCOMER } from './learner';
 import type { Recalled } from './memory';
 
 /** Coaches from the first turn, and takes up what is stored of its skier as soon as that can be read. */
@@ -33,6 +33,13 @@ export class RememberingCoach extends Coach {
       this.onChange();
       this.followTier();
     });
+  }
+
+  /** Takes up what a backup knows of the skier. */
+  async restore(backup: Learner): Promise<void> {
+    await this.recall();
+    this.learn(joined(backup, this.learner));
+    this.followTier();
   }
 
   /** Starts from what is stored now, as after the store has been cleared. */
