@@ -1,6 +1,7 @@
 // `JSON.parse` cannot pause, and nearly all of a run's file is three lists of small objects. So those
 // are parsed a few rows at a time as the text comes in, and the rest of it at the end.
 import { MAX_POINTS, MAX_TOKEN_CHARS, MB } from './limits';
+import { jsonOrUndefined } from './text';
 
 export const LONG_LISTS = ['points', 'turns', 'segments'] as const;
 
@@ -13,15 +14,6 @@ const FAILURE_CHARS = 2000;
 const MAX_WASTED_CHARS = 6 * MB;
 /** Of a corrected run and its original, with their turns. */
 const MAX_ROWS = 3 * MAX_POINTS;
-
-/** `undefined` for anything but JSON. */
-function parsed(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 export class JsonLists {
   /** Too much has come that is neither rows nor a run's summary. */
@@ -49,7 +41,7 @@ export class JsonLists {
   /** The document with stand-ins for its long lists, or `undefined` if it is not JSON. */
   end(): unknown {
     if (this.rows || this.isOverrun) return undefined;
-    return parsed((this.outline += this.pending));
+    return jsonOrUndefined((this.outline += this.pending));
   }
 
   /** After `end`, of a text that ends in `tail`: whether all that it opened is closed. */
@@ -99,7 +91,7 @@ export class JsonLists {
 
   private take(rows: unknown[], end: number, next: number): boolean {
     if (this.wastedChars > MAX_WASTED_CHARS) return false;
-    const batch = parsed(`[${this.pending.slice(0, end)}]`) as unknown[] | undefined;
+    const batch = jsonOrUndefined(`[${this.pending.slice(0, end)}]`) as unknown[] | undefined;
     if (!batch) {
       this.wastedChars += end + FAILURE_CHARS;
       return false;

@@ -26,3 +26,11 @@ export function readText(
     take(decoder.decode(bytes, { stream: true }));
   });
 }
+
+export function jsonOrUndefined(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
