@@ -1,4 +1,4 @@
-// What the coach knows of a pupil, as a backup has it.
+// What the coach knows of a skier, as a backup has it.
 import * as v from 'valibot';
 
 import { FAULT_NAMES } from '~/engine/score/faults';
@@ -33,7 +33,7 @@ const Sums = v.pipe(v.array(Measure), v.length(new Habits().sums.length));
 export const LearnerSchema = v.object({
   chosenStage: v.nullable(Stage),
   shownStage: v.nullable(Stage),
-  recent: few(v.object({ stage: Stage, sums: Sums })),
+  recent: few(v.object({ t: Amount, stage: Stage, sums: Sums })),
   focus: v.nullable(FocusSchema),
   resting: v.object(v.entriesFromList(FAULT_NAMES, v.optional(Count))),
   lastScore: v.nullable(v.object({ score: Score, basis: Word })),

@@ -4,13 +4,14 @@ import { isWeakSide, leadOver } from '~/engine/score/faults';
 import { EVIDENT, Habits } from '~/engine/score/habits';
 import { SignReader } from '~/engine/score/signs';
 import { gives } from '~/lib/tiers';
-import type { Descent, MeasuredTurn } from '~/model/run';
+import type { Descent, MeasuredTurn, Run } from '~/model/run';
 import type { Verbosity } from '~/model/settings';
 import type { CoachTip, Stage } from '~/model/tip';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
-import { groundsOf, type Debrief, debrief, word } from './debrief';
+import { type Debrief, debrief, word } from './debrief';
 import { type Attempt, drillOn, findDrill, withTurn } from './drills';
-import { chooseFocus, evidentFault, meets, rested } from './focus';
+import { chooseFocus, evidentFault, groundsOf, meets, rested } from './focus';
+import { forgetting } from './forgetting';
 import { stageShown, suits, teaches } from './ladder';
 import { type Focus, type Learner, stageOf } from './learner';
 import { PRAISE, tipsFor } from './tips';
@@ -117,6 +118,11 @@ export class Coach extends EventEmitter<CoachEvents> {
   /** It runs on each descent until it is passed. `null` ends it. */
   chooseDrill(drillId: string | null): void {
     this.learn({ ...this.learner, drillId });
+  }
+
+  forget(run: Run): void {
+    const learner = forgetting(this.learner, run, this.options().pro);
+    if (learner !== this.learner) this.learn(learner);
   }
 
   /** Gives up a focus or a drill that the tier no longer has. */

@@ -2,8 +2,11 @@ import EventEmitter from 'eventemitter3';
 
 import { createArchive } from '~/lib/storage/archive';
 import { learnerKey } from '~/lib/storage/keys';
+import { TECHNIQUES } from '~/sim/skiing';
+import { HOUR_MS } from '~/util/time';
 import { faultyStore, HARMS } from '~test/faultyStore';
 import { begin, pupilNamed, runAt, tracesOf } from '~test/lessons';
+import { MORNING } from '~test/storedRuns';
 import { resultOf, turnsOf } from '~test/skiedTurns';
 
 import { Coaching } from './coaching';
@@ -15,6 +18,8 @@ const RATES = { rates: { accel: 50, gyro: 25 } };
 const [WEAK_LEFT, WEAK_RIGHT] = ['weakLeft', 'weakRight'].map(fault =>
   turnsOf({ faults: [fault] }, { seed: 1, ...RATES }),
 );
+
+const SNOWPLOUGH = turnsOf(TECHNIQUES.snowplough, RATES);
 
 const settle = () => new Promise(resolve => setImmediate(resolve));
 
@@ -115,6 +120,89 @@ test('a learner that found no room serves the next lesson, and is stored in the 
   await jest.advanceTimersByTimeAsync(3000);
   await settle();
   expect((await app.learnerOf(A)).recent).toHaveLength(3);
+});
+
+describe('a run that is deleted or moved', () => {
+  const at = (hours, turns) => {
+    const shiftMs = MORNING + hours * HOUR_MS + 1000 - turns[0].startT;
+    return turns.map(turn => ({
+      ...turn,
+      startT: turn.startT + shiftMs,
+      endT: turn.endT + shiftMs,
+    }));
+  };
+  const remove = ({ coaching, archive }, id) =>
+    coaching.letGo(id, () => archive.remove(id)).then(settle);
+
+  async function ownerAfter(...runs) {
+    const app = await launch();
+    await app.record(null);
+    for (const [hours, descents] of runs.entries()) {
+      await app.archive.save(runAt(`run${hours}`, hours));
+      for (const turns of descents) await app.ski(at(hours, turns));
+    }
+    return app;
+  }
+
+  test("takes its stage and focus along, and the owner's own are back", async () => {
+    const app = await ownerAfter([WEAK_LEFT], [SNOWPLOUGH, SNOWPLOUGH, SNOWPLOUGH]);
+    expect(app.coaching.view.owner.shownStage).toBe('snowplough');
+    await app.archive.savePupil(A);
+    await app.coaching.letGo('run1', () => app.archive.moveRun('run1', A.id));
+    await settle();
+    expect((await launch()).coaching.view.owner).toMatchObject({
+      shownStage: 'carving',
+      recent: [{ stage: 'carving' }],
+      lastScore: null,
+    });
+  });
+
+  test('leaves a focus that is older, with the figures of the last descent that remains', async () => {
+    const app = await ownerAfter([WEAK_LEFT]);
+    const { showing } = app.coaching.view.owner.focus;
+    await app.archive.save(runAt('later', 1));
+    await app.ski(at(1, turnsOf({ faults: ['weakLeft'] }, { seed: 2, ...RATES })));
+    await remove(app, 'later');
+    expect(app.coaching.view.owner.focus).toMatchObject({
+      fault: 'weakLeft',
+      showing,
+      descents: 1,
+    });
+  });
+
+  test('gives up a focus that it led to', async () => {
+    const app = await ownerAfter([WEAK_LEFT], [WEAK_RIGHT]);
+    await remove(app, 'run0');
+    expect(app.coaching.view.owner).toMatchObject({
+      focus: { fault: 'weakRight' },
+      lastScore: { score: resultOf(WEAK_RIGHT).score },
+    });
+    await remove(app, 'run1');
+    expect(app.coaching.view.owner).toMatchObject({ focus: null, shownStage: null, recent: [] });
+  });
+
+  test('changes nothing if it is an import of the same time, or if it stays', async () => {
+    const app = await ownerAfter([WEAK_LEFT]);
+    const before = app.coaching.view.owner;
+    await app.archive.save(runAt('import', 0, null, { mode: 'imported' }));
+    await remove(app, 'import');
+    await expect(
+      app.coaching.letGo('run0', () => Promise.reject(new Error('full'))),
+    ).rejects.toThrow('full');
+    expect(app.coaching.view.owner).toBe(before);
+  });
+
+  test("is unlearned by its pupil's coach, also with the last run of an earlier lesson", async () => {
+    const app = await launch();
+    await app.teach('first', A, 0);
+    await app.ski(at(0, WEAK_LEFT));
+    await app.archive.endSession('first');
+    await app.teach('second', A, 1);
+    await app.ski(at(1, WEAK_RIGHT));
+    await remove(app, 'first0');
+    expect(await app.learnerOf(A)).toMatchObject({ focus: { fault: 'weakRight' }, recent: [{}] });
+    expect(app.coaching.view.lesson.pupil).toEqual(await app.learnerOf(A));
+  });
 });
 
 describe("a backup of the owner's learner", () => {

@@ -3,6 +3,7 @@ import EventEmitter from 'eventemitter3';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { Standing } from '~/lib/recorder/events';
 import type { Recorder } from '~/lib/recorder/recorder';
+import type { Archive } from '~/lib/storage/types';
 import type { CoachTip } from '~/model/tip';
 import { SECOND_MS } from '~/util/time';
 import type { CoachOptions } from './coach';
@@ -45,7 +46,7 @@ interface Events {
 interface Options {
   recorder: Recorder;
   store: KeyValueStore;
-  archive: PupilArchive;
+  archive: PupilArchive & Pick<Archive, 'overview'>;
   settings(): CoachOptions;
   alarmSounds(): boolean;
 }
@@ -79,6 +80,19 @@ export class Coaching extends EventEmitter<Events> {
     this.lesson = null;
     await this.owner.startOver();
     this.show({ ...NO_COACHING, ...this.learners() });
+  }
+
+  /** Does `change`, which deletes a run or gives it to someone else, and has its coach unlearn it. */
+  async letGo(runId: string, change: () => Promise<void>): Promise<void> {
+    const { run } = await this.options.archive.overview(runId).catch(() => ({ run: null }));
+    // An import taught nothing, and may cover the time of a run that did.
+    if (!run || run.mode === 'imported') return change();
+    // A pupil is read first, as their lesson may go with the run. They may be in a later one now.
+    const coach = run.sessionId === null ? this.owner : this.coachOf(run.sessionId);
+    await coach.recall();
+    await change();
+    coach.forget(run);
+    this.lesson?.coach.forget(run);
   }
 
   /** Forgets every write that has not begun. */

@@ -4,16 +4,9 @@ import { SignReader } from '~/engine/score/signs';
 import { type Descent, type MeasuredTurn, basisOf } from '~/model/run';
 import type { CoachTip, Stage } from '~/model/tip';
 import { type Attempt, type Drill, drillFor, drillOn, passes, withTurn } from './drills';
-import {
-  type Grounds,
-  chooseFocus,
-  heldOrChanged,
-  type Headway,
-  progressOf,
-  rested,
-} from './focus';
+import { chooseFocus, groundsOf, heldOrChanged, type Headway, progressOf, rested } from './focus';
 import { rungOf, stageShown, suits, usualStage } from './ladder';
-import { type Focus, type Learner, recentHabits, stageOf } from './learner';
+import { type Focus, type Learner, stageOf } from './learner';
 import { tipsFor } from './tips';
 
 export interface Debrief {
@@ -45,14 +38,6 @@ export function word(learner: Learner, trigger: string, shown: Stage, pro: boole
   return { tip, learner: { ...learner, worded: { ...learner.worded, [trigger]: count + 1 } } };
 }
 
-export function groundsOf(learner: Learner, pro: boolean): Grounds | null {
-  const [stage, last] = [stageOf(learner), learner.recent.at(-1)];
-  if (!stage || !last) return null;
-  const { resting } = learner;
-  const [pooled, latest] = [recentHabits(learner), new Habits(last.sums)];
-  return { stage, shown: last.stage, pro, resting, pooled, latest };
-}
-
 function attemptAt(drill: Drill, turns: readonly MeasuredTurn[]) {
   const reader = new SignReader();
   const start: Attempt = { drill, good: 0, turns: 0 };
@@ -60,8 +45,9 @@ function attemptAt(drill: Drill, turns: readonly MeasuredTurn[]) {
   return { ...attempt, passed: passes(attempt) };
 }
 
-function remembering(learner: Learner, stage: Stage, habits: Habits): Learner {
-  const recent = [...learner.recent, { stage, sums: habits.sums }].slice(-REMEMBERED_DESCENTS);
+function remembering(learner: Learner, stage: Stage, turns: readonly MeasuredTurn[]): Learner {
+  const latest = { t: turns[0]!.startT, stage, sums: Habits.of(turns).sums };
+  const recent = [...learner.recent, latest].slice(-REMEMBERED_DESCENTS);
   const resting = Object.entries(learner.resting).map(
     ([fault, left]) => [fault, left - 1] as const,
   );
@@ -122,7 +108,7 @@ export function debrief(
     return { learner, debrief: { ...told, attempt, next: attempt.passed ? null : { drill } } };
   }
 
-  const { learner, reviewed } = refocused(remembering(scored, shown, Habits.of(turns)), shown, pro);
+  const { learner, reviewed } = refocused(remembering(scored, shown, turns), shown, pro);
   const { focus } = learner;
   const [from, to] = [stageOf(before), stageOf(learner)!];
   const promoted = from && rungOf(to) > rungOf(from) ? to : null;

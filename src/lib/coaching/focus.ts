@@ -1,9 +1,9 @@
 // How the focus is chosen, held and given up.
 import { type Fault, FAULTS, isWeakSide, leadOver } from '~/engine/score/faults';
-import { EVIDENT, type Habits, type Showing } from '~/engine/score/habits';
+import { EVIDENT, Habits, type Showing } from '~/engine/score/habits';
 import type { Stage } from '~/model/tip';
 import { LADDER, suits, teaches } from './ladder';
-import type { Focus, Learner } from './learner';
+import { type Focus, type Learner, recentHabits, stageOf } from './learner';
 import { tipsFor } from './tips';
 
 /** A habit takes this many descents to change. After the most, it is time for something else. */
@@ -22,6 +22,14 @@ export interface Grounds {
   /** The recent descents together, and the latest alone. */
   pooled: Habits;
   latest: Habits;
+}
+
+export function groundsOf(learner: Learner, pro: boolean): Grounds | null {
+  const [stage, last] = [stageOf(learner), learner.recent.at(-1)];
+  if (!stage || !last) return null;
+  const { resting } = learner;
+  const [pooled, latest] = [recentHabits(learner), new Habits(last.sums)];
+  return { stage, shown: last.stage, pro, resting, pooled, latest };
 }
 
 const isOpen = (fault: Fault, { stage, shown, pro, resting }: Grounds) =>

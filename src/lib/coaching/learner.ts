@@ -17,8 +17,8 @@ export interface Learner {
   /** The skier's own word, which overrules `shownStage`. */
   chosenStage: Stage | null;
   shownStage: Stage | null;
-  /** The last few descents, oldest first, with the sums of their habits. */
-  recent: { stage: Stage; sums: number[] }[];
+  /** The last few descents, oldest first, with the start of their first turn and the sums of their habits. */
+  recent: { t: number; stage: Stage; sums: number[] }[];
   focus: Focus | null;
   /** Faults that have been skipped or mended, with the descents for which they still rest. */
   resting: Partial<Record<Fault, number>>;
