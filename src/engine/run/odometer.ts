@@ -9,7 +9,8 @@ import { SECOND_MS } from '~/util/time';
 const STRIDE_M = 8;
 /** A smaller rise on the way down adds nothing, so a barometer's flutter cannot pile up. */
 const COUNTER_SLOPE_M = 15;
-const CREEP_MS = 45 * SECOND_MS;
+/** How far back the top of a descent is looked for. */
+export const CREEP_MS = 45 * SECOND_MS;
 
 /** Where the count of the distance broke off, what it read then, and when positions are sound again. */
 interface Lapse {

@@ -4,6 +4,7 @@ import { greatest, least, sum } from 'd3-array';
 
 import { UNSCORED } from '~/engine/score/scoreCard';
 import { type Part, partsOf } from '~/engine/segments/parts';
+import { atOnce, stage, type Steps } from '~/engine/steps';
 import type { FirstReleaseRecord, FirstReleaseRun } from '~/model/firstRelease';
 import {
   type Descent,
@@ -15,10 +16,11 @@ import {
   type RunRecord,
 } from '~/model/run';
 import { averageSpeed } from './odometer';
-import { RunBuilder } from './runBuilder';
-import { wholeCourse } from './wholeCourse';
+import { buildWhole, segmentWhole } from './wholeCourse';
 
 const FIRST_SCORE_VERSION = 1;
+/** Of the time that an upgrade takes. The rest is building. */
+const READ_SHARE = 0.7;
 const KINDS = {
   skiing: 'descent',
   stopped: 'stop',
@@ -41,20 +43,27 @@ export function upgradeSummary(run: FirstReleaseRun): Run {
 }
 
 /** Of a `partial` run, the descents have only what its remaining rows give them. */
-export function upgradeRecord(
+export function upgradeRecord(record: FirstReleaseRecord, { partial = false } = {}): RunRecord {
+  return atOnce(upgrading(record, partial));
+}
+
+/** The same in steps. It yields its progress, from 0 to 1. */
+export function* upgrading(
   { points, turns: oldTurns, falls, run: old }: FirstReleaseRecord,
-  { partial = false } = {},
-): RunRecord {
+  partial = false,
+): Steps<RunRecord> {
   const run = upgradeSummary(old);
   const endT = endOfRun(run);
   // That release gave turns read from positions an edge angle and a quality, which it had guessed.
   const turns = estimatesTurns(run)
     ? oldTurns.map(turn => ({ ...turn, edgeAngleDeg: null, quality: null }))
     : oldTurns;
-  const course = wholeCourse(run.startedAt, points, [], run.mode === 'indoor');
-  const { readings, readingAt } = course.segmenter;
+  const indoor = run.mode === 'indoor';
+  const reading = segmentWhole(run.startedAt, points, indoor);
+  const { readings, readingAt } = yield* stage(reading, 0, READ_SHARE);
   const segmenter = { readings, readingAt, parts: skiedParts({ points, turns, falls, run }) };
-  const { segments } = new RunBuilder({ ...course, segmenter }, run.startedAt).update(endT);
+  const course = { segmenter, turns: [], measuresTurns: true, indoor };
+  const { segments } = yield* stage(buildWhole(course, run.startedAt, endT), READ_SHARE, 1);
 
   const descents = segments.filter(isDescent);
   for (const turn of turns) {
