@@ -7,6 +7,7 @@ import { TECHNIQUES } from '~/sim/skiing';
 import { coached } from '~test/coachRig';
 
 import bundled from '../../../assets/tips.json';
+import { progressOf } from './focus';
 import { LADDER, teaches, usualStage } from './ladder';
 import { stageOf } from './learner';
 import { PRAISE, tipsFor } from './tips';
@@ -72,6 +73,22 @@ describe('the focus', () => {
     expect(debrief.reviewed).toMatchObject({ fault: 'weakLeft', progress: 'met', target: 3 });
     expect(debrief.newFocus.fault).toBe(focus);
     expect(times(3, () => ski(weak).focus)).not.toContain('weakLeft');
+  });
+
+  test('is met within the noise only when that happens twice running', () => {
+    const showing = value => ({ value, error: 0.03, sides: null });
+    const after = value => ({ fault: 'skidding', target: 0.46, showing: showing(value) });
+    expect(progressOf(after(0.44), showing(0.47))).toBe('same');
+    expect(progressOf(after(0.47), showing(0.47))).toBe('met');
+    expect(progressOf(after(0.47), showing(0.45))).toBe('same');
+  });
+
+  test('of a skier who is outgrowing their stage is what the latest descent shows', () => {
+    const { coach, ski } = coached();
+    times(3, () => ski(snowplough));
+    coach.skipFocus();
+    expect(ski(skidded).focus).toBe('skidding');
+    expect(stageOf(coach.learner)).toBe('snowplough');
   });
 
   test('can be skipped for the next fault, which a later descent does not undo', () => {

@@ -2,7 +2,7 @@
 import { type Fault, FAULTS, isWeakSide, leadOver } from '~/engine/score/faults';
 import { EVIDENT, Habits, type Showing } from '~/engine/score/habits';
 import type { Stage } from '~/model/tip';
-import { LADDER, suits, teaches } from './ladder';
+import { LADDER, rungOf, suits, teaches } from './ladder';
 import { type Focus, type Learner, recentHabits, stageOf } from './learner';
 import { tipsFor } from './tips';
 
@@ -58,17 +58,29 @@ function nextStep(grounds: Grounds): Focus | null {
   return leadOver(fault, target, upTo) > 0 ? null : { fault, target, showing, descents: 0 };
 }
 
+const faultOrStep = (grounds: Grounds) => evidentFault(grounds) ?? nextStep(grounds);
+
+/** Where the record offers nothing, as for a skier who is outgrowing it, the latest descent decides. */
 export function chooseFocus(grounds: Grounds): Focus | null {
-  return evidentFault(grounds) ?? nextStep(grounds);
+  const { stage, shown, latest } = grounds;
+  const higher = rungOf(shown) > rungOf(stage) ? shown : stage;
+  return faultOrStep(grounds) ?? faultOrStep({ ...grounds, stage: higher, pooled: latest });
 }
 
 export function rested(resting: Learner['resting'], fault: Fault): Learner['resting'] {
   return { ...resting, [fault]: REST_DESCENTS };
 }
 
-/** Past the target by more than its own error. A side that has caught up is weak no longer. */
-export function meets({ fault, target }: Focus, { value, error }: Showing): boolean {
-  return leadOver(fault, value, target) >= error || (isWeakSide(fault) && value <= 0);
+/** Whether its last descent was past the target, though within the noise. */
+export function isTouched({ fault, target, showing }: Focus): boolean {
+  return leadOver(fault, showing.value, target) >= 0;
+}
+
+/** Past the target by more than its own error, or twice running. A side that has caught up is weak no longer. */
+export function meets(focus: Focus, { value, error }: Showing): boolean {
+  const { fault, target } = focus;
+  const margin = isTouched(focus) ? 0 : error;
+  return leadOver(fault, value, target) >= margin || (isWeakSide(fault) && value <= 0);
 }
 
 export function progressOf(focus: Focus, now: Showing): Headway {
