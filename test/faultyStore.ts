@@ -9,12 +9,18 @@ export function faultyStore(values = new Map<string, string>()) {
     changesLeft: Infinity,
     /** Writes that would take the store past this many characters fail. */
     capacity: Infinity,
+    /** Whether the write of this number, from 0, finds the disk full. */
+    isFullAt: (_write: number) => false,
+    /** As on iOS, a refused value is read back all the same, but is not among `values`. */
+    caches: false,
     unreadable: new Set<string>(),
+    writes: 0,
     changes: 0,
     reads: [] as string[],
     listings: 0,
     charsWritten: 0,
   };
+  const cached = new Map<string, string>();
   const live = () => {
     if (state.changesLeft <= 0) throw new Error('killed');
   };
@@ -29,22 +35,25 @@ export function faultyStore(values = new Map<string, string>()) {
       live();
       state.reads.push(key);
       if (state.unreadable.has(key)) throw new Error('unreadable');
-      return inner.getItem(key);
+      return cached.get(key) ?? inner.getItem(key);
     },
     async getAllKeys() {
       live();
       state.listings++;
       // No platform promises an order.
-      return [...values.keys()].reverse();
+      return [...new Set([...values.keys(), ...cached.keys()])].reverse();
     },
     async setItem(key, value) {
       const growth = value.length - (values.get(key)?.length ?? 0);
-      if (state.capacity < Infinity && sizeOf(values) + growth > state.capacity) {
+      const overflows = state.capacity < Infinity && sizeOf(values) + growth > state.capacity;
+      if (state.isFullAt(state.writes++) || overflows) {
+        if (state.caches) cached.set(key, value);
         throw new Error('disk is full');
       }
       change();
       state.charsWritten += value.length;
       state.unreadable.delete(key);
+      cached.delete(key);
       values.set(key, value);
     },
     // One key at a time, as on iOS and the web.
@@ -52,6 +61,7 @@ export function faultyStore(values = new Map<string, string>()) {
       for (const key of keys) {
         change();
         state.unreadable.delete(key);
+        cached.delete(key);
         values.delete(key);
       }
     },

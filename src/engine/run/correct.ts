@@ -1,5 +1,9 @@
 // A corrected run is always made from its original and all its corrections, so each can be undone.
+// Segments join by the segmenter's rule. One whose ends and kind stay keeps its figures, and any other
+// is measured again. Turns go with their time, and a recording has none from outside its descents.
+// The score stays when all turns do. Every fall stays, also outside a trimmed run.
 import { ScoreCard } from '~/engine/score/scoreCard';
+import { atOnce, type Steps } from '~/engine/steps';
 import {
   type Correction,
   type Figures,
@@ -10,6 +14,7 @@ import {
   type Run,
   type RunRecord,
   type Scoring,
+  type TrackPoint,
   type Turn,
 } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
@@ -31,24 +36,27 @@ function cardOf(turns: readonly Turn[], indoor: boolean): ScoreCard {
 }
 
 /** What changes in a run's score when its turns have. Those of release 1.0 cannot give one. */
-function rescored(run: Run, stretches: readonly Stretch[]): Partial<Run> {
+function* rescored(run: Run, stretches: readonly Stretch[]): Steps<Partial<Run>> {
   const indoor = run.mode === 'indoor';
-  const card = stretches.reduce(
-    (all, { turns }) => (turns.length > 0 ? all.plus(cardOf(turns, indoor)) : all),
-    new ScoreCard(indoor),
-  );
-  const turned = stretches.some(({ turns }) => turns.length > 0);
-  const noScoreReason = run.noScoreReason ?? (turned ? null : 'noTurns');
+  const turned = stretches.filter(({ turns }) => turns.length > 0);
+  let card = new ScoreCard(indoor);
+  for (const { turns } of turned) {
+    card = card.plus(cardOf(turns, indoor));
+    yield 1;
+  }
+  const noScoreReason = run.noScoreReason ?? (turned.length > 0 ? null : 'noTurns');
   return { ...card.scoring(), workOn: card.workOn(), noScoreReason };
 }
 
-function applied(original: RunRecord, corrections: Correction[]): RunRecord {
+function* applied(original: RunRecord, corrections: Correction[]): Steps<RunRecord> {
   if (corrections.length === 0) return original;
   const { parts, halts } = correctParts(original.segments, corrections);
   const remeasurer = new Remeasurer(original, halts);
-  const stretches = parts.map(part => remeasurer.stretchOf(part));
-  const points = stretches.flatMap(stretch => stretch.points);
-  const turns = stretches.flatMap(stretch => stretch.turns);
+  const stretches: Stretch[] = [];
+  for (const part of parts) stretches.push(yield* remeasurer.stretchOf(part));
+  // Many times quicker than `flatMap`.
+  const points = ([] as TrackPoint[]).concat(...stretches.map(stretch => stretch.points));
+  const turns = ([] as Turn[]).concat(...stretches.map(stretch => stretch.turns));
   const sameTurns =
     turns.length === original.turns.length && turns.every((turn, i) => turn === original.turns[i]);
   const segments = stretches.map(({ segment, turns: own }) =>
@@ -64,7 +72,7 @@ function applied(original: RunRecord, corrections: Correction[]): RunRecord {
   const run: Run = {
     ...original.run,
     ...descents.reduce<Figures>(sumOf, none),
-    ...(!sameTurns && rescored(original.run, stretches)),
+    ...(!sameTurns && (yield* rescored(original.run, stretches))),
     startedAt,
     endedAt,
     descentCount: descents.length,
@@ -76,19 +84,23 @@ function applied(original: RunRecord, corrections: Correction[]): RunRecord {
   return { run, segments, points, turns, falls, corrected: { original, corrections } };
 }
 
-function corrected(record: RunRecord, change: (made: Correction[]) => Correction[]): RunRecord {
+function corrected(record: RunRecord, change: (made: Correction[]) => Correction[]) {
   if (record.holes) throw new CorrectionError('damaged');
   return applied(originalOf(record), change(record.corrected?.corrections ?? []));
 }
 
-/** Throws `CorrectionError`. */
-export function withCorrection(record: RunRecord, correction: Correction): RunRecord {
+/** Throws `CorrectionError`, as do the others. */
+export function* correcting(record: RunRecord, correction: Correction): Steps<RunRecord> {
   const [startT, endT] = [Math.round(correction.startT), Math.round(correction.endT)];
-  return corrected(record, made => [...made, { ...correction, startT, endT }]);
+  return yield* corrected(record, made => [...made, { ...correction, startT, endT }]);
 }
 
-/** Likewise. */
-export function withoutLastCorrection(record: RunRecord): RunRecord {
+/** Takes back the last correction. */
+export function* undoing(record: RunRecord): Steps<RunRecord> {
   if (!record.corrected) throw new CorrectionError('nothingToUndo');
-  return corrected(record, made => made.slice(0, -1));
+  return yield* corrected(record, made => made.slice(0, -1));
 }
+
+export const withCorrection = (record: RunRecord, correction: Correction) =>
+  atOnce(correcting(record, correction));
+export const withoutLastCorrection = (record: RunRecord) => atOnce(undoing(record));

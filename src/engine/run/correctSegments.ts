@@ -3,6 +3,7 @@ import { bisector } from 'd3-array';
 
 import { firstReading, Gauge, type Reading } from '~/engine/segments/gauge';
 import type { Part } from '~/engine/segments/parts';
+import { STEP_POINTS, type Steps } from '~/engine/steps';
 import { turnsFromPoints } from '~/engine/turns/fromTrack';
 import {
   estimatesTurns,
@@ -61,19 +62,20 @@ export class Remeasurer {
     this.gauge = new Gauge(this.first, this.indoor);
   }
 
-  stretchOf(part: Part): Stretch {
+  *stretchOf(part: Part): Steps<Stretch> {
     const { kind, startT, endT } = part;
     const same = this.recorded.find(
       ({ segment }) => segment.kind === kind && segment.startT === startT && segment.endT === endT,
     );
-    return same && !this.halts.some(halt => overlap(halt, part)) ? same : this.measure(part);
+    if (same && !this.halts.some(halt => overlap(halt, part))) return same;
+    yield* this.readUpTo(pointRange(this.original, part)[1]);
+    return this.measure(part);
   }
 
   private measure(part: Part): Stretch {
     const { original, readings, indoor } = this;
     const { kind, startT, endT } = part;
     const [from, to] = pointRange(original, part);
-    this.readUpTo(to);
     const readingAt = (t: number) => readings[byTime.right(readings, t) - 1] ?? this.first;
     const sources = kind === 'descent' ? this.recorded.filter(s => overlap(s.segment, part)) : [];
     const course = {
@@ -111,13 +113,14 @@ export class Remeasurer {
   }
 
   /** From the run's start, since a height rests on all that came before it. */
-  private readUpTo(count: number): void {
+  private *readUpTo(count: number): Steps<void> {
     const { readings, gauge } = this;
     const { points } = this.original;
     for (let i = readings.length; i < count; i++) {
       const point = points[i]!;
       const read = point.speedMs && this.isHalted(point.t) ? { ...point, speedMs: 0 } : point;
       readings.push(gauge.read(read, null, i === points.length - 1));
+      if (i % STEP_POINTS === 0) yield i / points.length;
     }
   }
 }

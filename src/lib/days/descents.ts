@@ -6,6 +6,7 @@ import { ifDamaged } from '~/lib/storage/values';
 import type { DescentRef } from '~/model/day';
 import { type Descent, isDescent, type Run } from '~/model/run';
 
+import { holds } from './stretch';
 import { dayOf, isOwn, middleT, recordsOf } from './totals';
 
 export interface DayDescent {
@@ -19,7 +20,7 @@ export function refOf({ run, descent }: Pick<DayDescent, 'run' | 'descent'>): De
 }
 
 export function isAt({ run, descent }: DayDescent, { runId, t }: DescentRef): boolean {
-  return run.id === runId && descent.startT <= t && t <= descent.endT;
+  return run.id === runId && holds(descent, t);
 }
 
 export function descentsOf(

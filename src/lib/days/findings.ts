@@ -1,11 +1,13 @@
 // What a skier should take from a series of figures, where they say anything.
-import { greatest, group, mean, sum } from 'd3-array';
+import { greatest, group, mean } from 'd3-array';
 
 import { FAULTS } from '~/engine/score/faults';
-import type { BySide, DescentRef, SideFigures, PisteVisit } from '~/model/day';
-import { basisOf, type Scoring, type Side } from '~/model/run';
+import type { BySide, DescentRef, PisteVisit } from '~/model/day';
+import { basisOf, type Scoring } from '~/model/run';
 
 import { isClearChange } from './noise';
+import { holds } from './stretch';
+import { sidesFrom, sumsBehind } from './totals';
 
 const LEAST_A_THIRD = 2;
 const LEAST_TURNS_A_SIDE = 4;
@@ -34,29 +36,11 @@ export function weakerSide({ left, right }: BySide) {
 }
 
 /** The sides of several days, each weighing as much as it has turns. */
-export function pooledSides(all: BySide[]): BySide {
-  const pooled = (side: Side): SideFigures => {
-    const sides = all.map(sides => sides[side]);
-    const meanOf = (name: keyof SideFigures) => {
-      const measured = sides.filter(figures => figures[name] !== null);
-      const count = sum(measured, figures => figures.count);
-      return count > 0 ? sum(measured, figures => figures[name]! * figures.count) / count : null;
-    };
-    return {
-      count: sum(sides, figures => figures.count),
-      edgeAngleDeg: meanOf('edgeAngleDeg'),
-      radiusM: meanOf('radiusM'),
-      quality: meanOf('quality'),
-    };
-  };
-  return { left: pooled('left'), right: pooled('right') };
-}
+export const pooledSides = (all: BySide[]): BySide => sidesFrom(all.map(sumsBehind));
 
 /** Which time on its piste a descent is, and the best that another scored on the same scales. */
 export function standingOn(visits: PisteVisit[], { runId, t }: DescentRef) {
-  const index = visits.findIndex(
-    visit => visit.runId === runId && visit.startT <= t && t <= visit.endT,
-  );
+  const index = visits.findIndex(visit => visit.runId === runId && holds(visit, t));
   const own = visits[index];
   if (!own) return null;
   const rivals = visits.filter(

@@ -35,9 +35,13 @@ export interface Stretch {
 /** How much of what came before and after is shown, as a share of the skiing's own time. */
 const MARGIN_SHARE = 0.1;
 
-/** The segment or turn that holds a time. */
-export function holding<Span extends { startT: number; endT: number }>(spans: Span[], t: number) {
-  return spans.find(({ startT, endT }) => startT <= t && t <= endT);
+type Span = Pick<Segment, 'startT' | 'endT'>;
+
+export const holds = ({ startT, endT }: Span, t: number) => startT <= t && t <= endT;
+
+/** The segment or turn that holds a time. Where two meet it is the earlier, as for a point. */
+export function holding<S extends Span>(spans: readonly S[], t: number) {
+  return spans.find(span => holds(span, t));
 }
 
 /** The points of several runs, with no line from one run to the next. */

@@ -21,6 +21,7 @@ import {
   type Run,
   type Segment,
   type Side,
+  SIDES,
   SUBSCORES,
   type Subscores,
   type Turn,
@@ -39,7 +40,8 @@ const PARTS = {
   radiusM: 10 ** DECIMALS.radiusM,
   quality: 1,
 };
-type Averaged = keyof typeof PARTS;
+const AVERAGED = ['edgeAngleDeg', 'radiusM', 'quality'] as const;
+type Averaged = (typeof AVERAGED)[number];
 export type SideSums = Record<
   Side,
   { count: number } & Record<Averaged, { count: number; parts: number }>
@@ -105,33 +107,31 @@ function sumsOfSide(turns: readonly Turn[]): SideSums[Side] {
     }
     return { count, parts };
   };
-  return {
-    count: turns.length,
-    edgeAngleDeg: sumsOf('edgeAngleDeg'),
-    radiusM: sumsOf('radiusM'),
-    quality: sumsOf('quality'),
-  };
+  return { count: turns.length, ...named(AVERAGED, sumsOf) };
 }
 
-const sideSumsOf = (turns: readonly Turn[]): SideSums => ({
-  left: sumsOfSide(turns.filter(({ side }) => side === 'left')),
-  right: sumsOfSide(turns.filter(({ side }) => side === 'right')),
-});
+const sideSumsOf = (turns: readonly Turn[]): SideSums =>
+  named(SIDES, side => sumsOfSide(turns.filter(turn => turn.side === side)));
 
-function sidesFrom(all: readonly SideSums[]): BySide {
-  const figuresOf = (side: Side) => {
+/** The sums that give these means, if every turn had each measure or none had. */
+export const sumsBehind = (sides: BySide): SideSums =>
+  named(SIDES, side => {
+    const { count } = sides[side];
+    const sumsOf = (name: Averaged) => {
+      const mean = sides[side][name];
+      return mean === null ? { count: 0, parts: 0 } : { count, parts: mean * count * PARTS[name] };
+    };
+    return { count, ...named(AVERAGED, sumsOf) };
+  });
+
+export function sidesFrom(all: readonly SideSums[]): BySide {
+  return named(SIDES, side => {
     const mean = (name: Averaged) => {
       const count = sum(all, sums => sums[side][name].count);
       return count > 0 ? sum(all, sums => sums[side][name].parts) / (count * PARTS[name]) : null;
     };
-    return {
-      count: sum(all, sums => sums[side].count),
-      edgeAngleDeg: mean('edgeAngleDeg'),
-      radiusM: mean('radiusM'),
-      quality: mean('quality'),
-    };
-  };
-  return { left: figuresOf('left'), right: figuresOf('right') };
+    return { count: sum(all, sums => sums[side].count), ...named(AVERAGED, mean) };
+  });
 }
 
 export const sidesOf = (turns: readonly Turn[]): BySide => sidesFrom([sideSumsOf(turns)]);

@@ -1,4 +1,4 @@
-import { withCorrection, withoutLastCorrection } from '~/engine/run/correct';
+import { correcting, undoing } from '~/engine/run/correct';
 import type { AlertState } from '~/lib/alert/state';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { Hemisphere } from '~/model/day';
@@ -29,9 +29,9 @@ import { Pistes } from './pistes';
 import { Reader } from './reader';
 import { recover } from './recovery';
 import { removeRun } from './removal';
+import { eraseSpared, findSpared, usable, writeSpared } from './spared';
 import { dropPupil, sweep } from './sweep';
 import type { Archive } from './types';
-import { erase, readOrNull, write } from './values';
 
 interface Options {
   /** Whose seasons apply while no day has positions. */
@@ -133,9 +133,9 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
     correct: (id, correction) =>
       handle(
         id,
-        call(() => amend(pages, held, reader, id, record => withCorrection(record, correction))),
+        call(() => amend(pages, held, reader, id, record => correcting(record, correction))),
       ),
-    undoCorrection: id => call(() => amend(pages, held, reader, id, withoutLastCorrection)),
+    undoCorrection: id => call(() => amend(pages, held, reader, id, undoing)),
     remove,
     moveRun: (runId, pupilId) =>
       handle(
@@ -191,7 +191,7 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
     session: id => swept(() => readLesson(pages, held, id)),
 
     saveAlert: alert =>
-      call(() => (alert ? write(store, ALERT_KEY, alert) : erase(store, [ALERT_KEY]))),
-    alert: () => call(() => readOrNull<AlertState>(store, ALERT_KEY)),
+      call(() => (alert ? writeSpared(store, ALERT_KEY, alert) : eraseSpared(store, ALERT_KEY))),
+    alert: () => call(async () => usable(await findSpared<AlertState>(store, ALERT_KEY))),
   };
 }

@@ -13,22 +13,15 @@ import type { Pages } from './catalog/pages';
 import { rebuild, withCatalog } from './catalog/rebuild';
 import { count, flag, list, unlist } from './catalog/update';
 import { eraseCheckpoint } from './checkpoints';
-import { outlineOf } from './digest';
+import { outlining } from './digest';
 import { DamagedRecordError } from './errors';
-import {
-  eraseHead,
-  findHead,
-  type FoundHead,
-  isPinned,
-  replaceHead,
-  summaryOf,
-  usable,
-  writeHead,
-} from './heads';
+import { findHead, type FoundHead, isPinned, readHead, summaryOf, writeHead } from './heads';
 import type { Journal } from './journal';
-import { checkpointKey, headKey, RECORDING, spareCheckpointKey } from './keys';
+import { checkpointKey, detailOf, headKey, RECORDING, spareCheckpointKey } from './keys';
+import { inSteps } from './pace';
 import { eraseDetail, writeRun } from './runs';
-import { readOrNull, write } from './values';
+import { eraseSpared, usable } from './spared';
+import { erase, readOrNull, write } from './values';
 
 export const rootOf = (pages: Pages) => withCatalog(pages, () => pages.root());
 const beginChange = (pages: Pages) => withCatalog(pages, () => pages.beginChange());
@@ -84,7 +77,7 @@ export async function save(pages: Pages, record: RunRecord): Promise<void> {
   await beginChange(pages);
   if (!isKept(run)) return found ? remove(pages, run.id) : endRecording(pages, run.id);
   checkNumbers(run);
-  const outline = outlineOf(record);
+  const outline = await inSteps(pages.store, record, outlining(record));
   await writeRun(pages.store, record, outline, found);
   const replaced = usable(found);
   await withCatalog(pages, async () => {
@@ -99,10 +92,9 @@ export async function save(pages: Pages, record: RunRecord): Promise<void> {
 
 /** Lists a damaged recording, and leaves its values where they are: a later read may succeed. */
 export async function pin(pages: Pages, { run, falls }: RunRecord): Promise<void> {
-  const found = await findHead(pages.store, run.id);
   await beginChange(pages);
   const head = { run, falls, generation: RECORDING, points: 0, turns: 0, segments: 0 };
-  await replaceHead(pages.store, head, found);
+  await writeHead(pages.store, head);
   await withCatalog(pages, () => count(pages, run).then(() => list(pages, { run })));
   await flag(pages, 'damaged', run.id, false);
 }
@@ -112,11 +104,16 @@ export async function remove(pages: Pages, id: string, unsaved?: Run): Promise<v
   await beginChange(pages);
   if (unsaved) await withCatalog(pages, () => count(pages, unsaved));
   await endRecording(pages, id);
-  const head = usable(await findHead(pages.store, id));
-  await eraseHead(pages.store, id);
-  if (!head || needsRebuild(head)) return rebuild(pages);
-  await withCatalog(pages, () => unlist(pages, summaryOf(head)));
-  await eraseDetail(pages.store, head);
+  const { store } = pages;
+  const head = await readHead(store, id);
+  await eraseSpared(store, headKey(id));
+  // The detail goes before the catalog is read, as a rebuild keeps that of a run which is listed.
+  if (head && !needsRebuild(head)) {
+    await eraseDetail(store, head);
+    return withCatalog(pages, () => unlist(pages, summaryOf(head)));
+  }
+  await erase(store, detailOf(id, await store.getAllKeys()));
+  await rebuild(pages);
 }
 
 export function answered<Owner extends { falls: FallEvent[] }>(

@@ -9,9 +9,20 @@ import { FIRST_DAY, makeRecord, MORNING, upTo, withFall } from '~test/storedRuns
 
 import { createArchive } from './archive';
 import { DamagedRecordError } from './errors';
-import { checkpointKey, headKey, ROOT_KEY, spareCheckpointKey, spareHeadKey } from './keys';
+import {
+  checkpointKey,
+  headKey,
+  NAMES_KEY,
+  noteKey,
+  pupilKey,
+  ROOT_KEY,
+  spareCheckpointKey,
+  spareKey,
+} from './keys';
 import { read, write } from './values';
 
+const NOTE = { name: 'Ischgl', note: 'Fog' };
+const PUPIL = pupilNamed('A', 'Pflug');
 const KILLED = withFall(makeRecord('#e', 400, { startedAt: MORNING + 3000 }));
 const RECORDS = [
   makeRecord('#d', 30, { startedAt: MORNING + 90 * DAY_MS }),
@@ -24,11 +35,12 @@ const RECORDS = [
 async function filled() {
   const disk = faultyStore();
   const archive = createArchive(disk.store);
-  await begin(archive, 's', pupilNamed('A'));
+  await begin(archive, 's', PUPIL);
   for (const record of RECORDS) if (record !== KILLED) await archive.save(record);
   for (let s = 8; s < 400; s += 8) await archive.checkpoint({ ...upTo(KILLED, s), falls: [] });
   await archive.checkpoint(KILLED);
   await archive.saveAlert({ stage: 'countdown' });
+  await archive.setDayNote(FIRST_DAY, NOTE);
   return disk;
 }
 
@@ -67,7 +79,9 @@ test.each(Object.keys(HARMS))('any one value %s costs only what it held', async 
     HARMS[harm](disk, key);
     const archive = createArchive(disk.store);
     expect(await archive.open()).toEqual([KILLED.run]);
-    await archive.alert();
+    expect(await archive.alert()).toEqual({ stage: 'countdown' });
+    expect((await archive.day(FIRST_DAY)).note).toEqual(NOTE);
+    expect(await archive.pupils()).toMatchObject([PUPIL]);
     expect(await archive.countedOn(FIRST_DAY)).toBe(3);
     expect(await archive.days(0, Infinity)).toHaveLength(2);
     expect((await archive.lastScored(Infinity)).id).toBe('#d');
@@ -126,6 +140,9 @@ describe('in format 1', () => {
       HARMS[harm](disk, key);
       const archive = createArchive(disk.store);
       await archive.open();
+      await archive.tidy();
+      // As after a kill in the middle of a later change.
+      disk.values.delete(ROOT_KEY);
       expect((await archive.newest(9)).runs.map(run => run.id)).toEqual(IDS);
       const [record, whole] = [await archive.read(id), await sound.read(id)];
       expect([key, 'holes' in record]).toEqual([key, !key.includes('overview')]);
@@ -177,6 +194,27 @@ test('a read that fails once is not noticed', async () => {
     expect(rowsOf(await archive.read(record.run.id))).toBe(rowsOf(record));
 });
 
+test('what the skier has typed is not replaced while neither copy can be read', async () => {
+  const disk = await filled();
+  const archive = createArchive(disk.store);
+  const [record, ref] = [RECORDS[3], { runId: '#b', t: MORNING + 2000 }];
+  await archive.namePiste(ref, 'Red 7');
+  const labels = await archive.labelsOf(record);
+  const typed = [NAMES_KEY, noteKey(FIRST_DAY), pupilKey(PUPIL.id)];
+  disk.unreadable = new Set([...typed, ...typed.map(spareKey)]);
+  await expect(archive.namePiste({ ...ref, runId: '#c' }, 'Blue 2')).rejects.toThrow(
+    DamagedRecordError,
+  );
+  await archive.restoreLabels(record, {
+    day: { name: 'Older', note: '' },
+    pistes: [{ ...labels.pistes[0], name: 'Older' }],
+    pupil: { ...PUPIL, name: 'Older', learner: null },
+  });
+  disk.unreadable.clear();
+  expect(await archive.labelsOf(record)).toEqual(labels);
+  expect(await archive.pupils()).toMatchObject([PUPIL]);
+});
+
 test('a lost checkpoint value costs the time since its spare, and says so', async () => {
   const disk = faultyStore();
   const recording = createArchive(disk.store);
@@ -195,7 +233,7 @@ test('a lost checkpoint value costs the time since its spare, and says so', asyn
 
 test('a run without head and spare is listed from its rows, also after a rebuild', async () => {
   const disk = await filled();
-  for (const key of [headKey('#b'), spareHeadKey('#b')]) disk.values.set(key, 'x');
+  for (const key of [headKey('#b'), spareKey(headKey('#b'))]) disk.values.set(key, 'x');
   disk.values.delete(ROOT_KEY);
   const archive = createArchive(disk.store);
   expect((await archive.newest(9)).runs.map(run => run.id)).toEqual(['#d', '#c', '#b']);

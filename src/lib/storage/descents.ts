@@ -1,15 +1,11 @@
 // Finds one descent's rows among its run's.
 import { sum } from 'd3-array';
 
+import { holding } from '~/lib/days/stretch';
 import { type Descent, isDescent, middleOf, type RunRecord, type Segment } from '~/model/run';
 import { byTime } from '~/util/byTime';
 
 import type { DescentDetail } from './types';
-
-/** Where two descents meet, the later holds that time. */
-export function holding<D extends Pick<Descent, 'startT' | 'endT'>>(descents: D[], t: number) {
-  return descents.filter(({ startT, endT }) => startT <= t && t <= endT).at(-1);
-}
 
 /** Both ends included. */
 export function between<Row extends { t: number }>(rows: Row[], startT: number, endT: number) {

@@ -1,6 +1,7 @@
 // What lists and totals need of a run's rows. Its head keeps this, so that they read no detail.
 import { cellOf } from '~/engine/pistes/cells';
 import { lineOf } from '~/engine/pistes/line';
+import { atOnce, type Steps } from '~/engine/steps';
 import { isLocated } from '~/engine/track/located';
 import type { Point } from '~/engine/track/pointMaker';
 import { hemisphereAt } from '~/lib/days/seasons';
@@ -9,7 +10,7 @@ import { isDescent, known, type Run, type RunRecord } from '~/model/run';
 
 import { between } from './descents';
 import { SHARE, type Share, type Traced } from './shapes';
-import { type PackedSketch, sketchOf } from './sketch';
+import { type PackedSketch, thumbnailOf } from './sketch';
 import type { Tuple } from './tuples';
 
 /** Far more than a day can hold, and their lines still fit one value. */
@@ -35,24 +36,29 @@ function shareOf(record: RunRecord): Tuple<Share> {
   return SHARE.pack({ run: record.run, tally: tallyOf(record), hemisphere });
 }
 
-export function tracedOf({ run, segments, points }: RunRecord): Traced[] {
+function* tracing({ run, segments, points }: RunRecord): Steps<Traced[]> {
   const of = { runId: run.id, day: dayOf(run), utcOffsetMin: run.utcOffsetMin, own: isOwn(run) };
-  return segments
-    .filter(isDescent)
-    .slice(0, MAX_TRACED)
-    .flatMap(descent => {
-      const { startT, endT, score, scoreVersion } = descent;
-      const line = lineOf(between(points, startT, endT));
-      if (!line) return [];
-      const { maxSpeedMs, verticalM, distanceM } = known(descent);
-      return { ...of, startT, endT, score, scoreVersion, maxSpeedMs, verticalM, distanceM, line };
-    });
+  const descents = segments.filter(isDescent).slice(0, MAX_TRACED);
+  const traced: Traced[] = [];
+  for (const [i, descent] of descents.entries()) {
+    const { startT, endT, score, scoreVersion } = descent;
+    const { maxSpeedMs, verticalM, distanceM } = known(descent);
+    const figures = { score, scoreVersion, maxSpeedMs, verticalM, distanceM };
+    const line = lineOf(between(points, startT, endT));
+    if (line) traced.push({ ...of, startT, endT, ...figures, line });
+    yield i / descents.length;
+  }
+  return traced;
 }
 
-export function outlineOf(record: RunRecord): Outline {
+export function* outlining(record: RunRecord): Steps<Outline> {
   const { run } = record;
-  const lines = tracedOf(record);
+  const lines = yield* tracing(record);
   const cells = [...new Set(lines.map(({ line }) => cellOf(line)))];
   const share = isOwn(run) ? shareOf(record) : null;
-  return { run, digest: { share, sketch: sketchOf(record), cells }, lines };
+  yield 1;
+  return { run, digest: { share, sketch: thumbnailOf(record.points), cells }, lines };
 }
+
+export const tracedOf = (record: RunRecord) => atOnce(tracing(record));
+export const outlineOf = (record: RunRecord) => atOnce(outlining(record));

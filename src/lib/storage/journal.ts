@@ -4,7 +4,7 @@
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { type FallEvent, isKept, type Run, type RunRecord } from '~/model/run';
 
-import { findHead, usable } from './heads';
+import { readHead } from './heads';
 import { checkpointKey, chunkKey, RECORDING, spareCheckpointKey } from './keys';
 import { Follower, type Patch } from './patches';
 import { POINTS, SEGMENTS, TURNS } from './tables';
@@ -73,7 +73,7 @@ export class Journal {
     const { store, id } = this;
     const { points, turns, segments } = this.lists;
     // A save ends the journal, so this cannot change.
-    this.afterGeneration ??= usable(await findHead(store, id))?.generation ?? 0;
+    this.afterGeneration ??= (await readHead(store, id))?.generation ?? 0;
     // Sheets that are already there may belong to the stored checkpoint.
     this.sheets ??= (await recordedKeys(store, id, SHEET)).length;
     while (points.unsealed + turns.unsealed + segments.unsealed >= SHEET_ROWS) {

@@ -8,8 +8,9 @@ import type { RunRecord } from '~/model/run';
 import type { Pages } from './catalog/pages';
 import { tracedOf } from './digest';
 import { pupilLabelsOf, restorePupil } from './lessonBackup';
-import { readNote, tidied, writeNote } from './notes';
-import { isIdentical, readNames, writeNames } from './pisteNames';
+import { readNote, restoreNote, tidied } from './notes';
+import { isIdentical, readNames, readNamesToChange, writeNames } from './pisteNames';
+import { ifDamaged } from './values';
 
 export async function labelsOf(pages: Pages, record: RunRecord): Promise<Labels> {
   const { store } = pages;
@@ -28,12 +29,10 @@ export async function labelsOf(pages: Pages, record: RunRecord): Promise<Labels>
 export async function restoreLabels(pages: Pages, { run }: RunRecord, labels: Labels) {
   const { store } = pages;
   if (labels.pupil) await restorePupil(pages, labels.pupil);
+  await restoreNote(store, dayOf(run), labels.day);
 
-  const own = await readNote(store, dayOf(run));
-  const note = { name: own.name || labels.day.name, note: own.note || labels.day.note };
-  if (note.name !== own.name || note.note !== own.note) await writeNote(store, dayOf(run), note);
-
-  const names = await readNames(store);
+  const names = await ifDamaged(readNamesToChange(store), null);
+  if (!names) return;
   const added = labels.pistes
     .map(({ name, line }) => ({ name: tidied(name, MAX_NAME_LENGTH), line, runId: run.id }))
     .filter(

@@ -12,9 +12,10 @@ import { learnerKey, pupilKey } from './keys';
 import { readLearner, saveLearner } from './learners';
 import { addLesson } from './lessonChanges';
 import { pupilOf } from './lessonLists';
-import { writePupil } from './pupils';
+import { addPupil, writePupil } from './pupils';
 import { findSession } from './sessions';
-import { exists, ifDamaged, readUnlessGarbled } from './values';
+import { readSparedToChange, usable } from './spared';
+import { ifDamaged, readUnlessGarbled } from './values';
 
 export async function pupilLabelsOf(pages: Pages, run: Run): Promise<Pick<Labels, 'pupil'>> {
   const page = run.sessionId === null ? null : await lessonPage(pages, run.sessionId);
@@ -31,11 +32,10 @@ const pupilIn = ({ id, pupilId, pupilLabel }: BackedUpSession): Pupil => {
 export async function saveSession(pages: Pages, session: BackedUpSession): Promise<void> {
   const { store } = pages;
   const { id, startedAt } = session;
-  const stored = await findSession(store, id);
-  if (stored && stored !== 'damaged') return;
+  if (usable(await findSession(store, id))) return;
   const pupil = pupilIn(session);
   await pages.beginChange();
-  if (!(await exists(store, pupilKey(pupil.id)))) await writePupil(store, pupil);
+  await addPupil(store, pupil);
   await addLesson(pages, { id, startedAt, pupilId: pupil.id });
 }
 
@@ -54,11 +54,11 @@ export async function restorePupil(pages: Pages, backup: NonNullable<Labels['pup
   const { store } = pages;
   const { id, learner } = backup;
   if (!(await lessonsOf(pages, id))) return;
-  const stored = <T>(key: string) => ifDamaged(readUnlessGarbled<T>(store, key), 'unread');
-  const own = await stored<Pupil>(pupilKey(id));
+  const own = await ifDamaged(readSparedToChange<Pupil>(store, pupilKey(id)), 'unread');
   if (own !== 'unread') {
     const [name, notes] = [own?.name || backup.name, own?.notes || backup.notes];
     if (name !== own?.name || notes !== own.notes) await writePupil(store, { id, name, notes });
   }
-  if (learner && !(await stored(learnerKey(id)))) await saveLearner(pages, id, learner);
+  const learned = await ifDamaged(readUnlessGarbled(store, learnerKey(id)), 'unread');
+  if (learner && !learned) await saveLearner(pages, id, learner);
 }

@@ -15,6 +15,7 @@ import type { Held } from './held';
 import { openKey, pupilKey, untaughtKey } from './keys';
 import { readPupil, writePupil } from './pupils';
 import { convertSession, findSession, writeSession } from './sessions';
+import { usable } from './spared';
 import type { LessonStart } from './types';
 import { erase, write } from './values';
 
@@ -46,8 +47,8 @@ export async function savePupil(pages: Pages, pupil: Pupil): Promise<void> {
   }
   // So that no former name stays behind as a label.
   for (const [id] of lessons) {
-    const session = await findSession(store, id);
-    if (session && session !== 'damaged') await convertSession(store, session);
+    const session = usable(await findSession(store, id));
+    if (session) await convertSession(store, session);
   }
   await writePupil(store, pupil);
 }

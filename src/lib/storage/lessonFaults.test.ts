@@ -7,7 +7,7 @@ import { begin, pupilNamed, register, runAt, teach, tracesOf } from '~test/lesso
 import { FIRST_DAY, MORNING } from '~test/storedRuns';
 
 import { createArchive } from './archive';
-import { headKey, pupilKey, ROOT_KEY, sessionKey, spareHeadKey } from './keys';
+import { headKey, ROOT_KEY, sessionKey, spareKey } from './keys';
 
 const [A, B, C] = [pupilNamed('A'), pupilNamed('B', '#notes'), pupilNamed('C')];
 const opening = (id, pupil) => archive =>
@@ -98,25 +98,20 @@ test('ending a lesson and deleting need no room', async () => {
   expect(await createArchive(disk.store).pupils()).toEqual([]);
 });
 
-test.each(Object.keys(HARMS))('any one value %s costs no more than a name', async harm => {
+test.each(Object.keys(HARMS))('any one value %s costs no pupil, name or lesson', async harm => {
   const { values } = (await school()).disk;
   for (const key of [...values.keys()].filter(key => !/\/(c|#id-C)$/.test(key))) {
     for (const rebuilds of key.includes('catalog') ? [false] : [false, true]) {
       const disk = faultyStore(new Map(values));
       HARMS[harm](disk, key);
       if (rebuilds) disk.values.delete(ROOT_KEY);
-      const harmed = disk.unreadable.has(key) || disk.values.get(key) !== values.get(key);
-      const nameOf = pupil => (harmed && key === pupilKey(pupil.id) ? '' : pupil.name);
-      expect([key, await register(createArchive(disk.store))]).toEqual([
-        key,
-        Object.fromEntries([A, B, C].map(pupil => [nameOf(pupil), SCHOOL[pupil.name]])),
-      ]);
+      expect([key, await register(createArchive(disk.store))]).toEqual([key, SCHOOL]);
     }
   }
 });
 
 test.each([
-  ['run', [headKey('b0'), spareHeadKey('b0')]],
+  ['run', [headKey('b0'), spareKey(headKey('b0'))]],
   ['session', [sessionKey('b'), 'ski/catalog/lesson/b']],
 ])('a pupil outlasts a launch that cannot read their only %s', async (_, keys) => {
   const { disk, archive } = await school();

@@ -12,6 +12,7 @@ import type { Held } from './held';
 import { readLearner } from './learners';
 import { readPupil } from './pupils';
 import { findSession } from './sessions';
+import { usable } from './spared';
 import type { Lesson, ListedPupil, PupilFile } from './types';
 import { readEach } from './values';
 
@@ -20,9 +21,8 @@ export async function pupilOf(pages: Pages, id: string): Promise<Pupil> {
   const stored = await readPupil(pages.store, id);
   if (stored) return stored;
   const [first] = (await lessonsOf(pages, id)) ?? [];
-  const session = first && (await findSession(pages.store, first[0]));
-  const name = (session !== 'damaged' && session?.labelled?.name) || '';
-  return { id, name, notes: '' };
+  const session = first && usable(await findSession(pages.store, first[0]));
+  return { id, name: session?.labelled?.name ?? '', notes: '' };
 }
 
 async function lessonFrom(pages: Pages, held: Held, id: string, page: LessonPage, pupil: Pupil) {

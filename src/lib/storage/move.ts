@@ -12,7 +12,7 @@ import { lessonPage, setUnswept } from './catalog/roster';
 import { list, unlist } from './catalog/update';
 import { isRecording } from './changes';
 import { DamagedRecordError } from './errors';
-import { findHead, type Head, isPinned, replaceHead, summaryOf, usable } from './heads';
+import { type Head, isPinned, readHead, summaryOf, writeHead } from './heads';
 import type { Held } from './held';
 import { headKey } from './keys';
 import { addLesson, lessonsOfKnown } from './lessonChanges';
@@ -58,7 +58,7 @@ async function lessonFor(pages: Pages, run: Run, pupilId: string): Promise<strin
 async function moveHead(pages: Pages, head: Head, sessionId: string | null): Promise<void> {
   const moved = { ...movedTo(sessionId, head), digest: undefined };
   await pages.beginChange();
-  await replaceHead(pages.store, moved, head);
+  await writeHead(pages.store, moved);
   await withCatalog(pages, async () => {
     await unlist(pages, summaryOf(head));
     await list(pages, { run: summaryOf(moved) });
@@ -72,7 +72,7 @@ export async function moveRun(
   id: string,
   pupilId: string | null,
 ): Promise<void> {
-  const head = usable(await findHead(pages.store, id));
+  const head = await readHead(pages.store, id);
   const unsaved = held.get(id);
   if (!unsaved && !isPinned(head) && (await isRecording(pages, id))) {
     throw new CorrectionError('recording');

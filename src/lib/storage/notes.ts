@@ -2,7 +2,10 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { type DayNote, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '~/model/day';
 
 import { noteKey } from './keys';
-import { erase, readOrNull, write } from './values';
+import { eraseSpared, findSpared, readSparedToChange, usable, writeSpared } from './spared';
+import { ifDamaged } from './values';
+
+const NO_NOTE: DayNote = { name: '', note: '' };
 
 /** Trimmed, and cut between two characters, never within one. */
 export function tidied(text: string, maxLength: number): string {
@@ -10,11 +13,21 @@ export function tidied(text: string, maxLength: number): string {
 }
 
 export async function readNote(store: KeyValueStore, day: number): Promise<DayNote> {
-  return (await readOrNull<DayNote>(store, noteKey(day))) ?? { name: '', note: '' };
+  return usable(await findSpared<DayNote>(store, noteKey(day))) ?? NO_NOTE;
 }
 
 export function writeNote(store: KeyValueStore, day: number, typed: DayNote): Promise<void> {
   const name = tidied(typed.name, MAX_NAME_LENGTH);
   const note = tidied(typed.note, MAX_NOTE_LENGTH);
-  return name || note ? write(store, noteKey(day), { name, note }) : erase(store, [noteKey(day)]);
+  const key = noteKey(day);
+  return name || note ? writeSpared(store, key, { name, note }) : eraseSpared(store, key);
+}
+
+/** Fills in what is empty. One that cannot be read now is left. */
+export async function restoreNote(store: KeyValueStore, day: number, backup: DayNote) {
+  const stored = await ifDamaged(readSparedToChange<DayNote>(store, noteKey(day)), 'unread');
+  if (stored === 'unread') return;
+  const own = stored ?? NO_NOTE;
+  const [name, note] = [own.name || backup.name, own.note || backup.note];
+  if (name !== own.name || note !== own.note) await writeNote(store, day, { name, note });
 }

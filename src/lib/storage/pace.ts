@@ -1,3 +1,9 @@
+import { atOnce, STEP_POINTS, type Steps } from '~/engine/steps';
+import type { KeyValueStore } from '~/lib/ports/keyValueStore';
+import type { RunRecord } from '~/model/run';
+
+import { FORMAT_KEY } from './keys';
+
 /** Work between two turns of the screen. With the piece that ends it, it stays within 100 ms. */
 const SLICE_MS = 30;
 
@@ -17,5 +23,25 @@ export class Pacer {
     // A promise alone would let nothing through.
     await new Promise<void>(resolve => setTimeout((this.wake = resolve), 0));
     this.restedT = Date.now();
+  }
+}
+
+/** Any work on a run with no more points fits a slice. */
+const SLICE_POINTS = 3 * STEP_POINTS;
+
+/**
+ * Does work on a run within a call to the archive. It rests on a read, which on a phone lets
+ * everything else through, and is answered also when the phone is locked.
+ */
+export async function inSteps<T>(
+  store: KeyValueStore,
+  { points }: Pick<RunRecord, 'points'>,
+  steps: Steps<T>,
+): Promise<T> {
+  if (points.length <= SLICE_POINTS) return atOnce(steps);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    await store.getItem(FORMAT_KEY).catch(() => {});
   }
 }

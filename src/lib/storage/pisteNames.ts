@@ -1,11 +1,12 @@
-// The names that the skier has given to pistes: one short list, with a spare copy.
+// The names that the skier has given to pistes: one short list.
 import type { Line } from '~/engine/pistes/line';
 import { sameLine } from '~/engine/pistes/sameLine';
 import type { NamedLine } from '~/formats/labels';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
-import { NAMES_KEY, SPARE_NAMES_KEY } from './keys';
-import { erase, readOrNull, write } from './values';
+import { NAMES_KEY } from './keys';
+import { eraseSpared, readSparedToChange, writeSpared } from './spared';
+import { ifDamaged } from './values';
 
 export interface StoredName extends NamedLine {
   /** A run that has been down it. When that is deleted, the name passes to another or goes too. */
@@ -15,16 +16,16 @@ export interface StoredName extends NamedLine {
 export const isIdentical = (a: Line, b: Line) =>
   a.lat === b.lat && a.lon === b.lon && a.way.join() === b.way.join();
 
-/** Oldest first. */
-export async function readNames(store: KeyValueStore): Promise<StoredName[]> {
-  const names = await readOrNull<StoredName[]>(store, NAMES_KEY);
-  return names ?? (await readOrNull(store, SPARE_NAMES_KEY)) ?? [];
+/** Oldest first. Rejects while they cannot be read, so that no change drops them. */
+export async function readNamesToChange(store: KeyValueStore): Promise<StoredName[]> {
+  return (await readSparedToChange<StoredName[]>(store, NAMES_KEY)) ?? [];
 }
 
-export async function writeNames(store: KeyValueStore, names: readonly StoredName[]) {
-  if (names.length === 0) return erase(store, [SPARE_NAMES_KEY, NAMES_KEY]);
-  await write(store, NAMES_KEY, names);
-  await write(store, SPARE_NAMES_KEY, names).catch(() => erase(store, [SPARE_NAMES_KEY]));
+export const readNames = (store: KeyValueStore): Promise<readonly StoredName[]> =>
+  ifDamaged(readNamesToChange(store), []);
+
+export function writeNames(store: KeyValueStore, names: readonly StoredName[]): Promise<void> {
+  return names.length > 0 ? writeSpared(store, NAMES_KEY, names) : eraseSpared(store, NAMES_KEY);
 }
 
 /** The newest that matches, or empty. */

@@ -2,6 +2,8 @@
 import { cellsNear } from '~/engine/pistes/cells';
 import type { Line } from '~/engine/pistes/line';
 import { sameLine } from '~/engine/pistes/sameLine';
+import { holding } from '~/lib/days/stretch';
+import { middleT } from '~/lib/days/totals';
 import { type DescentRef, MAX_NAME_LENGTH, type Piste } from '~/model/day';
 
 import type { Calls } from './calls';
@@ -9,14 +11,19 @@ import { filedBlocks, filedIn } from './catalog/filing';
 import type { Pages } from './catalog/pages';
 import { ALL_DAYS } from './catalog/pending';
 import { reversed } from './catalog/queries';
-import { holding } from './descents';
 import type { Held } from './held';
 import { tidied } from './notes';
 import { Pacer } from './pace';
-import { isIdentical, nameOf, readNames, renamed, writeNames } from './pisteNames';
+import {
+  isIdentical,
+  nameOf,
+  readNames,
+  readNamesToChange,
+  renamed,
+  writeNames,
+} from './pisteNames';
 import type { Reader } from './reader';
 import type { Traced } from './shapes';
-import { middleT } from '~/lib/days/totals';
 
 export class Pistes {
   constructor(
@@ -46,7 +53,7 @@ export class Pistes {
       const line = holding(await this.reader.lines(runId), t)?.line;
       if (!line) return;
       const name = tidied(typed, MAX_NAME_LENGTH);
-      await writeNames(store, renamed(await readNames(store), { name, line, runId }));
+      await writeNames(store, renamed(await readNamesToChange(store), { name, line, runId }));
     });
   }
 
@@ -68,7 +75,7 @@ export class Pistes {
       if (runId !== (onlyOf ?? runId) || (await calls.call(() => reader.has(runId)))) continue;
       const [heir] = await this.descentsOn(line, { enough: 1 });
       await calls.call(async () => {
-        const now = (await readNames(store)).flatMap(named => {
+        const now = (await readNamesToChange(store)).flatMap(named => {
           if (named.runId !== runId || !isIdentical(named.line, line)) return named;
           return heir ? { ...named, runId: heir.runId } : [];
         });

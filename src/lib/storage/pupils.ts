@@ -5,12 +5,17 @@ import type { Pupil } from '~/model/pupil';
 
 import { pupilKey } from './keys';
 import { tidied } from './notes';
-import { readOrNull, write } from './values';
+import { findSpared, usable, writeSpared } from './spared';
 
-export const readPupil = (store: KeyValueStore, id: string) =>
-  readOrNull<Pupil>(store, pupilKey(id));
+export const readPupil = async (store: KeyValueStore, id: string) =>
+  usable(await findSpared<Pupil>(store, pupilKey(id)));
 
 export function writePupil(store: KeyValueStore, { id, name, notes }: Pupil): Promise<void> {
   const pupil = { id, name: tidied(name, MAX_NAME_LENGTH), notes: tidied(notes, MAX_NOTE_LENGTH) };
-  return write(store, pupilKey(id), pupil);
+  return writeSpared(store, pupilKey(id), pupil);
+}
+
+/** Leaves one who is stored, be it damaged. */
+export async function addPupil(store: KeyValueStore, pupil: Pupil): Promise<void> {
+  if (!(await findSpared(store, pupilKey(pupil.id)))) await writePupil(store, pupil);
 }

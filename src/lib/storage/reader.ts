@@ -9,7 +9,7 @@ import { between, detailOfDescent } from './descents';
 import { type Outline, outlineOf } from './digest';
 import { DamagedRecordError } from './errors';
 import { readHeadless } from './headless';
-import { findHead, type Head, isPinned, summaryOf, usable } from './heads';
+import { findHead, type Head, isPinned, readHead, summaryOf } from './heads';
 import type { Held } from './held';
 import { headKey, RECORDING } from './keys';
 import { overviewOf } from './overview';
@@ -49,7 +49,7 @@ export class Reader {
   async record(id: string): Promise<RunRecord> {
     const held = this.held.get(id);
     if (held) return held;
-    const head = usable(await findHead(this.pages.store, id));
+    const head = await readHead(this.pages.store, id);
     return head ? this.stored(head) : this.headless(id);
   }
 
@@ -63,7 +63,7 @@ export class Reader {
 
   /** `null` without a head. */
   async storedOutline(id: string): Promise<Outline | null> {
-    const head = usable(await findHead(this.pages.store, id));
+    const head = await readHead(this.pages.store, id);
     if (!head) return null;
     const { digest } = head;
     const lines = await readLines(this.pages.store, head);
@@ -113,7 +113,7 @@ export class Reader {
 
   /** The head of a run that can be read a chunk at a time. */
   private async chunked(id: string): Promise<Head | null> {
-    const head = this.held.get(id) ? null : usable(await findHead(this.pages.store, id));
+    const head = this.held.get(id) ? null : await readHead(this.pages.store, id);
     return head?.digest ? head : null;
   }
 

@@ -4,8 +4,9 @@ import { isKept, type Run } from '~/model/run';
 import type { Pages } from './catalog/pages';
 import { dropCheckpoint, reportDamaged, rootOf } from './changes';
 import { readCheckpoint } from './checkpoints';
-import { findHead, isPinned, usable } from './heads';
+import { findHead, isPinned } from './heads';
 import type { Held } from './held';
+import { usable } from './spared';
 
 /** What finds no room now is done again: by `Held` for a run, and else at the next launch. */
 const ifPossible = (change: Promise<void>) => change.catch(() => {});

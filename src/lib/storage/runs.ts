@@ -3,13 +3,14 @@ import { bisectLeft, bisectRight, max, range } from 'd3-array';
 
 import { isWhole, recordFrom } from '~/engine/run/holes';
 import { downsample } from '~/engine/track/downsample';
+import { holding } from '~/lib/days/stretch';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { isDescent, originalOf, type RunRecord, type TrackPoint, type Turn } from '~/model/run';
 
 import { Chunks } from './chunks';
-import { between, holding, turnRangeOf } from './descents';
+import { between, turnRangeOf } from './descents';
 import type { Outline } from './digest';
-import { type Contents, type FoundHead, type Head, replaceHead } from './heads';
+import { type Contents, type FoundHead, type Head, writeHead } from './heads';
 import { detailKey, detailOf, ownerOf } from './keys';
 import { TRACED, type Traced } from './shapes';
 import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from './tables';
@@ -189,7 +190,7 @@ export async function writeRun(
       const stored: StoredOverview = { points: POINTS.encode(drawn) };
       await write(store, overviewKey(head), stored);
     }
-    await replaceHead(store, head, found);
+    await writeHead(store, head);
   } catch (error) {
     await eraseDetail(store, head);
     throw error;

@@ -1,7 +1,8 @@
-// The rows that heads and the catalog hold. The stored format depends on the order of their fields.
+// The rows that are stored as tuples. The stored format depends on the order of their fields.
 import type { Line } from '~/engine/pistes/line';
 import type { Summable, Tally } from '~/lib/days/totals';
 import type { DayTotals, Hemisphere, PisteVisit } from '~/model/day';
+import type { Descent, Interlude } from '~/model/run';
 
 import { tupler } from './tuples';
 
@@ -19,6 +20,7 @@ export interface Traced extends Omit<PisteVisit, 't'> {
   line: Line;
 }
 
+const MEASURED = { speed: 0, vertical: 0, turns: 0 } as const;
 const FIGURES = {
   distanceM: 0,
   verticalM: 0,
@@ -26,10 +28,10 @@ const FIGURES = {
   avgSpeedMs: 0,
   movingS: 0,
   turnCount: 0,
-  measured: { speed: 0, vertical: 0, turns: 0 },
-  descentCount: 0,
-  scoreVersion: 0,
+  measured: MEASURED,
 } as const;
+const TOTALS = { ...FIGURES, descentCount: 0, scoreVersion: 0 } as const;
+const SEGMENT = { kind: 0, startT: 0, endT: 0 } as const;
 const SUBSCORES = {
   edgeControl: 0,
   turnQuality: 0,
@@ -43,8 +45,24 @@ const SUMS = { count: 0, parts: 0 } as const;
 const SIDE_SUMS = { count: 0, edgeAngleDeg: SUMS, radiusM: SUMS, quality: SUMS } as const;
 const SIDE = { count: 0, edgeAngleDeg: 0, radiusM: 0, quality: 0 } as const;
 
+export const DESCENT = tupler<Descent>({
+  ...SEGMENT,
+  ...FIGURES,
+  score: 0,
+  subscores: SUBSCORES,
+  scoreVersion: 0,
+  style: 0,
+});
+
+export const INTERLUDE = tupler<Interlude>({
+  ...SEGMENT,
+  distanceM: 0,
+  verticalM: 0,
+  measured: MEASURED,
+});
+
 export const SHARE = tupler<Share>({
-  run: { ...FIGURES, mode: 0, score: 0, subscores: SUBSCORES },
+  run: { ...TOTALS, mode: 0, score: 0, subscores: SUBSCORES },
   tally: {
     sensed: { descents: 0, turns: 0 },
     sides: { left: SIDE_SUMS, right: SIDE_SUMS },
@@ -70,7 +88,7 @@ export const TRACED = tupler<Traced>({
 
 export const DAY_TOTALS = tupler<DayTotals>({
   day: 0,
-  ...FIGURES,
+  ...TOTALS,
   turnsEstimated: 0,
   avgScore: 0,
   avgSubscores: SUBSCORES,

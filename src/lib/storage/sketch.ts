@@ -1,13 +1,11 @@
-// A run's thumbnail: its descents and lifts in a few strokes.
-import { extent, maxIndex, sum } from 'd3-array';
+// A run's thumbnail: its sketch, thinned to a few strokes and packed.
+import { extent, maxIndex, sort, sum } from 'd3-array';
 
-import { isLocated, type Located } from '~/engine/track/located';
-import type { Point } from '~/engine/track/pointMaker';
+import { sketchOfPoints } from '~/lib/days/sketch';
 import type { Sketch } from '~/model/day';
-import type { RunRecord } from '~/model/run';
+import type { TrackPoint } from '~/model/run';
 import { eastM, northM, squareToSegment } from '~/util/geo';
 
-import { between } from './descents';
 import { pack, unpack } from './packing';
 
 const MAX_POINTS = 150;
@@ -24,7 +22,7 @@ const DECIMALS = 5;
 export type PackedSketch = [strokes: string, lats: string, lons: string];
 
 interface Vertex {
-  point: Located;
+  point: Sketch[number]['points'][number];
   x: number;
   y: number;
   kept: boolean;
@@ -69,25 +67,18 @@ function thin(strokes: Vertex[][]): void {
   }
 }
 
-function linesOf({ segments, points }: Pick<RunRecord, 'segments' | 'points'>) {
-  const lines = segments
-    .filter(({ kind }) => kind === 'descent' || kind === 'lift')
-    .map(({ kind, startT, endT, distanceM }) => {
-      const within: Point[] = between(points, startT, endT);
-      return { kind, distanceM, line: within.filter(isLocated) };
-    })
-    .filter(({ line }) => line.length > 1);
-  const longest = new Set(
-    [...lines].sort((a, b) => b.distanceM - a.distanceM).slice(0, MAX_STROKES),
-  );
+function longestOf(sketch: Sketch): Sketch {
+  const lines = sketch.filter(({ points }) => points.length > 1);
+  const longest = new Set(sort(lines, ({ points }) => -points.length).slice(0, MAX_STROKES));
   return lines.filter(line => longest.has(line));
 }
 
-export function sketchOf(record: Pick<RunRecord, 'segments' | 'points'>): PackedSketch {
-  const lines = linesOf(record);
-  const stride = Math.ceil(sum(lines, ({ line }) => line.length) / CANDIDATES);
-  const strokes = lines.map(({ line }) => {
-    const { lat, lon } = lines[0]!.line[0]!;
+export function thumbnailOf(points: TrackPoint[]): PackedSketch {
+  // A stroke for each stretch between two gaps would use up the budget.
+  const lines = longestOf(sketchOfPoints(points, { acrossGaps: true }));
+  const stride = Math.ceil(sum(lines, line => line.points.length) / CANDIDATES);
+  const strokes = lines.map(({ points: line }) => {
+    const { lat, lon } = lines[0]!.points[0]!;
     const last = line.length - 1;
     const stroke: Vertex[] = [];
     for (let i = 0; i < last + stride; i += stride) {

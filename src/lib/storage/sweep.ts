@@ -16,6 +16,7 @@ import {
   spareCheckpointKey,
   untaughtKey,
 } from './keys';
+import { eraseSpared } from './spared';
 import { erase, exists, readEach, readOrNull } from './values';
 
 /** The lessons of runs that the catalog does not have yet. */
@@ -40,7 +41,8 @@ export async function dropPupil(pages: Pages, id: string): Promise<void> {
   await pages.beginChange();
   await erase(pages.store, [untaughtKey(id)]);
   for (const [lessonId] of (await lessonsOf(pages, id)) ?? []) await dropLesson(pages, lessonId);
-  await erase(pages.store, [learnerKey(id), pupilKey(id)]);
+  await erase(pages.store, [learnerKey(id)]);
+  await eraseSpared(pages.store, pupilKey(id));
   await setLessons(pages, id, null);
   await setUnswept(pages, id, false);
 }

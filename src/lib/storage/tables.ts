@@ -1,9 +1,10 @@
 // A run's lists as stored chunks. The stored format depends on the names and decimals of the
 // columns, and on the order of their options. A column that a chunk lacks reads as unknown.
 import { type Column, type Fields, POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
-import type { Segment, TrackPoint, Turn } from '~/model/run';
+import { isDescent, type Segment, type TrackPoint, type Turn } from '~/model/run';
 
 import { pack, unpack } from './packing';
+import { DESCENT, INTERLUDE } from './shapes';
 
 export type Chunk = object;
 
@@ -120,18 +121,14 @@ export const TURNS: Table<Turn> = {
 };
 
 /** JSON would turn NaN into `null`, which no reader of a figure expects. */
-function finite(segment: Segment): Fields {
-  const fields: Fields = { ...segment };
-  for (const name in fields) {
-    if (typeof fields[name] === 'number' && !Number.isFinite(fields[name])) fields[name] = 0;
-  }
-  return fields;
-}
+const finite = (field: unknown) => (typeof field === 'number' && !isFinite(field) ? 0 : field);
 
-/** Few, and not rounded, so they are stored as JSON. */
+/** Few, and not rounded, so each is a tuple, which begins with its kind. */
 export const SEGMENTS: Table<Segment> = {
   name: 'segments',
   chunkRows: 256,
-  encode: segments => segments.map(finite),
-  decode: chunk => chunk as Segment[],
+  encode: segments =>
+    segments.map(row => (isDescent(row) ? DESCENT.pack(row) : INTERLUDE.pack(row)).map(finite)),
+  decode: chunk =>
+    (chunk as unknown[][]).map(row => (row[0] === 'descent' ? DESCENT : INTERLUDE).unpack(row)),
 };

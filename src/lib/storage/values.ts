@@ -36,6 +36,11 @@ export async function write(store: KeyValueStore, key: string, value: unknown): 
   await store.setItem(key, text);
 }
 
+/** Stores what no reader takes for a value. */
+export function spoil(store: KeyValueStore, key: string): Promise<void> {
+  return store.setItem(key, ''.padEnd(MIN_VALUE_CHARS));
+}
+
 /** Asks twice before it takes a key for unreadable. */
 export function readText(store: KeyValueStore, key: string): Promise<string | null> {
   return store.getItem(key).catch(() =>

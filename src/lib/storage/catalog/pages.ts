@@ -4,7 +4,7 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
 import { DamagedRecordError } from '../errors';
 import { blockKey, dayKey, ROOT_KEY } from '../keys';
-import { erase, read, write } from '../values';
+import { erase, read, readEach, readOrNull, write } from '../values';
 import type { LessonPage } from './roster';
 import {
   BLOCK_DAYS,
@@ -107,8 +107,16 @@ export class Pages {
     await erase(this.store, [ROOT_KEY]).catch(() => {});
   }
 
-  replaceWith(rebuilt: Pages): void {
-    this.unwritten = rebuilt.unwritten;
+  /** Most pages are stored as they should be, and on a phone a write costs far more than a read. */
+  async replaceWith(rebuilt: Pages): Promise<void> {
+    const { unwritten } = rebuilt;
+    await readEach([...unwritten], async ([key, page]) => {
+      // iOS may read back a page that the disk has refused.
+      if (key === ROOT_KEY || this.unwritten.has(key)) return;
+      const stored = this.known.get(key) ?? (await readOrNull(this.store, key));
+      if (JSON.stringify(stored) === JSON.stringify(page)) unwritten.delete(key);
+    });
+    this.unwritten = unwritten;
     this.known.clear();
   }
 

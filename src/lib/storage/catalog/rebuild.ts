@@ -1,15 +1,18 @@
 import { group } from 'd3-array';
 
 import { dayOf } from '~/lib/days/totals';
+import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
-import { findHead, isPinned, recordedOf, summaryOf, usable } from '../heads';
+import { findHead, isPinned, recordedOf, summaryOf } from '../heads';
 import {
   CATALOG_PREFIX,
   CHECKPOINT_PREFIX,
   DAY_PREFIX,
   dayKey,
   DETAIL_PREFIX,
+  detailOf,
   HEAD_PREFIX,
+  headKey,
   lessonKey,
   lessonsKey,
   namesUnder,
@@ -18,12 +21,13 @@ import {
   ownerOf,
   RECORDING,
   ROOT_KEY,
-  SPARE_PREFIX,
   UNTAUGHT_PREFIX,
+  withoutSpare,
 } from '../keys';
 import { createMemoryStore } from '../memoryStore';
 import { readLines } from '../runs';
-import { erase, ifDamaged, readEach } from '../values';
+import { usable } from '../spared';
+import { erase, ifDamaged, readEach, spoil } from '../values';
 import { file } from './filing';
 import { blockOf, Pages, type Day } from './pages';
 import { rebuildRoster } from './rebuildRoster';
@@ -32,24 +36,39 @@ import { entryOf, isCounted, setDays } from './update';
 
 const NEEDS_REBUILD = Symbol('needs rebuild');
 
-/** Each day's counted runs. Only the old catalog knows of those that have been deleted. */
-async function countedBefore(pages: Pages, keys: readonly string[]) {
-  const days = new Set(namesUnder(DAY_PREFIX, [...keys, ...pages.unwrittenKeys()]).map(Number));
-  return new Map(
-    await readEach([...days], async day => {
-      const page = await ifDamaged(pages.get<Day>(dayKey(day)), null);
-      return [day, new Set(page?.counted)] as const;
-    }),
-  );
+async function daysBefore(pages: Pages, keys: readonly string[]): Promise<Map<number, Day>> {
+  const days = namesUnder(DAY_PREFIX, [...keys, ...pages.unwrittenKeys()]).map(Number);
+  const read = await readEach(days, day => ifDamaged(pages.get<Day>(dayKey(day)), null));
+  return new Map(read.flatMap((page, i) => (page ? [[days[i]!, page]] : [])));
+}
+
+/**
+ * Every run's head. Detail without one is what a kill has left of a save or a deletion, unless a
+ * catalog that no kill has cut short has `listed` the run. Then the head has been lost, and is
+ * marked as damaged, so that no later rebuild takes the run for deleted.
+ */
+async function findHeads(store: KeyValueStore, keys: readonly string[], listed: readonly string[]) {
+  const ids = namesUnder(HEAD_PREFIX, keys);
+  const heads = new Map(await readEach(ids, async id => [id, await findHead(store, id)] as const));
+  for (const id of listed.filter(id => !heads.has(id))) {
+    if (detailOf(id, keys).every(key => ownerOf(key).generation === RECORDING)) continue;
+    heads.set(id, 'damaged');
+    // Without room, the catalog in memory has it among its damaged runs.
+    await spoil(store, headKey(id)).catch(() => {});
+  }
+  return heads;
 }
 
 /** Makes the catalog anew from every head, and removes what a kill has left ownerless. */
 export async function rebuild(pages: Pages): Promise<void> {
   const { store } = pages;
+  const root = await ifDamaged(pages.root(), null);
   await pages.dropRoot();
   const keys = await store.getAllKeys();
-  const ids = [...new Set([...namesUnder(HEAD_PREFIX, keys), ...namesUnder(SPARE_PREFIX, keys)])];
-  const heads = new Map(await readEach(ids, async id => [id, await findHead(store, id)] as const));
+  const before = await daysBefore(pages, keys);
+  const placed = [...before.values()].flatMap(({ entries }) => entries.map(([id]) => id));
+  const heads = await findHeads(store, keys, root ? [...placed, ...root.damaged] : []);
+  const ids = [...heads.keys()];
   const pinned = ids.filter(id => isPinned(heads.get(id)!));
   const recording = [...new Set([...namesUnder(CHECKPOINT_PREFIX, keys), ...pinned])];
   const readable = [...heads.values()].map(usable).filter(head => head !== null);
@@ -64,7 +83,8 @@ export async function rebuild(pages: Pages): Promise<void> {
 
   const fresh = new Pages(createMemoryStore());
   fresh.set(ROOT_KEY, { blocks: [], recording, damaged });
-  const counted = await countedBefore(pages, keys);
+  // Only the old catalog knows of the runs that count and have been deleted.
+  const counted = new Map([...before].map(([day, page]) => [day, new Set(page.counted)]));
   for (const run of recorded.filter(isCounted)) {
     counted.set(dayOf(run), (counted.get(dayOf(run)) ?? new Set<string>()).add(run.id));
   }
@@ -101,9 +121,10 @@ export async function rebuild(pages: Pages): Promise<void> {
     if (head === 'damaged') return false;
     return generation === RECORDING ? !recording.includes(id) : head?.generation !== generation;
   };
+  const leftovers = keys.filter(key => isLeftover(withoutSpare(key)));
   // A full disk may refuse even this. Leftovers cost only room, until the next rebuild.
-  await erase(store, keys.filter(isLeftover)).catch(() => {});
-  pages.replaceWith(fresh);
+  await erase(store, leftovers).catch(() => {});
+  await pages.replaceWith(fresh);
 }
 
 /** Does `job`, and once more on a rebuilt catalog if it meets a damaged page. */

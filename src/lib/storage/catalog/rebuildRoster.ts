@@ -13,6 +13,7 @@ import {
   UNTAUGHT_PREFIX,
 } from '../keys';
 import { convertSession, findSession } from '../sessions';
+import { usable } from '../spared';
 import { ifDamaged, readEach } from '../values';
 import type { Pages } from './pages';
 import {
@@ -46,7 +47,7 @@ export async function rebuildRoster(
     ids.filter(id => id !== null),
     async id => {
       const found = await findSession(old.store, id);
-      const stored = found === 'damaged' ? null : found;
+      const stored = usable(found);
       const before = !stored || root.damaged.length > 0 ? await pageBefore(old, id) : null;
       // Only the old page knows whose a damaged run is.
       const unread = before?.runs.filter(([runId]) => root.damaged.includes(runId)) ?? [];
