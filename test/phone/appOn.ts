@@ -4,6 +4,22 @@ import { boot, reboot } from './boot';
 
 export const PLATFORMS = ['ios', 'android'];
 
+/** These keep no state and reach no device, so launches share them. That makes a launch far quicker. */
+const SHARED = [
+  '~/formats/errors',
+  '~/lib/assemble',
+  '~/lib/coaching/coaching',
+  '~/lib/diagnosis/traceKeeper',
+  '~/lib/settingsFile',
+  '~/lib/storage/archive',
+  '~/lib/storage/errors',
+  '~/lib/transfer/transfer',
+  '~/util/geoid',
+  'i18next',
+  'intl-pluralrules',
+  'valibot',
+].map(name => [name, jest.requireActual(name)]);
+
 /** A trace file on a disk that can fill. */
 function memoryTraceFile(phone) {
   const self = {
@@ -24,6 +40,7 @@ function memoryTraceFile(phone) {
 
 async function launchOn(device, traceFile) {
   const { phone, outputs } = device;
+  for (const [name, exports] of SHARED) jest.doMock(name, () => exports);
   jest.dontMock('~/lib/i18n');
   jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }] }));
   jest.doMock('~/lib/device/files', () => ({ files: { clearTemporary() {} } }));

@@ -106,14 +106,23 @@ function reactNative(phone: FakePhone, outputs: FakeOutputs) {
 
 function asyncStorage(phone: FakePhone, values: Map<string, string>) {
   const disk = createMemoryStore(values);
+  const full = () => refuse('database or disk is full');
   return {
     ...disk,
-    setItem: (key: string, value: string) =>
-      phone.diskFull ? refuse('database or disk is full') : disk.setItem(key, value),
-    multiRemove: (keys: string[]) =>
-      phone.os === 'android' && keys.length > 999
-        ? refuse('too many SQL variables')
-        : disk.multiRemove(keys),
+    setItem(key: string, value: string) {
+      phone.beforeWrite();
+      return phone.diskFull ? full() : disk.setItem(key, value);
+    },
+    // Android removes the keys in one statement. iOS takes them in turn, and rewrites its manifest.
+    async multiRemove(keys: string[]) {
+      const ios = phone.os === 'ios';
+      if (!ios && keys.length > 999) return refuse('too many SQL variables');
+      for (const batch of ios ? keys.map(key => [key]) : [keys]) {
+        if (batch.some(key => values.has(key))) phone.beforeWrite();
+        if (ios && phone.diskFull) return full();
+        await disk.multiRemove(batch);
+      }
+    },
   };
 }
 

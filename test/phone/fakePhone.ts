@@ -35,6 +35,8 @@ export class FakePhone {
   motionAllowed = true;
   hasBarometer = true;
   diskFull = false;
+  /** Called before each change to what is stored. */
+  beforeWrite = () => {};
   /** The motion sensors say nothing, until they are next switched on or for good. */
   stalled: false | 'untilRestart' | 'forGood' = false;
   battery = 1;
@@ -110,6 +112,11 @@ export class FakePhone {
   open(): void {
     this.alive = true;
     this.locked = false;
+  }
+
+  /** For a phone on which no app runs yet. */
+  jumpTo(t: number): void {
+    this.t = this.batchT = t;
   }
 
   /** Lets pending promises settle. */

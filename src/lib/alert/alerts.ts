@@ -1,8 +1,8 @@
 import EventEmitter from 'eventemitter3';
 
 import type { Alarm } from '~/lib/ports/alarm';
-import type { Hold, Recorder } from '~/lib/recorder/recorder';
-import type { Position } from '~/model/live';
+import type { Recorder } from '~/lib/recorder/recorder';
+import type { Hold } from '~/lib/recorder/states';
 import type { FallOutcome } from '~/model/run';
 import { HOUR_MS } from '~/util/time';
 import { FallAlert, isSounding } from './fallAlert';
@@ -44,11 +44,11 @@ export class Alerts extends EventEmitter<AlertEvents> {
       if (isSounding(this.state)) this.quietSinceT = now;
       this.alert.tick(now, position);
     });
-    recorder.on('fall', ({ id }, { runId, position }) => {
+    recorder.on('fall', ({ id }, { runId, ...place }) => {
       // A fall that the skier skied away from stays unanswered.
       if (!isSounding(this.state)) this.awaiting = [];
       this.awaiting.push({ runId, id });
-      this.raise({ runId, id }, position);
+      this.raise({ fall: { runId, id }, ...place });
     });
   }
 
@@ -57,7 +57,7 @@ export class Alerts extends EventEmitter<AlertEvents> {
   }
 
   test(): Promise<void> {
-    this.raise(null, null);
+    this.raise({ fall: null, position: null, facilityId: null });
     return this.followed;
   }
 
@@ -88,10 +88,9 @@ export class Alerts extends EventEmitter<AlertEvents> {
     return this.followed;
   }
 
-  private raise(fall: AlertState['fall'], position: Position | null): void {
-    const facilityId = this.recorder.hall?.code ?? null;
+  private raise(cause: Pick<AlertState, 'fall' | 'position' | 'facilityId'>): void {
     this.quietSinceT = this.recorder.now();
-    this.alert.raise({ now: this.quietSinceT, position, facilityId, fall });
+    this.alert.raise({ now: this.quietSinceT, ...cause });
   }
 
   private changed(state: AlertState | null): void {

@@ -1,3 +1,4 @@
+import { dayOf } from '~/lib/days/totals';
 import { runsLeft } from '~/lib/tiers';
 import type { Run } from '~/model/run';
 import { localDay } from '~/util/time';
@@ -17,18 +18,18 @@ export class Allowance {
 
   /** Learns the stored count for the day of `t`. Storage that fails costs nobody a run. */
   async load(t: number): Promise<void> {
-    const day = this.dayOf(t);
+    const day = this.dayAt(t);
     const known = this.counted.get(day) ?? 0;
     const stored = await this.options.countedOn(day).catch(() => 0);
     this.add(day, Math.max(0, stored - known));
   }
 
   allowsRunAt(t: number): boolean {
-    return runsLeft(this.options.isPro(), this.counted.get(this.dayOf(t)) ?? 0) > 0;
+    return runsLeft(this.options.isPro(), this.counted.get(this.dayAt(t)) ?? 0) > 0;
   }
 
   count(run: Run): void {
-    if (run.countsTowardLimit) this.add(localDay(run.startedAt, run.utcOffsetMin), 1);
+    if (run.countsTowardLimit) this.add(dayOf(run), 1);
   }
 
   reset(): void {
@@ -39,7 +40,7 @@ export class Allowance {
     this.counted.set(day, (this.counted.get(day) ?? 0) + runs);
   }
 
-  private dayOf(t: number): number {
+  private dayAt(t: number): number {
     return localDay(t, this.options.utcOffsetMin(t));
   }
 }

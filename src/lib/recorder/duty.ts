@@ -23,7 +23,7 @@ export function isSamePlan(a: RunPlan, b: RunPlan): boolean {
 
 /** What the recorder has been asked to go on with, and takes up again after a kill. */
 export interface Duty {
-  /** For the runs that start by themselves. `null` when it only watches. */
+  /** For the runs that start by themselves. `null` when none will. */
   plan: RunPlan | null;
   /** "Fall detection only" is switched on, and outlasts the Stop of a run. */
   watchAsked: boolean;

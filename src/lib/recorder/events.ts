@@ -43,6 +43,13 @@ export interface Standing {
   runCount: number;
 }
 
+export interface FallPlace {
+  runId: string;
+  position: Position | null;
+  /** The code of the hall that is being skied. */
+  facilityId: string | null;
+}
+
 /** All that the recorder announces. Listeners must not throw. */
 export interface RecorderEvents {
   /** The status, the sensors' state or the figures may have changed. At least once a second. */
@@ -53,7 +60,7 @@ export interface RecorderEvents {
   turn(turn: MeasuredTurn): void;
   descentClosed(descent: Descent, turns: MeasuredTurn[]): void;
   liftBoarded(t: number): void;
-  fall(fall: FallEvent, where: { runId: string; position: Position | null }): void;
+  fall(fall: FallEvent, where: FallPlace): void;
   /** The open run is worth keeping safe. `read` gives it as it would be if it ended then. */
   checkpoint(runId: string, read: () => RunRecord): void;
   /** Finished or discarded. It comes again for a run that late fixes or turns have since completed. */

@@ -1,5 +1,6 @@
 import { v4 as uuid } from 'uuid';
 
+import type { Engine } from '~/engine/engine';
 import type { Fall } from '~/engine/falls/fallDetector';
 import { recordOf, type RunLabel } from '~/engine/run/record';
 import { RunBuilder } from '~/engine/run/runBuilder';
@@ -16,6 +17,7 @@ const LAP_SHARE = 0.3;
 
 /** What the runs of one Start share. */
 export interface RunContext {
+  engine: Engine;
   trail: Trail;
   plan: RunPlan;
   /** The phone has an accelerometer or a gyroscope, so their silence is a gap. */

@@ -56,6 +56,11 @@ export class Outing {
     if (!this.runPerDescent) this.open = new OpenRun(context, this.whole);
   }
 
+  /** `null` between the runs of a lesson or a hall. */
+  get openRunId(): string | null {
+    return this.open?.id ?? null;
+  }
+
   /** A lap counts while it is still under way. */
   get runCount(): number {
     const lap = this.context.plan.facility && this.open?.stands;
@@ -103,13 +108,10 @@ export class Outing {
     if (turnCount > 0 || verticalM > 0) this.closeDescent(open, this.whole.endT, false);
   }
 
-  /** Gives the id of the run that took the fall, or `null` between runs. */
-  addFall(fall: FallEvent): string | null {
-    const { open } = this;
-    if (!open) return null;
-    open.falls.push(fall);
-    this.checkpoint(open, this.whole.endT);
-    return open.id;
+  /** To the open run. */
+  addFall(fall: FallEvent): void {
+    this.open!.falls.push(fall);
+    this.checkpoint(this.open!, this.whole.endT);
   }
 
   private checkpoint(open: OpenRun, now: number): void {

@@ -1,7 +1,17 @@
 import * as fc from 'fast-check';
 
 import { IDLE } from '~/lib/live/state';
-import { freezeTimers, INDOOR, OUTDOOR, rig, settle } from '~test/recorderRig';
+import {
+  freezeTimers,
+  gate,
+  INDOOR,
+  OUTDOOR,
+  recording,
+  rig,
+  settle,
+  ski,
+  stand,
+} from '~test/recorderRig';
 
 freezeTimers();
 
@@ -58,4 +68,21 @@ test('overlapping presses over an unreliable feed leave it on exactly when it is
     },
   );
   await fc.assert(property, { numRuns: 300 });
+});
+
+test('a Start that waits for storage joins a run that has started by itself meanwhile', async () => {
+  const storage = gate();
+  let slow = false;
+  const archive = real => ({
+    countedOn: async day => (slow && (await storage.passed), real.countedOn(day)),
+  });
+  const r = await recording(OUTDOOR, { archive });
+  await r.act([ski(12), stand(620)], { rates: { accel: 25, gyro: 12.5 } });
+  slow = true;
+  const started = r.recorder.start(OUTDOOR);
+  await r.act([ski(20)]);
+  storage.open();
+  await started;
+  const [{ turns }] = await r.recorder.stop();
+  expect(turns.length).toBeGreaterThan(17);
 });
