@@ -1,4 +1,5 @@
-import { readTrace } from '~/formats/trace';
+import { sourceOf } from '~/formats/content';
+import { readTrace } from '~/formats/readTrace';
 import { findings } from '~/lib/diagnosis/findings';
 import { replay } from '~/lib/replay/replay';
 import { SCENARIOS } from '~/sim/scenarios';
@@ -132,7 +133,7 @@ describe.each(PLATFORMS)('on %s', os => {
       await app.phone.play(SCENARIOS.carver(app.phone.t));
       const [{ run }] = await app.recorder.stop();
       const bytes = app.traceFile.bytes();
-      const [replayed] = await replay(readTrace(bytes));
+      const [replayed] = await replay(await readTrace(sourceOf(bytes)));
       expect(run.turnCount).toBeGreaterThan(10);
       expect(replayed.run).toMatchObject({ turnCount: run.turnCount, score: run.score });
       expect(replayed.run.distanceM / run.distanceM).toBeCloseTo(1, 2);
@@ -169,8 +170,8 @@ describe.each(PLATFORMS)('on %s', os => {
       await first.act([stand(30)]);
       const app = await cutOff(first);
       expect(app.useDiagnosisStore.getState().trace).toMatchObject({ bytes: expect.any(Number) });
-      const samples = readTrace(app.traceFile.bytes());
-      expect(samples.at(-1)[1] - samples[0][1]).toBeGreaterThan(24_000);
+      const { startT, endT } = await readTrace(sourceOf(app.traceFile.bytes()));
+      expect(endT - startT).toBeGreaterThan(24_000);
       expect(app.live().status).not.toBe('idle');
     });
   });

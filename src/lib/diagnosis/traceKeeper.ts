@@ -1,7 +1,7 @@
 import EventEmitter from 'eventemitter3';
 import { gzipSync, strToU8 } from 'fflate';
 
-import { MAX_TRACE_BYTES } from '~/formats/traceBytes';
+import { MAX_TRACE_BYTES } from '~/formats/limits';
 import { traceLine } from '~/formats/traceLine';
 import type { TraceFile } from '~/lib/ports/traceFile';
 import type { Recorder } from '~/lib/recorder/recorder';

@@ -1,7 +1,8 @@
+import { Trace } from '~/formats/traceSamples';
 import type { FeedStatus } from '~/lib/ports/sensorFeed';
 import type { Sample } from '~/model/sample';
 
-/** How far into a lazy source to look for its streams. An array is searched whole. */
+/** How far into a lazy source to look for its streams. An array or a trace is known whole. */
 const LOOK_AHEAD = 1000;
 
 /** A place in a list or a lazy source of samples. */
@@ -19,6 +20,7 @@ export class Playhead {
   constructor(samples: Iterable<Sample>) {
     this.rest = samples[Symbol.iterator]();
     while (this.ahead.length < LOOK_AHEAD && this.readAhead());
+    if (samples instanceof Trace) Object.assign(this.latest, samples.firsts);
     const known: readonly Sample[] = Array.isArray(samples) ? samples : this.ahead;
     for (const sample of known) this.latest[sample[0]] ??= sample;
     this.ahead.reverse();

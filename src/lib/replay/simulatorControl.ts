@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { readTrace } from '~/formats/trace';
-import { checkTraceSize } from '~/formats/traceBytes';
+import { readTrace } from '~/formats/readTrace';
 import type { SensorFeed } from '~/lib/ports/sensorFeed';
 import { type ScenarioName, SCENARIOS } from '~/sim/scenarios';
 import { clamp } from '~/util/math';
@@ -17,7 +16,7 @@ interface SimulatorState {
   locationDenied: boolean;
 }
 
-type TraceFile = Pick<File, 'name' | 'size' | 'arrayBuffer'>;
+type TraceFile = Pick<File, 'name' | 'size' | 'slice'>;
 
 export type Simulator = ReturnType<typeof createSimulator>['simulator'];
 
@@ -53,8 +52,10 @@ export function createSimulator(pick: () => Promise<TraceFile | undefined>) {
     async loadFile(): Promise<void> {
       const file = await pick();
       if (!file) return;
-      checkTraceSize(file.size);
-      const trace = readTrace(new Uint8Array(await file.arrayBuffer()));
+      const trace = await readTrace({
+        size: file.size,
+        read: async (at, count) => new Uint8Array(await file.slice(at, at + count).arrayBuffer()),
+      });
       play({ trace }, { scenario: 'file', fileName: file.name });
     },
     setRate(rate: number): void {
