@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { expoJson, ROOT } from '~test/expoCli';
@@ -51,6 +51,15 @@ describe('the Android module', () => {
       'WAKE_LOCK',
     ]);
     expect(manifest).toMatch(/exported="false"\s+android:foregroundServiceType="health\|location"/);
+  });
+
+  test('declares each class that the system starts, and lets no other app start one', () => {
+    const manifest = read(folder, 'src/main/AndroidManifest.xml');
+    const sources = join(folder, 'src/main/java/app/offlineskicoach/lockedrecording');
+    const code = readdirSync(sources).map(name => read(sources, name));
+    const started = all(code.join(), /^class (\w+) : (?:Service|Activity|BroadcastReceiver)\(/gm);
+    expect(all(manifest, /android:name="\.(\w+)"/g)).toEqual(started);
+    expect(all(manifest, /exported="(\w+)"/g)).toEqual(['false', 'false', 'false']);
   });
 
   test('posts the fall in public, and shows it over the lock screen without waking the screen', () => {

@@ -181,9 +181,9 @@ export function removeTrace(): void {
 
 /** Opens the dialler, except in a test, and never dials. The alert shows the number either way. */
 export function callEmergency(): void {
-  const real = Boolean(alerts.state?.fall);
+  const isTest = alerts.state?.fall === null;
   alerts.answer('called');
-  if (real) void dial(settings().emergencyNumber);
+  if (!isTest) void dial(settings().emergencyNumber);
 }
 
 export async function deleteAllData(): Promise<void> {
@@ -216,6 +216,12 @@ function reportUnreadable(error: unknown): undefined {
   showNotice({ tone: 'error', text: errorText(error, 'errors.read'), detail: String(error) });
 }
 
+/** A button may have been pressed while the app did not run. */
+function followLockScreen(): void {
+  if (!alerts.state) fallPost.follow(null);
+  notifier.onFallAction(action => (action === 'ok' ? alerts.answer('ok') : callEmergency()));
+}
+
 export async function launch(): Promise<void> {
   const opened = onOpened(queueOpened);
   // A "Delete all data" that a kill cut short must end before the settings are read.
@@ -231,8 +237,7 @@ export async function launch(): Promise<void> {
   });
   // What the last launch has left on the lock screen is no longer true.
   announcer.alive(false);
-  const recovered = await crew.launch().catch(reportUnreadable);
-  if (!alerts.state) fallPost.follow(null);
+  const recovered = await crew.launch(followLockScreen).catch(reportUnreadable);
   const news = [
     // A run that found no room has the banner that says so.
     recovered?.length &&
@@ -244,7 +249,6 @@ export async function launch(): Promise<void> {
   if (news.length > 0) showNotice({ tone: settingsKept ? 'info' : 'error', text: news.join(' ') });
   // The store knows of a purchase that the settings have lost.
   if (!settingsKept) void purchases.refresh();
-  notifier.onFallAction(action => (action === 'ok' ? alerts.answer('ok') : callEmergency()));
   // The clearing spares the files that this has told of.
   await opened;
   files.clearTemporary();

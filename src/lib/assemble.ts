@@ -39,10 +39,14 @@ export function assemble({ archive, store, alarm, ...rest }: Parts) {
     keeper,
     display,
 
-    /** Stops leftovers, brings back an alert and the watch, and gives the runs that a kill cut off. */
-    async launch(): Promise<Run[]> {
+    /**
+     * Stops leftovers, brings back an alert and the watch, and gives the runs that a kill cut off.
+     * `onAlertKnown` comes as soon as an answer would find its alert.
+     */
+    async launch(onAlertKnown = () => {}): Promise<Run[]> {
       // These two are asked for first, so that a slow or failed recovery cannot hold them up.
-      const alerted = archive.alert().then(stored => stored && alerts.resume(stored));
+      const stored = archive.alert();
+      const alerted = stored.then(alert => alert && alerts.resume(alert)).finally(onAlertKnown);
       const logged = dutyLog.last();
       const opened = keeper.recover();
       void archive.ready().catch((error: unknown) => (refusal = error));
@@ -54,7 +58,8 @@ export function assemble({ archive, store, alarm, ...rest }: Parts) {
       await Promise.allSettled([recorder.launch(), alerted, logged.then(resume), recovered]);
       // A full disk or release 1.0 has logged no duty, but an alert or a cut-off run shows one.
       const cutOff = await opened.catch(() => []);
-      const lastT = Math.max(alerts.state?.raisedAt ?? 0, ...cutOff.map(run => run.endedAt ?? 0));
+      const alert = await stored.catch(() => null);
+      const lastT = Math.max(alert?.raisedAt ?? 0, ...cutOff.map(run => run.endedAt ?? 0));
       await resume(watchFrom(lastT));
       await alerted;
       return opened;

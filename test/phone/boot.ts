@@ -95,7 +95,7 @@ function reactNative(phone: FakePhone, outputs: FakeOutputs) {
     Vibration: { vibrate: (ms: number) => outputs.vibrations.push(ms) },
     Linking: {
       // This phone has no telephony, and its speech engine no installer of its own.
-      openURL: () => refuse('Unable to open URL'),
+      openURL: (url: string) => (outputs.opened.push(url), refuse('Unable to open URL')),
       async sendIntent(action: string) {
         if (!action.endsWith('TTS_SETTINGS')) return refuse('Could not launch intent');
         outputs.intents.push(action);

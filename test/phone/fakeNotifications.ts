@@ -23,6 +23,7 @@ export class FakeNotifications {
   private readonly posted = new Map<string, Posted>();
   private readonly scheduled = new Map<string, { atT: number; content: Posted }>();
   private alarms: { atT: number; title: string }[] = [];
+  private pressed: string | null = null;
   private hiddenPreviews: Record<string, unknown> = {};
 
   constructor(private readonly phone: FakePhone) {}
@@ -57,8 +58,13 @@ export class FakeNotifications {
 
   async press(button: string): Promise<void> {
     const { phone } = this;
-    if (this.shown.get('fall')?.publicButtons) phone.emit('fallButton', { button });
-    else phone.emit('response', { actionIdentifier: button, notification: { date: phone.t } });
+    if (this.shown.get('fall')?.publicButtons) {
+      this.pressed = button;
+      phone.emit('fallButton');
+    } else {
+      this.lastResponse = { actionIdentifier: button, notification: { date: phone.t } };
+      phone.emit('response', this.lastResponse);
+    }
     await phone.wait(1000);
   }
 
@@ -111,6 +117,7 @@ export class FakeNotifications {
         if (this.channels.has(channelId))
           this.post('fall', { title, body, channelId, publicButtons });
       },
+      takeFallButton: async () => [this.pressed, (this.pressed = null)][0],
       dismissFall: async () => {
         this.appOverLockScreen = false;
         this.posted.delete('fall');

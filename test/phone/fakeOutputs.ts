@@ -6,6 +6,7 @@ export class FakeOutputs {
   /** Speech never calls back unless a test does so through these. */
   readonly spoken: { text: string; voice: string; language?: string; end(): void }[] = [];
   readonly intents: string[] = [];
+  readonly opened: string[] = [];
   /** From 0 to 1: the player's volume for each of `tones`, on iOS. */
   readonly toneVolumes: number[] = [];
   mediaVolume = 1;

@@ -3,6 +3,7 @@ import { simulate } from '~/sim/simulate';
 import { HOUR_MS, MINUTE_MS } from '~/util/time';
 import { LESSON, lie, lift, OUTDOOR, ski, stand } from '~test/recorderRig';
 import { appOn, lockedApp, PLATFORMS } from './appOn';
+import { onDisk } from './mishaps';
 
 const RUN = [stand(3), ski(14, { dropM: 80 }), stand(3)];
 const HARD_FALL = [stand(3), { kind: 'fall', peakG: 6 }, lie(5)];
@@ -88,6 +89,23 @@ describe.each(PLATFORMS)('on %s', os => {
       await app.notifications.press('ok');
       expect(app.live()).toMatchObject({ status: 'watching', alert: null });
       await expectWatched(app);
+    });
+
+    test.each([
+      ['ok', null, []],
+      ['call', { stage: 'called' }, ['tel:112']],
+    ])('"%s" on the notification that is left counts, once', async (button, alert, dialled) => {
+      const first = await watching();
+      await first.act(HARD_FALL);
+      first.phone.kill();
+      await first.notifications.press(button);
+      const app = await first.relaunch();
+      expect(app.live().alert).toEqual(alert && expect.objectContaining(alert));
+      expect(app.outputs.opened).toEqual(dialled);
+      const [{ falls }] = await onDisk(app.values);
+      expect(falls).toMatchObject([{ outcome: button === 'ok' ? 'ok' : 'called' }]);
+      await expectWatched(app);
+      expect((await app.relaunch()).live().alert.stage).toBe('countdown');
     });
 
     test.each([

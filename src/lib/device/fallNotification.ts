@@ -11,6 +11,7 @@ import {
 } from 'expo-notifications';
 
 import type { FallAction, FallNotification } from '~/lib/ports/notifier';
+import { attempt } from './attempt';
 import { lockedRecording } from './lockedRecording';
 import { CHANNELS } from './notificationChannels';
 
@@ -29,7 +30,12 @@ const fromModule = (native: NonNullable<typeof lockedRecording>): FallPoster => 
   show: ({ title, place, body, actions }) =>
     native.showFall(CHANNELS.fall, title, `${place}\n${body}`, actions.ok, actions.call),
   dismiss: () => native.dismissFall(),
-  onAction: listener => void native.addListener('fallButton', ({ button }) => listener(button)),
+  onAction(listener) {
+    const take = () =>
+      attempt(() => native.takeFallButton().then(taken => taken && listener(taken)));
+    native.addListener('fallButton', take);
+    void take();
+  },
 });
 
 const fromExpo: FallPoster = {

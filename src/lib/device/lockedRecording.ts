@@ -24,7 +24,10 @@ interface LockedRecording {
   /** Until it is dismissed, the app also shows over the lock screen. */
   showFall(channel: string, title: string, body: string, ok: string, call: string): Promise<void>;
   dismissFall(): Promise<void>;
-  addListener(name: 'fallButton', listener: (event: { button: FallAction }) => void): unknown;
+  /** The last press of a button, once. It is kept while the app does not run. */
+  takeFallButton(): Promise<FallAction | null>;
+  /** There is a press to take. */
+  addListener(name: 'fallButton', listener: () => void): unknown;
   beginAlarm(): Promise<void>;
   playTone(file: string): Promise<void>;
   vibrate(ms: number): Promise<void>;

@@ -23,6 +23,6 @@ export interface Notifier {
   warnIn(ms: number, title: string, body: string): void;
   /** Takes that back, whether it has been shown or not. */
   cancelWarning(): void;
-  /** Also reports an action that launched the app, where the platform tells. */
+  /** Also reports an action from while the app did not run, where the platform has kept it. */
   onFallAction(listener: (action: FallAction) => void): void;
 }
