@@ -7,7 +7,7 @@ interface SystemAlarm {
   isRefused(): Promise<boolean>;
   /** Prompts if the system still allows it, and resolves to whether alarms are allowed. */
   ask(): Promise<boolean>;
-  /** The title shows on the lock screen. It rings even if the app has been ended by then. */
+  /** The title shows on the lock screen. It rings even if the app has been ended by then. It never prompts. */
   ring(title: string, stop: string, inSeconds: number): Promise<void>;
   /** Ends every alarm of the app, rung or not, whichever launch set it. */
   silence(): Promise<void>;
