@@ -12,6 +12,7 @@ class FakeStore {
   user = 'agrees';
   charges = 0;
   questions = 0;
+  reached = false;
   account = [];
   cache = [];
   listeners = [];
@@ -19,7 +20,7 @@ class FakeStore {
   /** The native module of a new launch. */
   module() {
     this.kill();
-    const calls = ['price', 'purchase', 'purchases', 'sync', 'finish'].map(name => [
+    const calls = ['price', 'purchase', 'purchases', 'confirmsLoss', 'sync', 'finish'].map(name => [
       name,
       async argument => (this.questions++, this[name](argument)),
     ]);
@@ -30,8 +31,9 @@ class FakeStore {
     return this.account.find(({ paid }) => paid);
   }
 
+  /** Once the store has been reached, the price is cached. */
   price() {
-    this.reach();
+    if (this.online || !this.reached) this.reach();
     return PRICE;
   }
 
@@ -46,6 +48,7 @@ class FakeStore {
 
   reach() {
     if (!this.online) throw new Error('No connection');
+    this.reached = true;
     this.cache = this.account.map(purchase => this.describe(purchase));
   }
 
@@ -71,6 +74,12 @@ class FakeStore {
 }
 
 export class FakeStoreKit extends FakeStore {
+  refunded = false;
+
+  confirmsLoss() {
+    return this.online && this.refunded && !this.owned;
+  }
+
   /** Unfinished transactions come once to each launch. */
   listen(listener) {
     if (this.listeners.push(listener) > 1) return;
@@ -110,6 +119,7 @@ export class FakeStoreKit extends FakeStore {
   refund() {
     const { owned } = this;
     this.drop(owned);
+    this.refunded = true;
     this.send({ ...owned, paid: false });
   }
 
@@ -117,6 +127,10 @@ export class FakeStoreKit extends FakeStore {
 }
 
 export class FakePlay extends FakeStore {
+  confirmsLoss() {
+    return this.online;
+  }
+
   /** Play is not connected to until the app has asked it something. */
   listen(listener) {
     const before = this.questions;
@@ -132,6 +146,7 @@ export class FakePlay extends FakeStore {
   }
 
   sync() {
+    this.reach();
     return true;
   }
 

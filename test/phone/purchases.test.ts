@@ -106,9 +106,10 @@ describe.each([
       expect((await app.relaunch()).isPro()).toBe(false);
     });
 
-    test('it outlasts being offline, even if the phone has lost its list', async () => {
+    test('it outlasts being offline, even if the phone has lost its list and kept the price', async () => {
       Object.assign(store, { online: false, cache: [] });
       app = await app.relaunch();
+      expect(await app.purchases.price()).toBe('9,99 €');
       expect([await app.press('restore'), app.isPro()]).toEqual(['unavailable', true]);
     });
 

@@ -7,6 +7,7 @@ import { attempt } from './attempt';
 /** The non-consumable product, under the same id in both stores. */
 const PRODUCT_ID = 'pro';
 const UNAVAILABLE: PurchaseResult = { status: 'unavailable' };
+const NOT_OWNED: PurchaseResult = { status: 'notOwned' };
 
 interface StorePurchase {
   productId: string;
@@ -23,7 +24,10 @@ interface ProStore {
     outcome: 'done' | 'cancelled' | 'pending' | 'alreadyOwned';
     purchases: StorePurchase[];
   }>;
+  /** From the phone's cache, which can be empty offline while the price is still known. */
   purchases(): Promise<StorePurchase[]>;
+  /** Whether it can be believed that the product is missing from those. It never prompts. */
+  confirmsLoss(productId: string): Promise<boolean>;
   /** Refreshes the phone's list of purchases. False when the user declines to sign in. */
   sync(): Promise<boolean>;
   finish(receiptId: string): Promise<void>;
@@ -53,10 +57,9 @@ function standing(store: ProStore, purchases: StorePurchase[]): PurchaseResult |
   return settle(store, purchases) ?? (purchases.some(isPro) ? { status: 'pending' } : null);
 }
 
-async function ownership(store: ProStore, among = settle): Promise<PurchaseResult> {
-  const owned = among(store, await store.purchases());
-  // The list comes from a cache, which can be empty offline. Only a store in reach may take Pro away.
-  return owned ?? ((await store.price(PRODUCT_ID)) ? { status: 'notOwned' } : UNAVAILABLE);
+async function ownership(store: ProStore): Promise<PurchaseResult> {
+  const believed = await store.confirmsLoss(PRODUCT_ID).catch(() => false);
+  return settle(store, await store.purchases()) ?? (believed ? NOT_OWNED : UNAVAILABLE);
 }
 
 async function purchase(store: ProStore): Promise<PurchaseResult> {
@@ -70,7 +73,7 @@ async function restore(store: ProStore): Promise<PurchaseResult> {
   const synced = await store.sync().catch(() => null);
   // Without a connection the phone's own list can still give Pro, but not take it away.
   if (synced === null) return settle(store, await store.purchases()) ?? UNAVAILABLE;
-  return synced ? ownership(store, standing) : { status: 'cancelled' };
+  return synced ? (standing(store, await store.purchases()) ?? NOT_OWNED) : { status: 'cancelled' };
 }
 
 export const billing: Billing = {
