@@ -67,6 +67,20 @@ describe('a scenario', () => {
     expect(second.run.turnCount).toBe(30);
   });
 
+  test('leaves the skier standing and watched, until auto-stop', async () => {
+    const { simulator, archive, recorder, live } = browser();
+    simulator.setRate(100);
+    await recorder.start(OUTDOORS);
+    await wait(2);
+    expect(live).toMatchObject({ fallWatch: 'on', speedMs: 0, totals: { turnCount: 30 } });
+    await wait(6);
+    expect(live).toMatchObject({ status: 'waiting', fallWatch: 'on' });
+    const [replayed] = await replay(SCENARIOS.carver(PRESENT));
+    const [run] = (await archive.newest(9)).runs;
+    expect(run.distanceM / replayed.run.distanceM).toBeCloseTo(1, 1);
+    expect(run.score).toBe(replayed.run.score);
+  });
+
   test('is of laps indoors, until one is chosen', async () => {
     const { simulator, recorder, shown } = browser();
     await recorder.start({ facility: HALL, sessionId: null });
