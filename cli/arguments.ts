@@ -28,14 +28,11 @@ Piped, replay and import print one line of JSON a file; on a terminal, a summary
 The exit status is 1 when a file failed, and 2 for a mistake in the call.
 `;
 
-/** Stands for the simulated run where a file's name would be. */
-export const BUILT_IN = null;
-export type Source = string | typeof BUILT_IN;
 export type ExportOptions = ReplayOptions & { run?: number };
 
 type Command =
   | { name: 'help' | 'version' }
-  | { name: 'replay'; files: Source[]; options: ReplayOptions }
+  | { name: 'replay'; files: string[]; options: ReplayOptions }
   | { name: 'import'; files: string[] }
   | { name: 'export'; file: string; format: ExportFormat; options: ExportOptions };
 
@@ -92,7 +89,7 @@ export function parseCommand(args: string[]): Command {
   switch (name) {
     case 'replay':
       takesOnly('indoor', 'bpm');
-      return { name, files: files.length > 0 ? files : [BUILT_IN], options: numbers(values) };
+      return { name, files, options: numbers(values) };
     case 'import':
       takesOnly();
       return files.length > 0

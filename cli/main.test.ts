@@ -56,6 +56,7 @@ describe('replay', () => {
   test('takes a hall and a tempo', () => {
     const [{ runs }] = lines(cli('replay', '--indoor', '80', 'laps.trace.jsonl.gz'));
     expect(runs.map(run => run.mode)).toEqual(['indoor', 'indoor', 'indoor']);
+    expect(runs.map(run => run.turns[0].descent)).toEqual([1, 2, 3]);
     const [{ runs: withMusic }] = lines(cli('replay', '--bpm=104'));
     expect(withMusic[0].subscores.rhythm).toEqual(expect.any(Number));
   });
@@ -122,6 +123,11 @@ test('an archive is one file, with all its runs and what went wrong in it', () =
       failures: [{ file: 'bad.zip/cut.gpx', error }],
     },
   ]);
+  expect(cli('export', '--format=csv', '--run=2', 'all.zip')).toMatchObject({
+    status: 1,
+    stdout: expect.stringMatching(/^time_utc.*\r\n2026-01-11/),
+    stderr: `ski-coach: all.zip/cut.gpx: ${error}\n`,
+  });
   expect(onTerminal('import', 'all.zip')).toMatchObject({
     stdout: expect.stringMatching(/Run 2:[^]*Already there: 1\n {2}Left out as other sports: 1\n$/),
     stderr: `ski-coach: all.zip/cut.gpx: ${error}\n`,

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { version } from '../package.json';
 import { HELP, parseCommand, UsageError } from './arguments';
-import { exportFile, importFile, replayFile, reportEach } from './commands';
+import { exportFile, importFiles, replayFiles } from './commands';
 import { print, printError } from './output';
 
 const EXIT = { ok: 0, fileFailed: 1, usage: 2 };
@@ -15,12 +15,11 @@ async function run(args: string[]): Promise<boolean> {
       await print(command.name === 'help' ? HELP : `${version}\n`);
       return true;
     case 'replay':
-      return reportEach(command.files, file => replayFile(file, command.options));
+      return replayFiles(command.files, command.options);
     case 'import':
-      return reportEach(command.files, importFile);
+      return importFiles(command.files);
     case 'export':
-      await exportFile(command.file, command.format, command.options);
-      return true;
+      return exportFile(command.file, command.format, command.options);
   }
 }
 

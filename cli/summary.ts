@@ -1,4 +1,5 @@
 // Runs as a terminal shows them.
+import { localTime } from '~/formats/timeText';
 import {
   type Descent,
   isDescent,
@@ -8,7 +9,7 @@ import {
   SUBSCORES,
   type SubscoreName,
 } from '~/model/run';
-import { SECOND_MS, wallClock } from '~/util/time';
+import { SECOND_MS } from '~/util/time';
 
 const KMH_PER_MPS = 3.6;
 const UNKNOWN = '—';
@@ -42,10 +43,6 @@ const kmh = inUnit('km/h', KMH_PER_MPS, 1);
 const km = inUnit('km', 1 / 1000, 2);
 const metres = inUnit('m', 1, 0);
 
-function localTime(t: number, run: Run): string {
-  return new Date(wallClock(t, run.utcOffsetMin)).toISOString().slice(0, 19).replace('T', ' ');
-}
-
 function duration({ startedAt, endedAt }: Run): string {
   const seconds = Math.round(((endedAt ?? startedAt) - startedAt) / SECOND_MS);
   return `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
@@ -58,13 +55,13 @@ function score({ score, subscores, noScoreReason, descentCount }: Run): string {
   return `${score} (${measured.map(name => `${SUBSCORE_LABELS[name]} ${subscores[name]}`).join(', ')})`;
 }
 
-function descentLines(descents: Descent[], run: Run): string[] {
+function descentLines(descents: Descent[], first: number, run: Run): string[] {
   if (descents.length === 0) return [];
   const rows = descents.map((descent, index) => {
     const { turnCount, verticalM, distanceM, maxSpeedMs } = known(descent);
     return [
-      index + 1,
-      localTime(descent.startT, run).slice(-8),
+      first + index,
+      localTime(descent.startT, run.utcOffsetMin).slice(-8),
       descent.score,
       turnCount,
       metres(verticalM),
@@ -78,7 +75,11 @@ function descentLines(descents: Descent[], run: Run): string[] {
   );
 }
 
-function runLines({ run, segments, turns, falls }: RunRecord, index: number): string[] {
+export function summary(
+  { run, segments, turns, falls }: RunRecord,
+  number: number,
+  firstDescent: number,
+): string {
   const { turnCount, verticalM, distanceM, maxSpeedMs, avgSpeedMs } = known(run);
   const left = turns.filter(turn => turn.side === 'left').length;
   const rows = [
@@ -88,17 +89,16 @@ function runLines({ run, segments, turns, falls }: RunRecord, index: number): st
     ['Vertical', metres(verticalM)],
     ['Distance', km(distanceM)],
     ['Speed', maxSpeedMs === null ? null : `max ${kmh(maxSpeedMs)}, average ${kmh(avgSpeedMs)}`],
-    ...falls.map(({ t, peakG }) => ['Fall', `${localTime(t, run)}, ${peakG.toFixed(1)} g`]),
+    ...falls.map(({ t, peakG }) => [
+      'Fall',
+      `${localTime(t, run.utcOffsetMin)}, ${peakG.toFixed(1)} g`,
+    ]),
   ];
   const state = run.state === 'discarded' ? ', not counted' : '';
   return [
-    `  Run ${index + 1}: ${localTime(run.startedAt, run)}, ${duration(run)}, ${run.mode}${state}`,
+    `  Run ${number}: ${localTime(run.startedAt, run.utcOffsetMin)}, ${duration(run)}, ${run.mode}${state}`,
     ...rows.map(([label, value]) => `    ${label!.padEnd(10)}${value ?? UNKNOWN}`),
-    ...descentLines(segments.filter(isDescent), run),
-  ];
-}
-
-export function summary(file: string, records: RunRecord[]): string {
-  const lines = records.length > 0 ? records.flatMap(runLines) : ['  No runs.'];
-  return `${[file, ...lines].join('\n')}\n`;
+    ...descentLines(segments.filter(isDescent), firstDescent, run),
+    '',
+  ].join('\n');
 }

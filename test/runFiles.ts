@@ -43,7 +43,8 @@ export function withoutPositions(record) {
 }
 
 export const textOf = (record, format, session = null, labels = undefined) =>
-  [...exportRun(record, session, format, labels).chunks].join('');
+  [...exportRun(record, session, format, { labels }).chunks].join('');
+export const runToJson = record => JSON.parse(textOf(record, 'json')).run;
 export const bytesOf = (...file) => strToU8(textOf(...file));
 
 /** The reason for which `read` refuses its file. Any other outcome fails the test. */

@@ -1,10 +1,13 @@
 import { Buffer } from 'node:buffer';
 
+import { atOnce } from '~/engine/steps';
 import { sourceOf } from '~/formats/content';
 import { createArchive } from '~/lib/storage/archive';
+import { runOfTrack } from '~/lib/transfer/trackRun';
 import { createTransfer } from '~/lib/transfer/transfer';
 
 import { faultyStore } from './faultyStore';
+import { idOf } from './runFiles';
 
 export const quietJob = () => ({ onProgress() {}, signal: new AbortController().signal });
 
@@ -13,6 +16,12 @@ export function cancelledAt(fraction) {
   const controller = new AbortController();
   const onProgress = done => done >= fraction && controller.abort();
   return { onProgress, signal: controller.signal };
+}
+
+/** The run that the app would have recorded of these fixes. */
+export function recordingOf(fixes, n = 0, changes = {}) {
+  const record = atOnce(runOfTrack({ fixes: [...fixes], pressures: [] }, idOf(n), 60));
+  return { ...record, run: { ...record.run, mode: 'outdoor', ...changes } };
 }
 
 export function pickedFile(name, bytes) {
@@ -26,7 +35,7 @@ export function pickedFile(name, bytes) {
 }
 
 /** The transfer service over the real archive, with a disk, a share sheet and a picker to watch. */
-export function transferRig(values = new Map()) {
+export function transferRig(values = new Map(), ownerCoach = undefined) {
   const disk = faultyStore(values);
   const archive = createArchive(disk.store);
   const device = { canShare: true, freeBytes: Infinity, picked: [], created: [] };
@@ -48,7 +57,7 @@ export function transferRig(values = new Map()) {
     pick: async () => device.picked,
     clearTemporary() {},
   };
-  const transfer = createTransfer({ archive, files, utcOffsetMin: () => 60 });
+  const transfer = createTransfer({ archive, files, utcOffsetMin: () => 60, ownerCoach });
 
   /** Picks all of `named` at once. */
   function importFiles(named, job = quietJob()) {

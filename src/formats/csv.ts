@@ -51,9 +51,10 @@ function turnCells(turns: readonly Turn[], dialect: CsvDialect): (t: number) => 
 /** Likewise for the segment. A point describes the way to it, so a boundary goes with the earlier. */
 function segmentCells(
   { run, segments, holes }: RunRecord,
+  firstDescent: number,
   { separator: s }: CsvDialect,
 ): (t: number) => Lasting {
-  const all = numbered(segments).flatMap(({ segment, descent }, i) => {
+  const all = numbered(segments, firstDescent).flatMap(({ segment, descent }, i) => {
     const own = { cells: segment.kind + s + (descent ?? ''), untilT: segment.endT };
     const afterHole = holes && segment.startT > (segments[i - 1]?.endT ?? run.startedAt);
     return afterHole ? [{ cells: s, untilT: segment.startT }, own] : own;
@@ -70,6 +71,7 @@ function segmentCells(
 export function* csvChunks(
   record: RunRecord,
   session: Session | null,
+  firstDescent: number,
   dialect: CsvDialect,
 ): Generator<string> {
   const { run, points, turns } = record;
@@ -77,7 +79,7 @@ export function* csvChunks(
   const utc = isoTimes();
   const local = localTimes(run.utcOffsetMin);
   const turnAt = turnCells(turns, dialect);
-  const segmentAt = segmentCells(record, dialect);
+  const segmentAt = segmentCells(record, firstDescent, dialect);
   const pupil = textCell(session?.pupilLabel ?? null);
   const names = POINT_NUMBERS.map(({ name }) => name);
   const count = names.length;

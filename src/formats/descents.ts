@@ -8,23 +8,26 @@ export const FIGURE_DECIMALS = 3;
 
 export interface Numbered {
   segment: Segment;
-  /** From 1; `null` for any segment but a descent. */
+  /** `null` for any segment but a descent. */
   descent: number | null;
 }
 
 const byEnd = bisector((segment: Segment) => segment.endT);
 
-export function numbered(segments: readonly Segment[]): Numbered[] {
-  let count = 0;
-  return segments.map(segment => ({ segment, descent: isDescent(segment) ? ++count : null }));
+export function numbered(segments: readonly Segment[], first: number): Numbered[] {
+  let next = first;
+  return segments.map(segment => ({ segment, descent: isDescent(segment) ? next++ : null }));
 }
 
 /** Gives the number of the descent that holds a turn's middle. */
-export function descentOfTurn(segments: readonly Segment[]): (turn: Turn) => number | null {
+export function descentOfTurn(
+  segments: readonly Segment[],
+  first: number,
+): (turn: Turn) => number | null {
   const descents = segments.filter(isDescent);
   return turn => {
     const middleT = middleOf(turn);
     const index = byEnd.left(descents, middleT);
-    return index < descents.length && descents[index]!.startT <= middleT ? index + 1 : null;
+    return index < descents.length && descents[index]!.startT <= middleT ? first + index : null;
   };
 }

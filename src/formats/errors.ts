@@ -17,6 +17,7 @@ const CAUSES = {
   emptyArchive: 'this archive holds no track and no JSON export',
   locked: 'it is encrypted, or packed in an unusual way; unpack it first',
   newerVersion: 'it was made by a newer version of the app',
+  coachLost: 'what the coach had learned is damaged; the rest of the file was restored',
   cannotOpen: 'the file could not be opened',
   noPositions: 'the run has no positions, so it has no GPX; export it as CSV',
   noRuns: 'there are no runs',

@@ -2,7 +2,7 @@ import { hasPosition, type RunRecord, type TrackPoint } from '~/model/run';
 import type { Session } from '~/model/session';
 
 import { csvChunks } from './csv';
-import { EXCEL, RFC_4180 } from './csvDialect';
+import { type CsvDialect, EXCEL, RFC_4180 } from './csvDialect';
 import { FileError } from './errors';
 import { gpxChunks } from './gpx';
 import { jsonChunks } from './json';
@@ -19,16 +19,32 @@ interface ExportedFile {
   chunks: Iterable<string>;
 }
 
+/** What a file has beside the run and its lesson. */
+interface Extras {
+  /** The number of the run's first descent. They count on through its day or lesson. */
+  firstDescent?: number;
+  labels?: Labels;
+}
+
 interface Writer {
   extension: string;
   mimeType: string;
-  write(record: RunRecord, session: Session | null, labels?: Labels): Iterable<string>;
+  write(
+    record: RunRecord,
+    session: Session | null,
+    first: number,
+    labels?: Labels,
+  ): Iterable<string>;
 }
 
-const CSV = { extension: 'csv', mimeType: 'text/csv' };
+const csv = (dialect: CsvDialect): Writer => ({
+  extension: 'csv',
+  mimeType: 'text/csv',
+  write: (record, session, first) => csvChunks(record, session, first, dialect),
+});
 const WRITERS: Record<ExportFormat, Writer> = {
-  csv: { ...CSV, write: (record, session) => csvChunks(record, session, RFC_4180) },
-  'csv-excel': { ...CSV, write: (record, session) => csvChunks(record, session, EXCEL) },
+  csv: csv(RFC_4180),
+  'csv-excel': csv(EXCEL),
   gpx: { extension: 'gpx', mimeType: 'application/gpx+xml', write: gpxChunks },
   json: { extension: 'json', mimeType: 'application/json', write: jsonChunks },
 };
@@ -42,7 +58,7 @@ export function exportRun(
   record: RunRecord,
   session: Session | null,
   format: ExportFormat,
-  labels?: Labels,
+  { firstDescent = 1, labels }: Extras = {},
 ): ExportedFile {
   if (format === 'gpx' && !hasPositions(record.points)) {
     throw new FileError('export', 'noPositions');
@@ -50,5 +66,5 @@ export function exportRun(
   const { extension, mimeType, write } = WRITERS[format];
   const stamp = fileStamp(record.run.startedAt, record.run.utcOffsetMin);
   const name = `run-${stamp}${record.holes ? '-partial' : ''}.${extension}`;
-  return { name, mimeType, chunks: write(record, session, labels) };
+  return { name, mimeType, chunks: write(record, session, firstDescent, labels) };
 }

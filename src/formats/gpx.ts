@@ -78,6 +78,7 @@ function trackPoints(points: readonly TrackPoint[]): Iterable<string> {
 export function* gpxChunks(
   { run, segments, points, falls }: RunRecord,
   session: Session | null,
+  firstDescent: number,
 ): Generator<string> {
   const title = `Ski run ${localTime(run.startedAt, run.utcOffsetMin).slice(0, -':00'.length)}`;
   const name = `<name>${escaped(session?.pupilLabel ? `${title}, ${session.pupilLabel}` : title)}</name>`;
@@ -85,7 +86,7 @@ export function* gpxChunks(
   yield `${OPENING}<metadata>${name}<time>${isoTime(run.startedAt)}</time></metadata>\n`;
   yield* inChunks(falls, fall => waypoint(fall, points));
   yield `<trk>${name}<type>skiing</type>\n<extensions>\n`;
-  yield* inChunks(numbered(segments), segmentElement);
+  yield* inChunks(numbered(segments, firstDescent), segmentElement);
   yield '</extensions>\n<trkseg>\n';
   yield* trackPoints(points);
   yield '</trkseg>\n</trk>\n</gpx>\n';

@@ -15,12 +15,12 @@ import {
   idOf,
   lesson,
   refusal,
+  runToJson,
   sampleRun,
   textOf,
 } from '~test/runFiles';
 import { skiDay } from '~test/winters';
 
-import { runToJson } from './json';
 import { RunFileSchema, SHARED_SCHEMAS } from './jsonSchema';
 import { NO_LABELS } from './labels';
 import { readRunJson } from './readJson';

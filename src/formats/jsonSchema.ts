@@ -169,18 +169,25 @@ const LineSchema = v.object({
   ),
 });
 
+/** The coach can learn it anew, so one of another shape must not cost the rest of its file. */
+const LearnerOrNone = v.fallback(v.nullable(LearnerSchema), null);
+const PupilSchema = v.object({
+  id: Id,
+  name: v.string(),
+  notes: v.string(),
+  learner: LearnerOrNone,
+});
+
 const LabelsSchema = v.object({
   day: v.object({ name: v.string(), note: v.string() }),
   pistes: v.array(v.object({ name: v.string(), line: LineSchema })),
-  pupil: v.optional(
-    v.object({
-      id: Id,
-      name: v.string(),
-      notes: v.string(),
-      // The coach can learn it anew, so one of another shape must not cost the run.
-      learner: v.fallback(v.nullable(LearnerSchema), null),
-    }),
-  ),
+  pupil: v.optional(PupilSchema),
+});
+
+export const SkiersFileSchema = v.object({
+  format: v.literal(JSON_FORMAT),
+  version: v.literal(JSON_VERSION),
+  skiers: v.object({ owner: LearnerOrNone, pupils: v.array(PupilSchema) }),
 });
 
 const fileSchema = <const Version extends number, Run extends v.GenericSchema>(

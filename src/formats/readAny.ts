@@ -2,9 +2,8 @@
 import { archiveItems } from './archiveItems';
 import { type Content, contentOf, peek, type Source } from './content';
 import { FileError, type FileErrorKind, refuse } from './errors';
-import { JSON_FORMAT } from './json';
-import { readBackup } from './readBackup';
-import type { RunFile } from './readJson';
+import { JSON_FORMAT, SKIERS_FILE } from './json';
+import { type Backup, readBackup } from './readJson';
 import { span, type Step, stepThrough } from './step';
 import { decodeText, firstCharacter } from './text';
 import { daysOf, type TrackDay } from './tracks/days';
@@ -28,7 +27,7 @@ const SEEKING = 0.1;
  * what is left to do with it.
  */
 export type Found = { path: string } & (
-  { days: TrackDay[]; step: Step } | { backup: RunFile; step: Step } | { error: FileError }
+  { days: TrackDay[]; step: Step } | { backup: Backup; step: Step } | { error: FileError }
 );
 
 interface Place {
@@ -45,7 +44,7 @@ function promisedBy(path: string): FileErrorKind | null {
   const name = path.slice(path.lastIndexOf('/') + 1).replace(/\.gz$/i, '');
   // macOS adds such a shadow for each file when it zips a folder.
   if (name.startsWith('._')) return null;
-  if (/^run-\d{8}-.*\.json$/i.test(name)) return 'backup';
+  if (/^run-\d{8}-.*\.json$/i.test(name) || path.endsWith(SKIERS_FILE)) return 'backup';
   if (/\.gpx$/i.test(name)) return 'gpx';
   return /\.(tcx|fit|slopes|skiz|zip)$/i.test(name) ? 'file' : null;
 }

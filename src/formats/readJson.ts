@@ -1,21 +1,23 @@
 import * as v from 'valibot';
 
-import { upgradeRecord } from '~/engine/run/upgrade';
+import { upgrading } from '~/engine/run/upgrade';
 import { atOnce, type Steps } from '~/engine/steps';
 import { POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
 import { isKept, type RunRecord, type Segment } from '~/model/run';
 import type { BackedUpSession } from '~/model/session';
 
 import { ROWS_PER_CHUNK } from './chunks';
-import { CHUNK_BYTES } from './content';
+import { CHUNK_BYTES, type Content } from './content';
 import { contradiction, correctionContradiction, segmentContradiction } from './contradictions';
-import { FileError } from './errors';
+import { FileError, refuse } from './errors';
 import { JSON_FORMAT, JSON_VERSION } from './json';
 import { JsonLists, LONG_LISTS } from './jsonLists';
-import { FirstReleaseFileSchema, RunFileSchema } from './jsonSchema';
-import { type Labels, NO_LABELS } from './labels';
+import { FirstReleaseFileSchema, RunFileSchema, SkiersFileSchema } from './jsonSchema';
+import { type Labels, NO_LABELS, type Skiers } from './labels';
+import { MAX_JSON_BYTES } from './limits';
 import { readPlainRows, readRows } from './rows';
-import { decodeText } from './text';
+import { span, type Step, stepThrough } from './step';
+import { decodeText, readText } from './text';
 
 export interface RunFile {
   record: RunRecord;
@@ -23,6 +25,11 @@ export interface RunFile {
   /** Absent where the format has none. */
   labels?: Labels;
 }
+
+export type Backup = (RunFile | { skiers: Skiers }) & {
+  /** It had a learner that does not fit the schema, and is read without. */
+  lostLearner?: true;
+};
 
 const FileSchema = v.variant('version', [RunFileSchema, FirstReleaseFileSchema]);
 type Checked = v.InferOutput<typeof FileSchema>;
@@ -36,7 +43,7 @@ const FIRST_RELEASE_RUN = FirstReleaseFileSchema.entries.run.entries;
 /** Enough to see whether the outermost brackets close. */
 const TAIL_CHARS = 64;
 
-function refuse(field: string | null): void {
+function refuseField(field: string | null): void {
   if (field) throw new FileError('backup', 'damaged', field);
 }
 
@@ -112,7 +119,7 @@ function* checkedRecord(
   );
   const record = { run, segments, ...rest, ...(holes && { holes }) };
   const field = contradiction(record, session) ?? segmentContradiction(record);
-  refuse(field && path + field.slice('run'.length));
+  refuseField(field && path + field.slice('run'.length));
   return record;
 }
 
@@ -121,27 +128,40 @@ function* toRecord(file: Checked, lists: Lists, originalLists: Lists): Steps<Run
   if (file.version === 1) {
     const { points, turns, falls, ...run } = file.run;
     const record = { run, ...(yield* listsOf(file.run, lists, 'run', 1)) };
-    refuse(contradiction(record, session));
-    return upgradeRecord(record);
+    refuseField(contradiction(record, session));
+    return yield* upgrading(record);
   }
   const record = yield* checkedRecord(file.run, lists, session, 'run');
   if (!file.corrected) return record;
   const { corrections, original: json } = file.corrected;
   const original = yield* checkedRecord(json, originalLists, session, 'corrected.original');
-  refuse(correctionContradiction(record, { original, corrections }));
+  refuseField(correctionContradiction(record, { original, corrections }));
   return { ...record, corrected: { original, corrections } };
 }
 
 function labelsIn(file: Checked): Labels {
   const labels = (file.version === 1 ? undefined : file.labels) ?? NO_LABELS;
   const odd = labels.pistes.findIndex(({ line }) => line.way.length % 2 !== 0);
-  refuse(odd < 0 ? null : `labels.pistes.${odd}.line.way`);
-  refuse(labels.pupil && labels.pupil.id !== file.session?.pupilId ? 'labels.pupil.id' : null);
+  refuseField(odd < 0 ? null : `labels.pistes.${odd}.line.way`);
+  refuseField(labels.pupil && labels.pupil.id !== file.session?.pupilId ? 'labels.pupil.id' : null);
   return labels;
 }
 
+/** Each pair is a learner as the file has it, and as it is after checking. */
+function lossIn(pairs: [given: unknown, kept: unknown][]): Pick<Backup, 'lostLearner'> {
+  return pairs.some(([given, kept]) => given && !kept) ? { lostLearner: true } : {};
+}
+
+function skiersIn(json: unknown): Backup {
+  const { skiers } = checked(SkiersFileSchema, json);
+  const learnersOf = ({ owner, pupils }: Skiers) => [owner, ...pupils.map(p => p.learner)];
+  const kept = learnersOf(skiers);
+  const given = learnersOf((json as { skiers: Skiers }).skiers);
+  return { skiers, ...lossIn(given.map((learner, i) => [learner, kept[i]])) };
+}
+
 /** Reads the JSON export back, from its text in pieces. */
-export class RunJsonReader {
+class RunJsonReader {
   private readonly json = new JsonLists();
   private isOurs = false;
   private tail = '';
@@ -154,7 +174,7 @@ export class RunJsonReader {
   }
 
   /** `null` for a file that some other program wrote. */
-  *end(): Steps<RunFile | null> {
+  *end(): Steps<Backup | null> {
     if (!this.isOurs) return null;
     const json = this.json.end();
     if (json === undefined) {
@@ -162,16 +182,21 @@ export class RunJsonReader {
     }
     if (v.is(NewerFileSchema, json)) throw new FileError('backup', 'newerVersion');
 
-    const { run, corrected } = Object(json) as {
+    const { run, corrected, labels, skiers } = Object(json) as {
       run?: unknown;
       corrected?: { original?: unknown };
+      labels?: Labels;
+      skiers?: unknown;
     };
+    if (skiers && !run) return skiersIn(json);
     const lists = [this.takeLists(run), this.takeLists(corrected?.original)] as const;
     const file = checked(FileSchema, json);
     const record = yield* toRecord(file, ...lists);
     // The command line can export a recording that was too short to keep.
     if (!isKept(record.run)) throw new FileError('backup', 'noRuns');
-    return { record, session: file.session, labels: labelsIn(file) };
+    const kept = labelsIn(file);
+    const loss = lossIn([[labels?.pupil?.learner, kept.pupil?.learner]]);
+    return { record, session: file.session, labels: kept, ...loss };
   }
 
   /** Leaves a run's long lists empty, so that the rest of it can be checked at once. */
@@ -186,8 +211,17 @@ export class RunJsonReader {
   }
 }
 
+/** A file of the JSON export, as it streams in. */
+export async function readBackup(content: Content, step: Step): Promise<Backup> {
+  const reader = new RunJsonReader();
+  await readText(content, { maxBytes: MAX_JSON_BYTES }, span(step, 0, 0.5), text =>
+    reader.write(text),
+  );
+  return (await stepThrough(reader.end(), span(step, 0.5, 1))) ?? refuse('notGpx');
+}
+
 /** A whole file at once. */
-export function readRunJson(bytes: Uint8Array): RunFile | null {
+export function readRunJson(bytes: Uint8Array): Backup | null {
   const reader = new RunJsonReader();
   const text = decodeText(bytes);
   for (let at = 0; at < text.length; at += CHUNK_BYTES)

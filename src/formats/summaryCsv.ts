@@ -18,6 +18,7 @@ import { isoTime, localTime } from './timeText';
 export interface SummaryRow {
   run: Run;
   descents: readonly Descent[];
+  firstDescent: number;
   /** The run's file in the zip; `null` when the stored run could not be read. */
   file: string | null;
   pupilLabel: string | null;
@@ -125,7 +126,7 @@ export function summaryFiles(runs: readonly SummaryRow[], dialect: CsvDialect) {
       skied,
       startT: skied.startT,
       endT: skied.endT,
-      number: i + 1,
+      number: row.firstDescent + i,
     }));
   return [
     table('summary.csv', RUN_COLUMNS, runs.map(ofRun)),

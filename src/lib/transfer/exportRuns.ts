@@ -2,24 +2,22 @@ import { ROWS_PER_CHUNK } from '~/formats/chunks';
 import { EXCEL, RFC_4180 } from '~/formats/csvDialect';
 import { FileError } from '~/formats/errors';
 import { type ExportFormat, exportRun, hasPositions } from '~/formats/export';
+import { SKIERS_FILE, skiersJson } from '~/formats/json';
+import type { Skiers } from '~/formats/labels';
 import { part, type Step } from '~/formats/step';
 import { summaryFiles, type SummaryRow } from '~/formats/summaryCsv';
 import { fileStamp } from '~/formats/timeText';
 import { ZipWriter } from '~/formats/zipWriter';
+import { NEWCOMER } from '~/lib/coaching/learner';
 import type { Files } from '~/lib/ports/files';
 import type { Archive } from '~/lib/storage/types';
 import { ifDamaged } from '~/lib/storage/values';
-import { isDescent, type Run, type RunRecord } from '~/model/run';
-import type { Session } from '~/model/session';
+import { isDescent, type RunRecord } from '~/model/run';
 
 import { Cancelled, orFail } from './job';
+import type { Phone } from './phone';
 import { shareFile } from './shareFile';
-
-export interface TransferParts {
-  archive: Archive;
-  files: Files;
-  utcOffsetMin: (t: number) => number;
-}
+import { surroundingsIn } from './surroundings';
 
 export interface Exported {
   /** Stored runs of which nothing could be read, and which are missing from the zip. */
@@ -28,32 +26,37 @@ export interface Exported {
   partial: number;
 }
 
-/** `null` in place of a record that is damaged. Any other failure ends the export. */
-function unlessDamaged<T>(reading: Promise<T>): Promise<T | null> {
-  return orFail('export', 'damagedRun', () => ifDamaged(reading, null));
-}
+const orDamaged = <T>(reading: Promise<T>) => orFail('export', 'damagedRun', () => reading);
 
-/** Reading a run that was deleted meanwhile fails just as reading a damaged one does. */
-async function isDeleted(archive: Archive, id: string): Promise<boolean> {
-  return !(await orFail('export', 'damagedRun', () => archive.has(id)));
-}
-
-/** Reads each session once, however many runs it has. */
-function sessionReader(archive: Archive): (run: Run) => Promise<Session | null> {
-  const known = new Map<string, Session | null>();
-  return async ({ sessionId }) => {
-    if (sessionId === null) return null;
-    if (!known.has(sessionId)) {
-      known.set(sessionId, (await unlessDamaged(archive.session(sessionId)))?.session ?? null);
-    }
-    return known.get(sessionId) ?? null;
-  };
+/** `null` for a run of which nothing is left. Any other failure ends the export. */
+async function readRun(archive: Archive, id: string): Promise<RunRecord | 'deleted' | null> {
+  const record = await orDamaged(ifDamaged(archive.read(id), null));
+  // Reading a run that was deleted meanwhile fails just as reading a damaged one does.
+  return record ?? ((await orDamaged(archive.has(id))) ? null : 'deleted');
 }
 
 /** Only a backup has them. */
 async function labelsFor(archive: Archive, record: RunRecord, format: ExportFormat) {
   if (format !== 'json') return undefined;
-  return (await unlessDamaged(archive.labelsOf(record))) ?? undefined;
+  return orDamaged(ifDamaged(archive.labelsOf(record), undefined));
+}
+
+/** The file of one run. */
+export async function fileOf(archive: Archive, record: RunRecord, format: ExportFormat) {
+  const { session, firstDescent } = await orDamaged(surroundingsIn(archive)(record.run));
+  const labels = await labelsFor(archive, record, format);
+  return exportRun(record, session, format, { firstDescent, labels });
+}
+
+/** What no run's file has. `null` when there is nothing of the kind. */
+async function skiersBeside(pupilIds: Set<string>, { archive, ownerCoach }: Phone) {
+  const skiers: Skiers = { owner: null, pupils: [] };
+  if (ownerCoach && ownerCoach.learner !== NEWCOMER) skiers.owner = ownerCoach.learner;
+  for (const { id } of await archive.pupils()) {
+    const file = pupilIds.has(id) ? null : await archive.pupil(id);
+    if (file) skiers.pupils.push({ ...file.pupil, learner: file.learner });
+  }
+  return skiers.owner || skiers.pupils.length > 0 ? skiers : null;
 }
 
 /** Gives the names `run-….csv`, `run-…-2.csv` and so on to runs of the same minute. */
@@ -82,20 +85,16 @@ async function write(
 }
 
 export async function exportOne(
-  { archive, files }: TransferParts,
+  { archive }: Phone,
+  files: Files,
   id: string,
   format: ExportFormat,
   step: Step,
 ): Promise<Exported> {
-  const record = await unlessDamaged(archive.read(id));
-  if (!record)
-    throw (await isDeleted(archive, id)) ? new Cancelled() : new FileError('export', 'damagedRun');
-  const file = exportRun(
-    record,
-    await sessionReader(archive)(record.run),
-    format,
-    await labelsFor(archive, record, format),
-  );
+  const record = await readRun(archive, id);
+  if (record === 'deleted') throw new Cancelled();
+  if (!record) throw new FileError('export', 'damagedRun');
+  const file = await fileOf(archive, record, format);
   await shareFile(files, file, async append => {
     await write(file.chunks, record.points.length, append, step);
     await step(1);
@@ -109,50 +108,55 @@ function formatFor({ points }: RunRecord, format: ExportFormat): ExportFormat {
 }
 
 export async function exportAll(
-  { archive, files, utcOffsetMin }: TransferParts,
+  phone: Phone,
+  files: Files,
   format: ExportFormat,
   step: Step,
 ): Promise<Exported> {
-  const { runs, damagedIds } = await orFail('export', 'damagedRun', () => archive.newest(Infinity));
+  const { archive, utcOffsetMin } = phone;
+  const { runs, damagedIds } = await orDamaged(archive.newest(Infinity));
   const damaged = damagedIds.length;
-  if (runs.length === 0) throw new FileError('export', damaged > 0 ? 'damagedRun' : 'noRuns');
+  const pupilIds = new Set<string>();
+  const otherSkiers = async () =>
+    format === 'json' ? orDamaged(skiersBeside(pupilIds, phone)) : null;
+  if (runs.length === 0 && !(await otherSkiers())?.pupils.length) {
+    throw new FileError('export', damaged > 0 ? 'damagedRun' : 'noRuns');
+  }
   const now = Date.now();
   const name = `ski-runs-${fileStamp(now, utcOffsetMin(now))}.zip`;
 
   return shareFile(files, { name, mimeType: 'application/zip' }, async append => {
     const zip = new ZipWriter(append);
-    const sessionOf = sessionReader(archive);
+    const surroundingsOf = surroundingsIn(archive);
     const distinct = distinctNames();
     const rows: SummaryRow[] = [];
     let partial = 0;
     const parts = runs.length + 1;
 
-    for (const [i, run] of [...runs].reverse().entries()) {
-      const record = await unlessDamaged(archive.read(run.id));
-      if (!record && (await isDeleted(archive, run.id))) continue;
-      const session = await sessionOf(run);
+    for (const [i, listed] of [...runs].reverse().entries()) {
+      const record = await readRun(archive, listed.id);
+      if (record === 'deleted') continue;
+      // Reading a run of format 1 has counted its descents.
+      const run = record?.run ?? listed;
+      const { session, firstDescent } = await orDamaged(surroundingsOf(run));
       let file = null;
-      if (record?.holes) partial++;
       if (record) {
-        const exported = exportRun(
-          record,
-          session,
-          formatFor(record, format),
-          await labelsFor(archive, record, format),
-        );
-        file = distinct(exported.name);
-        const stepOfRun = part(step, i, parts);
-        await zip.add(file, put => write(exported.chunks, record.points.length, put, stepOfRun));
+        const labels = await labelsFor(archive, record, format);
+        const { name, chunks } = exportRun(record, session, formatFor(record, format), {
+          firstDescent,
+          labels,
+        });
+        file = distinct(name);
+        await zip.add(file, put => write(chunks, record.points.length, put, part(step, i, parts)));
+        if (record.holes) partial++;
+        if (labels?.pupil) pupilIds.add(labels.pupil.id);
       }
       const descents = record?.segments.filter(isDescent) ?? [];
-      // Reading a run of format 1 has counted its descents.
-      rows.push({
-        run: record?.run ?? run,
-        descents,
-        file,
-        pupilLabel: session?.pupilLabel ?? null,
-      });
+      rows.push({ run, descents, firstDescent, file, pupilLabel: session?.pupilLabel ?? null });
     }
+
+    const skiers = await otherSkiers();
+    if (skiers) await zip.add(SKIERS_FILE, put => put(skiersJson(skiers)));
 
     const dialect = format === 'csv-excel' ? EXCEL : RFC_4180;
     const summaries = summaryFiles(rows, dialect);

@@ -51,6 +51,7 @@ describe('a GPX file', () => {
       added: [],
       duplicates: 1,
       repaired: 0,
+      pupils: 0,
       leftOut: 0,
       failures: [],
       days: [{ day: FIRST_DAY, changed: false }],

@@ -3,17 +3,17 @@ import { FileError } from '~/formats/errors';
 import { type Found, isLeftOut, readAny } from '~/formats/readAny';
 import { part, type Step } from '~/formats/step';
 import type { PickedFile } from '~/lib/ports/files';
-import type { Archive } from '~/lib/storage/types';
 
 import { Importer } from './importer';
-import { orFail, type Pace } from './job';
+import { orFail, type RunningJob } from './job';
+import type { Phone } from './phone';
 import type { ImportReport } from './report';
 
-async function* findings(picked: PickedFile, pace: Pace, step: Step): AsyncGenerator<Found> {
+async function* findings(picked: PickedFile, job: RunningJob, step: Step): AsyncGenerator<Found> {
   const orCannotOpen = <T>(call: () => Promise<T>) => orFail('file', 'cannotOpen', call);
   let source: Source;
   try {
-    source = await orCannotOpen(() => pace.unlessEnded(picked.open()));
+    source = await orCannotOpen(() => job.unlessEnded(picked.open()));
   } catch (error) {
     if (!(error instanceof FileError)) throw error;
     return yield { path: '', error };
@@ -24,12 +24,18 @@ async function* findings(picked: PickedFile, pace: Pace, step: Step): AsyncGener
 
 async function take(importer: Importer, name: string, found: Found): Promise<void> {
   const { report } = importer;
+  const file = found.path ? `${name}/${found.path}` : name;
   if ('error' in found) {
-    const file = found.path ? `${name}/${found.path}` : name;
     if (isLeftOut(found)) report.leftOut++;
     else report.failures.push({ file, error: found.error });
   } else if ('backup' in found) {
-    await orFail('backup', 'diskFull', () => importer.restore(found.backup, found.step));
+    const { backup, step } = found;
+    if ('skiers' in backup) importer.skiers.push(backup.skiers);
+    else await orFail('backup', 'diskFull', () => importer.restore(backup, step));
+    // Every run of a pupil has their learner, and one mention will do.
+    if (backup.lostLearner && !report.failures.some(({ error }) => error.reason === 'coachLost')) {
+      report.failures.push({ file, error: new FileError('backup', 'coachLost') });
+    }
   } else {
     for (const [i, day] of found.days.entries()) {
       const step = part(found.step, i, found.days.length);
@@ -43,24 +49,25 @@ async function take(importer: Importer, name: string, found: Found): Promise<voi
  * others go on. Cancelling, or a failure of the archive, takes the new runs out again.
  */
 export async function importFiles(
-  archive: Archive,
+  phone: Phone,
   files: readonly PickedFile[],
-  utcOffsetMin: (t: number) => number,
-  pace: Pace,
+  job: RunningJob,
 ): Promise<ImportReport> {
-  const importer = new Importer(archive, utcOffsetMin);
+  const importer = new Importer(phone);
+  const orDiskFull = (call: () => Promise<void>) => orFail('file', 'diskFull', call);
   try {
     for (const [i, picked] of files.entries()) {
-      const step = part(pace.step, i, files.length);
+      const step = part(job.step, i, files.length);
       await step(0);
-      for await (const found of findings(picked, pace, step))
+      for await (const found of findings(picked, job, step))
         await take(importer, picked.name, found);
       await step(1);
     }
+    await orDiskFull(() => importer.complete(job.step));
   } catch (error) {
-    if (!pace.isStopped) await orFail('file', 'diskFull', () => importer.undo(pace.rest));
+    if (!job.isStopped) await orDiskFull(() => importer.undo(job.rest));
     throw error;
   }
-  await orFail('file', 'diskFull', () => importer.finish(pace.rest));
+  await orDiskFull(() => importer.commit(job.rest));
   return importer.report;
 }

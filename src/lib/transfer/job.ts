@@ -1,6 +1,7 @@
 import { FileError, type FileErrorKind, type FileErrorReason } from '~/formats/errors';
 import type { Step } from '~/formats/step';
 import { NewerFormatError } from '~/lib/storage/errors';
+import { Pacer } from '~/lib/storage/pace';
 
 /** The screen's hold on a long piece of work. */
 export interface Job {
@@ -11,37 +12,27 @@ export interface Job {
 
 export class Cancelled extends Error {}
 
-/** Work between two turns of the screen. With the piece that ends it, it stays within 100 ms. */
-const SLICE_MS = 30;
-
-/**
- * Lets the screen and the recorder have their turns during a job. Timers freeze on a locked Android
- * phone, so a job rests only between calls to the archive, and `stop` wakes it.
- */
-export class Pace {
+/** Reports a job's progress, lets the screen and the recorder have their turns, and ends it. */
+export class RunningJob {
   isStopped = false;
 
   private done = 0;
-  private rested = -Infinity;
-  private wake = () => {};
+  private readonly pacer = new Pacer(-Infinity);
+  private giveUp = () => {};
 
   constructor(private readonly job: Job) {}
 
-  /** Reports progress. Rejects with `Cancelled` once the job is aborted or stopped. */
+  /** Rejects with `Cancelled` once the job is aborted or stopped. */
   readonly step: Step = async fraction => {
     this.done = Math.min(1, Math.max(this.done, fraction));
     this.job.onProgress(this.done);
-    await this.rest(fraction);
+    await this.rest();
     if (this.job.signal.aborted) throw new Cancelled();
   };
 
   /** For tidying up, which only `stop` ends. */
-  readonly rest: Step = async () => {
-    if (!this.isStopped && Math.abs(Date.now() - this.rested) >= SLICE_MS) {
-      // A promise alone would not let touches and drawing through.
-      await new Promise<void>(resolve => setTimeout((this.wake = resolve), 0));
-      this.rested = Date.now();
-    }
+  readonly rest = async (): Promise<void> => {
+    if (!this.isStopped) await this.pacer.rest();
     if (this.isStopped) throw new Cancelled();
   };
 
@@ -49,7 +40,7 @@ export class Pace {
   unlessEnded<T>(call: Promise<T>): Promise<T> {
     const { signal } = this.job;
     return new Promise((resolve, reject) => {
-      const cancel = (this.wake = () => reject(new Cancelled()));
+      const cancel = (this.giveUp = () => reject(new Cancelled()));
       signal.addEventListener('abort', cancel);
       void call.then(resolve, reject).then(() => signal.removeEventListener('abort', cancel));
     });
@@ -58,7 +49,8 @@ export class Pace {
   /** Ends the job without any tidying up. */
   stop(): void {
     this.isStopped = true;
-    this.wake();
+    this.pacer.wake();
+    this.giveUp();
   }
 }
 

@@ -3,6 +3,7 @@ import { range } from 'd3-array';
 import * as fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { NEWCOMER } from '~/lib/coaching/learner';
 import { createArchive } from '~/lib/storage/archive';
 import { learnerKey, lessonKey, pupilKey, sessionKey } from '~/lib/storage/keys';
 import { coached } from '~test/coachRig';
@@ -115,6 +116,42 @@ test('a kill or a full disk leaves a run with its pupil or neither, and the next
   }
 });
 
+describe('those who have no run', () => {
+  const NEW = { id: idOf(803), name: '#C', notes: '#starts on Monday' };
+  const coachOf = learner => ({ learner, restore: jest.fn(async () => {}) });
+
+  test('go to a new phone too: a pupil who is yet to be taught, and the owner’s coach', async () => {
+    const old = transferRig((await school()).disk.values, coachOf(LEARNER));
+    await old.archive.savePupil(NEW);
+    const zip = await old.zipOfAll('json');
+    const ownerCoach = coachOf(NEWCOMER);
+    const { archive, importBytes } = transferRig(new Map(), ownerCoach);
+
+    await importBytes(zip, cancelledAt(1));
+    expect([await archive.pupils(), ownerCoach.restore.mock.calls]).toEqual([[], []]);
+    expect(await importBytes(zip)).toMatchObject({ pupils: 1, failures: [] });
+    expect(await filesOf(archive)).toEqual([
+      ...expected,
+      { pupil: NEW, learner: null, lessons: [] },
+    ]);
+    expect(ownerCoach.restore.mock.calls).toEqual([[LEARNER]]);
+
+    await archive.savePupil({ ...NEW, notes: 'Newer' });
+    expect(await importBytes(zip)).toMatchObject({ pupils: 0 });
+    expect((await archive.pupil(NEW.id)).pupil.notes).toBe('Newer');
+  });
+
+  test('are a backup by themselves, in which a damaged learner is named and costs nobody', async () => {
+    const old = transferRig(new Map(), coachOf({ ...LEARNER, focus: 7 }));
+    await old.archive.savePupil(NEW);
+    const { archive, importBytes } = transferRig();
+    expect((await importBytes(await old.zipOfAll('json'))).failures).toMatchObject([
+      { file: 'file/coaching/skiers.json', error: { reason: 'coachLost' } },
+    ]);
+    expect(await archive.pupils()).toMatchObject([NEW]);
+  });
+});
+
 test('a backup of release 1.0 gives the pupils that its store does', async () => {
   const { archive, importBytes } = transferRig();
   await importBytes(BACKUP);
@@ -137,10 +174,13 @@ test('whatever a file has in a learner, the run restores and the coach can go on
       const json = JSON.parse(first);
       path.slice(0, -1).reduce((at, name) => at[name], json.labels.pupil)[path.at(-1)] = value;
       const { archive, importBytes } = transferRig();
-      expect((await importBytes(JSON.stringify(json))).added).toHaveLength(1);
+      const { added, failures } = await importBytes(JSON.stringify(json));
+      expect(added).toHaveLength(1);
       const { pupil, learner } = await archive.pupil(A.id);
       expect(pupil).toEqual(A);
       if (learner) expect(coached({ learner }).ski().debrief.score).not.toBeNaN();
+      const isLost = !learner && !!json.labels.pupil.learner;
+      expect(failures.map(({ error }) => error.reason)).toEqual(isLost ? ['coachLost'] : []);
       if (value === 1e300) expect(learner).toBeNull();
     }),
     { numRuns: 60 },

@@ -19,6 +19,8 @@ export interface ImportReport {
   duplicates: number;
   /** Damaged runs to which a file has added. */
   repaired: number;
+  /** New pupils who have no run yet. */
+  pupils: number;
   /** Activities of other sports. */
   leftOut: number;
   failures: Failure[];
@@ -27,11 +29,11 @@ export interface ImportReport {
 }
 
 export function emptyReport(): ImportReport {
-  return { added: [], duplicates: 0, repaired: 0, leftOut: 0, failures: [], days: [] };
+  return { added: [], duplicates: 0, repaired: 0, pupils: 0, leftOut: 0, failures: [], days: [] };
 }
 
 /** The one day that a report is about, if it has nothing else to say. */
-export function onlyDayOf({ days, duplicates, repaired, leftOut, failures }: ImportReport) {
-  const isPlain = duplicates + repaired + leftOut + failures.length === 0;
+export function onlyDayOf({ days, duplicates, repaired, pupils, leftOut, failures }: ImportReport) {
+  const isPlain = duplicates + repaired + pupils + leftOut + failures.length === 0;
   return isPlain && days.length === 1 ? days[0]!.day : null;
 }

@@ -1,11 +1,12 @@
 import { FileError } from '~/formats/errors';
 import type { ExportFormat } from '~/formats/export';
 import type { Step } from '~/formats/step';
-import type { PickedFile } from '~/lib/ports/files';
+import type { Files, PickedFile } from '~/lib/ports/files';
 
-import { exportAll, type Exported, exportOne, type TransferParts } from './exportRuns';
+import { exportAll, type Exported, exportOne } from './exportRuns';
 import { importFiles } from './importFiles';
-import { Cancelled, type Job, orFail, Pace } from './job';
+import { Cancelled, type Job, orFail, RunningJob } from './job';
+import type { Phone } from './phone';
 import { emptyReport, type ImportReport } from './report';
 
 interface ShareResult extends Exported {
@@ -28,15 +29,14 @@ interface Transfer {
   stop(): Promise<void>;
 }
 
-export function createTransfer(parts: TransferParts): Transfer {
-  const { archive, files, utcOffsetMin } = parts;
-  let current: Pace | null = null;
+export function createTransfer({ files, ...phone }: Phone & { files: Files }): Transfer {
+  let current: RunningJob | null = null;
   let importing: Promise<unknown> = Promise.resolve();
 
   /** A second share sheet or picker would throw, so a double tap does nothing. */
-  async function alone<T>(job: Job, work: (pace: Pace) => Promise<T>) {
+  async function alone<T>(job: Job, work: (running: RunningJob) => Promise<T>) {
     if (current) return 'busy';
-    current = new Pace(job);
+    current = new RunningJob(job);
     try {
       return await work(current);
     } catch (error) {
@@ -59,10 +59,10 @@ export function createTransfer(parts: TransferParts): Transfer {
   }
 
   async function importFrom(choose: () => Promise<PickedFile[]>, job: Job): Promise<ImportResult> {
-    const outcome = await alone(job, async pace => {
+    const outcome = await alone(job, async running => {
       const chosen = await orFail('file', 'cannotOpen', choose);
       if (chosen.length === 0) return 'cancelled';
-      const work = importFiles(archive, chosen, utcOffsetMin, pace);
+      const work = importFiles(phone, chosen, running);
       importing = work.catch(() => {});
       return work.finally(() => chosen.forEach(file => file.discard()));
     });
@@ -72,8 +72,8 @@ export function createTransfer(parts: TransferParts): Transfer {
   }
 
   return {
-    shareRun: (id, format, job) => share(job, step => exportOne(parts, id, format, step)),
-    shareAll: (format, job) => share(job, step => exportAll(parts, format, step)),
+    shareRun: (id, format, job) => share(job, step => exportOne(phone, files, id, format, step)),
+    shareAll: (format, job) => share(job, step => exportAll(phone, files, format, step)),
     importPicked: job => importFrom(() => files.pick(), job),
     importOpened: (opened, job) => importFrom(async () => opened, job),
     async stop() {

@@ -1,13 +1,10 @@
 import { sum } from 'd3-array';
 import * as fc from 'fast-check';
 
-import { atOnce } from '~/engine/steps';
 import { MINUTE_MS } from '~/util/time';
-import { bytesOf, idOf, withoutPositions } from '~test/runFiles';
+import { bytesOf, idOf, lesson, withoutPositions } from '~test/runFiles';
 import { gpxOf, MORNING_T, skiedFixes, WRITERS } from '~test/trackFiles';
-import { transferRig } from '~test/transferRig';
-
-import { runOfDay } from './runOfDay';
+import { recordingOf, transferRig } from '~test/transferRig';
 
 /** Three laps of 400 m. */
 const DAY = skiedFixes(1800);
@@ -15,11 +12,6 @@ const minutes = (from, to) => DAY.slice(from * 60, to * 60);
 /** As another receiver has them: some metres away, and every other second. */
 const asWatchSawThem = fixes =>
   fixes.filter((_, i) => i % 2 === 1).map(fix => ({ ...fix, lat: fix.lat + 1e-4 }));
-
-function recording(fixes, n = 0, changes = {}) {
-  const record = atOnce(runOfDay({ fixes, pressures: [] }, idOf(n), 60));
-  return { ...record, run: { ...record.run, mode: 'outdoor', ...changes } };
-}
 
 async function expectThreeLaps(rig) {
   const records = await rig.records();
@@ -46,14 +38,14 @@ test.each([
   ['without positions', withoutPositions],
 ])('a day that the app recorded %s is not imported again', async (_, change) => {
   const rig = transferRig();
-  await rig.archive.save(change(recording(DAY)));
+  await rig.archive.save(change(recordingOf(DAY)));
   const report = await rig.importBytes(WRITERS.FIT(asWatchSawThem(DAY)));
   expect(report).toMatchObject({ added: [], duplicates: 1 });
 });
 
 test('the app’s own GPX zip adds nothing to its phone, and every run to another', async () => {
   const [old, rig] = [transferRig(), transferRig()];
-  for (const n of [0, 1, 2]) await old.archive.save(recording(minutes(10 * n, 10 * n + 10), n));
+  for (const n of [0, 1, 2]) await old.archive.save(recordingOf(minutes(10 * n, 10 * n + 10), n));
   const zip = await old.zipOfAll('gpx');
   expect(await old.importBytes(zip)).toMatchObject({ added: [], duplicates: 3, failures: [] });
   await rig.importBytes(zip);
@@ -62,10 +54,25 @@ test('the app’s own GPX zip adds nothing to its phone, and every run to anothe
 
 test('what a file has beyond a recording is imported, once', async () => {
   const rig = transferRig();
-  await rig.archive.save(recording(minutes(9, 19)));
+  await rig.archive.save(recordingOf(minutes(9, 19)));
   expect(await rig.importBytes(gpxOf(DAY))).toMatchObject({ added: { length: 2 }, duplicates: 1 });
   expect(await rig.importBytes(WRITERS.TCX(DAY))).toMatchObject({ added: [], duplicates: 1 });
   expect(await expectThreeLaps(rig)).toEqual(['imported', 'outdoor', 'imported']);
+});
+
+test('a pupil’s recording is not the skiing of the instructor beside them', async () => {
+  const session = lesson('Lena');
+  const pupils = recordingOf(minutes(9, 19), 0, { sessionId: session.id });
+  const files = [bytesOf(pupils, 'json', session), gpxOf(asWatchSawThem(DAY))];
+  for (const inOrder of [files, files.toReversed()]) {
+    const rig = transferRig();
+    for (const file of inOrder)
+      expect(await rig.importBytes(file)).toMatchObject({ duplicates: 0 });
+    expect(await rig.records()).toHaveLength(2);
+  }
+  const rig = transferRig();
+  await rig.importBytes(files[0]);
+  expect(await rig.importBytes(bytesOf(pupils, 'gpx'))).toMatchObject({ added: [], duplicates: 1 });
 });
 
 test('what was trimmed off a run does not come back', async () => {
@@ -88,15 +95,45 @@ describe('a backup', () => {
   ])('of a recording takes the place of its imported copy (%#)', async (fixes, modes) => {
     const rig = transferRig();
     await rig.importBytes(gpxOf(asWatchSawThem(DAY), { name: 'Powder' }));
-    const { days } = await rig.importBytes(bytesOf(recording(fixes), 'json'));
+    const { days } = await rig.importBytes(bytesOf(recordingOf(fixes), 'json'));
     expect(await expectThreeLaps(rig)).toEqual(modes);
     expect((await rig.archive.day(days[0].day)).note.name).toBe('Powder');
+  });
+
+  test('takes that place at the second try, if a kill has left both', async () => {
+    const rig = transferRig();
+    await rig.importBytes(gpxOf(asWatchSawThem(DAY)));
+    await rig.archive.save(recordingOf(DAY));
+    await rig.importBytes(bytesOf(recordingOf(DAY), 'json'));
+    expect(await expectThreeLaps(rig)).toEqual(['outdoor']);
+  });
+
+  test('that has holes leaves the copy, which may have what it lacks', async () => {
+    const rig = transferRig();
+    await rig.importBytes(gpxOf(asWatchSawThem(DAY)));
+    const whole = recordingOf(DAY);
+    const holes = [{ lost: 'points', startT: whole.points[99].t, endT: whole.run.endedAt }];
+    await rig.importBytes(bytesOf({ ...whole, points: whole.points.slice(0, 100), holes }, 'json'));
+    expect(await rig.records()).toHaveLength(2);
+  });
+
+  test('leaves a copy that was given to a pupil, and one that it has itself', async () => {
+    const rig = transferRig();
+    const [{ id }] = (await rig.importBytes(gpxOf(asWatchSawThem(DAY)))).added;
+    await rig.archive.save(recordingOf(DAY));
+    await rig.importBytes(await rig.zipOfAll('json'));
+    await rig.archive.savePupil({ id: idOf(801), name: 'Lena', notes: '' });
+    await rig.archive.moveRun(id, idOf(801));
+    await rig.importBytes(bytesOf(recordingOf(DAY), 'json'));
+    expect(await rig.records()).toHaveLength(2);
   });
 
   test('of an import adds nothing to the same day from another file', async () => {
     const rig = transferRig();
     await rig.importBytes(gpxOf(asWatchSawThem(DAY)));
-    const report = await rig.importBytes(bytesOf(recording(DAY, 0, { mode: 'imported' }), 'json'));
+    const report = await rig.importBytes(
+      bytesOf(recordingOf(DAY, 0, { mode: 'imported' }), 'json'),
+    );
     expect(report).toMatchObject({ added: [], duplicates: 1 });
   });
 });

@@ -13,6 +13,8 @@ import { localDay, SECOND_MS } from '~/util/time';
 
 /** Two receivers on one skier agree within this, and the way between their times at that speed. */
 const SAME_PLACE = { m: 100, mps: 10, withinS: 30 };
+/** The owner skis beside the pupil, so a lesson's recording is the same only as its own export. */
+const SAME_FIXES = { m: 1, mps: 0, withinS: 0 };
 /** Less than this, beside a stored run, is the walk to the first lift or from the last. */
 const LEAST_SKIING = { verticalM: 30, distanceM: 200 };
 
@@ -27,14 +29,18 @@ export interface Twin {
 }
 
 /** Whether most of the moments that both have are in one place. */
-function goTogether(stored: readonly TrackPoint[], track: readonly Place[]): boolean {
+function goTogether(
+  stored: readonly TrackPoint[],
+  track: readonly Place[],
+  near: typeof SAME_PLACE,
+): boolean {
   let votes = 0;
   for (const point of stored.filter(hasPosition)) {
     const other = track[byTime.center(track, point.t)]!;
     const seconds = Math.abs(other.t - point.t) / SECOND_MS;
-    if (seconds > SAME_PLACE.withinS || !other.lat || other.lon === null) continue;
+    if (seconds > near.withinS || !other.lat || other.lon === null) continue;
     const apartM = distanceM(point.lat, point.lon, other.lat, other.lon);
-    votes += apartM <= SAME_PLACE.m + SAME_PLACE.mps * seconds ? 1 : -1;
+    votes += apartM <= near.m + near.mps * seconds ? 1 : -1;
   }
   return votes > 0;
 }
@@ -48,14 +54,6 @@ export class Twins {
   async added(run: Run): Promise<void> {
     const runs = await this.runsOn(dayOf(run));
     if (!runs.some(({ id }) => id === run.id)) runs.push(run);
-  }
-
-  async removed(run: Run): Promise<void> {
-    const runs = await this.runsOn(dayOf(run));
-    this.days.set(
-      dayOf(run),
-      runs.filter(({ id }) => id !== run.id),
-    );
   }
 
   /** `track` is in time order. Only runs that pass `matters` are looked at. */
@@ -89,8 +87,11 @@ export class Twins {
 
   private async compare(run: Run, track: readonly Place[]): Promise<Twin | null> {
     const { points, corrections } = await this.archive.overview(run.id);
+    const near = run.sessionId !== null && run.mode !== 'imported' ? SAME_FIXES : SAME_PLACE;
     // The owner, who was recording without positions, was not also somewhere else.
-    const isSame = points.some(hasPosition) ? goTogether(points, track) : run.sessionId === null;
+    const isSame = points.some(hasPosition)
+      ? goTogether(points, track, near)
+      : run.sessionId === null;
     if (!isSame) return null;
     const isCorrected = corrections > 0;
     const { startedAt, endedAt } = isCorrected

@@ -1,7 +1,8 @@
 import { v5 as nameUuid } from 'uuid';
 
-import { runFromSamples } from '~/engine/run/fromSamples';
-import { STEP_POINTS, type Steps } from '~/engine/steps';
+import { POINTS_SHARE, runFromPoints } from '~/engine/run/fromSamples';
+import { stage, STEP_POINTS, type Steps } from '~/engine/steps';
+import { makePoints } from '~/engine/track/fromFixes';
 import type { TrackDay } from '~/formats/tracks/days';
 import { hasPosition, type RunRecord } from '~/model/run';
 import type { Fix } from '~/model/sample';
@@ -22,9 +23,11 @@ export function* trackId(fixes: readonly Fix[]): Steps<string> {
   return nameUuid([startT, fixes.length, ms, lats, lons].join(), IMPORTED_RUNS);
 }
 
-/** A day's samples as one unscored run. */
-export function runOfDay(day: TrackDay, id: string, utcOffsetMin: number): Steps<RunRecord> {
-  return runFromSamples(day, {
+/** A day's samples as one unscored run. It empties their lists, so as not to hold both. */
+export function* runOfTrack(day: TrackDay, id: string, utcOffsetMin: number): Steps<RunRecord> {
+  const points = yield* stage(makePoints(day), 0, POINTS_SHARE);
+  day.fixes.length = day.pressures.length = 0;
+  const label = {
     id,
     utcOffsetMin,
     mode: 'imported',
@@ -33,11 +36,12 @@ export function runOfDay(day: TrackDay, id: string, utcOffsetMin: number): Steps
     state: 'finished',
     countsTowardLimit: false,
     sensorGapS: 0,
-  });
+  } as const;
+  return yield* stage(runFromPoints(points, label), POINTS_SHARE, 1);
 }
 
 /** The other way round: the samples that an imported run still shows. */
-export function* dayOfRun({ run, points }: RunRecord): Steps<TrackDay> {
+export function* trackOfRun({ run, points }: RunRecord): Steps<TrackDay> {
   const day: TrackDay = { fixes: [], pressures: [], title: '', utcOffsetMin: run.utcOffsetMin };
   for (let i = 0; i < points.length; i++) {
     if (i % STEP_POINTS === 0) yield 0;
