@@ -1,8 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import { createSimulator } from '~/lib/replay/simulatorControl';
+import { files } from './files';
 
-export const { simulator, feed } = createSimulator(async () => {
-  const { assets } = await getDocumentAsync({ base64: false });
-  return assets?.[0]?.file;
-});
+export const { simulator, feed } = createSimulator(async () => (await files.pick())[0]);

@@ -4,6 +4,7 @@ import { createArchive } from '~/lib/storage/archive';
 import { createMemoryStore } from '~/lib/storage/memoryStore';
 import { SCENARIOS } from '~/sim/scenarios';
 import { deviceOffsetMin, SECOND_MS } from '~/util/time';
+import { pickedFile } from '~test/transferRig';
 import { replay } from './replay';
 import { createSimulator } from './simulatorControl';
 
@@ -18,7 +19,7 @@ const withoutIds = records => JSON.parse(JSON.stringify(records).replace(/"id":"
 
 /** The browser's wiring, with a picker that gives `text`. */
 function browser(text = '', bpm = null) {
-  const { simulator, feed } = createSimulator(async () => new File([text], 'day.trace.jsonl'));
+  const { simulator, feed } = createSimulator(async () => pickedFile('day.trace.jsonl', text));
   const store = createMemoryStore();
   const archive = createArchive(store);
   const { recorder, alerts, display } = assemble({

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { readTrace } from '~/formats/readTrace';
+import type { PickedFile } from '~/lib/ports/files';
 import type { SensorFeed } from '~/lib/ports/sensorFeed';
 import { type ScenarioName, SCENARIOS } from '~/sim/scenarios';
 import { clamp } from '~/util/math';
@@ -16,12 +17,10 @@ interface SimulatorState {
   locationDenied: boolean;
 }
 
-type TraceFile = Pick<File, 'name' | 'size' | 'slice'>;
-
 export type Simulator = ReturnType<typeof createSimulator>['simulator'];
 
 /** The browser's feed, and the controls of the panel that steers it. */
-export function createSimulator(pick: () => Promise<TraceFile | undefined>) {
+export function createSimulator(pick: () => Promise<PickedFile | undefined>) {
   const store = createStore<SimulatorState>(() => ({
     scenario: 'carver',
     fileName: null,
@@ -52,10 +51,7 @@ export function createSimulator(pick: () => Promise<TraceFile | undefined>) {
     async loadFile(): Promise<void> {
       const file = await pick();
       if (!file) return;
-      const trace = await readTrace({
-        size: file.size,
-        read: async (at, count) => new Uint8Array(await file.slice(at, at + count).arrayBuffer()),
-      });
+      const trace = await readTrace(await file.open());
       play({ trace }, { scenario: 'file', fileName: file.name });
     },
     setRate(rate: number): void {
