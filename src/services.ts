@@ -56,7 +56,6 @@ const fallPost = new FallPost(notifier, () => settings().emergencyNumber);
 export const archive = createArchive(keyValueStore, {
   hemisphere: hemisphereOfRegion(deviceLocale().regionCode),
 });
-export const transfer = createTransfer({ archive, files, utcOffsetMin: deviceOffsetMin });
 
 export const purchases = new Purchases(billing, {
   onUnlock: proReceiptId => changeSettings({ proUnlocked: true, proReceiptId }),
@@ -144,6 +143,13 @@ coaching.on('debrief', debrief => {
   const { language, units } = settings();
   const text = createCoachText(i18n.t, createFormat(language, units), language);
   if (coachIsHeard()) announcer.say(text.debrief(debrief).join(' ').trim());
+});
+
+export const transfer = createTransfer({
+  archive,
+  files,
+  utcOffsetMin: deviceOffsetMin,
+  ownerCoach: coaching.owner,
 });
 
 export const phoneCheck = new PhoneCheck({
