@@ -45,7 +45,11 @@ export class Trail implements MotionListener, Course {
   /** Still on a walk that has gone on too long to be short turns, so no turn is looked for. */
   private walking = false;
 
-  constructor({ startT, indoor, bpm }: TrailOptions) {
+  /** `motionT` gives the time of the last motion sample. */
+  constructor(
+    { startT, indoor, bpm }: TrailOptions,
+    private readonly motionT: () => number,
+  ) {
     this.indoor = indoor;
     this.forgottenT = startT;
     this.track = new Track(startT);
@@ -76,6 +80,10 @@ export class Trail implements MotionListener, Course {
     return kind === 'stop' ? Math.max(startT, this.carriage.stirredT) : now;
   }
 
+  noteMotion(): void {
+    this.deliveries.motionReached(this.motionT());
+  }
+
   resumed(lastT: number, t: number): void {
     this.deliveries.motionResumed(lastT, t);
   }
@@ -103,6 +111,7 @@ export class Trail implements MotionListener, Course {
 
   /** Catches up with the samples so far. */
   update(now: number): TrailNews {
+    this.noteMotion();
     this.turnFinder.tick(now);
     this.track.tick(now);
     const news = this.read(now, false);

@@ -1,10 +1,11 @@
-import type { Fix, SampleSink } from '~/model/sample';
+// What a sample must be for the engine to take it. NaN fails every comparison here.
+import type { Fix } from '~/model/sample';
 import { SECOND_MS } from '~/util/time';
 
 // Beyond what any phone's sensor can report.
-const MAX_POWER_G2 = 100 ** 2;
-const MAX_RAD_S = 100;
-const MIN_RAD_S = -MAX_RAD_S;
+export const MAX_POWER_G2 = 100 ** 2;
+export const MAX_RAD_S = 100;
+export const MIN_RAD_S = -MAX_RAD_S;
 const SPEED_MPS = { min: -1000, max: 1000 };
 const ACCURACY_M = { min: 0, max: 100_000 };
 const BEARING_DEG = { min: -360, max: 360 };
@@ -43,81 +44,24 @@ export function isPressure(hPa: number): boolean {
   return hPa >= PRESSURE_HPA.min && hPa <= PRESSURE_HPA.max;
 }
 
-/** Takes motion with the accelerometer's squared magnitude, which validating has worked out. */
-interface MotionSink {
-  accel(t: number, x: number, y: number, z: number, power: number): void;
-  gyro(t: number, x: number, y: number, z: number): void;
-}
+/** The times that a sample can have: from just before the feed started, to just ahead of its clock. */
+export class Timeframe {
+  untilT = -Infinity;
+  private fromT = -Infinity;
 
-interface RestSink extends Pick<SampleSink, 'baro' | 'fix'> {
-  tick(now: number): void;
-}
+  constructor(private readonly clock: () => number) {}
 
-/**
- * The one door for samples. Whatever passes is finite, in range, and not from the future; all but
- * fixes, which may come late, also move forward in time. NaN fails every comparison here.
- */
-export class Validator implements SampleSink {
-  private accelT = -Infinity;
-  private gyroT = -Infinity;
-  private baroT = -Infinity;
-  private tickT = -Infinity;
-  private horizonT = -Infinity;
-
-  constructor(
-    private readonly clock: () => number,
-    private readonly motion: MotionSink,
-    private readonly rest: RestSink,
-  ) {}
-
-  /** Once the feed runs and its clock is set. */
   started(now: number): void {
-    this.accelT = this.gyroT = this.baroT = this.tickT = now - BEFORE_START_MS;
+    this.fromT = now - BEFORE_START_MS;
   }
 
-  accel(t: number, x: number, y: number, z: number): void {
-    const power = x * x + y * y + z * z;
-    if (power < MAX_POWER_G2 && t > this.accelT && (t <= this.horizonT || this.isNow(t))) {
-      this.accelT = t;
-      this.motion.accel(t, x, y, z, power);
-    }
-  }
-
-  gyro(t: number, x: number, y: number, z: number): void {
-    const sound = x < MAX_RAD_S && y < MAX_RAD_S && z < MAX_RAD_S;
-    if (
-      sound &&
-      x > MIN_RAD_S &&
-      y > MIN_RAD_S &&
-      z > MIN_RAD_S &&
-      t > this.gyroT &&
-      (t <= this.horizonT || this.isNow(t))
-    ) {
-      this.gyroT = t;
-      this.motion.gyro(t, x, y, z);
-    }
-  }
-
-  baro(t: number, hPa: number): void {
-    if (!(t > this.baroT && this.isNow(t)) || !isPressure(hPa)) return;
-    this.baroT = t;
-    this.rest.baro(Math.round(t), hPa);
-  }
-
-  fix(fix: Fix): void {
-    const valid = fix.t > 0 && this.isNow(fix.t) && validFix(fix);
-    if (valid) this.rest.fix(valid);
-  }
-
-  tick(now: number): void {
-    if (!(now >= this.tickT && this.isNow(now))) return;
-    this.tickT = now;
-    this.rest.tick(Math.round(now));
+  holds(t: number): boolean {
+    return t > this.fromT && this.hasCome(t);
   }
 
   /** Only the clock can tell a wild time from the first sample after the app was suspended. */
-  private isNow(t: number): boolean {
-    if (t > this.horizonT) this.horizonT = this.clock() + AHEAD_MS;
-    return t <= this.horizonT;
+  hasCome(t: number): boolean {
+    if (t > this.untilT) this.untilT = this.clock() + AHEAD_MS;
+    return t <= this.untilT;
   }
 }

@@ -43,6 +43,14 @@ export class Vector {
     return this;
   }
 
+  /** Becomes the sum of `a` and `b`, each times its factor. Either may be this one. */
+  setMix(a: Vector, aFactor: number, b: Vector, bFactor: number): this {
+    this.x = a.x * aFactor + b.x * bFactor;
+    this.y = a.y * aFactor + b.y * bFactor;
+    this.z = a.z * aFactor + b.z * bFactor;
+    return this;
+  }
+
   approach(v: Vector, share: number): this {
     this.x += (v.x - this.x) * share;
     this.y += (v.y - this.y) * share;

@@ -45,13 +45,16 @@ export class Carriage {
       this.fresh = 0;
     }
     this.slices.push(slice);
-    if (++this.fresh < SLICES_PER_SECOND) return;
+    if (++this.fresh === SLICES_PER_SECOND) this.closeSecond(slice.toT);
+  }
+
+  private closeSecond(toT: number): void {
     const fromT = this.slices[this.slices.length - this.fresh]!.fromT;
     if (fromT - this.judgedT > FRESH_MS) this.note(this.judgedT, null);
-    const carried = this.judge(slice.toT);
+    const carried = this.judge(toT);
     this.note(fromT, carried);
-    if (carried === 'lively' || carried === 'steps') this.stirredT = slice.toT;
-    this.judgedT = slice.toT;
+    if (carried === 'lively' || carried === 'steps') this.stirredT = toT;
+    this.judgedT = toT;
     this.fresh = 0;
     if (this.slices.length >= 2 * GAIT_TENTHS) this.slices = this.slices.slice(-GAIT_TENTHS);
   }
@@ -90,16 +93,17 @@ export class Carriage {
     let yawSquares = 0;
     for (let i = slices.length - fresh; i < slices.length; i++) {
       const slice = slices[i]!;
-      const { accel, spin } = slice;
-      x += accel.x;
-      y += accel.y;
-      z += accel.z;
+      const { x: ax, y: ay, z: az } = slice.accel;
+      x += ax;
+      y += ay;
+      z += az;
       power += slice.power;
-      if (!spin) continue;
-      const yaw = spin.dot(accel);
+      if (!slice.spin) continue;
+      const { x: sx, y: sy, z: sz } = slice.spin;
+      const yaw = sx * ax + sy * ay + sz * az;
       spins++;
-      spinSquares += spin.dot(spin);
-      yawSquares += (yaw * yaw) / (accel.dot(accel) || 1);
+      spinSquares += sx * sx + sy * sy + sz * sz;
+      yawSquares += (yaw * yaw) / (ax * ax + ay * ay + az * az || 1);
     }
     const shakeG = Math.sqrt(
       Math.max(0, power / fresh - (x * x + y * y + z * z) / (fresh * fresh)),

@@ -1,3 +1,4 @@
+import { MAX_POWER_G2, MAX_RAD_S, MIN_RAD_S, type Timeframe } from '~/engine/validator';
 import { SECOND_MS } from '~/util/time';
 import { Vector } from '~/util/vector';
 import { HARD_G, type Slice, SLICE_MS } from './slice';
@@ -21,163 +22,152 @@ export interface MotionListener {
   resumed(lastT: number, t: number): void;
   slice(slice: Slice): void;
   /**
-   * The means over the `ms` up to `t`; `null` after a gap. The vectors are used again. False says
-   * that nothing is going on, so that the next may be longer.
+   * The means over the `ms` up to `t`; `null` after a gap. False says that nothing
+   * is going on, so that the next may be longer.
    */
   moment(t: number, ms: number | null, gyro: Vector, accel: Vector): boolean;
 }
 
-/** Where a reader of one stream's running sums last stood. */
-class Cursor {
-  private count = 0;
-  private x = 0;
-  private y = 0;
-  private z = 0;
-
-  /** Moves on, and writes the mean of the samples passed into `mean`. `null` when there were none. */
-  advance(count: number, x: number, y: number, z: number, mean: Vector): Vector | null {
-    const samples = count - this.count;
+/** Reads one stream's running sums: gives the mean of the samples since its last call, if any. */
+function cursor() {
+  let [count, x, y, z] = [0, 0, 0, 0];
+  return (toCount: number, toX: number, toY: number, toZ: number): Vector | null => {
+    const samples = toCount - count;
     if (samples === 0) return null;
-    mean.x = (x - this.x) / samples;
-    mean.y = (y - this.y) / samples;
-    mean.z = (z - this.z) / samples;
-    this.count = count;
-    this.x = x;
-    this.y = y;
-    this.z = z;
+    const mean = new Vector((toX - x) / samples, (toY - y) / samples, (toZ - z) / samples);
+    count = toCount;
+    x = toX;
+    y = toY;
+    z = toZ;
     return mean;
-  }
+  };
 }
 
 /**
- * Sums the motion samples, which is all the work that is done for each of them. Slices follow the
- * accelerometer's time and moments the gyroscope's, and both are differences of the same sums.
+ * Checks and sums the motion samples, which is all the work that is done for each of them. Slices
+ * follow the accelerometer's time and moments the gyroscope's, and both are differences of the
+ * same sums. It is a closure because, without a JIT, variables are quicker than fields.
  */
-export class MotionSums {
-  accelT = -Infinity;
-  gyroT = -Infinity;
+export function motionSums(timeframe: Timeframe, falls: { add(slice: Slice): void }) {
+  let [accelT, gyroT] = [-Infinity, -Infinity];
+  /** Up to when each stream is known to be in the timeframe, which spares asking for each sample. */
+  let [accelUntilT, gyroUntilT] = [-Infinity, -Infinity];
+  let [accels, accelX, accelY, accelZ] = [0, 0, 0, 0];
+  let [gyros, gyroX, gyroY, gyroZ] = [0, 0, 0, 0];
 
-  private accels = 0;
-  private accelX = 0;
-  private accelY = 0;
-  private accelZ = 0;
-  private gyros = 0;
-  private gyroX = 0;
-  private gyroY = 0;
-  private gyroZ = 0;
+  const [sliceAccel, sliceGyro] = [cursor(), cursor()];
+  let [fromT, toT] = [-Infinity, -Infinity];
+  let [accelsBefore, powers, peakPower, peakT] = [0, 0, 0, 0];
+  let afterGap = false;
 
-  private readonly sliceAccel = new Cursor();
-  private readonly sliceGyro = new Cursor();
-  private accelsBefore = 0;
-  private fromT = -Infinity;
-  private toT = -Infinity;
-  private power = 0;
-  private peakPower = 0;
-  private peakT = 0;
-  private afterGap = false;
-
-  private listener: MotionListener | null = null;
-  private readonly momentAccel = new Cursor();
-  private readonly momentGyro = new Cursor();
+  let listener: MotionListener | null = null;
+  const [momentAccel, momentGyro] = [cursor(), cursor()];
   /** Without an accelerometer, the phone is taken to lie flat. */
-  private readonly meanAccel = new Vector(0, 0, 1);
-  private readonly mean = new Vector();
-  private momentT = -Infinity;
-  private momentDueT = Infinity;
+  let meanAccel = new Vector(0, 0, 1);
+  let [momentT, momentDueT] = [-Infinity, Infinity];
 
-  constructor(private readonly falls: { add(slice: Slice): void }) {}
+  const lastT = () => (accelT > gyroT ? accelT : gyroT);
 
-  get lastT(): number {
-    return this.accelT > this.gyroT ? this.accelT : this.gyroT;
-  }
-
-  /** Without a listener no moments are made. */
-  listen(listener: MotionListener | null): void {
-    this.listener = listener;
-    this.momentT = -Infinity;
-    this.momentDueT = listener ? -Infinity : Infinity;
-    this.takeMomentAccel();
-    this.momentGyro.advance(this.gyros, this.gyroX, this.gyroY, this.gyroZ, this.mean);
-  }
-
-  accel(t: number, x: number, y: number, z: number, power: number): void {
-    const due = t >= this.toT;
-    if (due && t - this.accelT > ACCEL_GAP_MS) this.resumeSlices(t);
-    this.accelT = t;
-    this.accels++;
-    this.accelX += x;
-    this.accelY += y;
-    this.accelZ += z;
-    this.power += power;
-    if (power > this.peakPower) {
-      this.peakPower = power;
-      this.peakT = t;
+  function accel(t: number, x: number, y: number, z: number): void {
+    const power = x * x + y * y + z * z;
+    if (!(power < MAX_POWER_G2 && t > accelT)) return;
+    if (t > accelUntilT) {
+      if (!timeframe.holds(t)) return;
+      accelUntilT = timeframe.untilT;
+    }
+    const due = t >= toT;
+    if (due && t - accelT > ACCEL_GAP_MS) resumeSlices(t);
+    accelT = t;
+    accels++;
+    accelX += x;
+    accelY += y;
+    accelZ += z;
+    powers += power;
+    if (power > peakPower) {
+      peakPower = power;
+      peakT = t;
     }
     // Slices are counted from the last hard impact, so the time to settle is measured exactly.
-    if (power > HARD_POWER) this.toT = t + SLICE_MS;
-    else if (due && t >= this.toT) this.closeSlice();
+    if (power > HARD_POWER) toT = t + SLICE_MS;
+    else if (due && t >= toT) closeSlice();
   }
 
-  gyro(t: number, x: number, y: number, z: number): void {
-    this.gyros++;
-    this.gyroX += x;
-    this.gyroY += y;
-    this.gyroZ += z;
-    if (t >= this.momentDueT) this.closeMoment(t);
-    this.gyroT = t;
-  }
-
-  private resumeSlices(t: number): void {
-    if (this.accels > this.accelsBefore) {
-      this.toT = this.accelT;
-      this.closeSlice();
+  function gyro(t: number, x: number, y: number, z: number): void {
+    if (!(x < MAX_RAD_S && y < MAX_RAD_S && z < MAX_RAD_S)) return;
+    if (!(x > MIN_RAD_S && y > MIN_RAD_S && z > MIN_RAD_S && t > gyroT)) return;
+    if (t > gyroUntilT) {
+      if (!timeframe.holds(t)) return;
+      gyroUntilT = timeframe.untilT;
     }
-    this.listener?.resumed(this.lastT, t);
-    this.fromT = t;
-    this.toT = t + SLICE_MS;
-    this.afterGap = true;
+    gyros++;
+    gyroX += x;
+    gyroY += y;
+    gyroZ += z;
+    if (t >= momentDueT) closeMoment(t);
+    gyroT = t;
   }
 
-  private closeSlice(): void {
-    const { accels, accelT } = this;
-    const samples = accels - this.accelsBefore;
-    const toT = accelT - this.toT < SLICE_MS ? this.toT : accelT;
+  function resumeSlices(t: number): void {
+    if (accels > accelsBefore) {
+      toT = accelT;
+      closeSlice();
+    }
+    listener?.resumed(lastT(), t);
+    fromT = t;
+    toT = t + SLICE_MS;
+    afterGap = true;
+  }
+
+  function closeSlice(): void {
+    const samples = accels - accelsBefore;
+    const endT = accelT - toT < SLICE_MS ? toT : accelT;
     const slice: Slice = {
-      fromT: this.fromT,
-      toT,
+      fromT,
+      toT: endT,
       samples,
-      accel: this.sliceAccel.advance(accels, this.accelX, this.accelY, this.accelZ, new Vector())!,
-      spin: this.sliceGyro.advance(this.gyros, this.gyroX, this.gyroY, this.gyroZ, new Vector()),
-      power: this.power / samples,
-      peakG: Math.sqrt(this.peakPower),
-      peakT: this.peakT,
-      afterGap: this.afterGap,
+      accel: sliceAccel(accels, accelX, accelY, accelZ)!,
+      spin: sliceGyro(gyros, gyroX, gyroY, gyroZ),
+      power: powers / samples,
+      peakG: Math.sqrt(peakPower),
+      peakT,
+      afterGap,
       buzzing: false,
     };
-    this.accelsBefore = accels;
-    this.fromT = toT;
-    this.toT = toT + SLICE_MS;
-    this.afterGap = false;
-    this.power = this.peakPower = 0;
-    this.falls.add(slice);
-    this.listener?.slice(slice);
+    accelsBefore = accels;
+    fromT = endT;
+    toT = endT + SLICE_MS;
+    afterGap = false;
+    powers = peakPower = 0;
+    falls.add(slice);
+    listener?.slice(slice);
   }
 
-  private closeMoment(t: number): void {
-    const ms = t - this.momentT;
-    const listener = this.listener!;
-    if (ms > GYRO_GAP_MS) listener.resumed(this.lastT, t);
-    this.momentT = t;
-    this.takeMomentAccel();
-    this.momentGyro.advance(this.gyros, this.gyroX, this.gyroY, this.gyroZ, this.mean);
-    const busy = listener.moment(t, ms > GYRO_GAP_MS ? null : ms, this.mean, this.meanAccel);
-    this.momentDueT = t + (busy ? MOMENT_MS : IDLE_MOMENT_MS);
+  function closeMoment(t: number): void {
+    const ms = t - momentT;
+    if (ms > GYRO_GAP_MS) listener!.resumed(lastT(), t);
+    momentT = t;
+    const meanGyro = takeMeans()!;
+    const busy = listener!.moment(t, ms > GYRO_GAP_MS ? null : ms, meanGyro, meanAccel);
+    momentDueT = t + (busy ? MOMENT_MS : IDLE_MOMENT_MS);
   }
 
-  /** Where the accelerometer gave nothing usable, its last mean stands. */
-  private takeMomentAccel(): void {
-    const { accels, accelX, accelY, accelZ } = this;
-    const mean = this.momentAccel.advance(accels, accelX, accelY, accelZ, this.mean);
-    if (mean && mean.dot(mean) > LEAST_POWER) this.meanAccel.setScaled(mean, 1);
+  /** Gives the gyroscope's. Where the accelerometer gave nothing usable, its last mean stands. */
+  function takeMeans(): Vector | null {
+    const mean = momentAccel(accels, accelX, accelY, accelZ);
+    if (mean && mean.dot(mean) > LEAST_POWER) meanAccel = mean;
+    return momentGyro(gyros, gyroX, gyroY, gyroZ);
   }
+
+  return {
+    accel,
+    gyro,
+    lastT,
+    /** Without a listener no moments are made. */
+    listen(next: MotionListener | null): void {
+      listener = next;
+      momentT = -Infinity;
+      momentDueT = next ? -Infinity : Infinity;
+      takeMeans();
+    },
+  };
 }

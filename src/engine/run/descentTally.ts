@@ -30,7 +30,7 @@ export class DescentTally {
   private scored: { own: Scoring; card: ScoreCard; run: Scoring } | null = null;
 
   constructor(
-    readonly odometer: Odometer,
+    public odometer: Odometer,
     private readonly before: Totals,
     indoor: boolean,
   ) {
@@ -57,7 +57,23 @@ export class DescentTally {
       card,
       scoring: run,
       descentCount: before.descentCount + 1,
-      last: Object.assign({ kind: 'descent' as const, startT, endT }, figures, own),
+      // Spelt out, since this runs every second and spreading costs ten times as much without a JIT.
+      last: {
+        kind: 'descent',
+        startT,
+        endT,
+        distanceM: figures.distanceM,
+        verticalM: figures.verticalM,
+        maxSpeedMs: figures.maxSpeedMs,
+        avgSpeedMs: figures.avgSpeedMs,
+        movingS: figures.movingS,
+        turnCount: figures.turnCount,
+        measured: figures.measured,
+        score: own.score,
+        subscores: own.subscores,
+        scoreVersion: own.scoreVersion,
+        style: own.style,
+      },
     };
   }
 }

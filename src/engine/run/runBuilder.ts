@@ -87,10 +87,12 @@ export class RunBuilder {
     points.length = Math.max(entry.firstPoint, byTime.left(points, t));
     const { tally } = entry;
     if (!tally) return;
+    // Sums cannot be taken back, so whichever reaches into the revision is begun again.
+    if (tally.odometer.t >= t) tally.odometer = this.odometerFrom(entry.from);
     const turnCount = byMiddle.left(turns, t);
-    if (tally.odometer.t < t && turnCount === turns.length) return;
+    if (turnCount === turns.length) return;
     turns.length = turnCount;
-    entry.tally = this.newTally(entry.from, entries.length - 1);
+    entry.tally = this.newTally(tally.odometer, entries.length - 1);
     for (let i = entry.firstTurn; i < turnCount; i++) entry.tally.addTurn(turns[i]!);
   }
 
@@ -103,15 +105,19 @@ export class RunBuilder {
 
   private open(kind: SegmentKind, startT: number): void {
     const from = this.course.segmenter.readingAt(startT);
-    const tally = kind === 'descent' ? this.newTally(from, this.entries.length) : null;
+    const tally =
+      kind === 'descent' ? this.newTally(this.odometerFrom(from), this.entries.length) : null;
     const [firstPoint, firstTurn] = [this.points.length, this.turns.length];
     this.entries.push({ kind, startT, from, firstPoint, firstTurn, tally, totals: this.totals });
   }
 
-  private newTally(top: Reading, index: number): DescentTally {
-    const { segmenter, indoor } = this.course;
+  private odometerFrom(top: Reading): Odometer {
+    return new Odometer(top, this.course.segmenter.readings);
+  }
+
+  private newTally(odometer: Odometer, index: number): DescentTally {
     const before = this.entries[index - 1]?.totals ?? this.none;
-    return new DescentTally(new Odometer(top, segmenter.readings), before, indoor);
+    return new DescentTally(odometer, before, this.course.indoor);
   }
 
   /** Extends the last segment. */

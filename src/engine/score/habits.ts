@@ -1,5 +1,6 @@
 import type { MeasuredTurn } from '~/model/run';
 import { type Fault, FAULT_NAMES, FAULTS, isWeakSide, leadOver } from './faults';
+import { Means } from './means';
 import { type Sign, SIGN_UNITS, SignReader, type Signs } from './signs';
 
 /** What a series of turns shows of one fault. */
@@ -26,9 +27,12 @@ const [LEFT, RIGHT] = [SIGNS.length, SIGNS.length + 1];
 /** What a series of turns shows a skier to do wrong, and how surely. */
 export class Habits {
   private readonly reader = new SignReader();
+  private readonly means: Means;
 
-  /** `sums` is plain data: a count, a sum and a sum of squares for each sign, and then each side's edge. */
-  constructor(readonly sums: number[] = new Array<number>(3 * (RIGHT + 1)).fill(0)) {}
+  /** `sums` is plain data: those of `Means` for each sign, and then for each side's edge. */
+  constructor(readonly sums = Means.of(RIGHT + 1).sums) {
+    this.means = new Means(sums);
+  }
 
   static of(turns: readonly MeasuredTurn[]): Habits {
     const habits = new Habits();
@@ -38,38 +42,43 @@ export class Habits {
 
   /** `signs` are for a turn that has been read as part of a longer series. */
   add(turn: MeasuredTurn, signs: Signs = this.reader.read(turn)): void {
+    const { means } = this;
     for (let i = 0; i < SIGNS.length; i++) {
       const sign = SIGNS[i]!;
-      const value = signs[sign];
-      if (value !== null && (sign !== 'arc' || signs.turnTime! > SHORT_TURN_S))
-        this.count(i, value);
+      if (sign !== 'arc' || signs.turnTime! > SHORT_TURN_S) means.add(i, signs[sign]);
     }
-    this.count(turn.side === 'left' ? LEFT : RIGHT, turn.edgeAngleDeg);
+    means.add(turn.side === 'left' ? LEFT : RIGHT, turn.edgeAngleDeg);
   }
 
   /** The habits of both series of turns together. */
   plus(other: Habits): Habits {
-    const sums = this.sums.slice();
-    for (let i = 0; i < sums.length; i++) sums[i]! += other.sums[i]!;
-    return new Habits(sums);
+    return new Habits(this.means.plus(other.means).sums);
+  }
+
+  /** Each side's mean edge angle; `null` with fewer turns than `fewest` to either. */
+  sides(fewest: number): Showing['sides'] {
+    const left = this.means.mean(LEFT, fewest);
+    const right = this.means.mean(RIGHT, fewest);
+    return left === null || right === null ? null : { left, right };
   }
 
   /** `null` when these turns cannot tell. */
   showing(fault: Fault): Showing | null {
-    if (!isWeakSide(fault)) return this.mean(SIGNS.indexOf(FAULTS[fault].sign));
-    const [left, right] = [this.mean(LEFT), this.mean(RIGHT)];
-    if (!left || !right) return null;
+    if (!isWeakSide(fault)) return this.shown(SIGNS.indexOf(FAULTS[fault].sign));
+    const sides = this.sides(FEWEST_TURNS);
+    if (!sides) return null;
     return {
-      value: (fault === 'weakLeft' ? 1 : -1) * (right.value - left.value),
-      error: Math.hypot(left.error, right.error),
-      sides: { left: left.value, right: right.value },
+      value: (fault === 'weakLeft' ? 1 : -1) * (sides.right - sides.left),
+      error: Math.hypot(this.means.error(LEFT), this.means.error(RIGHT)),
+      sides,
     };
   }
 
   /** Those that are past their mark, and short of their target by more than the noise. Worst first. */
   faults(indoor: boolean, errors = EVIDENT): Fault[] {
     const found: { fault: Fault; steps: number }[] = [];
-    for (const fault of FAULT_NAMES) {
+    for (let i = 0; i < FAULT_NAMES.length; i++) {
+      const fault = FAULT_NAMES[i]!;
       const { sign, named, target } = FAULTS[fault];
       const shown = !(indoor && OUTDOORS_ONLY.includes(sign)) && this.showing(fault);
       if (!shown || leadOver(fault, shown.value, named) > 0) continue;
@@ -79,18 +88,8 @@ export class Habits {
     return found.sort((a, b) => b.steps - a.steps).map(({ fault }) => fault);
   }
 
-  private count(index: number, value: number): void {
-    const { sums } = this;
-    sums[3 * index]!++;
-    sums[3 * index + 1]! += value;
-    sums[3 * index + 2]! += value * value;
-  }
-
-  private mean(index: number): Showing | null {
-    const count = this.sums[3 * index]!;
-    if (count < FEWEST_TURNS) return null;
-    const value = this.sums[3 * index + 1]! / count;
-    const variance = Math.max(0, this.sums[3 * index + 2]! - count * value * value) / (count - 1);
-    return { value, error: Math.sqrt(variance / count), sides: null };
+  private shown(index: number): Showing | null {
+    const value = this.means.mean(index, FEWEST_TURNS);
+    return value === null ? null : { value, error: this.means.error(index), sides: null };
   }
 }

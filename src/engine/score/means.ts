@@ -1,32 +1,39 @@
-/** Running means of named values. A `null` is left out. */
-export class Means<Name extends string> {
-  private sums: Partial<Record<Name, number>> = {};
-  private counts: Partial<Record<Name, number>> = {};
+/** Running means of numbered values. */
+export class Means {
+  /** `sums` is plain data: a count, a sum and a sum of squares for each. */
+  constructor(readonly sums: number[]) {}
 
-  add(values: Readonly<Record<Name, number | null>>): void {
-    const { sums, counts } = this;
-    for (const name in values) {
-      const value = values[name];
-      if (value === null) continue;
-      sums[name] = (sums[name] ?? 0) + value;
-      counts[name] = (counts[name] ?? 0) + 1;
-    }
+  static of(size: number): Means {
+    return new Means(new Array<number>(3 * size).fill(0));
+  }
+
+  /** A `null` is left out. */
+  add(index: number, value: number | null): void {
+    if (value === null) return;
+    const { sums } = this;
+    const at = 3 * index;
+    sums[at]!++;
+    sums[at + 1]! += value;
+    sums[at + 2]! += value * value;
   }
 
   /** `null` with fewer values than `fewest`. */
-  of(name: Name, fewest = 1): number | null {
-    const count = this.counts[name] ?? 0;
-    return count < fewest ? null : this.sums[name]! / count;
+  mean(index: number, fewest = 1): number | null {
+    const count = this.sums[3 * index]!;
+    return count < fewest ? null : this.sums[3 * index + 1]! / count;
   }
 
-  plus(other: Means<Name>): Means<Name> {
-    const both = new Means<Name>();
-    const sums = (both.sums = { ...this.sums });
-    const counts = (both.counts = { ...this.counts });
-    for (const name in other.sums) {
-      sums[name] = (sums[name] ?? 0) + other.sums[name]!;
-      counts[name] = (counts[name] ?? 0) + other.counts[name]!;
-    }
-    return both;
+  /** The standard error of that mean. */
+  error(index: number): number {
+    const count = this.sums[3 * index]!;
+    const mean = this.sums[3 * index + 1]! / count;
+    const variance = Math.max(0, this.sums[3 * index + 2]! - count * mean * mean) / (count - 1);
+    return Math.sqrt(variance / count);
+  }
+
+  plus({ sums: others }: Means): Means {
+    const sums = this.sums.slice();
+    for (let i = 0; i < sums.length; i++) sums[i]! += others[i]!;
+    return new Means(sums);
   }
 }

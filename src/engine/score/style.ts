@@ -12,22 +12,21 @@ function styleOfTurn({ edgeAngleDeg, measures }: MeasuredTurn): Style {
 
 /** Counts turns by style. A mean would call a day of snowploughing and carving skidded. */
 export class StyleCount {
-  private counts: Record<Style, number> = { snowplough: 0, skidded: 0, carved: 0 };
+  constructor(
+    private readonly counts: Record<Style, number> = { snowplough: 0, skidded: 0, carved: 0 },
+  ) {}
 
   add(turn: MeasuredTurn): void {
     this.counts[styleOfTurn(turn)]++;
   }
 
-  plus(other: StyleCount): StyleCount {
-    const both = new StyleCount();
-    const a = this.counts;
-    const b = other.counts;
-    both.counts = {
-      snowplough: a.snowplough + b.snowplough,
-      skidded: a.skidded + b.skidded,
-      carved: a.carved + b.carved,
-    };
-    return both;
+  plus({ counts: other }: StyleCount): StyleCount {
+    const { snowplough, skidded, carved } = this.counts;
+    return new StyleCount({
+      snowplough: snowplough + other.snowplough,
+      skidded: skidded + other.skidded,
+      carved: carved + other.carved,
+    });
   }
 
   /** The style of most turns, and the humbler of two that tie. */

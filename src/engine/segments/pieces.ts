@@ -6,10 +6,10 @@ import type { Cut } from './cutter';
 import { type Evidence, evidenceOf } from './evidence';
 import type { Movement, Reading } from './gauge';
 import { LAG_MS, slopeWithin, withCarpets } from './slope';
+import { withoutSwivels } from './swivels';
 import {
   judgeClimb,
   judgeReturn,
-  isSwivel,
   mayBeNursery,
   judgeSteps,
   judgeTravel,
@@ -66,10 +66,8 @@ export function measuredIn(
 /** The time from `from` on, in order: the climbs, and what lies between them cut by movement. */
 export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: number): Piece[] {
   const { cuts, turns, readingAt } = sources;
-  const first = byMiddle.left(turns, from.t);
-  const skiedTurns = between(turns, from.t, endT).filter(
-    (_, i) => !isSwivel(turns, first + i, readingAt),
-  );
+  const [first, end] = [byMiddle.left(turns, from.t), byMiddle.left(turns, endT)];
+  const skiedTurns = withoutSwivels(turns, first, end, readingAt);
   const climbs = withCarpets(sources, skiedTurns, last.t);
   const pieces: Piece[] = [];
 

@@ -1,10 +1,9 @@
 // What one stretch is, by its own evidence. Skiing is the default: any other kind needs a reason.
-import { EDGED_DEG, LINKED_MS } from '~/engine/score/signs';
 import { metresBetween } from '~/engine/track/located';
-import type { SegmentKind, Turn } from '~/model/run';
+import type { SegmentKind } from '~/model/run';
 import { MAX_LIFT_MPS } from './climbFinder';
 import type { Evidence } from './evidence';
-import { type Reading, SHIFT } from './gauge';
+import type { Reading } from './gauge';
 
 /** One that is not `sure` gives way to its neighbours, and ends no descent. */
 export interface Verdict {
@@ -90,28 +89,6 @@ export function judgeSteps(e: Evidence): Verdict {
   if (sinks || linksTurns(e)) return verdict('descent', sinks);
   if (!e.onFoot) return judgeTravel(e);
   return verdict(seconds < LEAST_WALK_S ? 'stop' : 'walk', seconds >= SURE_S.direct);
-}
-
-/**
- * Turning round on the spot, as onto a lift and off it, where a sensor would have shown travel.
- * A turn at the end of a series, or alone, must lose height, unless it is linked and leans.
- */
-export function isSwivel(
-  turns: readonly Turn[],
-  index: number,
-  readingAt: (t: number) => Reading,
-): boolean {
-  const { startT, endT, edgeAngleDeg } = turns[index]!;
-  const follows = startT - turns[index - 1]?.endT! < LINKED_MS;
-  const leadsOn = turns[index + 1]?.startT! - endT < LINKED_MS;
-  if (follows && leadsOn) return false;
-  const [linked, leans] = [follows || leadsOn, (edgeAngleDeg ?? 0) >= EDGED_DEG];
-  const [from, to] = [readingAt(startT), readingAt(endT)];
-  if (to.byBarometer && to.heightFresh && to.fastS === from.fastS) {
-    const [riseM, levelM] = [to.heightM - from.heightM, SHIFT.near * to.noiseM];
-    if (riseM > (leans && linked ? levelM : -levelM)) return true;
-  }
-  return !linked && !leans && (to.point.speedMs !== null || to.byBarometer);
 }
 
 /** Whether a way back up from it may be looked for. Stray positions have no turns and no slope. */

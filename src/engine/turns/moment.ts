@@ -17,6 +17,6 @@ export interface Moment {
   steerRate: number;
   /** The sum of `steerRate`. One turn gives way to the next at each of its extremes. */
   steerDeg: number;
-  /** Degrees of lean for each °/s of yaw, lately: about 1 when carving, near 0 in a snowplough. */
-  leanPerYawS: number;
+  /** The lean's power over the yaw's, lately: about 1 s² when carving, near 0 in a snowplough. */
+  leanOverYaw: number;
 }

@@ -14,14 +14,15 @@ const LEAST_AGREEMENT = 0.6;
 export class Stance {
   private readonly present = new Vector();
   private readonly usual = new Vector();
-  private readonly direction = new Vector();
 
   /** Takes each moment in turn. */
-  isLost({ accel, seconds }: Moment): boolean {
+  isLost({ accel, loadG, seconds }: Moment): boolean {
+    const { present, usual } = this;
+    const presentShare = seconds / (PRESENT_S + seconds);
+    const usualShare = seconds / USUAL_S;
     // Directions only, so that no single jolt outweighs the rest.
-    const direction = this.direction.setDirection(accel);
-    const present = this.present.approach(direction, seconds / (PRESENT_S + seconds));
-    const usual = this.usual.approach(direction, seconds / USUAL_S);
+    present.setMix(present, 1 - presentShare, accel, presentShare / loadG);
+    usual.setMix(usual, 1 - usualShare, accel, usualShare / loadG);
     const along = present.dot(usual);
     // Both are shorter than 1, so nearly every moment of skiing is settled here.
     if (along > LOST_COS) return false;

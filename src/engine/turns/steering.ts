@@ -31,7 +31,7 @@ export class Steering {
   private ageS = 0;
   private readonly quick = new Vertical(QUICK_VERTICAL_S);
   private readonly steady = new Vertical(STEADY_VERTICAL_S);
-  private readonly lastGyro = new Vector();
+  private lastGyro = new Vector();
   private readonly halfTurn = new Vector();
   private readonly meanAccel = new Vector();
   private readonly tilt = new Vector();
@@ -50,8 +50,8 @@ export class Steering {
     const share = seconds / (SMOOTHING_S + seconds);
     const yaw = gyro.dot(this.quick.up) / RAD_PER_DEG;
     const leanDeg = this.learnLean(seconds, (this.smoothYaw += (yaw - this.smoothYaw) * share));
-    const powerRatio = this.leanPower / this.yawPower;
-    const turnRate = yaw + LEAN_WEIGHT * powerRatio * leanDeg;
+    const leanOverYaw = this.leanPower / this.yawPower;
+    const turnRate = yaw + LEAN_WEIGHT * leanOverYaw * leanDeg;
     this.halfSmoothed += (turnRate - this.halfSmoothed) * share;
     const steerRate = (this.steerRate += (this.halfSmoothed - this.steerRate) * share);
 
@@ -60,21 +60,22 @@ export class Steering {
       t,
       seconds,
       up: up.clone(),
-      accel: accel.clone(),
+      accel,
       loadG: accel.length(),
       yawRate: gyro.dot(up) / RAD_PER_DEG,
       turnRate,
       steerRate,
       steerDeg: (this.steerDeg += steerRate * seconds),
-      leanPerYawS: Math.sqrt(powerRatio),
+      leanOverYaw,
     };
   }
 
   private orient(seconds: number, gyro: Vector, accel: Vector): void {
     this.ageS += seconds;
     const warmUp = seconds / this.ageS;
-    this.halfTurn.setScaled(gyro, -seconds / 4).add(this.lastGyro, -seconds / 4);
-    this.lastGyro.setScaled(gyro, 1);
+    const back = seconds / -4;
+    this.halfTurn.setMix(gyro, back, this.lastGyro, back);
+    this.lastGyro = gyro;
     this.quick.update(this.halfTurn, accel, seconds, warmUp);
     this.steady.update(this.halfTurn, accel, seconds, warmUp);
     this.meanAccel.approach(accel, this.ageS < BODY_AXIS_S ? warmUp : seconds / BODY_AXIS_S);
@@ -86,8 +87,8 @@ export class Steering {
     const { up } = this.quick;
     const share = seconds / HABIT_S;
     const along = up.dot(meanAccel) / (meanAccel.dot(meanAccel) || 1);
-    const tilt = this.tilt.setScaled(up, 1).add(meanAccel, -along);
-    leftTilt.setScaled(leftTilt, 1 - share).add(tilt, yaw * share);
+    const tilt = this.tilt.setMix(up, 1, meanAccel, -along);
+    leftTilt.setMix(leftTilt, 1 - share, tilt, yaw * share);
     const leanDeg = tilt.dot(leftTilt) / (leftTilt.length() || 1) / RAD_PER_DEG;
     this.leanPower += (leanDeg * leanDeg - this.leanPower) * share;
     // With the floor, lean gains no weight on a body that sways without turning.

@@ -152,7 +152,7 @@ export class Swings {
 
   private skisFollowAt(t: number): number {
     const { moments } = this;
-    const lagMs = SKI_LAG_MS * Math.min(1, moments.at(-1)!.leanPerYawS);
+    const lagMs = SKI_LAG_MS * Math.min(1, Math.sqrt(moments.at(-1)!.leanOverYaw));
     return moments[byTime.center(moments, t + lagMs)]!.t;
   }
 

@@ -7,8 +7,6 @@ import { Steering, STRAIGHT_RATE } from './steering';
 import { type Swing, Swings } from './swings';
 import type { Vector } from '~/util/vector';
 
-export type { TurnShape };
-
 /** A turn yaws or leans the body at least this far. Running out of the last one does neither. */
 const LEAST_TURN_DEG = 8;
 /** Ticks run ahead of samples that are still on their way. */
@@ -43,9 +41,8 @@ export class TurnFinder {
     if (ms === null) this.finish();
     if (!this.reading || gyro.dot(gyro) > ASLEEP.underRadS2) this.rotatedT = t;
     else if (t - this.rotatedT > ASLEEP.afterMs) return false;
-    this.reading ??= { steering: new Steering(), swings: new Swings(swing => this.found(swing)) };
-    const seconds = (ms ?? MOMENT_MS) / SECOND_MS;
-    this.reading.swings.add(this.reading.steering.step(t, seconds, gyro, accel));
+    const { steering, swings } = this.reading ?? this.begin();
+    swings.add(steering.step(t, (ms ?? MOMENT_MS) / SECOND_MS, gyro, accel));
     return true;
   }
 
@@ -58,6 +55,11 @@ export class TurnFinder {
     this.reading?.swings.finish();
     this.reading = null;
     this.series.end();
+  }
+
+  private begin() {
+    const swings = new Swings(swing => this.found(swing));
+    return (this.reading = { steering: new Steering(), swings });
   }
 
   private found(swing: Swing): void {
