@@ -29,18 +29,20 @@ export const FILES = Object.fromEntries(
     .map(([, bytes], i) => [NAMES[i], bytes]),
 );
 
-/** Each run as release 1.0 held it, worked out without the reader under test. */
+/** A run as release 1.0 held it, worked out from its JSON file without the reader under test. */
+export function recordOfFile(text) {
+  const isTime = key => /^(t|startT|endT|startedAt|endedAt)$/.test(key);
+  const json = JSON.parse(text, (key, value) => {
+    if (key === 'runId') return undefined;
+    return isTime(key) ? Date.parse(value) : value;
+  });
+  const { points, turns, falls, ...run } = json.run;
+  const unmeasured = turns.map(({ id, index, ...turn }) => ({ ...turn, measures: null }));
+  return { run, points, turns: unmeasured, falls };
+}
+
 export const RECORDS = Object.fromEntries(
-  Object.entries(FILES).map(([name, bytes]) => {
-    const isTime = key => /^(t|startT|endT|startedAt|endedAt)$/.test(key);
-    const json = JSON.parse(strFromU8(bytes), (key, value) => {
-      if (key === 'runId') return undefined;
-      return isTime(key) ? Date.parse(value) : value;
-    });
-    const { points, turns, falls, ...run } = json.run;
-    const unmeasured = turns.map(({ id, index, ...turn }) => ({ ...turn, measures: null }));
-    return [name, { run, points, turns: unmeasured, falls }];
-  }),
+  Object.entries(FILES).map(([name, bytes]) => [name, recordOfFile(strFromU8(bytes))]),
 );
 
 export const skiedStore = () =>

@@ -1,5 +1,5 @@
 // A day's descents, numbered through all its runs.
-import { sum } from 'd3-array';
+import { groups, sum } from 'd3-array';
 
 import type { Archive, RunOverview } from '~/lib/storage/types';
 import { ifDamaged } from '~/lib/storage/values';
@@ -35,7 +35,11 @@ export function descentsOf(
 /** The descent to mark among several: the best score, or without scores the most vertical. */
 export function bestOf(descents: DayDescent[]) {
   if (descents.length < 2) return null;
-  const records = recordsOf(descents.map(({ run, descent }) => ({ run, segments: [descent] })));
+  const runs = groups(descents, ({ run }) => run.id).map(([, own]) => ({
+    run: own[0]!.run,
+    segments: own.map(({ descent }) => descent),
+  }));
+  const records = recordsOf(runs);
   const by = records.score ? 'score' : 'verticalM';
   const record = records[by];
   return record && ({ by, ...descents.find(found => isAt(found, record))! } as const);

@@ -1,9 +1,18 @@
 import * as fc from 'fast-check';
 
+import { UNSCORED } from '~/engine/score/scoreCard';
 import { HOUR_MS } from '~/util/time';
 import { FIRST_DAY, makeRecord, makeRun, makeTurn, MORNING } from '~test/storedRuns';
 
-import { dayTotalsOf, isOwn, recordsOf, sidesOf, tallyOf, totalsOf } from './totals';
+import {
+  dayTotalsOf,
+  isOwn,
+  recordsOf,
+  seasonTotalsOf,
+  sidesOf,
+  tallyOf,
+  totalsOf,
+} from './totals';
 
 const at = (id, hours, changes, seconds = 30) =>
   makeRecord(id, seconds, { startedAt: MORNING + hours * HOUR_MS, ...changes });
@@ -71,6 +80,23 @@ test('a record is the first of equals, on the newest scales, and never an unknow
     maxSpeedMs: null,
     distanceM: null,
   });
+});
+
+test('no best score is named below that of descents which were scored as one', () => {
+  const lap = at('lap', 2, { score: 70, scoreVersion: 1 });
+  const scoredAsOne = score => {
+    const record = at('old', 0, { score, scoreVersion: 1 }, 700);
+    return { ...record, segments: record.segments.map(segment => ({ ...segment, ...UNSCORED })) };
+  };
+  const bestsWith = score => {
+    const runs = [scoredAsOne(score), lap];
+    const days = runs.map(run => totalsOfDay([run]));
+    const all = [recordsOf(runs), totalsOfDay(runs).records, seasonTotalsOf({}, days).records];
+    return all.map(records => records.score?.value);
+  };
+  expect(bestsWith(76)).toEqual([undefined, undefined, undefined]);
+  expect(bestsWith(60)).toEqual([70, 70, 70]);
+  expect(recordsOf([scoredAsOne(76), at('new', 2, { score: 70 })]).score.value).toBe(70);
 });
 
 test('turns per descent leave out estimates', () => {

@@ -136,25 +136,34 @@ export function sidesFrom(all: readonly SideSums[]): BySide {
 
 export const sidesOf = (turns: readonly Turn[]): BySide => sidesFrom([sideSumsOf(turns)]);
 
-/** The records of a descent, a run or a day, and the scales of its score. */
+/** The records of a descent, a run or a day, with its own score and the scales of that. */
 interface Contender {
   records: Records;
+  score: number | null;
   scoreVersion: number | null;
 }
+
+const contenderOf = (
+  { score, scoreVersion }: Omit<Contender, 'records'>,
+  records: Records,
+): Contender => ({ records, score, scoreVersion });
 
 function bestOf(contenders: readonly Contender[]): Records {
   const newest = max(contenders, ({ records, scoreVersion }) =>
     records.score ? (scoreVersion ?? 0) : undefined,
   );
-  return named(RECORDS, name => {
+  const comparable = contenders.filter(({ scoreVersion }) => (scoreVersion ?? 0) === newest);
+  const found = named(RECORDS, name => {
     let best: Best | null = null;
-    for (const { records, scoreVersion } of contenders) {
+    for (const { records } of name === 'score' ? comparable : contenders) {
       const other = records[name];
-      if (!other || (name === 'score' && (scoreVersion ?? 0) !== newest)) continue;
-      if (!best || (other.value - best.value || best.t - other.t) > 0) best = other;
+      if (other && (!best || (other.value - best.value || best.t - other.t) > 0)) best = other;
     }
     return best;
   });
+  // Release 1.0 scored several descents as one. If they beat the best that is known, none is.
+  const unplaced = max(comparable, ({ records, score }) => (records.score ? null : score)) ?? 0;
+  return found.score && found.score.value < unplaced ? { ...found, score: null } : found;
 }
 
 /** A time that stays within a descent when a correction moves its ends a little. */
@@ -163,19 +172,19 @@ export const middleT = ({ startT, endT }: Pick<Segment, 'startT' | 'endT'>) =>
 
 /** Scores are compared only on the newest scales among them. */
 export function recordsOf(runs: readonly { run: Run; segments: readonly Segment[] }[]): Records {
-  return bestOf(
-    runs.flatMap(({ run, segments }) =>
-      segments.filter(isDescent).map(descent => {
-        const values = { ...known(descent), score: descent.score };
-        const place = { runId: run.id, t: middleT(descent), day: dayOf(run) };
-        const records = named(RECORDS, name => {
-          const value = values[name];
-          return value === null ? null : { ...place, value };
-        });
-        return { records, scoreVersion: descent.scoreVersion };
-      }),
-    ),
-  );
+  const contenders = runs.map(({ run, segments }) => {
+    const descents = segments.filter(isDescent).map(descent => {
+      const values = { ...known(descent), score: descent.score };
+      const place = { runId: run.id, t: middleT(descent), day: dayOf(run) };
+      const records = named(RECORDS, name => {
+        const value = values[name];
+        return value === null ? null : { ...place, value };
+      });
+      return contenderOf(descent, records);
+    });
+    return contenderOf(run, bestOf(descents));
+  });
+  return bestOf(contenders);
 }
 
 export function tallyOf(record: { run: Run; segments: Segment[]; turns: Turn[] }): Tally {
@@ -195,9 +204,7 @@ export function dayTotalsOf(day: number, runs: readonly { run: Summable; tally: 
     day,
     turnsPerDescent: descents > 0 ? sum(runs, ({ tally }) => tally.sensed.turns) / descents : null,
     sides: sidesFrom(runs.map(({ tally }) => tally.sides)),
-    records: bestOf(
-      runs.map(({ run, tally }) => ({ records: tally.records, scoreVersion: run.scoreVersion })),
-    ),
+    records: bestOf(runs.map(({ run, tally }) => contenderOf(run, tally.records))),
   } satisfies DayTotals;
 }
 
@@ -208,6 +215,6 @@ export function seasonTotalsOf({ hemisphere, year }: Season, days: DayTotals[]):
     year,
     days,
     descentCount: sum(days, day => day.descentCount),
-    records: bestOf(days),
+    records: bestOf(days.map(day => ({ ...day, score: day.avgScore }))),
   };
 }
