@@ -18,6 +18,19 @@ function readCopy(reading: () => Promise<object | null>): Promise<object | null 
     .catch(() => undefined);
 }
 
+async function readPlain(store: KeyValueStore): Promise<object | null> {
+  const text = await store.getItem(PLAIN_KEY);
+  if (text === null) return null;
+  const { state } = JSON.parse(text) as { state: unknown };
+  if (!state || typeof state !== 'object') throw new TypeError('The settings have no state');
+  return state;
+}
+
+/** Those of the plain copy, as far as it can be read. */
+export async function readPlainSettings(store: KeyValueStore): Promise<Partial<Settings>> {
+  return soundSettings((await readCopy(() => readPlain(store))) ?? {});
+}
+
 const sizeOf = (fields: object) => Object.keys(fields).length;
 
 export class SettingsFile {
@@ -57,7 +70,7 @@ export class SettingsFile {
   }
 
   private async readBoth() {
-    const plain = await readCopy(() => this.readPlain());
+    const plain = await readCopy(() => readPlain(this.store));
     const checked = await readCopy(() => read<object>(this.store, CHECKED_KEY));
     const fromPlain = soundSettings(plain ?? {});
     this.stored = { ...this.stored, ...fromPlain, ...soundSettings(checked ?? {}) };
@@ -67,14 +80,6 @@ export class SettingsFile {
       : plain === null && checked !== undefined;
     this.whole = plainWhole || sizeOf(this.stored) === sizeOf(this.settings);
     return { plain, checked };
-  }
-
-  private async readPlain(): Promise<object | null> {
-    const text = await this.store.getItem(PLAIN_KEY);
-    if (text === null) return null;
-    const { state } = JSON.parse(text) as { state: unknown };
-    if (!state || typeof state !== 'object') throw new TypeError('The settings have no state');
-    return state;
   }
 
   private async writeBoth(): Promise<void> {

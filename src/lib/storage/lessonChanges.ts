@@ -13,7 +13,8 @@ import {
 import { DamagedRecordError } from './errors';
 import type { Held } from './held';
 import { openKey, pupilKey, untaughtKey } from './keys';
-import { readPupil, writePupil } from './pupils';
+import { pupilOf } from './lessonLists';
+import { addPupil, readPupil, writePupil } from './pupils';
 import { convertSession, findSession, writeSession } from './sessions';
 import { usable } from './spared';
 import type { LessonStart } from './types';
@@ -58,6 +59,8 @@ export async function addLesson(pages: Pages, start: LessonStart): Promise<void>
   const { id, startedAt, pupilId } = start;
   const runs = (await lessonPage(pages, id))?.runs ?? [];
   await pages.beginChange();
+  // The name may be the label of another session, of format 1, which this one may outlast.
+  await addPupil(pages.store, await pupilOf(pages, pupilId));
   await writeSession(pages.store, start);
   await setLesson(pages, id, { pupilId, startedAt, runs });
 }

@@ -8,11 +8,11 @@ import { FORMAT_KEY } from './keys';
 const SLICE_MS = 30;
 
 /**
- * Lets touches, drawing and the recorder through during a long job. Timers freeze on a locked
- * Android phone, so a job may rest only between calls to the archive, never within one.
+ * Lets touches, drawing and the recorder through during a long job. A job may rest so only between
+ * calls to the archive: nothing that a locked phone might hold up may hold up a checkpoint.
  */
 export class Pacer {
-  /** Ends a rest whose timer is frozen. */
+  /** Ends a rest at once. */
   wake = () => {};
 
   constructor(private restedT = Date.now()) {}
@@ -21,7 +21,11 @@ export class Pacer {
   async rest(): Promise<void> {
     if (Math.abs(Date.now() - this.restedT) < SLICE_MS) return;
     // A promise alone would let nothing through.
-    await new Promise<void>(resolve => setTimeout((this.wake = resolve), 0));
+    await new Promise<void>(resolve => {
+      setTimeout((this.wake = resolve), 0);
+      // This one comes on a locked Android phone too. Node and Safari have none.
+      globalThis.requestIdleCallback?.(() => resolve());
+    });
     this.restedT = Date.now();
   }
 }

@@ -194,6 +194,16 @@ describe('the sessions of release 1.0', () => {
     expect(tracesOf(disk.values, 'Schüler').filter(key => !key.includes('pupil'))).toEqual([]);
   });
 
+  test.each([Infinity, 0])('stay open before a first run, with room for %d', async capacity => {
+    disk.values.set('ski/settings', JSON.stringify({ state: { openSessionId: 'emptied' } }));
+    disk.capacity = capacity;
+    archive = relaunch();
+    expect((await archive.session('emptied')).session.pupilLabel).toBe('#Gone');
+    disk.values.set('ski/settings', JSON.stringify({ state: { openSessionId: null } }));
+    await archive.endSession('emptied');
+    expect(tracesOf(disk.values, '#Gone')).toEqual([]);
+  });
+
   test('lose no label to a kill', async () => {
     const [before, expected] = [new Map(disk.values), await relaunch().pupils()];
     for (const changesLeft of range(disk.changes)) {
@@ -204,6 +214,18 @@ describe('the sessions of release 1.0', () => {
         .catch(() => {});
       expect(await createArchive(faultyStore(values).store).pupils()).toEqual(expected);
     }
+  });
+
+  test('pass their label on to a new lesson, when there was no room to convert them', async () => {
+    disk.capacity = 0;
+    archive = relaunch();
+    await archive.open();
+    const { id } = (await archive.pupils()).at(-1);
+    disk.capacity = Infinity;
+    await archive.save(runAt('own', 500));
+    await archive.moveRun('own', id);
+    for (const run of ['lap', 'of-same']) await archive.remove(run);
+    expect((await relaunch().pupil(id)).pupil.name).toBe('Schüler');
   });
 
   test('keep no former name, also when there was no room to convert them', async () => {

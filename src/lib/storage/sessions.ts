@@ -1,12 +1,13 @@
 // A stored session, in either format.
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
+import { readPlainSettings } from '~/lib/settingsFile';
 import { type Pupil, pupilOfLabel } from '~/model/pupil';
 
-import { sessionKey } from './keys';
+import { openKey, sessionKey } from './keys';
 import { addPupil } from './pupils';
-import { find, type Found } from './spared';
+import { find, type Found, usable } from './spared';
 import type { LessonStart } from './types';
-import { write } from './values';
+import { exists, write } from './values';
 
 type FirstReleaseSession = Omit<LessonStart, 'pupilId'> & { pupilLabel: string | null };
 
@@ -24,10 +25,20 @@ export function writeSession(store: KeyValueStore, { id, startedAt, pupilId }: L
   return write(store, sessionKey(id), { id, startedAt, pupilId });
 }
 
+/** Format 1 has no mark for it. */
+const isOpenBySettings = async (store: KeyValueStore, id: string) =>
+  (await readPlainSettings(store)).openSessionId === id;
+
+export async function isOpen(store: KeyValueStore, id: string): Promise<boolean> {
+  if (await exists(store, openKey(id))) return true;
+  return Boolean(usable(await findSession(store, id))?.labelled) && isOpenBySettings(store, id);
+}
+
 /** Moves the label of a session of format 1 to its pupil. */
 export async function convertSession(store: KeyValueStore, session: StoredSession): Promise<void> {
-  const { labelled } = session;
+  const { id, labelled } = session;
   if (!labelled) return;
+  if (await isOpenBySettings(store, id)) await write(store, openKey(id), true);
   await addPupil(store, labelled);
   await writeSession(store, session);
 }

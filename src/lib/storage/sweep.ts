@@ -16,6 +16,7 @@ import {
   spareCheckpointKey,
   untaughtKey,
 } from './keys';
+import { isOpen } from './sessions';
 import { eraseSpared } from './spared';
 import { erase, exists, readEach, readOrNull } from './values';
 
@@ -52,7 +53,7 @@ async function sweepPupil(pages: Pages, id: string, awaited: Set<string | null>)
   const lessons = (await lessonsOf(pages, id)) ?? [];
   const closed: string[] = [];
   for (const [lessonId] of lessons.filter(isBare)) {
-    if (!(await exists(store, openKey(lessonId)))) closed.push(lessonId);
+    if (!(await isOpen(store, lessonId))) closed.push(lessonId);
   }
   if (closed.some(lessonId => awaited.has(lessonId))) return;
 
