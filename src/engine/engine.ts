@@ -1,5 +1,5 @@
 import type { Fix, SampleSink } from '~/model/sample';
-import { activityAt } from './falls/activity';
+import { activityAt, activityBy } from './falls/activity';
 import { type Fall, FallDetector } from './falls/fallDetector';
 import { motionSums } from './motion/motionSums';
 import { Receiver } from './track/receiver';
@@ -42,7 +42,9 @@ export class Engine {
     this.falls = new FallDetector(options.onFall, {
       unasked: () => options.unasked(),
       activityAt: (impactT, now) =>
-        this.trail && activityAt(this.trail, impactT, now, options.unasked()),
+        this.trail
+          ? activityAt(this.trail, impactT, now, options.unasked())
+          : activityBy(this.receiver, impactT, now),
     });
     this.timeframe = new Timeframe(options.now);
     this.motion = motionSums(this.timeframe, this.falls);

@@ -1,4 +1,6 @@
 import { MOVING_MPS, SKIING_MPS } from '~/engine/track/limits';
+import type { Receiver } from '~/engine/track/receiver';
+import { FRESH_MS } from '~/engine/track/track';
 import type { Trail } from '~/engine/trail';
 import { countUntil } from '~/util/byTime';
 import { FALLING_MS } from './posture';
@@ -17,4 +19,10 @@ export function activityAt(trail: Trail, impactT: number, now: number, unasked: 
   const cameBy = moves.at(-1)?.kind;
   if (carriedAway || onBreak || cameBy === 'walk') return 'seatAtHand';
   return cameBy === 'descent' ? 'onSlope' : null;
+}
+
+/** For want of a trail, what the receiver's own speed makes of it. */
+export function activityBy({ movedT }: Receiver, impactT: number, now: number): Activity {
+  if (now - movedT <= FRESH_MS) return 'seatAtHand';
+  return movedT >= impactT - FALLING_MS ? 'skiing' : null;
 }

@@ -90,6 +90,14 @@ describe('a soft landing', () => {
     expect(await alerts(await recording(), [ski(8), stand(20), ...slump], { phone })).toBe(1);
   });
 
+  test('at 15 g is a fall when the phone ends flat, in a watch that began by itself', async () => {
+    const r = await recording();
+    r.recorder.spareBattery();
+    const phone = { yawDeg: 0, pitchDeg: 0, rollDeg: -90 };
+    const crash = [ski(4), { kind: 'fall', peakG: 15, landingMps: 1.5 }, lie(14)];
+    expect(await alerts(r, crash, { phone })).toBe(1);
+  });
+
   test('is a fall once a receiver that showed travel has come to rest', async () => {
     const travel = [stand(10), { kind: 'straight', seconds: 8, speedMs: 5 }, stand(6)];
     const samples = [
@@ -102,6 +110,14 @@ describe('a soft landing', () => {
     await r.play(samples);
     expect(alertTs).toHaveLength(1);
     expect(alertTs[0]).toBeGreaterThan(T0 + 18_000);
+  });
+
+  test('is a chair that was skied up to in a plain watch too, and a fall if it stays', async () => {
+    const r = rig();
+    await r.launch();
+    await r.recorder.watch();
+    expect(await alerts(r, [ski(8), stand(8), sit(1), lift(30, 30)])).toBe(0);
+    expect(await alerts(r, [ski(8), stand(8), ...slump])).toBe(1);
   });
 
   test('is a seat after a walk in a plain watch too, where a full fall alerts', async () => {

@@ -1,10 +1,10 @@
 // Sitting down, or putting the phone down or away, knocks it, turns it and leaves it still too.
-import { Carriage } from '~/engine/motion/carriage';
 import { between, meanAccel, type Slice, stretches } from '~/engine/motion/slice';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { Vector } from '~/util/vector';
 import type { Activity } from './activity';
 import { dropMps, isHard, landingMps } from './impact';
+import { steppingMs } from './motions';
 import { FALLING_MS, samePosture } from './posture';
 import type { Scene } from './scene';
 import { stillSeconds, SWAY_G } from './stillness';
@@ -75,21 +75,15 @@ function stowed(impact: Slice, { slices, posture }: Scene): boolean {
 /** A free fall of 30 cm, from a bent knee to a seat. */
 const SEAT_MPS = 2.4;
 
-/** A seat is taken from a halt, which a trip or a slip does not have. */
+/**
+ * A seat is taken from a halt, which a trip or a slip does not have. Recent steps stand in for a
+ * trail, or for a walk too short for the segmenter.
+ */
 function satDown(impact: Slice, { slices }: Scene, activity: Activity): boolean {
   const before = (ms: number) => between(slices, impact.fromT - ms, impact.fromT);
   return (
     landingMps(slices, impact) < SEAT_MPS &&
     stillSeconds(before(RECALL_MS.halt), SWAY_G.still).length > 0 &&
-    (activity ? activity === 'seatAtHand' : showsSteps(before(RECALL_MS.walk)))
+    (activity ? activity === 'seatAtHand' : steppingMs(before(RECALL_MS.walk)) > 0)
   );
-}
-
-/** For want of a trail, or of a walk long enough for the segmenter. */
-function showsSteps(slices: readonly Slice[]): boolean {
-  const carriage = new Carriage(() => false);
-  return slices.some(slice => {
-    carriage.add(slice);
-    return carriage.stepsMs > 0;
-  });
 }

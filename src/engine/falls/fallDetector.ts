@@ -3,7 +3,7 @@ import type { FallWatch } from '~/model/live';
 import { isEveryday, RECALL_MS } from './everyday';
 import { BOUNCE } from './impact';
 import { postureBefore } from './posture';
-import { type Rule, RULES, SLUMP_NEEDS } from './rules';
+import { type Rule, RULES, SETTLE_MS, SLUMP_NEEDS } from './rules';
 import type { Circumstances, Scene } from './scene';
 import { sensorHealth } from './sensorHealth';
 import { between, type Slice, SLICE_MS } from '~/engine/motion/slice';
@@ -19,16 +19,18 @@ export interface Fall {
 
 /** From an impact to its report. */
 const LONGEST_FALL_MS = Math.max(...RULES.map(rule => rule.settleMs + rule.stillMs));
+/** From the last shaking of a fall to its report. */
+const LONGEST_REST_MS = SETTLE_MS + Math.max(...RULES.map(rule => rule.stillMs));
 /** As far back as any rule looks. */
-const KEPT_SLICES = (LONGEST_FALL_MS + RECALL_MS.walk) / SLICE_MS;
+const KEPT_SLICES = (LONGEST_FALL_MS + RECALL_MS.posture) / SLICE_MS;
 /** The trail can change its mind, so an impact that was explained away is judged this often. */
 const REJUDGE_MS = 2 * SECOND_MS;
 
 /** Finds falls in slices of motion. A gyroscope helps, but is not needed. */
 export class FallDetector {
   private slices: Slice[] = [];
-  /** The posture of each rule's stillness, and until when the verdict on it holds. */
-  private readonly held = new Map<Rule, { posture: Vector; untilT: number }>();
+  /** Each rule's stillness: its posture, when it was last kept, and until when the verdict holds. */
+  private readonly held = new Map<Rule, { posture: Vector; t: number; untilT: number }>();
   private steadyFromT = -Infinity;
   /** The end of the newest slice with an impact in it. */
   private impactT = -Infinity;
@@ -56,16 +58,16 @@ export class FallDetector {
   }
 
   add(slice: Slice): void {
+    const { toT } = slice;
     if (this.buzzes.length > 0) slice.buzzing = this.buzzedDuring(slice);
     if (this.slices.push(slice) > 2 * KEPT_SLICES) this.slices = this.slices.slice(-KEPT_SLICES);
-    if (slice.peakG >= SLUMP_NEEDS.peakG) this.impactT = slice.toT;
+    if (slice.peakG >= SLUMP_NEEDS.peakG) this.impactT = toT;
 
-    // Nearly every slice of a day fails one of these two, which keeps the watch cheap.
-    if (slice.toT - this.impactT <= LONGEST_FALL_MS && isSteady(slice)) {
-      for (const rule of RULES) this.follow(rule, slice);
-    } else {
-      this.steadyFromT = slice.toT;
-      if (this.held.size > 0) this.held.clear();
+    // Nearly every slice of a day fails one of these, which keeps the watch cheap.
+    if (toT - this.impactT > LONGEST_FALL_MS || !isSteady(slice)) {
+      this.steadyFromT = toT;
+    } else if (toT - Math.max(this.impactT, this.steadyFromT) <= LONGEST_REST_MS) {
+      for (let i = 0; i < RULES.length; i++) this.follow(RULES[i]!, slice);
     }
   }
 
@@ -80,21 +82,24 @@ export class FallDetector {
     const fromT = slice.toT - rule.stillMs + SLICE_MS;
     if (fromT < this.steadyFromT || fromT - this.impactT > rule.settleMs + SLICE_MS) return;
     const held = this.held.get(rule);
-    if (held && slice.toT < held.untilT && keeps(slice, held.posture, rule.swayG)) return;
+    const stands = held?.t === slice.fromT && slice.toT < held.untilT;
+    if (stands && keeps(slice, held.posture, rule.swayG)) return void (held.t = slice.toT);
     const rest = between(this.slices, fromT, slice.toT);
     const posture = stillPosture(rest, rule.swayG);
-    if (!posture) return void this.held.delete(rule);
+    if (!posture) return;
     const final = this.judge(rule, rest[0]!.fromT, slice.toT, posture);
-    this.held.set(rule, { posture, untilT: final ? Infinity : slice.toT + REJUDGE_MS });
+    this.held.set(rule, {
+      posture,
+      t: slice.toT,
+      untilT: final ? Infinity : slice.toT + REJUDGE_MS,
+    });
   }
 
   /** Reports a fall if there is one. False when one was explained away, which may not last. */
   private judge(rule: Rule, restFromT: number, now: number, posture: Vector): boolean {
     const { slices, circumstances, lastFall } = this;
     const scene = { slices, posture, circumstances, lastFall };
-    const impacts = this.unreported(restFromT - rule.settleMs, restFromT).filter(slice =>
-      rule.isFall(slice, scene),
-    );
+    const impacts = rule.falls(this.unreported(restFromT - rule.settleMs, restFromT), scene);
     const impact = impacts.find(slice => !isEveryday(slice, scene));
     if (!impact) return impacts.length === 0;
     const peak = greatest(this.unreported(impact.toT - BOUNCE.ms, restFromT), s => s.peakG)!;

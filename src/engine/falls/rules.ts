@@ -1,9 +1,11 @@
 // Every rule is an impact followed by stillness. The softer the impact, the more else it needs.
 import { between, type Slice, SLICE_MS } from '~/engine/motion/slice';
-import { SECOND_MS } from '~/util/time';
+import { MINUTE_MS, SECOND_MS } from '~/util/time';
+import type { Vector } from '~/util/vector';
 import { isHard, landingMps } from './impact';
 import { postureBefore, stayedDown, tumbled } from './posture';
 import type { Scene } from './scene';
+import { isSlide, posturesIn } from './slide';
 import { BUZZ_G, SWAY_G } from './stillness';
 
 export interface Rule {
@@ -12,32 +14,33 @@ export interface Rule {
   stillMs: number;
   /** How much slow movement still counts as none. */
   swayG: number;
-  /** Whether this slice, one of those before the stillness, holds the impact of a fall. */
-  isFall(impact: Slice, scene: Scene): boolean;
+  /** Those of the slices before the stillness that hold the impact of a fall. */
+  falls(before: Slice[], scene: Scene): Slice[];
 }
 
 /** Ten seconds, wherever in its slice the impact lies. */
-const SLIDE_MS = 10 * SECOND_MS + 2 * SLICE_MS;
+export const SETTLE_MS = 10 * SECOND_MS + 2 * SLICE_MS;
 
 /** A hard impact and then at once stillness, in any posture. */
 const KNOCKED_OUT: Rule = {
   settleMs: 500,
   stillMs: 2 * SECOND_MS,
   swayG: SWAY_G.still,
-  isFall: (impact, { slices }) => isHard(slices, impact),
+  falls: (before, { slices }) => before.filter(impact => isHard(slices, impact)),
 };
 
 /** A hard impact that bounces, tumbles or slides before it ends. */
 const CRASH: Rule = {
-  settleMs: SLIDE_MS,
+  settleMs: SETTLE_MS,
   stillMs: 2 * SECOND_MS,
   swayG: SWAY_G.stirring,
-  isFall(impact, { slices }) {
-    const upright = isHard(slices, impact) && postureBefore(slices, impact);
-    if (!upright) return false;
-    const after = between(slices, impact.toT, Infinity);
-    return stayedDown(after, upright) || tumbled(after, upright);
-  },
+  falls: (before, { slices }) =>
+    before.filter(impact => {
+      const upright = isHard(slices, impact) && postureBefore(slices, impact);
+      if (!upright) return false;
+      const after = between(slices, impact.toT, Infinity);
+      return stayedDown(after, upright) || tumbled(after, upright);
+    }),
 };
 
 export const SLUMP_NEEDS = {
@@ -49,20 +52,48 @@ export const SLUMP_NEEDS = {
   tiltDeg: 50,
 };
 
+function stopsBody(slices: readonly Slice[], impact: Slice): boolean {
+  return (
+    impact.peakG - (impact.buzzing ? BUZZ_G : 0) >= SLUMP_NEEDS.peakG &&
+    landingMps(slices, impact) >= SLUMP_NEEDS.landingMps
+  );
+}
+
+/** Which way was up before the impact, if the body now lies far from that. */
+function toppledFrom(impact: Slice, { slices, posture }: Scene): Vector | undefined {
+  const upright = postureBefore(slices, impact);
+  return upright && upright.angleDegTo(posture) >= SLUMP_NEEDS.tiltDeg ? upright : undefined;
+}
+
 /** A softer impact that stops a body, and leaves it lying. */
 const SLUMP: Rule = {
   ...CRASH,
   stillMs: 4 * SECOND_MS,
-  isFall(impact, { slices, posture }) {
-    if (impact.peakG - (impact.buzzing ? BUZZ_G : 0) < SLUMP_NEEDS.peakG) return false;
-    const upright = postureBefore(slices, impact);
-    return (
-      upright !== undefined &&
-      upright.angleDegTo(posture) >= SLUMP_NEEDS.tiltDeg &&
-      landingMps(slices, impact) >= SLUMP_NEEDS.landingMps &&
-      stayedDown(between(slices, impact.toT, Infinity), upright)
-    );
+  falls: (before, scene) =>
+    before.filter(impact => {
+      const { slices } = scene;
+      const upright = stopsBody(slices, impact) && toppledFrom(impact, scene);
+      return upright && stayedDown(between(slices, impact.toT, Infinity), upright);
+    }),
+};
+
+/** Either impact, and then a slide of up to a minute, as down steep ice. */
+const LONG_SLIDE: Rule = {
+  ...SLUMP,
+  settleMs: MINUTE_MS,
+  falls(before, scene) {
+    const { slices, posture } = scene;
+    const restT = before.at(-1)?.toT ?? -Infinity;
+    // Most stops are upright, and are spared the search.
+    const topples = (up: Vector) => up.angleDegTo(posture) >= SLUMP_NEEDS.tiltDeg;
+    if (!posturesIn(between(slices, -Infinity, restT)).some(topples)) return [];
+    return between(before, -Infinity, restT - SETTLE_MS).filter(impact => {
+      const blow = isHard(slices, impact) || stopsBody(slices, impact);
+      const upright = blow && toppledFrom(impact, scene);
+      const slide = upright && between(before, impact.toT, restT);
+      return slide && isSlide(slide, restT - SETTLE_MS, upright, posture);
+    });
   },
 };
 
-export const RULES = [KNOCKED_OUT, CRASH, SLUMP];
+export const RULES = [KNOCKED_OUT, CRASH, SLUMP, LONG_SLIDE];

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { simulatedFalls } from '~test/fallTrace';
+import { quickOrSoak } from '~test/soaking';
 
 const angle = fc.integer({ min: -180, max: 180 });
 const anyPhone = fc.record({
@@ -18,7 +19,7 @@ function expectFalls(count, acts) {
     fc.property(anyPhone, setup => {
       expect(simulatedFalls({ ...setup, acts })).toHaveLength(count);
     }),
-    { numRuns: 12 },
+    { numRuns: quickOrSoak(6, 40) },
   );
 }
 
@@ -31,6 +32,8 @@ describe('a simulated skier, in any pocket, with or without a gyroscope', () => 
   test.each([
     ['falls and slides to a halt', [ski, { kind: 'fall', peakG: 6 }, lie]],
     ['slides for 9 s', [ski, { kind: 'fall', peakG: 5, slideS: 9 }, lie]],
+    ['slides for 40 s', [ski, { kind: 'fall', peakG: 3, slideS: 40 }, lie]],
+    ['tumbles for 12 s and slides on', [ski, { kind: 'fall', tumbleS: 12, slideS: 15 }, lie]],
     ['tumbles and slides', [ski, { kind: 'fall', peakG: 5, tumbleS: 4, slideS: 4 }, lie]],
     ['goes down at 3.3 g', [ski, { kind: 'fall', peakG: 3.3 }, lie]],
     ['topples while standing', [stand, { kind: 'fall', peakG: 2.8 }, lie]],
@@ -55,4 +58,15 @@ describe('a simulated skier, in any pocket, with or without a gyroscope', () => 
       [ski, { kind: 'stand', seconds: 3 }, { kind: 'sit', seconds: 1 }, ride],
     ],
   ])('gets no alert who %s', (_, acts) => expectFalls(0, acts));
+});
+
+test.each([
+  ['skis', { kind: 'ski', turns: 14, turnS: 2 }],
+  ['walks', { kind: 'walk', seconds: 30 }],
+])('a landing that turns the phone in its pocket is no fall if the skier %s on', (_, on) => {
+  const acts = [{ ...ski, turnS: 2 }, { kind: 'jump', peakG: 6 }, on, stand];
+  for (const rollDeg of [0, -90, 170]) {
+    const shift = { atS: 9, to: { yawDeg: 70, pitchDeg: 15, rollDeg } };
+    expect(simulatedFalls({ acts, shift })).toEqual([]);
+  }
 });

@@ -1,3 +1,4 @@
+import { mean } from 'd3-array';
 import { between, HARD_G, meanAccel, type Slice } from '~/engine/motion/slice';
 import { SECOND_MS } from '~/util/time';
 import type { Vector } from '~/util/vector';
@@ -31,12 +32,12 @@ export function keeps(slice: Slice, posture: Vector, swayG: number): boolean {
 /** Which way is up if the phone is still throughout, or else `null`. */
 export function stillPosture(slices: readonly Slice[], swayG: number): Vector | null {
   const unshaken = slices.filter(slice => !slice.buzzing);
-  const mean = meanAccel(unshaken.length > 0 ? unshaken : slices);
+  const posture = meanAccel(unshaken.length > 0 ? unshaken : slices);
   const still =
-    Math.abs(mean.length() - 1) <= GRAVITY_TOLERANCE_G &&
-    slices.every(slice => keeps(slice, mean, swayG)) &&
+    Math.abs(posture.length() - 1) <= GRAVITY_TOLERANCE_G &&
+    slices.every(slice => keeps(slice, posture, swayG)) &&
     slices.every(isSteady);
-  return still ? mean : null;
+  return still ? posture : null;
 }
 
 /** Which way is up in every still second, wherever it starts. */
@@ -44,4 +45,10 @@ export function stillSeconds(slices: readonly Slice[], swayG: number): Vector[] 
   return slices
     .filter(({ toT }) => toT - slices[0]!.fromT >= SECOND_MS)
     .flatMap(({ toT }) => stillPosture(between(slices, toT - SECOND_MS, toT), swayG) ?? []);
+}
+
+/** Whether the phone was shaken or swung over these slices by more than a body stirs. */
+export function isRestless(slices: readonly Slice[]): boolean {
+  const accel = meanAccel(slices);
+  return mean(slices, slice => slice.power)! - accel.dot(accel) > SWAY_G.stirring ** 2;
 }

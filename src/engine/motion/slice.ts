@@ -1,3 +1,5 @@
+import { bisector } from 'd3-array';
+
 import { Vector } from '~/util/vector';
 
 /** Long enough to average out vibration, short enough to follow a body. */
@@ -23,29 +25,35 @@ export interface Slice {
   buzzing: boolean;
 }
 
+const byEnd = bisector((slice: Slice, t: number) => slice.toT - t);
+
 /** The slices that end after `fromT` and no later than `toT`. */
 export function between(slices: readonly Slice[], fromT: number, toT: number): Slice[] {
-  let end = slices.length;
-  while (end > 0 && slices[end - 1]!.toT > toT) end--;
-  let start = end;
-  while (start > 0 && slices[start - 1]!.toT > fromT) start--;
-  return slices.slice(start, end);
+  return slices.slice(byEnd.right(slices, fromT), byEnd.right(slices, toT));
 }
 
 export function meanAccel(slices: readonly Slice[]): Vector {
-  const sum = new Vector();
-  for (const { accel } of slices) sum.add(accel, 1);
-  return sum.setScaled(sum, 1 / (slices.length || 1));
+  let x = 0;
+  let y = 0;
+  let z = 0;
+  for (let i = 0; i < slices.length; i++) {
+    const { accel } = slices[i]!;
+    x += accel.x;
+    y += accel.y;
+    z += accel.z;
+  }
+  const count = slices.length || 1;
+  return new Vector(x / count, y / count, z / count);
 }
 
 /** Stretches of `ms` each, one after the other. A shorter remainder is left out. */
 export function stretches(slices: readonly Slice[], ms: number): Slice[][] {
   const found: Slice[][] = [];
   let start = 0;
-  slices.forEach((slice, i) => {
-    if (slice.toT - slices[start]!.fromT < ms) return;
+  for (let i = 0; i < slices.length; i++) {
+    if (slices[i]!.toT - slices[start]!.fromT < ms) continue;
     found.push(slices.slice(start, i + 1));
     start = i + 1;
-  });
+  }
   return found;
 }

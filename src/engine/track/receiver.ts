@@ -1,17 +1,23 @@
 import type { GpsState, Position } from '~/model/live';
 import type { Fix } from '~/model/sample';
 import { FIX_GAP_MS, isAccurate } from './limits';
+import { CLEARLY_MOVING_MPS } from './standstill';
 import { FRESH_MS } from './track';
 
 /** Where the phone last was, and how its receiver is doing. */
 export class Receiver {
   /** The newest place known, however poor its accuracy. */
   position: Position | null = null;
+  /** The time of the last accurate fix that was clearly on the move. */
+  movedT = -Infinity;
   private accurateT = -Infinity;
 
   add(fix: Fix): void {
     const { t, lat, lon, altM, accuracyM } = fix;
-    if (isAccurate(fix) && t > this.accurateT) this.accurateT = t;
+    if (isAccurate(fix) && t > this.accurateT) {
+      this.accurateT = t;
+      if (fix.speedMs! > CLEARLY_MOVING_MPS) this.movedT = t;
+    }
     if (!this.position || t >= this.position.t) {
       this.position = { t, lat, lon, altM, accuracyM: accuracyM || null };
     }

@@ -11,7 +11,7 @@ const WIDEST_RADIUS_M = 150;
 /** The vertical errs by about 3°, which reads as this much level force. */
 const DOUBTFUL_G = 0.05;
 /** A weaker one says nothing of the path. */
-const FIRM_FORCE_G = 2 * DOUBTFUL_G;
+export const FIRM_FORCE_G = 2 * DOUBTFUL_G;
 /** The path turns by about as much as the skis. Beyond these shares the receiver's speed is wrong. */
 const PATH_OVER_SKIS = { least: 0.5, most: 2 };
 /** A smaller sweep is that of a body which kept facing downhill, and sets no bound. */

@@ -21,8 +21,9 @@ export class Stance {
     const presentShare = seconds / (PRESENT_S + seconds);
     const usualShare = seconds / USUAL_S;
     // Directions only, so that no single jolt outweighs the rest.
-    present.setMix(present, 1 - presentShare, accel, presentShare / loadG);
-    usual.setMix(usual, 1 - usualShare, accel, usualShare / loadG);
+    const perG = loadG && 1 / loadG;
+    present.setMix(present, 1 - presentShare, accel, presentShare * perG);
+    usual.setMix(usual, 1 - usualShare, accel, usualShare * perG);
     const along = present.dot(usual);
     // Both are shorter than 1, so nearly every moment of skiing is settled here.
     if (along > LOST_COS) return false;

@@ -1,2 +1,3 @@
 // Runs these tests over all of their cases.
+import './skiing.test';
 import './wholeDay.test';
