@@ -46,7 +46,8 @@ test('4. Turn counting', async ({ app }) => {
   await app.elapsed(35);
   await expect(app.figure('run.turnCount')).toHaveAccessibleName('Turns: 8');
   await app.stop();
-  await expect(app.byId('stats')).toContainText(/Turns8/);
+  await expect(app.heading('screens.Summary')).toBeVisible();
+  await expect(app.figure('run.turnCount')).toHaveAccessibleName('Turns: 8');
 });
 
 test('5. Fall dismissed', async ({ app, page }) => {
@@ -74,12 +75,13 @@ test('6. Indoor run counting', async ({ app, page }) => {
   await expect(app.byId('hall')).toHaveText('SNØ Lørenskog · drop about 80 m');
   await app.start();
   await app.elapsed(75);
-  await expect(app.figure('live.runs')).toHaveAccessibleName('Runs: 1');
+  await expect(app.figure('hall.lapCount')).toHaveAccessibleName('Laps: 1');
   await expect(app.text('km/h')).toHaveCount(0);
   await app.stop();
   await expect(app.figure('hall.lapCount')).toHaveAccessibleName('Laps: 1');
   await app.byId('run-row').click();
-  await expect(app.byId('stats')).toContainText(/Vertical(79|80|81)\sm/);
+  await expect(app.figure('run.vertical')).toHaveAccessibleName(/: (79|80|81)\sm$/);
+  await expect(app.byId('track')).toBeVisible();
   await expect(app.text(/km\/h|speed/i)).toHaveCount(0);
   await app.tap('common.back');
   await app.tap('common.back');
@@ -157,5 +159,5 @@ test('12. Airplane mode', async ({ app, context }) => {
   await app.record();
   await expect(app.figure('run.score')).toHaveAccessibleName(/^Score: \d+$/);
   await expect(app.byId('subscore-edgeControl')).toContainText(/Edge control\d+/);
-  await expect(app.byId('stats')).toContainText(/Turns30/);
+  await expect(app.figure('run.turnCount')).toHaveAccessibleName('Turns: 30');
 });

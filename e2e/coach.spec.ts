@@ -46,6 +46,15 @@ test('a run and its descent name their style, and a subscore opens to each sideâ
   expect(right - left).toBeGreaterThanOrEqual(3);
 });
 
+test('deleting the only run takes its focus with it', async ({ app }) => {
+  await app.open();
+  await app.record('beginner', 100);
+  await expect(app.byId('focus')).toContainText('Focus:');
+  await app.tap('delete.action');
+  await app.choose('Delete run');
+  await expect(app.byId('focus')).toContainText(app.t('coach.noFocus'));
+});
+
 test('a drill is picked, runs on the next descent, and is marked as passed', async ({
   app,
   page,
@@ -54,8 +63,8 @@ test('a drill is picked, runs on the next descent, and is marked as passed', asy
   await app.byId('focus').click();
   await page.getByRole('button', { name: 'Metronome' }).click();
   await app.tap('drill.start');
-  await app.tap('common.back');
-  await app.tap('common.back');
+  await expect(app.text('Start a run, lock the phone and ski.')).toBeVisible();
+  await expect(app.byId('home-drill')).toContainText('It runs on your next descent.');
   await app.play('liftDay');
   await app.start();
   await expect(app.byId('drill')).toContainText(/[1-9]\d* of \d+ turns good/);

@@ -14,9 +14,13 @@ test('one Start records a whole day as two runs of scored descents, and the bus 
   await app.play('wholeDay', 100);
   await app.start();
   await expect(app.text(app.t('notify.resumed'))).toBeVisible(A_WHILE);
+  await app.simulate('20×');
+  await expect(app.byId('now')).toHaveText('Descent 5', A_WHILE);
+  await expect(app.text(app.t('notify.resumed'))).toBeHidden();
   await app.simulate('1000×');
   await expect(app.text(app.t('notify.droveAway'))).toBeVisible(A_WHILE);
   await expect(app.text('Recording and fall detection are off.')).toBeVisible();
+  await expect(app.byId('today')).toContainText('6 descents');
   const autoStopped = `${app.t('notify.autoStopped')} ${app.t('notify.staysOn')}`;
   expect((await spoken()).map(({ text }) => text)).toEqual([
     autoStopped,
@@ -27,6 +31,7 @@ test('one Start records a whole day as two runs of scored descents, and the bus 
 
   await app.tap('common.back');
   await expect(app.figure('home.runsToday')).toContainText('2/3');
+  await expect(app.figure('home.lastScore')).toHaveAccessibleName(/: [89]\d$/);
   await app.tab('History');
   await expect(app.byId('run-row')).toHaveText([/2 descents/, /4 descents/]);
   await app.byId('run-row').first().click();
@@ -65,7 +70,7 @@ test.describe('after ten minutes without motion', () => {
     await expect(app.text('Run ended after 10 minutes')).toBeVisible();
     await expect(app.byId('run-row')).toContainText('8 turns');
     await app.stop();
-    await expect(app.byId('stats')).toContainText(/Time0:[23]\d/);
+    await expect(app.figure('run.time')).toHaveAccessibleName(/^Time: 0:[23]\d$/);
     await expect(app.button('live.status.waiting')).toBeHidden();
   });
 
@@ -91,7 +96,7 @@ test('without location a day still has scored descents, and shows no zero for th
   await app.elapsed(1020);
   await expect(app.figure('run.distance')).toHaveAccessibleName('Distance: —');
   await app.stop();
-  await expect(app.byId('stats')).toContainText(/Descents3.*Max speed—.*Average speed—.*Distance—/);
+  await expect(app.byId('stats')).toContainText(/—Distance.*—Max speed—Average speed/);
   await expect(app.byId('descent-row')).toHaveText(
     Array(3).fill(/turns↓\s\d{3}\sm(.Best score)?\d+Score/),
   );

@@ -19,16 +19,18 @@ test('a Pro skier’s 20 laps are one visit, with every turn that Live Run count
   await app.start();
   await expect(app.byId('debrief')).toBeVisible(A_WHILE);
   await expect(app.text(app.t('notify.lowerSlope'))).toBeVisible(A_WHILE);
-  await expect(app.figure('live.runs')).toHaveAccessibleName('Runs: 20', A_WHILE);
-  await expect(app.byId('now')).toHaveText('Stopped', A_WHILE);
+  await expect(app.figure('hall.lapCount')).toHaveAccessibleName('Laps: 20', A_WHILE);
+  await expect(app.byId('now')).toHaveText('At rest', A_WHILE);
   await app.simulate('1×');
   const counted = Number((await app.figure('run.turnCount').innerText()).replace(/\D/g, ''));
   await app.stop();
+  // The list draws only the rows in sight.
+  await page.setViewportSize({ width: 390, height: 2400 });
 
   await expect(app.figure('hall.lapCount')).toHaveAccessibleName('Laps: 20');
   await expect(page.getByRole('img', { name: 'Lap by lap: from' })).toBeVisible();
   await expect(app.byId('run-row')).toHaveCount(21);
-  const rows = await app.byId('run-row').allTextContents();
+  const rows = await app.rows('run-row');
   const sum = (texts, pattern) =>
     texts.reduce((all, text) => all + Number(text.match(pattern)[1]), 0);
   expect(sum(rows, /(?:\d:\d\d|· )(\d+) turns/)).toBe(counted);
@@ -38,9 +40,7 @@ test('a Pro skier’s 20 laps are one visit, with every turn that Live Run count
   expect(rows[20]).toMatch(/^\d+.*Not counted/);
   await expect(app.text('A lap counts from 30%')).toBeVisible();
 
-  const best = Math.max(
-    ...(await app.byId('run-row').getByTestId('badge').allTextContents()).slice(0, 20),
-  );
+  const best = Math.max(...rows.slice(0, 20).map(row => parseInt(row)));
   await app.byId('best-lap').click();
   await expect(app.figure('run.score')).toHaveAccessibleName(`Score: ${best}`);
   await app.tap('common.back');
@@ -74,4 +74,17 @@ test('a free skier is told before Start, and at the limit is led to Pro and stil
   await app.hold('live.switchOff');
   await app.tab('History');
   await expect(app.byId('hall-row')).toContainText('3 laps');
+});
+
+test('part of a name finds the hall, and Start without one asks for it', async ({ app, page }) => {
+  await app.open();
+  await app.pick('Indoor');
+  await app.tap('home.start');
+  await app.tap('home.start');
+  await expect(app.text('Pick your hall first.')).toBeInViewport();
+  await page.getByRole('textbox').fill('bottr');
+  await expect(page.getByRole('radio')).toHaveText([/Alpincenter Bottrop/]);
+  await expect(app.text('Code not recognised')).toBeHidden();
+  await app.pick('Bottrop');
+  await expect(page.getByRole('textbox')).toHaveValue('DE-BOT');
 });

@@ -50,6 +50,17 @@ test('a backup is restored from Settings, and its bad entry is named', async ({ 
   await expect(app.byId('import-failure')).toHaveText(/0901.json.*Restore failed.*cut short/);
 });
 
+test('an import that the browser has no room for says so, and blames no file', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored: { filler: 'x'.repeat(5 * 2 ** 20 - 6000) } });
+  await app.tab('History');
+  await pick(app, 'history.import', { 'day.gpx': gpxOf(FIXES) });
+  await expect(page.getByRole('alert')).toContainText(/Storage is full.*only about 5 MB/);
+  expect(await storedRuns(app)).toEqual([]);
+});
+
 async function deleteAll(app) {
   await app.tap('settings.deleteAll');
   await app.choose(app.t('delete.confirmAll'));

@@ -21,7 +21,7 @@ async function skiCarpet(app) {
   await expect(app.page.getByRole('group', { name: /^Turns, Descent 4: [4-9]/ })).toBeVisible(
     A_WHILE,
   );
-  await expect(app.byId('now')).toHaveText('Stopped');
+  await expect(app.byId('now')).toHaveText('At rest');
   await app.stop();
   await expect(app.byId('whose')).toContainText(NAME);
   await app.tap('common.back');

@@ -35,6 +35,12 @@ for (const [years, files] of Object.entries(SEASONS)) {
   }) => {
     const figure = (key, value) =>
       expect(app.figure(key)).toHaveAccessibleName(spaced(`${app.t(key)}: ${value}`));
+    const figuresOf = async ({ maxSpeedMs, avgSpeedMs, distanceM, verticalM }) => {
+      await figure('run.maxSpeed', format.speed(maxSpeedMs));
+      await figure('run.avgSpeed', format.speed(avgSpeedMs));
+      await figure('run.distance', format.distance(distanceM));
+      await figure('run.vertical', format.height(verticalM));
+    };
     await app.open({ settings: { proUnlocked: true }, roomy: true });
     await app.tab('History');
     for (const name of files) {
@@ -68,27 +74,16 @@ for (const [years, files] of Object.entries(SEASONS)) {
       for (const d of descents) {
         const turns = format.count(d.measured.turns ? d.turnCount : null, true);
         const seconds = (Date.parse(d.endT) - Date.parse(d.startT)) / 1000;
-        const shown = [
-          format.speed(d.maxSpeedMs),
-          format.speed(d.avgSpeedMs),
-          format.distance(d.distanceM),
-          format.height(d.verticalM),
-          turns,
-          format.duration(seconds),
-        ];
-        await expect(app.byId('stats').getByTestId('stat')).toHaveText(shown);
+        await figure('run.time', format.duration(seconds));
+        await figure('run.turnCount', turns);
+        await figuresOf(d);
         if (d.number < descents.length) await app.tap('descent.next');
       }
       await app.tap('common.back');
 
       await app.byId('run-row').click();
-      await expect(app.byId('stats').getByTestId('stat')).toContainText([
-        String(run.descentCount),
-        format.speed(run.maxSpeedMs),
-        format.speed(run.avgSpeedMs),
-        format.distance(run.distanceM),
-        format.height(run.verticalM),
-      ]);
+      await expect(app.byId('style')).toHaveText(`${run.descentCount} descents`);
+      await figuresOf(run);
       await expect(app.byId('descent-row')).toContainText(descents.map(rowOf));
       await app.tap('common.back');
       await app.tap('common.back');
@@ -99,12 +94,10 @@ for (const [years, files] of Object.entries(SEASONS)) {
     await expect(app.byId('season-line')).toContainText(sums(runs));
     await app.byId('season-line').click();
     const all = runs.flatMap(descentsOf);
-    await expect(app.byId('season-totals').getByTestId('stat')).toHaveText([
-      String(runs.length),
-      String(all.length),
-      format.height(sum(all, d => d.verticalM)),
-      format.distance(sum(all, d => d.distanceM)),
-    ]);
+    await figure('season.dayCount', runs.length);
+    await figure('summary.descents', all.length);
+    await figure('run.vertical', format.height(sum(all, d => d.verticalM)));
+    await figure('run.distance', format.distance(sum(all, d => d.distanceM)));
     for (const [name, show] of Object.entries({
       maxSpeedMs: format.speed,
       verticalM: format.height,
@@ -116,6 +109,6 @@ for (const [years, files] of Object.entries(SEASONS)) {
       await expect(app.byId('stats')).toContainText(record);
       await app.tap('common.back');
     }
-    await expect(page.getByRole('img', { name: 'Turns per run' })).toHaveCount(0);
+    await expect(page.getByRole('heading', { name: 'Turns per run' })).toHaveCount(0);
   });
 }

@@ -126,6 +126,6 @@ test('a full storage is shown, and the run is saved once there is room', async (
   await app.stop();
   await expect(app.text('Your run could not be saved')).toBeVisible();
   await page.evaluate(() => void (Storage.prototype.setItem = window.setItem));
-  await expect(app.byId('stats')).toContainText(/Max speed36/);
+  await expect(app.figure('run.maxSpeed')).toHaveAccessibleName('Max speed: 36 km/h');
   await expect(app.text('Your run could not be saved')).toBeHidden();
 });

@@ -44,7 +44,7 @@ export async function tour(app, visit) {
   await app.byId('subscore-turnQuality').click();
   await toTop(app.byId('subscore-edgeControl'));
   await at('summary-measurements', app.byId('measurements'));
-  await toTop(app.heading('chart.title'));
+  await toTop(app.byId('track'));
   await visit('summary-track');
   await toTop(app.heading('run.turnCount'));
   await at('summary-turns', app.byId('turn-row').first());
@@ -147,7 +147,7 @@ export async function tour(app, visit) {
   await app.start();
   await app.elapsed(35);
   await app.simulate('1×');
-  await at('live-indoor', app.figure('live.runs'));
+  await at('live-indoor', app.figure('hall.lapCount'));
   await app.stop();
   await at('hall', app.byId('run-row').first());
   await app.byId('run-row').first().click();

@@ -32,6 +32,7 @@ export function useChoice() {
         cancelButtonIndex: choices.length,
         destructiveButtonIndex: choices.findIndex(choice => choice.destructive),
         destructiveColor: colors.danger,
+        cancelButtonTintColor: colors.accent,
         showSeparators: true,
         containerStyle: { backgroundColor: colors.surface, paddingBottom: bottom },
         separatorStyle: { backgroundColor: colors.border },

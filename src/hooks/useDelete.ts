@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Run } from '~/model/run';
-import { deleteAllData } from '~/services';
+import { coaching, deleteAllData } from '~/services';
 import { useRunsStore } from '~/store/runs';
 
 import { changeStored } from './changeStored';
@@ -11,7 +11,7 @@ import { useRunText } from './useRunText';
 export function removeRuns(ids: string[], onRemoved?: () => void): Promise<boolean> {
   return changeStored(async archive => {
     for (const id of ids) {
-      await archive.remove(id);
+      await coaching.letGo(id, () => archive.remove(id));
       if (id === useRunsStore.getState().lastRecordedId) {
         useRunsStore.setState({ lastRecordedId: null });
       }

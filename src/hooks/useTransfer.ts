@@ -1,7 +1,9 @@
+import { Platform } from 'react-native';
+
 import { FileError } from '~/formats/errors';
 import type { ExportFormat } from '~/formats/export';
 import { i18n } from '~/lib/i18n';
-import { errorText } from '~/lib/text/errorText';
+import { errorText, fileErrorText } from '~/lib/text/errorText';
 import type { Job } from '~/lib/transfer/job';
 import { transfer } from '~/services';
 import { useImportsStore } from '~/store/imports';
@@ -11,6 +13,15 @@ import { runsChanged } from '~/store/runs';
 
 /** The bar is drawn again only when it has moved by one of these. */
 const PROGRESS_STEPS = 100;
+
+function wordsFor(error: unknown) {
+  if (!(error instanceof FileError))
+    return { text: errorText(error, 'errors.write'), detail: String(error) };
+  const words = fileErrorText(error);
+  // No freeing of the computer's disk would help there.
+  const overQuota = error.reason === 'diskFull' && Platform.OS === 'web';
+  return overQuota ? { ...words, detail: i18n.t('files.browserFull') } : words;
+}
 
 async function run(kind: JobKind, work: (job: Job) => Promise<void>): Promise<void> {
   if (useJobStore.getState().isBusy) return;
@@ -26,15 +37,7 @@ async function run(kind: JobKind, work: (job: Job) => Promise<void>): Promise<vo
   try {
     await work({ onProgress, signal: controller.signal });
   } catch (error) {
-    showNotice(
-      error instanceof FileError
-        ? {
-            tone: 'error',
-            text: i18n.t(`files.failed.${error.kind}`),
-            detail: i18n.t(`files.reason.${error.reason}`),
-          }
-        : { tone: 'error', text: errorText(error, 'errors.write'), detail: String(error) },
-    );
+    showNotice({ tone: 'error', ...wordsFor(error) });
   } finally {
     useJobStore.setState({ job: null, isBusy: false });
   }

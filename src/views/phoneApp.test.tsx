@@ -92,7 +92,7 @@ test('with every permission refused, each tab, the evening’s screens and Live 
   back();
   await press('History');
   await press(/1 fall/);
-  await sees('Timeline');
+  await sees('Runs');
   layOutCharts();
   expect(screen.getAllByTestId('fall-mark', { includeHiddenElements: true })).toHaveLength(3);
   await pressRow('descent-row');

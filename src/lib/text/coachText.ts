@@ -5,6 +5,7 @@ import { FAULTS, leadOver } from '~/engine/score/faults';
 import { SIGN_UNITS, type Unit } from '~/engine/score/signs';
 import type { Debrief } from '~/lib/coaching/debrief';
 import { type Attempt, type Bound, type Drill, PASS_SHARE } from '~/lib/coaching/drills';
+import { isTouched } from '~/lib/coaching/focus';
 import type { Focus } from '~/lib/coaching/learner';
 import type { Language } from '~/model/settings';
 import type { Format } from './format';
@@ -38,7 +39,9 @@ export function createCoachText(t: TFunction, format: Format, language: Language
     return t('coach.sides', { left: amount(sides.left, 'deg'), right: amount(sides.right, 'deg') });
   }
 
-  function aim({ fault, target, showing }: Focus): string {
+  function aim(focus: Focus): string {
+    const { fault, target, showing } = focus;
+    if (isTouched(focus)) return t('coach.onceMore');
     if (showing.sides) return t('coach.within', { target: amount(target, 'deg') });
     const side = leadOver(fault, target + 1, target) > 0 ? 'min' : 'max';
     return t('coach.aim', { bound: bound({ sign: FAULTS[fault].sign, [side]: target }) });
@@ -56,6 +59,12 @@ export function createCoachText(t: TFunction, format: Format, language: Language
   function attemptLine(attempt: NonNullable<Debrief['attempt']>): string {
     if (attempt.turns === 0) return t('debrief.unjudged');
     return t(attempt.passed ? 'debrief.passed' : 'debrief.notPassed', { tally: tally(attempt) });
+  }
+
+  function focusLine({ newFocus, reviewed }: Debrief): string | null {
+    if (!newFocus) return null;
+    if (newFocus.fault === reviewed?.fault) return t('debrief.newTarget', { aim: aim(newFocus) });
+    return t('debrief.newFocus', { name: name(newFocus) });
   }
 
   function nextLine({ next, attempt }: Debrief): string | null {
@@ -79,7 +88,7 @@ export function createCoachText(t: TFunction, format: Format, language: Language
       }),
     /** How it went, and what comes next. */
     debrief(debrief: Debrief): [past: string, next: string] {
-      const { promoted, attempt, reviewed, newFocus } = debrief;
+      const { promoted, attempt, reviewed } = debrief;
       const past = [
         scoreLine(debrief),
         attempt && attemptLine(attempt),
@@ -87,7 +96,7 @@ export function createCoachText(t: TFunction, format: Format, language: Language
           t(`debrief.${reviewed.progress}`, { name: name(reviewed), figure: figure(reviewed) }),
         promoted && t('debrief.promoted', { stage: t(`coach.stage.${promoted}`) }),
       ];
-      const next = [newFocus && t('debrief.newFocus', { name: name(newFocus) }), nextLine(debrief)];
+      const next = [focusLine(debrief), nextLine(debrief)];
       return [past.filter(Boolean).join(' '), next.filter(Boolean).join(' ')];
     },
   };

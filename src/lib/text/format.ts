@@ -1,7 +1,7 @@
 import type { Language, Units } from '~/model/settings';
 import { DAY_MS, wallClock } from '~/util/time';
 
-const UNKNOWN = '—';
+export const UNKNOWN = '—';
 
 const FOOT_M = 0.3048;
 const MILE_M = 1609.344;
@@ -77,7 +77,7 @@ export function createFormat(language: Language, units: Units) {
     /** A length of time in words, where `duration` could be taken for a time of day. */
     span(seconds: number) {
       const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
-      if (hours > 0) return [hours, 'h', minutes, 'min'].join(NO_BREAK);
+      if (hours > 0) return [hours, 'h', ...(minutes > 0 ? [minutes, 'min'] : [])].join(NO_BREAK);
       return (minutes > 0 ? [minutes, 'min'] : [Math.floor(seconds), 's']).join(NO_BREAK);
     },
     clock: (t: number, utcOffsetMin: number) => clock.format(wallClock(t, utcOffsetMin)),

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '~/hooks/useTheme';
@@ -22,11 +23,13 @@ interface Props {
   kind?: keyof typeof KINDS;
   /** For the slope: large enough for a glove. */
   huge?: boolean;
+  /** Drawn behind the label. */
+  backdrop?: ReactNode;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, icon, kind = 'solid', huge, style, ...rest }: Props) {
+export function Button({ label, icon, kind = 'solid', huge, backdrop, style, ...rest }: Props) {
   const colors = useTheme();
   const { fill, ink, edge } = KINDS[kind];
 
@@ -40,6 +43,7 @@ export function Button({ label, icon, kind = 'solid', huge, style, ...rest }: Pr
       ]}
       {...rest}
     >
+      {backdrop}
       {icon && <Icon name={icon} color={ink} size={huge ? SIZES.icon * 1.4 : SIZES.icon} />}
       <AppText
         size={huge ? 'figure' : 'body'}

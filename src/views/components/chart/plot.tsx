@@ -12,8 +12,8 @@ import { SIZES } from '~/util/theme';
 import { Caption, useCaptionSize } from './caption';
 import { Cursor } from './cursor';
 
-/** In heights of a caption. */
-const MARGIN = { top: 1.9, right: 1.9, bottom: 1.9, left: 3.2 };
+/** In heights of a caption. The left has room for "10,000". */
+const MARGIN = { top: 1.9, right: 1.9, bottom: 1.9, left: 3.7 };
 const ROOM_A_TICK = 40;
 
 export interface Scales {

@@ -26,6 +26,8 @@ export interface TrendProps<Row> {
   nameOf(row: Row): string;
   /** One or two. A row that gives `null` is a gap in the line. */
   series: { name: string; read(row: Row): number | null }[];
+  /** Follows a figure that is read out, such as "°". */
+  suffix?: string;
   yMax?: number;
   height?: number;
   /** Rows on different scales are not joined, and not set against each other. */
@@ -77,8 +79,10 @@ export function Trend<Row>(props: TrendProps<Row>) {
       last: format.number(alike.at(-1) ?? null),
     });
   };
+  const figure = (value: number | null) =>
+    format.number(value) + (value === null ? '' : (props.suffix ?? ''));
   const readingOf = (row: Row) =>
-    dotted([nameOf(row), ...series.map(({ name, read }) => `${name} ${format.number(read(row))}`)]);
+    dotted([nameOf(row), ...series.map(({ name, read }) => `${name} ${figure(read(row))}`)]);
 
   return (
     <Column gap="xs">

@@ -1,5 +1,8 @@
-import { SIZES } from '~/util/theme';
+import type { ReactNode } from 'react';
 
+import { SIZES, SPACE } from '~/util/theme';
+
+import { Card } from '../card';
 import { Icon, type IconName } from '../icon';
 import { Column, Line } from '../stack';
 import { Tappable } from '../tappable';
@@ -37,4 +40,8 @@ export function Remark({ icon, lead, detail, testID, onPress, tight }: RemarkPro
   );
 
   return onPress ? <Tappable onPress={onPress}>{content}</Tappable> : content;
+}
+
+export function RemarkCard({ children }: { children: ReactNode }) {
+  return <Card style={{ gap: SPACE.s, paddingVertical: SPACE.s }}>{children}</Card>;
 }

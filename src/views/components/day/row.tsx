@@ -35,9 +35,9 @@ export function DayRow({ listed, open, toggleLabel, onToggle, onPress }: Props) 
   const lesson = runs.some(run => run.sessionId !== null);
   const indoor = runs.some(run => run.mode === 'indoor');
   const falls = runs.reduce((count, run) => count + run.fallCount, 0);
-  const details = [
+  const sums = (own.length > 0 || !lesson) && text.sums(totals);
+  const more = [
     name !== '' && format.shortDay(day),
-    (own.length > 0 || !lesson) && text.sums(totals),
     totals.avgScore !== null && `${t('run.score')}\u00a0${format.number(totals.avgScore)}`,
     lesson && t('screens.Session'),
     falls > 0 && t('run.falls', { count: falls }),
@@ -63,7 +63,7 @@ export function DayRow({ listed, open, toggleLabel, onToggle, onPress }: Props) 
               {name || format.day(day)}
             </AppText>
             <AppText size="small" color="muted" maxScale={1.3}>
-              {dotted(details)}
+              {[sums, dotted(more)].filter(Boolean).join('\n')}
             </AppText>
           </Column>
         </Line>

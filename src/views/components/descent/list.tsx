@@ -6,7 +6,9 @@ import { useStored } from '~/hooks/useStored';
 import { bestOf, type DayDescent, refOf } from '~/lib/days/descents';
 
 import { SectionTitle } from '../list/sectionTitle';
-import { Outset } from '../page/inset';
+import { Inset, Outset } from '../page/inset';
+import { isScoredWhole } from '../score/older';
+import { AppText } from '../text';
 import { DescentRow } from './row';
 
 /** The descents of a day or a run, on a page of cards. Each opens its own screen. */
@@ -38,6 +40,13 @@ export function DescentList({ descents }: { descents: DayDescent[] }) {
           onPress={() => router.push('Descent', refOf(found))}
         />
       ))}
+      {descents.some(({ run, descent }) => isScoredWhole(run) && descent.score === null) && (
+        <Inset>
+          <AppText size="small" color="muted">
+            {t('summary.scoredWhole')}
+          </AppText>
+        </Inset>
+      )}
     </Outset>
   );
 }

@@ -6,7 +6,7 @@ import type { DayDescent } from '~/lib/days/descents';
 import { dotted } from '~/lib/text/format';
 import { known } from '~/model/run';
 
-import { Badge } from '../badge';
+import { Ordinal } from '../badge';
 import { Icon } from '../icon';
 import { ListItem } from '../list/item';
 
@@ -32,7 +32,7 @@ export function DescentRow({ run, descent, number, piste, mark, onPress }: Props
   return (
     <ListItem
       testID="descent-row"
-      lead={<Badge value={format.number(number)} />}
+      lead={<Ordinal number={number} />}
       title={dotted([
         format.clock(descent.startT, run.utcOffsetMin),
         piste ?? text.turns(descent, run),

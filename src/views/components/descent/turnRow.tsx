@@ -4,7 +4,7 @@ import { useFormat } from '~/hooks/useFormat';
 import { dotted } from '~/lib/text/format';
 import type { Turn } from '~/model/run';
 
-import { Badge } from '../badge';
+import { Ordinal } from '../badge';
 import { ListItem } from '../list/item';
 
 interface Props {
@@ -24,7 +24,7 @@ export function TurnRow({ turn, index, note, ...rest }: Props) {
   return (
     <ListItem
       testID={note ? 'noted-turn' : 'turn-row'}
-      lead={<Badge value={String(index + 1)} />}
+      lead={<Ordinal number={index + 1} />}
       title={dotted([note ?? false, t(`turn.${side}`)])}
       detail={dotted([
         edgeAngleDeg !== null && t('turn.edge', { degrees: format.number(edgeAngleDeg) }),

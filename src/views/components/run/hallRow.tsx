@@ -27,7 +27,7 @@ export function HallRow({ facilityId, runs }: { facilityId: string; runs: Run[] 
   return (
     <LinkItem
       testID="hall-row"
-      lead={<Badge value={format.number(totals.avgScore)} />}
+      lead={<Badge score={totals.avgScore} />}
       title={dotted([
         format.clock(
           min(runs, run => run.startedAt)!,

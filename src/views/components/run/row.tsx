@@ -44,7 +44,7 @@ export function RunRow({ run, title, ...rest }: Props) {
   return (
     <ListItem
       testID="run-row"
-      lead={<Badge value={format.number(run.score)} />}
+      lead={<Badge score={run.score} />}
       title={
         title ?? dotted([format.clock(run.startedAt, run.utcOffsetMin), t(`mode.${run.mode}`)])
       }

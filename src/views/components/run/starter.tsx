@@ -7,6 +7,7 @@ import { useLiveStore } from '~/store/live';
 import { SIZES } from '~/util/theme';
 
 import { Button } from '../button';
+import { Slope } from '../slope';
 import { Toggle } from '../toggle';
 
 const MODES = ['outdoor', 'indoor'] as const;
@@ -23,7 +24,14 @@ export function Starter({ sessionId }: { sessionId: string | null }) {
   const [mode, setMode] = useState<(typeof MODES)[number]>('outdoor');
   const big = {
     huge: true,
-    style: { flexGrow: 1, minHeight: SIZES.start, maxHeight: 2 * SIZES.start },
+    backdrop: <Slope />,
+    style: {
+      flexGrow: 1,
+      minHeight: SIZES.start,
+      maxHeight: 2.5 * SIZES.start,
+      borderWidth: 0,
+      overflow: 'hidden' as const,
+    },
   };
 
   if (recording)

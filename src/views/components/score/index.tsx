@@ -2,21 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
+import { useRunText } from '~/hooks/useRunText';
+import { dotted } from '~/lib/text/format';
 import type { Descent, Run } from '~/model/run';
 
 import { Badge } from '../badge';
 import { Card } from '../card';
-import { Column, Line } from '../stack';
+import { CardHead } from '../card/head';
+import { Column } from '../stack';
 import { AppText } from '../text';
-import { SubscoreList } from './subscoreList';
+import { isScoredWhole } from './older';
+import { Stats } from './stats';
 
 interface Props {
   run: Run;
   /** Without it, the whole run. */
   descent?: Descent;
   title: string;
-  when: string;
-  /** Between the score and the subscores. */
+  /** Under the figures. */
   children?: ReactNode;
 }
 
@@ -26,39 +29,42 @@ function caveatOf(run: Run, descent?: Descent) {
   if (state === 'discarded') return mode === 'indoor' && turnCount > 0 ? 'lowerSlope' : 'uncounted';
   if (descentCount === 0) return 'noDescent';
   if (noScoreReason || descent?.score !== null) return noScoreReason;
-  // Release 1.0 scored whole runs, and knew no styles.
-  return run.style === null ? 'olderRun' : 'noTurns';
+  return isScoredWhole(run) ? 'olderRun' : 'noTurns';
 }
 
-export function ScoreCard({ run, descent, title, when, children }: Props) {
+/** The head of a run's screen, or a descent's: its score and its figures. */
+export function ScoreCard({ run, descent, title, children }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const text = useRunText();
   const { score, style } = descent ?? run;
-  const shown = useFormat().number(score);
+  const count = run.descentCount;
   const caveat = caveatOf(run, descent);
 
   return (
     <Card>
-      <Line gap="l">
-        <Column accessible role="group" aria-label={`${t('run.score')}: ${shown}`}>
-          <Badge large value={shown} />
-        </Column>
-        <Column grow>
-          <AppText testID="title" size="title" maxScale={1.2} weight="bold">
-            {title}
-          </AppText>
-          <AppText color="muted" maxScale={1.2}>
-            {when}
-          </AppText>
-          {style && (
-            <AppText testID="style" weight="bold" color="accent" maxScale={1.2}>
-              {t(`style.${style}`)}
-            </AppText>
-          )}
-        </Column>
-      </Line>
-      {caveat && <AppText color="muted">{t(`summary.noScore.${caveat}`)}</AppText>}
+      <CardHead
+        title={title}
+        when={text.when(run, descent?.startT)}
+        kind={
+          dotted([
+            !descent && count > 1 && t('descent.count', { count }),
+            style !== null && t(`style.${style}`),
+          ]) || null
+        }
+        lead={
+          <Column accessible role="group" aria-label={`${t('run.score')}: ${format.number(score)}`}>
+            <Badge large score={score} />
+          </Column>
+        }
+      />
+      <Stats run={run} descent={descent} />
+      {caveat && (
+        <AppText size="small" color="muted">
+          {t(`summary.noScore.${caveat}`)}
+        </AppText>
+      )}
       {children}
-      <SubscoreList run={run} descent={descent} />
     </Card>
   );
 }

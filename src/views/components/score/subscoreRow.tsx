@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import type { SubscoreName } from '~/model/run';
+import { SPACE } from '~/util/theme';
 
 import { Icon } from '../icon';
 import { Meter } from '../meter';
@@ -13,42 +14,42 @@ import { AppText } from '../text';
 interface Props {
   name: SubscoreName;
   value: number | null;
-  /** Leaves out what the subscore means. */
-  brief: boolean;
-  /** What the row opens to, if anything. */
-  detail: ReactNode;
+  children: ReactNode;
 }
 
-export function SubscoreRow({ name, value, brief, detail }: Props) {
+/** It opens to what the subscore means, or why it is missing, and to its children. */
+export function SubscoreRow({ name, value, children }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState(false);
-  const face = (
-    <Column accessible={!detail} gap="xs" testID={`subscore-${name}`}>
-      <Line>
-        <AppText weight="bold" style={{ flex: 1 }}>
-          {t(`subscore.${name}.name`)}
-        </AppText>
-        <AppText weight="bold" color="accent" tabular style={{ flexShrink: 0 }}>
-          {format.number(value)}
-        </AppText>
-        {detail && <Icon name={open ? 'chevron-up' : 'chevron-down'} color="muted" />}
-      </Line>
-      <Meter fraction={(value ?? 0) / 100} />
-      {!brief && (
-        <AppText size="small" color="muted">
-          {t(`subscore.${name}.${value === null ? 'missing' : 'what'}`)}
-        </AppText>
-      )}
-    </Column>
-  );
-  if (!detail) return face;
+
   return (
-    <Column gap="xs">
-      <Tappable aria-expanded={open} onPress={() => setOpen(!open)}>
-        {face}
+    <>
+      <Tappable
+        testID={`subscore-${name}`}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={{ gap: SPACE.xs, paddingBottom: SPACE.s }}
+      >
+        <Line>
+          <AppText weight="bold" style={{ flex: 1 }}>
+            {t(`subscore.${name}.name`)}
+          </AppText>
+          <AppText weight="bold" color="accent" tabular style={{ flexShrink: 0 }}>
+            {format.number(value)}
+          </AppText>
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} color="muted" />
+        </Line>
+        <Meter fraction={(value ?? 0) / 100} />
       </Tappable>
-      {open && detail}
-    </Column>
+      {open && (
+        <Column gap="s" style={{ paddingBottom: SPACE.m }}>
+          <AppText size="small" color="muted">
+            {t(`subscore.${name}.${value === null ? 'missing' : 'what'}`)}
+          </AppText>
+          {children}
+        </Column>
+      )}
+    </>
   );
 }

@@ -8,10 +8,8 @@ import { useToday } from '~/hooks/useToday';
 import { seasonSpan } from '~/lib/days/seasons';
 import type { Archive } from '~/lib/storage/types';
 import { dotted } from '~/lib/text/format';
-import { SPACE } from '~/util/theme';
 
-import { Card } from '../card';
-import { Remark } from '../coach/remark';
+import { Remark, RemarkCard } from '../coach/remark';
 
 /** The newest that has begun, so that a run with a wrong date does not hide it. */
 async function readLatest(archive: Archive, today: number) {
@@ -39,5 +37,5 @@ export function SeasonLine({ carded }: { carded?: boolean }) {
       onPress={() => router.push('Season', { hemisphere, year })}
     />
   );
-  return carded ? <Card style={{ paddingVertical: SPACE.s }}>{line}</Card> : line;
+  return carded ? <RemarkCard>{line}</RemarkCard> : line;
 }

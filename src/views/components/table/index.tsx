@@ -1,3 +1,6 @@
+import { useTheme } from '~/hooks/useTheme';
+import { SIZES, SPACE } from '~/util/theme';
+
 import { Column, Line } from '../stack';
 import { AppText } from '../text';
 
@@ -20,8 +23,13 @@ export function Table({
   testID: string;
 }) {
   const text = { size: 'small', maxScale: 1.25 } as const;
+  const rule = {
+    borderTopWidth: SIZES.hairline,
+    borderColor: useTheme().border,
+    paddingTop: SPACE.xs,
+  };
   return (
-    <Column gap="s" testID={testID}>
+    <Column gap="xs" testID={testID}>
       <Line aria-hidden>
         <Column style={LABEL} />
         {heads.map((head, i) => (
@@ -35,6 +43,7 @@ export function Table({
           key={label}
           accessible
           role="group"
+          style={rule}
           aria-label={`${label}: ${heads.map((head, i) => `${head} ${values[i]}`).join(', ')}`}
         >
           <AppText {...text} style={LABEL}>

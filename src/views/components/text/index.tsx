@@ -13,6 +13,8 @@ const PHONE_SCALES: Partial<Record<keyof typeof TEXT_SIZES, number>> = {
   hero: clamp(Math.min(verticalScale(1) ** 2, 1.1 * scale(1)), 0.75, 1.3),
 };
 
+export const HERO_HEIGHT = TEXT_SIZES.hero * PHONE_SCALES.hero!;
+
 export interface AppTextProps extends TextProps {
   size?: keyof typeof TEXT_SIZES;
   weight?: keyof typeof FONTS;

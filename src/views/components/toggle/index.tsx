@@ -10,7 +10,7 @@ interface Props<T> {
   label: string;
   options: readonly T[];
   chosen: T;
-  nameOf(option: T): string;
+  nameOf(option: NoInfer<T>): string;
   /** For a name that is shown short. */
   spokenAs?(option: T): string;
   onChoose(option: NoInfer<T>): void;
@@ -48,7 +48,7 @@ export function Toggle<T extends string | number>({
           <AppText
             weight="bold"
             centered
-            maxScale={1.3}
+            maxScale={options.length > 3 ? 1 : 1.3}
             color={option === chosen ? 'onBrand' : 'accent'}
           >
             {nameOf(option)}
@@ -61,5 +61,5 @@ export function Toggle<T extends string | number>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderWidth: 2, borderRadius: SIZES.corner, overflow: 'hidden' },
-  option: { flex: 1, justifyContent: 'center', padding: SPACE.xs },
+  option: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.xs, paddingHorizontal: 2 },
 });

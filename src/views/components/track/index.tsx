@@ -18,14 +18,13 @@ import { TrackReading } from './reading';
 import { SpeedChart } from './speedChart';
 
 interface Props {
-  title: string;
   stretch: Stretch;
   descents: DayDescent[];
   withSpeed?: boolean;
 }
 
 /** The charts and the trace of a day or a run. They share the picked time, which opens its descent. */
-export function TrackCard({ title, stretch, descents, withSpeed }: Props) {
+export function TrackCard({ stretch, descents, withSpeed }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const [picked, setPicked] = useState<number | null>(null);
@@ -50,11 +49,18 @@ export function TrackCard({ title, stretch, descents, withSpeed }: Props) {
   if (!mapped && !heightsOf(stretch) && stretch.segments.length < 2) return null;
 
   return (
-    <Card title={title} testID="track">
+    <Card testID="track">
       <Picked value={picked}>
         <Column gap="xs">
-          {speed && <SpeedChart {...chart} />}
-          {(!speed || heightsOf(stretch)) && <HeightChart {...chart} />}
+          {mapped && (
+            <TrackMap
+              stretch={stretch}
+              detail={detail}
+              lit={stretch.segments.length > 1 ? segment : undefined}
+              onPick={setPicked}
+              onZoom={() => setZoomed(true)}
+            />
+          )}
           <TrackReading
             stretch={stretch}
             points={detail ?? stretch.points}
@@ -66,15 +72,8 @@ export function TrackCard({ title, stretch, descents, withSpeed }: Props) {
             }
             onOpen={found && (() => router.push('Descent', refOf(found)))}
           />
-          {mapped && (
-            <TrackMap
-              stretch={stretch}
-              detail={detail}
-              lit={stretch.segments.length > 1 ? segment : undefined}
-              onPick={setPicked}
-              onZoom={() => setZoomed(true)}
-            />
-          )}
+          {speed && <SpeedChart {...chart} />}
+          {(!speed || heightsOf(stretch)) && <HeightChart {...chart} />}
         </Column>
       </Picked>
       <Legend stretch={stretch} mapped={mapped} averaged={speed} />

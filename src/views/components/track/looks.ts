@@ -11,7 +11,7 @@ export const SEGMENT_LOOKS = {
   lift: { icon: 'trending-up', color: 'lift' },
   walk: { icon: 'walk', color: 'walk' },
   vehicle: { icon: 'bus', color: 'vehicle' },
-  stop: { icon: 'pause', color: 'muted' },
+  stop: { icon: 'man', color: 'muted' },
 } as const;
 
 const PHASE_LOOKS = {

@@ -32,18 +32,18 @@ export function TrackReading({ stretch, points, picked, what, hint, onOpen }: Pr
     const point = nearest && Math.abs(nearest.t - time) <= NEAR_MS ? nearest : undefined;
     const heightM = (point && heightsOf(stretch)?.of(point)) ?? null;
     const speedMs = isIndoor(stretch) ? null : (point?.speedMs ?? null);
-    return dotted([
+    const figures = dotted([
       timeAxis(stretch, format).label(time),
       speedMs !== null && format.speed(speedMs),
       heightM !== null && format.height(heightM),
-      what ?? false,
     ]);
+    return what ? `${what}\n${figures}` : figures;
   };
 
   return (
     <Reading
       text={picked === null ? null : readingAt(picked)}
-      hint={hint ?? t('summary.dragHint')}
+      hint={hint ?? t(isIndoor(stretch) ? 'chart.hint' : 'summary.dragHint')}
       onOpen={onOpen}
     />
   );

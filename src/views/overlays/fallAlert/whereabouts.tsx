@@ -33,7 +33,7 @@ export function Whereabouts({ alert: { position, facilityId, now } }: { alert: A
         {t('alert.positionDetail', {
           altitude: format.height(position.altM),
           accuracy: format.height(position.accuracyM),
-          age: format.duration((now - position.t) / SECOND_MS),
+          age: format.span(Math.max(0, now - position.t) / SECOND_MS),
         })}
       </AlertText>
     </Column>

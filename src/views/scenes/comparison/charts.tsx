@@ -61,6 +61,7 @@ export function Charts({ runs, numberOf }: { runs: Run[]; numberOf(runId: string
             {...shared}
             title={t('sides.edge')}
             unit={t('sides.edge')}
+            suffix="°"
             series={SIDES.map(side => ({
               name: t(`turn.${side}`),
               read: ({ id }: Run) => sides.get(id)?.[side].edgeAngleDeg ?? null,

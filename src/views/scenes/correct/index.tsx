@@ -5,18 +5,25 @@ import { changeStored } from '~/hooks/changeStored';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
 import { useStored } from '~/hooks/useStored';
-import type { Correction } from '~/model/run';
+import { secondsOf, type Segment, Correction } from '~/model/run';
+import { Banner } from '~/views/components/banner';
 import { Button } from '~/views/components/button';
 import { Rows } from '~/views/components/list/rows';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Footer } from '~/views/components/page';
 import { Inset } from '~/views/components/page/inset';
 import { Pending } from '~/views/components/page/pending';
+import { isScoredWhole } from '~/views/components/score/older';
 import { Column } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
 import { SegmentRow } from './segmentRow';
 import { TrimCard } from './trimCard';
+
+/** A shorter halt is the wait between two other segments, and half of all rows would be those. */
+const LEAST_HALT_S = 30;
+const isListed = (segment: Segment) =>
+  segment.kind !== 'stop' || secondsOf(segment) >= LEAST_HALT_S;
 
 export function CorrectScene({ route: { params } }: SceneProps<'Correct'>) {
   const { t } = useTranslation();
@@ -38,12 +45,13 @@ export function CorrectScene({ route: { params } }: SceneProps<'Correct'>) {
   return (
     <Column grow>
       <Rows
-        data={segments}
+        data={segments.filter(isListed)}
         renderItem={({ item }) => <SegmentRow run={run} segment={item} onCorrect={correct} />}
         ListHeaderComponent={
           <>
             <Inset>
               <AppText color="muted">{t('correct.how')}</AppText>
+              {isScoredWhole(run) && <Banner text={t('correct.losesScore')} />}
               <TrimCard overview={data} onCorrect={correct} />
             </Inset>
             <SectionTitle title={t('correct.segments')} />

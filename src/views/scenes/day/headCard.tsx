@@ -6,11 +6,11 @@ import { useRunText } from '~/hooks/useRunText';
 import { bestOf, refOf, type FullDay } from '~/lib/days/descents';
 import { isOwn, totalsOf } from '~/lib/days/totals';
 import { dotted } from '~/lib/text/format';
-import { IconButton } from '~/views/components/button/iconButton';
+import { ActionBar } from '~/views/components/button/bar';
 import { Card } from '~/views/components/card';
+import { CardHead } from '~/views/components/card/head';
 import { Remark } from '~/views/components/coach/remark';
 import { FigureGrid } from '~/views/components/figure/grid';
-import { Column, Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
 export function HeadCard({ fullDay: { day, note, runs, descents } }: { fullDay: FullDay }) {
@@ -22,26 +22,10 @@ export function HeadCard({ fullDay: { day, note, runs, descents } }: { fullDay: 
 
   return (
     <Card testID="day-totals">
-      <Line style={{ alignItems: 'flex-start', gap: 0 }}>
-        <Column grow style={{ alignSelf: 'center' }}>
-          <AppText role="heading" size="title" maxScale={1.2} weight="bold">
-            {note.name || format.day(day)}
-          </AppText>
-          {note.name !== '' && <AppText color="muted">{format.day(day)}</AppText>}
-        </Column>
-        <IconButton
-          icon="create-outline"
-          label={t('screens.DayNote')}
-          onPress={() => router.push('DayNote', { day })}
-        />
-        {descents.length > 0 && (
-          <IconButton
-            icon="share-outline"
-            label={t('screens.Share')}
-            onPress={() => router.push('Share', { day })}
-          />
-        )}
-      </Line>
+      <CardHead
+        title={note.name || format.day(day)}
+        when={note.name ? format.day(day) : undefined}
+      />
       {note.note !== '' && <AppText testID="day-note">{note.note}</AppText>}
       {descents.length > 0 ? (
         <FigureGrid figures={text.dayHeadlines(totalsOf(runs.filter(isOwn)))} />
@@ -60,6 +44,20 @@ export function HeadCard({ fullDay: { day, note, runs, descents } }: { fullDay: 
           onPress={() => router.push('Descent', refOf(best))}
         />
       )}
+      <ActionBar
+        actions={[
+          {
+            icon: 'create-outline',
+            label: t('screens.DayNote'),
+            onPress: () => router.push('DayNote', { day }),
+          },
+          descents.length > 0 && {
+            icon: 'image-outline',
+            label: t('screens.Share'),
+            onPress: () => router.push('Share', { day }),
+          },
+        ]}
+      />
     </Card>
   );
 }

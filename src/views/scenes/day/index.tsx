@@ -1,6 +1,8 @@
+import { group } from 'd3-array';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDayTotals } from '~/hooks/useDayTotals';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { readFullDay, type FullDay } from '~/lib/days/descents';
@@ -34,15 +36,20 @@ export function DayScene({ route: { params } }: SceneProps<'Day'>) {
 }
 
 function Skied({ fullDay }: { fullDay: FullDay }) {
-  const { t } = useTranslation();
   const { day, own, descents, runs } = fullDay;
-  const stretch = useMemo(() => stretchOfRuns(own), [own]);
+  // A hall's heights count from its floor, so they share no chart with a mountain's.
+  const stretches = useMemo(
+    () => [...group(own, ({ run }) => run.mode === 'indoor').values()].map(stretchOfRuns),
+    [own],
+  );
 
   return (
     <>
-      <TimeCard overviews={own} />
-      <TrackCard title={t('day.timeline')} stretch={stretch} descents={descents} />
+      {stretches.map(stretch => (
+        <TrackCard key={stretch.startT} stretch={stretch} descents={descents} />
+      ))}
       <Later>
+        <TimeCard overviews={own} />
         <DescentList descents={descents} />
         <ThroughCard descents={descents} />
         <DaySides day={day} />
@@ -53,6 +60,6 @@ function Skied({ fullDay }: { fullDay: FullDay }) {
 }
 
 function DaySides({ day }: { day: number }) {
-  const { data } = useStored(useCallback(archive => archive.days(day, day), [day]));
-  return data?.[0] ? <SidesCard sides={data[0].sides} /> : null;
+  const totals = useDayTotals(day);
+  return totals ? <SidesCard sides={totals.sides} /> : null;
 }

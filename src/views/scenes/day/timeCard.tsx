@@ -13,7 +13,12 @@ import { AppText } from '~/views/components/text';
 import { SEGMENT_LOOKS } from '~/views/components/track/looks';
 
 const { descent, lift, stop, walk } = SEGMENT_LOOKS;
-const LOOKS = { skiing: descent, lifts: lift, rest: stop, other: walk };
+const LOOKS = {
+  skiing: descent,
+  lifts: lift,
+  rest: stop,
+  other: { ...walk, icon: 'ellipsis-horizontal' },
+} as const;
 
 /** How the day was spent: a bar, and under it its parts in the same order. */
 export function TimeCard({ overviews }: { overviews: RunOverview[] }) {

@@ -38,8 +38,11 @@ export function PisteCard({ piste: { name, visits, own } }: { piste: Piste }) {
         <Trend
           title={series.name}
           unit={scored ? series.name : dotted([series.name, format.speedUnit])}
+          suffix={scored ? undefined : `\u00a0${format.speedUnit}`}
           rows={rows}
-          xAxis={countingAxis(0, rows.length - 1, index => format.shortDay(rows[index]!.day))}
+          xAxis={countingAxis(0, rows.length - 1, index =>
+            format.number(visits.length - rows.length + index + 1),
+          )}
           xOf={visit => rows.indexOf(visit)}
           nameOf={visit =>
             dotted([format.day(visit.day), format.clock(visit.startT, visit.utcOffsetMin)])

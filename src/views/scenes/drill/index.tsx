@@ -7,7 +7,8 @@ import { findDrill } from '~/lib/coaching/drills';
 import { gives } from '~/lib/tiers';
 import { coaching } from '~/services';
 import { useCoachingStore } from '~/store/coaching';
-import { Banner } from '~/views/components/banner';
+import { useLiveStore } from '~/store/live';
+import { showNotice } from '~/store/notice';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Page } from '~/views/components/page';
@@ -16,7 +17,7 @@ import { AppText } from '~/views/components/text';
 
 import { Picture } from './picture';
 
-export function DrillScene({ route }: SceneProps<'Drill'>) {
+export function DrillScene({ route, navigation }: SceneProps<'Drill'>) {
   const { t } = useTranslation();
   const text = useCoachText();
   const offerPro = useOfferPro();
@@ -24,23 +25,30 @@ export function DrillScene({ route }: SceneProps<'Drill'>) {
   const open = gives(usePro(), drill);
   const running = useCoachingStore(state => state.owner.drillId === drill.id);
   const { language } = text;
+
+  // Nothing is judged until a run is being recorded, so the next step is Start.
+  const begin = () => {
+    coaching.owner.chooseDrill(drill.id);
+    const recording = useLiveStore.getState().status === 'recording';
+    if (recording) navigation.navigate('Live', undefined, { pop: true });
+    else navigation.popTo('Tabs', { screen: 'Home' });
+    showNotice({ tone: 'info', text: t(recording ? 'drill.sound' : 'drill.startRun') });
+  };
+
   const facts = {
     where: t(`drill.terrain.${drill.terrain}`),
     how: open && drill.how[language],
-    mark: text.passMark(drill),
+    mark: `${text.passMark(drill)} ${t('drill.sound')}`,
   };
 
   const footer = running ? (
-    <>
-      <Banner tight icon="volume-high-outline" text={t('drill.sound')} />
-      <Button
-        kind="outline"
-        label={t('drill.end')}
-        onPress={() => coaching.owner.chooseDrill(null)}
-      />
-    </>
+    <Button
+      kind="outline"
+      label={t('drill.end')}
+      onPress={() => coaching.owner.chooseDrill(null)}
+    />
   ) : open ? (
-    <Button huge label={t('drill.start')} onPress={() => coaching.owner.chooseDrill(drill.id)} />
+    <Button huge label={t('drill.start')} onPress={begin} />
   ) : (
     <Button icon="lock-closed" label={t('drill.unlock')} onPress={() => offerPro('general')} />
   );

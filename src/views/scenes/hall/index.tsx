@@ -2,26 +2,21 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBin } from '~/hooks/useBin';
-import { useFormat } from '~/hooks/useFormat';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { hallVisit } from '~/lib/days/listing';
 import { isOwn } from '~/lib/days/totals';
-import { dotted } from '~/lib/text/format';
-import { Later } from '~/views/components/later';
-import { SectionTitle } from '~/views/components/list/sectionTitle';
-import { Page } from '~/views/components/page';
+import type { Run } from '~/model/run';
 import { Empty } from '~/views/components/page/empty';
 import { Inset } from '~/views/components/page/inset';
 import { Pending } from '~/views/components/page/pending';
-import { SwipeRow } from '~/views/components/run/swipeRow';
+import { NumberedRuns } from '~/views/components/run/numbered';
 import { AppText } from '~/views/components/text';
 
 import { VisitCards } from './visitCards';
 
 export function HallScene({ route: { params } }: SceneProps<'Hall'>) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { day, facilityId } = params;
   const { data, failed } = useStored(
     useCallback(
@@ -35,34 +30,25 @@ export function HallScene({ route: { params } }: SceneProps<'Hall'>) {
   if (runs.length === 0) return <Empty icon="business-outline" text={t('day.empty')} />;
 
   const [laps, others] = [runs.filter(isOwn), runs.filter(run => !isOwn(run))];
+  const titled = (title: string, list: Run[]) => (list.length > 0 ? [title, ...list] : []);
+
   return (
-    <Page rows>
-      <Inset>
-        <VisitCards runs={runs} laps={laps} />
-      </Inset>
-      <Later>
-        {laps.length > 0 && <SectionTitle title={t('hall.lapCount')} />}
-        {laps.map((lap, i) => (
-          <SwipeRow
-            key={lap.id}
-            run={lap}
-            title={dotted([
-              t('hall.lap', { number: i + 1 }),
-              format.clock(lap.startedAt, lap.utcOffsetMin),
-            ])}
-            onSwiped={() => bin(lap)}
-          />
-        ))}
-        {others.length > 0 && <SectionTitle title={t('run.uncounted')} />}
-        {others.map(run => (
-          <SwipeRow key={run.id} run={run} onSwiped={() => bin(run)} />
-        ))}
-        {others.some(run => run.turnCount > 0) && (
+    <NumberedRuns
+      rows={[...titled(t('hall.lapCount'), laps), ...titled(t('run.uncounted'), others)]}
+      nameOf={run => isOwn(run) && t('hall.lap', { number: laps.indexOf(run) + 1 })}
+      onSwiped={bin}
+      header={
+        <Inset>
+          <VisitCards runs={runs} laps={laps} />
+        </Inset>
+      }
+      footer={
+        others.some(run => run.turnCount > 0) ? (
           <Inset>
             <AppText color="muted">{t('hall.lowerSlope')}</AppText>
           </Inset>
-        )}
-      </Later>
-    </Page>
+        ) : null
+      }
+    />
   );
 }

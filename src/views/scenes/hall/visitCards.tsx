@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
-import { totalsOf } from '~/lib/days/totals';
+import { useToday } from '~/hooks/useToday';
+import { dayOf, totalsOf } from '~/lib/days/totals';
 import { dotted } from '~/lib/text/format';
 import type { Run } from '~/model/run';
 import { Card } from '~/views/components/card';
+import { CardHead } from '~/views/components/card/head';
 import { FocusRow } from '~/views/components/coach/focus';
 import { Remark } from '~/views/components/coach/remark';
 import { countingAxis, LEAST_READINGS, Trend } from '~/views/components/chart/trend';
 import { FigureGrid } from '~/views/components/figure/grid';
-import { Column } from '~/views/components/stack';
-import { AppText } from '~/views/components/text';
 
 /** A visit's totals, its best lap, and the score lap by lap. */
 export function VisitCards({ runs, laps }: { runs: Run[]; laps: Run[] }) {
@@ -21,6 +21,7 @@ export function VisitCards({ runs, laps }: { runs: Run[]; laps: Run[] }) {
   const format = useFormat();
   const text = useRunText();
   const router = useRouter();
+  const today = useToday();
   const first = runs[0]!;
   const best = greatest(laps, lap => lap.score ?? NaN);
   const numberOf = (lap: Run) => laps.indexOf(lap) + 1;
@@ -34,12 +35,7 @@ export function VisitCards({ runs, laps }: { runs: Run[]; laps: Run[] }) {
   return (
     <>
       <Card testID="visit-totals">
-        <Column>
-          <AppText role="heading" size="title" maxScale={1.2} weight="bold">
-            {text.where(first)}
-          </AppText>
-          <AppText color="muted">{text.when(first)}</AppText>
-        </Column>
+        <CardHead title={text.where(first)} when={text.when(first)} />
         <FigureGrid figures={text.dayHeadlines(totalsOf(laps), t('hall.lapCount'))} />
         {best && laps.length > 1 && (
           <Remark
@@ -50,7 +46,7 @@ export function VisitCards({ runs, laps }: { runs: Run[]; laps: Run[] }) {
             onPress={() => open(best)}
           />
         )}
-        {best && <FocusRow sessionId={null} />}
+        {best && dayOf(first) === today && <FocusRow sessionId={null} />}
       </Card>
       {laps.length >= LEAST_READINGS && (
         <Card title={t('hall.byLap')} style={{ gap: 0 }}>

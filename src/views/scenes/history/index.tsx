@@ -85,13 +85,13 @@ export function HistoryScene() {
       ) : (
         <Page rows>
           <Empty icon="snow-outline" text={t('history.empty')}>
-            <AppText color="muted" centered>
-              {t('history.bringOver')}
-            </AppText>
             <Button
               label={t('history.toHome')}
               onPress={() => router.navigate('Tabs', { screen: 'Home' })}
             />
+            <AppText color="muted" centered>
+              {t('history.bringOver')}
+            </AppText>
           </Empty>
         </Page>
       )}

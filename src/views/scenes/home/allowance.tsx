@@ -7,10 +7,12 @@ import { useStored } from '~/hooks/useStored';
 import type { Archive } from '~/lib/storage/types';
 import { FREE_RUNS_PER_DAY } from '~/lib/tiers';
 import { SPACE } from '~/util/theme';
+import { DAY_MS } from '~/util/time';
 import { Card } from '~/views/components/card';
 import { Figure, FigureRow } from '~/views/components/figure';
 
-const readLastScored = (archive: Archive) => archive.lastScored(Date.now());
+/** A run with a wrong date must not stand there for good. A day's leeway covers a clock that was ahead. */
+const readLastScored = (archive: Archive) => archive.lastScored(Date.now() + DAY_MS);
 
 /** The last score, and the runs used today. */
 export function Allowance() {

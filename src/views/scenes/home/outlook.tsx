@@ -5,23 +5,20 @@ import { usePro } from '~/hooks/usePro';
 import { useRouter } from '~/hooks/useRouter';
 import { drillForFocus, findDrill } from '~/lib/coaching/drills';
 import { useCoachingStore } from '~/store/coaching';
-import { SPACE } from '~/util/theme';
-import { Card } from '~/views/components/card';
 import { FocusRow } from '~/views/components/coach/focus';
-import { Remark } from '~/views/components/coach/remark';
+import { Remark, RemarkCard } from '~/views/components/coach/remark';
+import { Today } from '~/views/components/day/today';
 import { SeasonLine } from '~/views/components/season/line';
-
-import { Today } from './today';
 
 /** Today so far, what to work on, and the season. */
 export function Outlook() {
   return (
-    <Card style={{ gap: SPACE.s, paddingVertical: SPACE.s }}>
+    <RemarkCard>
       <Today />
       <FocusRow sessionId={null} />
       <DrillLine />
       <SeasonLine />
-    </Card>
+    </RemarkCard>
   );
 }
 
@@ -34,6 +31,7 @@ function DrillLine() {
   const drill = useCoachingStore(
     ({ owner }) => findDrill(owner.drillId) ?? drillForFocus(owner, pro),
   );
+  const chosen = useCoachingStore(({ owner }) => owner.drillId !== null);
   if (!drill) return null;
 
   return (
@@ -41,6 +39,7 @@ function DrillLine() {
       testID="home-drill"
       icon="school"
       lead={t('drill.named', { name: drill.name[language] })}
+      detail={chosen ? t('drill.waiting') : undefined}
       onPress={() => router.navigate('Drill', { drillId: drill.id })}
     />
   );

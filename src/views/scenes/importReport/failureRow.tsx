@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
+import { fileErrorText } from '~/lib/text/errorText';
 import type { Failure } from '~/lib/transfer/report';
 import { Icon } from '~/views/components/icon';
 import { ListItem } from '~/views/components/list/item';
 
-export function FailureRow({ file, error: { kind, reason, detail } }: Failure) {
-  const { t } = useTranslation();
-  const cause = `${t(`files.failed.${kind}`)}. ${t(`files.reason.${reason}`)}`;
+export function FailureRow({ file, error }: Failure) {
+  const { text, detail } = fileErrorText(error);
+  const cause = `${text}. ${detail}`;
 
   return (
     <ListItem
@@ -14,7 +13,7 @@ export function FailureRow({ file, error: { kind, reason, detail } }: Failure) {
       lead={<Icon name="warning-outline" color="danger" />}
       // A path has no spaces at which its line could break.
       title={file.replace(/[/_]/g, '$&\u200B')}
-      detail={detail ? `${cause} (${detail})` : cause}
+      detail={error.detail ? `${cause} (${error.detail})` : cause}
     />
   );
 }

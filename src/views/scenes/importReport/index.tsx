@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Failure, ImportedDay } from '~/lib/transfer/report';
 import { useImportsStore } from '~/store/imports';
-import { SPACE } from '~/util/theme';
+import { Rows } from '~/views/components/list/rows';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 
 import { DayRow } from './dayRow';
@@ -23,7 +21,6 @@ function renderRow({ item }: { item: Row }) {
 
 export function ImportReportScene() {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const report = useImportsStore(state => state.report);
   const rows = useMemo(
     () =>
@@ -38,14 +35,12 @@ export function ImportReportScene() {
   if (!report) return null;
 
   return (
-    <FlashList
+    <Rows
       tabIndex={0}
       data={rows}
       renderItem={renderRow}
       getItemType={typeOf}
       ListHeaderComponent={<Outcomes report={report} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: SPACE.m + bottom }}
     />
   );
 }

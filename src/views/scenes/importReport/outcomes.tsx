@@ -6,7 +6,7 @@ import { ListItem } from '~/views/components/list/item';
 /** A row for each outcome that any run had. */
 export function Outcomes({ report }: { report: ImportReport }) {
   const { t } = useTranslation();
-  const { added, repaired, duplicates, leftOut } = report;
+  const { added, repaired, pupils, duplicates, leftOut } = report;
 
   return (
     <>
@@ -16,11 +16,14 @@ export function Outcomes({ report }: { report: ImportReport }) {
           title={t('files.imported', { count: added.length })}
         />
       )}
-      {added.length + repaired === 0 && (
+      {added.length + repaired + pupils === 0 && (
         <ListItem lead="information-circle-outline" title={t('files.report.nothingNew')} />
       )}
       {repaired > 0 && (
         <ListItem lead="build-outline" title={t('files.repaired', { count: repaired })} />
+      )}
+      {pupils > 0 && (
+        <ListItem lead="people-outline" title={t('files.report.pupils', { count: pupils })} />
       )}
       {duplicates > 0 && (
         <ListItem lead="copy-outline" title={t('files.report.duplicates', { count: duplicates })} />

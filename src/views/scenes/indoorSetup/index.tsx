@@ -7,6 +7,7 @@ import { useFormat } from '~/hooks/useFormat';
 import { useRecording } from '~/hooks/useRecording';
 import type { SceneProps } from '~/hooks/useRouter';
 import { beginsCode, FACILITIES, findFacility } from '~/lib/indoor/facilities';
+import { dotted } from '~/lib/text/format';
 import { facilityName } from '~/lib/text/place';
 import { changeSettings, useSettingsStore } from '~/store/settings';
 import { Banner } from '~/views/components/banner';
@@ -27,7 +28,13 @@ export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
   const [code, setCode] = useState(useSettingsStore(state => state.facilityCode));
   const [tried, setTried] = useState(false);
   const facility = findFacility(code);
-  const unknown = !facility && (tried || !beginsCode(code));
+  const wanted = code.trim().toLowerCase();
+  const named = FACILITIES.filter(hall =>
+    facilityName(hall, t, format).toLowerCase().includes(wanted),
+  );
+  const unknown = !facility && (tried || (named.length === 0 && !beginsCode(code)));
+  // Part of a name narrows the list.
+  const listed = facility || named.length === 0 ? FACILITIES : named;
 
   const begin = () => {
     if (!facility) return setTried(true);
@@ -39,7 +46,15 @@ export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
     <>
       {facility && (
         <AppText testID="hall" weight="bold" maxScale={1.2} centered>
-          {`${facilityName(facility, t, format)} · ${t('indoor.drop', { drop: format.height(facility.dropM) })}`}
+          {dotted([
+            facilityName(facility, t, format),
+            t('indoor.drop', { drop: format.height(facility.dropM) }),
+          ])}
+        </AppText>
+      )}
+      {unknown && !wanted && (
+        <AppText role="alert" weight="bold" color="danger" maxScale={1.2} centered>
+          {t('indoor.choose')}
         </AppText>
       )}
       <FreeRuns each="lap" />
@@ -55,7 +70,7 @@ export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
           label={t('indoor.code')}
           autoCapitalize="characters"
           value={code}
-          error={unknown ? t('indoor.unknownCode') : undefined}
+          error={unknown && wanted ? t('indoor.unknownCode') : undefined}
           onChangeText={typed => {
             setCode(typed);
             setTried(false);
@@ -65,13 +80,11 @@ export function IndoorSetupScene({ route }: SceneProps<'IndoorSetup'>) {
       </Inset>
       <SectionTitle title={t('indoor.lookUp')} />
       <View role="radiogroup" aria-label={t('indoor.lookUp')}>
-        {FACILITIES.map(hall => (
+        {listed.map(hall => (
           <OptionItem
             key={hall.code}
             title={facilityName(hall, t, format)}
-            detail={[hall.code, hall.country, `↓ ${format.height(hall.dropM)}`]
-              .filter(Boolean)
-              .join(' · ')}
+            detail={dotted([hall.code, format.drop(hall.dropM)])}
             chosen={hall === facility}
             onPress={() => setCode(hall.code)}
           />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import type { LiveState } from '~/lib/live/state';
+import { UNKNOWN } from '~/lib/text/format';
 import { known } from '~/model/run';
 import { useLiveStore } from '~/store/live';
 import { SPACE } from '~/util/theme';
@@ -19,14 +20,13 @@ const RIGHT = { textAlign: 'right' } as const;
 const SMALL = { size: 'small', maxScale: 1.15, weight: 'bold', color: 'muted' } as const;
 
 /** The latest descent's figures beside the run's. */
-export function FiguresCard() {
+export function FiguresCard({ earlier }: { earlier: number }) {
   const { t } = useTranslation();
   const format = useFormat();
   const outdoor = useLiveStore(state => !state.plan?.facility);
   const manyRuns = useLiveStore(state => Boolean(state.plan?.facility ?? state.plan?.sessionId));
-  const number = useLiveStore(state => state.descentCount);
+  const number = useLiveStore(({ descentCount }) => descentCount && earlier + descentCount);
   const descent = number ? t('descent.numbered', { number }) : t('segment.descent');
-  const none = format.number(null);
 
   const rows: Row[] = [
     { label: t('run.score'), read: sums => format.number(sums.score) },
@@ -36,7 +36,7 @@ export function FiguresCard() {
   if (outdoor) {
     rows.push(
       { label: t('run.distance'), read: sums => format.distance(known(sums).distanceM) },
-      { label: t('run.maxSpeed'), read: sums => format.speed(known(sums).maxSpeedMs) },
+      { label: t('run.maxSpeed'), read: sums => format.speed(known(sums).maxSpeedMs || null) },
     );
   }
 
@@ -59,7 +59,7 @@ export function FiguresCard() {
           <Cell
             accent
             label={`${label}, ${descent}`}
-            read={state => (state.descent ? read(state.descent) : none)}
+            read={state => (state.descent ? read(state.descent) : UNKNOWN)}
           />
           <Cell label={label} read={state => read(state.totals)} />
         </Line>

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDayTotals } from '~/hooks/useDayTotals';
 import { useRecording } from '~/hooks/useRecording';
+import { useToday } from '~/hooks/useToday';
 import { useLiveStore } from '~/store/live';
 import { HoldButton } from '~/views/components/button/holdButton';
+import { isOpenDay } from '~/views/components/day/today';
 import { Page } from '~/views/components/page';
 import { Column, Line } from '~/views/components/stack';
 
@@ -25,6 +28,9 @@ export function LiveScene() {
   const status = useLiveStore(state => state.status);
   const facility = useLiveStore(state => state.plan?.facility);
   const inLesson = useLiveStore(state => Boolean(state.plan?.sessionId));
+  const stored = useDayTotals(useToday());
+  // As on every other screen, descents are numbered through the day.
+  const earlier = useLiveStore(state => (isOpenDay(state) ? (stored?.descentCount ?? 0) : 0));
   const recording = status === 'recording';
   const underWay = recording || status === 'waiting';
 
@@ -54,12 +60,12 @@ export function LiveScene() {
           {recording && inLesson && <NextButton />}
         </Line>
       )}
-      {underWay && <NowBand />}
+      {underWay && <NowBand earlier={earlier} />}
       <SensorBanners />
       {recording ? (
         <>
           {facility ? <LapCard facility={facility} /> : <SpeedCard />}
-          <FiguresCard />
+          <FiguresCard earlier={earlier} />
         </>
       ) : status === 'waiting' ? (
         <Waiting />

@@ -7,20 +7,24 @@ import { useLiveStore } from '~/store/live';
 import { AppText } from '~/views/components/text';
 
 import { Hero, HeroCard } from './hero';
-import { useRoom } from './useRoom';
 
 export function LapCard({ facility }: { facility: Facility }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const room = useRoom();
   const runCount = useLiveStore(state => state.runCount);
 
   return (
     <HeroCard>
-      <AppText weight="bold" centered>
-        {facilityName(facility, t, format)}
-      </AppText>
-      <Hero label={t('live.runs')} value={format.number(runCount)} small={!room} />
+      {room => (
+        <>
+          {room !== 'row' && (
+            <AppText weight="bold" maxScale={1.2} centered>
+              {facilityName(facility, t, format)}
+            </AppText>
+          )}
+          <Hero label={t('hall.lapCount')} value={format.number(runCount)} small={room === 'row'} />
+        </>
+      )}
     </HeroCard>
   );
 }

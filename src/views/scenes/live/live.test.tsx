@@ -27,16 +27,16 @@ beforeEach(() => {
   useLiveStore.setState({ ...IDLE, status: 'recording', doing: 'descent' });
   renderView(
     <>
-      <NowBand />
+      <NowBand earlier={0} />
       <SpeedCard />
-      <FiguresCard />
+      <FiguresCard earlier={0} />
     </>,
   );
 });
 
 test('a fix shows at once, and renders only the figures whose digits changed', () => {
   expect(screen.getByLabelText('Max: — km/h')).toBeTruthy();
-  show({ speedMs: 8, totals: sums({ maxSpeedMs: 12, avgSpeedMs: 7 }) });
+  show({ descentCount: 1, speedMs: 8, totals: sums({ maxSpeedMs: 12, avgSpeedMs: 7 }) });
   texts.AppText.mockClear();
   show({ speedMs: 10, totals: sums({ maxSpeedMs: 12, avgSpeedMs: 7.01 }), elapsedS: 1 });
   expect(screen.getByLabelText('Speed: 36 km/h')).toBeTruthy();
@@ -48,6 +48,7 @@ test('a fix shows at once, and renders only the figures whose digits changed', (
 });
 
 test('a new max is marked for five seconds, and never in a vehicle', () => {
+  show({ descentCount: 1 });
   show({ speedMs: 9, totals: sums({ maxSpeedMs: 12 }), recentSpeeds: [8, 12, 9, 9, 9, 9] });
   expect(screen.getByLabelText('New max: 43 km/h')).toBeTruthy();
   show({ recentSpeeds: [8, 12, 9, 9, 9, 9, 9] });
@@ -61,7 +62,7 @@ test.each([
   [{ doing: 'lift' }, 'Lift'],
   [{ doing: 'walk' }, 'Walking'],
   [{ doing: 'vehicle' }, 'In a vehicle'],
-  [{ doing: 'stop' }, 'Stopped'],
+  [{ doing: 'stop' }, 'At rest'],
   [{ doing: 'walk', status: 'waiting' }, 'Waiting'],
 ])('%j reads “%s”', (state, word) => {
   show({ ...state, descentCount: 4 });

@@ -14,11 +14,11 @@ const LOOKS = { ...SEGMENT_LOOKS, waiting: { icon: 'hourglass', color: 'muted' }
 const LONG_NAME = 11;
 const TEXT = { size: 'figure', maxScale: 1, weight: 'heavy', color: 'surface' } as const;
 
-/** What is happening now, by colour, icon and word. */
-export function NowBand() {
+/** What is happening now, by colour, icon and word. Descents count on from the `earlier` ones. */
+export function NowBand({ earlier }: { earlier: number }) {
   const { t } = useTranslation();
   const now = useLiveStore(state => (state.status === 'waiting' ? state.status : state.doing));
-  const number = useLiveStore(state => state.descentCount || 1);
+  const number = useLiveStore(state => earlier + (state.descentCount || 1));
   const { icon, color } = LOOKS[now];
   const name =
     now === 'descent'

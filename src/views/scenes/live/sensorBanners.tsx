@@ -10,13 +10,13 @@ import { IconButton } from '~/views/components/button/iconButton';
 type Props = ComponentProps<typeof Banner>;
 
 /** What this phone, or a missing permission, keeps the recorder from doing. */
-export function useBanners(): Props[] {
+export function SensorBanners() {
   const { t } = useTranslation();
   const feed = useLiveStore(state => state.feed);
   const blindness = useLiveStore(state => blindnessOf(state.fallWatch));
   const recording = useLiveStore(state => state.status === 'recording');
   const indoor = useLiveStore(state => Boolean(state.plan?.facility)) && recording;
-  if (!feed) return [];
+  if (!feed) return null;
 
   const banners: (Props | false | null)[] = [
     blindness && { icon: 'warning-outline', text: t(`live.fallWatch.${blindness}`) },
@@ -36,9 +36,5 @@ export function useBanners(): Props[] {
     !feed.survivesLock && { icon: 'lock-open-outline', text: t('live.keepUnlocked') },
     feed.locationAsKeepAlive && { icon: 'location-outline', text: t('live.keepAlive') },
   ];
-  return banners.filter(banner => !!banner);
-}
-
-export function SensorBanners() {
-  return useBanners().map(banner => <Banner key={banner.text} tight {...banner} />);
+  return banners.map(banner => banner && <Banner key={banner.text} tight {...banner} />);
 }

@@ -9,7 +9,6 @@ import { Line } from '~/views/components/stack';
 
 import { Hero, HeroCard } from './hero';
 import { Sparkline } from './sparkline';
-import { useRoom } from './useRoom';
 
 /** A max stays marked as new for this many seconds. */
 const NEW_MAX_S = 5;
@@ -21,29 +20,31 @@ function isNewMax({ totals: { maxSpeedMs }, recentSpeeds, doing }: LiveState): b
   return maxSpeedMs > 0 && setAt >= recentSpeeds.length - NEW_MAX_S && setAt >= 0;
 }
 
+/** Before the first descent, a max of 0 beside a lift's speed would look like a fault. */
+const speedsOf = ({ descentCount, totals }: LiveState) => (descentCount > 0 ? known(totals) : null);
+
 // Each figure selects its own text, so a fix renders only those whose digits changed.
 export function SpeedCard() {
-  // With no speed to show, the room goes to the figures that do work.
-  const located = useLiveStore(state => state.feed?.location === 'precise');
-  if (!useRoom() || !located) {
-    return (
-      <HeroCard>
-        <Line>
-          <CurrentSpeed small />
-          <MaxSpeed />
-          <AverageSpeed />
-        </Line>
-      </HeroCard>
-    );
-  }
   return (
     <HeroCard>
-      <CurrentSpeed />
-      <Sparkline />
-      <FigureRow>
-        <MaxSpeed large />
-        <AverageSpeed large />
-      </FigureRow>
+      {room =>
+        room !== 'row' ? (
+          <>
+            <CurrentSpeed />
+            {room === 'chart' && <Sparkline />}
+            <FigureRow>
+              <MaxSpeed large={room === 'chart'} />
+              <AverageSpeed large={room === 'chart'} />
+            </FigureRow>
+          </>
+        ) : (
+          <Line>
+            <CurrentSpeed small />
+            <MaxSpeed />
+            <AverageSpeed />
+          </Line>
+        )
+      }
     </HeroCard>
   );
 }
@@ -59,7 +60,7 @@ function CurrentSpeed({ small }: { small?: boolean }) {
 function MaxSpeed({ large }: { large?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const value = useLiveStore(state => format.speedFigure(known(state.totals).maxSpeedMs));
+  const value = useLiveStore(state => format.speedFigure(speedsOf(state)?.maxSpeedMs ?? null));
   const isNew = useLiveStore(isNewMax);
 
   return (
@@ -76,7 +77,7 @@ function MaxSpeed({ large }: { large?: boolean }) {
 function AverageSpeed({ large }: { large?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const value = useLiveStore(state => format.speedFigure(known(state.totals).avgSpeedMs));
+  const value = useLiveStore(state => format.speedFigure(speedsOf(state)?.avgSpeedMs ?? null));
 
   return <Figure large={large} label={t('live.average')} value={value} unit={format.speedUnit} />;
 }

@@ -31,7 +31,7 @@ export function StatusLine() {
   return (
     <Line style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
       <Line>
-        <LiveDot />
+        {(gps || recording) && <LiveDot />}
         {gps ? (
           <Status look={GPS_LOOKS[gps]} label={t(`live.gps.${gps}`)} />
         ) : (

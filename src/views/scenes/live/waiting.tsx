@@ -14,14 +14,12 @@ export function Waiting() {
   const { t } = useTranslation();
   const kept = useRunsStore(state => state.lastRecordedId !== null);
   const saveFailed = useLiveStore(state => state.saveFailed);
-  const watchingFalls = useLiveStore(state => state.fallWatch === 'on');
 
   return (
     <>
       <Card>
         {kept && !saveFailed && <Fact icon="checkmark-circle" text={t('live.waiting.saved')} />}
         <Fact icon="play-circle" text={t('live.waiting.next')} />
-        {watchingFalls && <Fact icon="shield-checkmark" text={t('live.waiting.falls')} />}
       </Card>
       <LastRun />
     </>
@@ -32,7 +30,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Line gap="m">
       <Icon name={icon} />
-      <AppText>{text}</AppText>
+      <AppText maxScale={1.2}>{text}</AppText>
     </Line>
   );
 }

@@ -8,6 +8,7 @@ import type { SceneProps } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
 import { useStored } from '~/hooks/useStored';
 import type { Archive } from '~/lib/storage/types';
+import { coaching } from '~/services';
 import { OptionItem } from '~/views/components/list/option';
 import { Page } from '~/views/components/page';
 import { Inset } from '~/views/components/page/inset';
@@ -34,7 +35,9 @@ export function MoveRunScene({ route: { params }, navigation }: SceneProps<'Move
   const moveTo = (pupilId: string | null) => {
     if (pupilId === fromId) return navigation.goBack();
     const move = async () =>
-      (await changeStored(archive => archive.moveRun(runId, pupilId))) && navigation.goBack();
+      (await changeStored(archive =>
+        coaching.letGo(runId, () => archive.moveRun(runId, pupilId)),
+      )) && navigation.goBack();
     if (!isLast) return move();
     choose({ title: t('session.moveLast'), message: t('delete.lastOfPupil') }, [
       { label: t('session.move'), destructive: true, onPress: move },

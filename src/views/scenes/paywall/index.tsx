@@ -11,8 +11,10 @@ import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { Page } from '~/views/components/page';
+import { Inset } from '~/views/components/page/inset';
 import { PurchaseProgress } from '~/views/components/purchaseProgress';
 import { WatchButton } from '~/views/components/run/watchButton';
+import { Poster } from '~/views/components/slope/poster';
 import { Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
@@ -43,33 +45,39 @@ export function PaywallScene({ route, navigation }: SceneProps<'Paywall'>) {
   };
 
   return (
-    <Page>
-      {freeAgain && (
-        <Card>
-          <AppText weight="bold">{t('pro.newDay', { runs: FREE_RUNS_PER_DAY })}</AppText>
-          {resume && <Button huge icon="play" label={t('home.start')} onPress={start} />}
+    <Page rows>
+      <Poster
+        title={t(`pro.reason.${freeAgain ? 'general' : reason}`, { runs: FREE_RUNS_PER_DAY })}
+        text={t('pro.once')}
+      />
+      <Inset>
+        {freeAgain && (
+          <Card>
+            <AppText weight="bold">{t('pro.newDay', { runs: FREE_RUNS_PER_DAY })}</AppText>
+            {resume && <Button huge icon="play" label={t('home.start')} onPress={start} />}
+          </Card>
+        )}
+        <Card title={t('pro.with')}>
+          {BENEFITS.map(benefit => (
+            <Line key={benefit} gap="m">
+              <Icon name="checkmark-circle" />
+              <AppText>{t(`pro.benefit.${benefit}`)}</AppText>
+            </Line>
+          ))}
+
+          <PurchaseProgress status={status} />
+          <Button
+            label={price ? t('pro.buyFor', { price }) : t('pro.buy')}
+            disabled={busy}
+            onPress={buy}
+          />
+          <Button kind="outline" label={t('pro.restore')} disabled={busy} onPress={restore} />
         </Card>
-      )}
-      <Card title={t(`pro.reason.${freeAgain ? 'general' : reason}`, { runs: FREE_RUNS_PER_DAY })}>
-        {BENEFITS.map(benefit => (
-          <Line key={benefit} gap="m">
-            <Icon name="checkmark-circle" />
-            <AppText>{t(`pro.benefit.${benefit}`)}</AppText>
-          </Line>
-        ))}
-        <AppText color="muted">{t('pro.once')}</AppText>
-        <PurchaseProgress status={status} />
-        <Button
-          label={price ? t('pro.buyFor', { price }) : t('pro.buy')}
-          disabled={busy}
-          onPress={buy}
-        />
-        <Button kind="outline" label={t('pro.restore')} disabled={busy} onPress={restore} />
-      </Card>
-      <Card>
-        <AppText>{t('pro.fallsFree')}</AppText>
-        <WatchButton />
-      </Card>
+        <Card>
+          <AppText>{t('pro.fallsFree')}</AppText>
+          <WatchButton />
+        </Card>
+      </Inset>
     </Page>
   );
 }

@@ -20,7 +20,9 @@ import { SamePiste } from './samePiste';
 export function PickDescentScene({ route: { params }, navigation }: SceneProps<'PickDescent'>) {
   const { t } = useTranslation();
   const { page, failed, readMore } = useHistory();
-  const [openDay, setOpenDay] = useState<number | null>(null);
+  const [chosenDay, setOpenDay] = useState<number | null>();
+  const ownDay = page?.days.find(({ runs }) => runs.some(({ id }) => id === params.runId))?.day;
+  const openDay = chosenDay === undefined ? (ownDay ?? null) : chosenDay;
   const { data: fullDay } = useStored(
     useCallback(
       async archive => (openDay === null ? null : readFullDay(archive, openDay)),

@@ -5,8 +5,8 @@ import { type Learner, stageOf } from '~/lib/coaching/learner';
 import type { Pupil } from '~/model/pupil';
 import { IconButton } from '~/views/components/button/iconButton';
 import { Card } from '~/views/components/card';
+import { CardHead } from '~/views/components/card/head';
 import { Focus } from '~/views/components/coach/focus';
-import { Column, Line } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 
 export function HeadCard({ pupil, learner }: { pupil: Pupil; learner: Learner | null }) {
@@ -16,23 +16,17 @@ export function HeadCard({ pupil, learner }: { pupil: Pupil; learner: Learner | 
 
   return (
     <Card testID="pupil">
-      <Line style={{ alignItems: 'flex-start' }}>
-        <Column grow style={{ alignSelf: 'center' }}>
-          <AppText role="heading" size="title" maxScale={1.2} weight="bold">
-            {pupil.name || t('session.noLabel')}
-          </AppText>
-          {stage && (
-            <AppText weight="bold" color="accent">
-              {t(`coach.stage.${stage}`)}
-            </AppText>
-          )}
-        </Column>
-        <IconButton
-          icon="create-outline"
-          label={t('screens.PupilNotes')}
-          onPress={() => router.push('PupilNotes', { pupilId: pupil.id })}
-        />
-      </Line>
+      <CardHead
+        title={pupil.name || t('session.noLabel')}
+        kind={stage && t(`coach.stage.${stage}`)}
+        trail={
+          <IconButton
+            icon="create-outline"
+            label={t('screens.PupilNotes')}
+            onPress={() => router.push('PupilNotes', { pupilId: pupil.id })}
+          />
+        }
+      />
       {pupil.notes !== '' && <AppText>{pupil.notes}</AppText>}
       {learner?.focus && <Focus focus={learner.focus} />}
     </Card>

@@ -60,7 +60,7 @@ export function Lessons({ lessons }: { lessons: { session: Session; runs: Run[] 
           <LinkItem
             key={row.session.id}
             testID="lesson-row"
-            lead={<Badge value={format.number(row.score)} />}
+            lead={<Badge score={row.score} />}
             title={format.day(row.day)}
             detail={t('session.runs', { count: row.session.runIds.length })}
             onPress={() => open(row)}

@@ -4,7 +4,7 @@ import { useFormat } from '~/hooks/useFormat';
 import type { SeasonTotals } from '~/model/day';
 import { known } from '~/model/run';
 import { Card } from '~/views/components/card';
-import { Stat } from '~/views/components/card/stat';
+import { FigureGrid } from '~/views/components/figure/grid';
 
 export function TotalsCard({ season }: { season: SeasonTotals }) {
   const { t } = useTranslation();
@@ -13,22 +13,14 @@ export function TotalsCard({ season }: { season: SeasonTotals }) {
 
   return (
     <Card testID="season-totals">
-      <Stat
-        icon="calendar-outline"
-        label={t('season.dayCount')}
-        value={format.number(season.days.length)}
+      <FigureGrid
+        figures={[
+          { label: t('season.dayCount'), value: format.number(season.days.length) },
+          { label: t('summary.descents'), value: format.number(season.descentCount) },
+          { label: t('run.vertical'), value: format.height(verticalM) },
+          { label: t('run.distance'), value: format.distance(distanceM) },
+        ]}
       />
-      <Stat
-        icon="repeat-outline"
-        label={t('summary.descents')}
-        value={format.number(season.descentCount)}
-      />
-      <Stat
-        icon="trending-down-outline"
-        label={t('run.vertical')}
-        value={format.height(verticalM)}
-      />
-      <Stat icon="map-outline" label={t('run.distance')} value={format.distance(distanceM)} />
     </Card>
   );
 }

@@ -6,19 +6,19 @@ import { useLesson } from '~/hooks/useLesson';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useSession } from '~/hooks/useSession';
 import { dayOfLesson } from '~/lib/lesson/day';
-import { dotted } from '~/lib/text/format';
 import { useSettingsStore } from '~/store/settings';
 import { Button } from '~/views/components/button';
 import { FocusRow } from '~/views/components/coach/focus';
 import { LinkItem } from '~/views/components/list/link';
-import { SectionTitle } from '~/views/components/list/sectionTitle';
-import { Page } from '~/views/components/page';
+import { Footer, Page } from '~/views/components/page';
 import { Empty } from '~/views/components/page/empty';
 import { Inset } from '~/views/components/page/inset';
 import { Pending } from '~/views/components/page/pending';
 import { FreeRuns } from '~/views/components/run/freeRuns';
+import { NumberedRuns } from '~/views/components/run/numbered';
 import { Starter } from '~/views/components/run/starter';
-import { SwipeRow } from '~/views/components/run/swipeRow';
+import { Column } from '~/views/components/stack';
+import { AppText } from '~/views/components/text';
 
 export function SessionScene({ route, navigation }: SceneProps<'Session'>) {
   const { sessionId } = route.params;
@@ -46,8 +46,8 @@ export function SessionScene({ route, navigation }: SceneProps<'Session'>) {
   const { session } = data;
   const runs = data.runs.filter(({ id }) => !binned.includes(id));
   const counted = runs.filter(({ state }) => state === 'finished');
-  return (
-    <Page rows footer={footer}>
+  const header = (
+    <>
       <LinkItem
         testID="pupil-row"
         lead="person-outline"
@@ -65,19 +65,22 @@ export function SessionScene({ route, navigation }: SceneProps<'Session'>) {
           label={t('session.compare')}
           onPress={() => navigation.navigate('Comparison', { sessionId })}
         />
+        {runs.length === 0 && <AppText color="muted">{t('session.how')}</AppText>}
       </Inset>
-      <SectionTitle title={t('session.runs', { count: counted.length })} />
-      {runs.map(run => (
-        <SwipeRow
-          key={run.id}
-          run={run}
-          title={dotted([
-            counted.includes(run) && t('session.run', { number: counted.indexOf(run) + 1 }),
-            format.clock(run.startedAt, run.utcOffsetMin),
-          ])}
-          onSwiped={() => bin(run)}
-        />
-      ))}
-    </Page>
+    </>
+  );
+
+  return (
+    <Column grow>
+      <NumberedRuns
+        rows={runs.length > 0 ? [t('session.runs', { count: counted.length }), ...runs] : []}
+        nameOf={run =>
+          counted.includes(run) && t('session.run', { number: counted.indexOf(run) + 1 })
+        }
+        onSwiped={bin}
+        header={header}
+      />
+      {footer && <Footer>{footer}</Footer>}
+    </Column>
   );
 }

@@ -57,7 +57,7 @@ export function SpeedsCard({ both, names }: Compared) {
         </Plot>
       </Picked>
       <SeriesKeys names={names} />
-      <Reading text={picked === null ? null : readingAt(picked)} hint={t('progress.tapHint')} />
+      <Reading text={picked === null ? null : readingAt(picked)} hint={t('chart.hint')} />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { useDelete } from '~/hooks/useDelete';
 import { useExport } from '~/hooks/useExport';
 import { useRouter } from '~/hooks/useRouter';
 import type { RunOverview } from '~/lib/storage/types';
-import { ButtonRow } from '~/views/components/button/row';
+import { ActionBar } from '~/views/components/button/bar';
 
 export function Actions({ overview: { run, points, holes } }: { overview: RunOverview }) {
   const { t } = useTranslation();
@@ -14,10 +14,9 @@ export function Actions({ overview: { run, points, holes } }: { overview: RunOve
   const { deleteRun } = useDelete();
 
   return (
-    <ButtonRow
-      buttons={[
+    <ActionBar
+      actions={[
         {
-          kind: 'solid',
           icon: 'share-outline',
           label: t('summary.export'),
           onPress: () => exportRun({ id: run.id, hasPositions: hasPositions(points) }),
@@ -29,7 +28,7 @@ export function Actions({ overview: { run, points, holes } }: { overview: RunOve
             onPress: () => router.push('Correct', { runId: run.id }),
           },
         {
-          kind: 'danger',
+          color: 'danger',
           icon: 'trash-outline',
           label: t('delete.action'),
           onPress: () => deleteRun(run, router.goBack),

@@ -5,6 +5,7 @@ import type { FallEvent } from '~/model/run';
 import { Icon } from '~/views/components/icon';
 import { ListItem } from '~/views/components/list/item';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
+import { Outset } from '~/views/components/page/inset';
 
 export function Falls({ falls, utcOffsetMin }: { falls: FallEvent[]; utcOffsetMin: number }) {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ export function Falls({ falls, utcOffsetMin }: { falls: FallEvent[]; utcOffsetMi
   if (!falls.length) return null;
 
   return (
-    <>
+    <Outset>
       <SectionTitle title={t('summary.falls')} />
       {falls.map(fall => (
         <ListItem
@@ -24,6 +25,6 @@ export function Falls({ falls, utcOffsetMin }: { falls: FallEvent[]; utcOffsetMi
           value={t('summary.peak', { g: format.number(fall.peakG, 1) })}
         />
       ))}
-    </>
+    </Outset>
   );
 }

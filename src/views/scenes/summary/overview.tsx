@@ -6,21 +6,23 @@ import { useLater } from '~/hooks/useLater';
 import { useRouter } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
 import { useStored } from '~/hooks/useStored';
+import { useToday } from '~/hooks/useToday';
 import { type DayDescent } from '~/lib/days/descents';
 import { stretchOfRuns } from '~/lib/days/stretch';
 import { dayOf, isOwn } from '~/lib/days/totals';
 import type { RunOverview } from '~/lib/storage/types';
+import { Banner } from '~/views/components/banner';
 import { Button } from '~/views/components/button';
 import { FocusRow } from '~/views/components/coach/focus';
 import { DescentList } from '~/views/components/descent/list';
 import { Later } from '~/views/components/later';
 import { Inset } from '~/views/components/page/inset';
 import { ScoreCard } from '~/views/components/score';
+import { SubscoresCard } from '~/views/components/score/subscores';
 import { TrackCard } from '~/views/components/track';
 
 import { Actions } from './actions';
 import { Falls } from './falls';
-import { StatsCard } from './statsCard';
 import { StorageBanners } from './storageBanners';
 import { Whose } from './whose';
 
@@ -40,37 +42,36 @@ export function Overview({ quick, descents }: { quick: RunOverview; descents: Da
   const stretch = useMemo(() => stretchOfRuns([overview]), [overview]);
   const { run, falls } = overview;
   const day = dayOf(run);
+  const today = useToday();
 
   return (
-    <>
-      <Inset>
-        <StorageBanners overview={overview} />
-        <ScoreCard
-          run={run}
-          title={text.where(run)}
-          when={`${format.day(day)}\n${format.clock(run.startedAt, run.utcOffsetMin)}`}
-        >
-          <Whose run={run} />
-          {run.score !== null && <FocusRow sessionId={run.sessionId} />}
-        </ScoreCard>
-        <StatsCard run={run} />
-        {isOwn(run) && (
-          <Button
-            kind="outline"
-            icon="sunny-outline"
-            label={t('day.open')}
-            onPress={() => router.navigate('Day', { day }, { pop: true })}
+    <Inset>
+      <StorageBanners overview={overview} />
+      <ScoreCard run={run} title={text.where(run)}>
+        {run.sensorGapS > 0 && (
+          <Banner
+            icon="warning-outline"
+            text={t('summary.sensorGap', { time: format.duration(Math.ceil(run.sensorGapS)) })}
           />
         )}
-        <Later>
-          <TrackCard title={t('chart.title')} stretch={stretch} descents={descents} withSpeed />
-          <DescentList descents={descents} />
-          <Actions overview={overview} />
-        </Later>
-      </Inset>
+        <Whose run={run} />
+        {run.score !== null && day === today && <FocusRow sessionId={run.sessionId} />}
+        <Actions overview={overview} />
+      </ScoreCard>
+      <Falls falls={falls} utcOffsetMin={run.utcOffsetMin} />
+      <SubscoresCard run={run} />
+      {isOwn(run) && (
+        <Button
+          kind="outline"
+          icon="sunny-outline"
+          label={t('day.open')}
+          onPress={() => router.navigate('Day', { day }, { pop: true })}
+        />
+      )}
       <Later>
-        <Falls falls={falls} utcOffsetMin={run.utcOffsetMin} />
+        <TrackCard stretch={stretch} descents={descents} withSpeed />
+        <DescentList descents={descents} />
       </Later>
-    </>
+    </Inset>
   );
 }

@@ -1,21 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { max } from 'd3-array';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NO_FIGURES, sumOf } from '~/engine/run/sums';
+import { useDayTotals } from '~/hooks/useDayTotals';
 import { useFormat } from '~/hooks/useFormat';
 import { useRouter } from '~/hooks/useRouter';
-import { useStored } from '~/hooks/useStored';
 import { useToday } from '~/hooks/useToday';
 import { IDLE, type LiveState } from '~/lib/live/state';
 import { dotted } from '~/lib/text/format';
 import { known } from '~/model/run';
 import { useLiveStore } from '~/store/live';
-import { Remark } from '~/views/components/coach/remark';
+
+import { Remark } from '../coach/remark';
 
 /** A lap or a lesson's descent is stored as it ends. A day's run is open for hours. */
-const isOpenDay = ({ status, plan }: LiveState) =>
+export const isOpenDay = ({ status, plan }: LiveState) =>
   status === 'recording' && !plan?.facility && !plan?.sessionId;
 
 /** The day's stored runs, and the one that is being recorded. */
@@ -25,9 +25,8 @@ export function Today() {
   const router = useRouter();
   const day = useToday();
   const focused = useIsFocused();
-  const { data } = useStored(useCallback(archive => archive.days(day, day), [day]));
+  const stored = useDayTotals(day);
   const live = useLiveStore(state => (focused && isOpenDay(state) ? state : IDLE));
-  const stored = data?.[0];
 
   const count = (stored?.descentCount ?? 0) + live.descentCount;
   const { verticalM } = known(sumOf(stored ?? NO_FIGURES, live.totals));
@@ -43,8 +42,8 @@ export function Today() {
       testID="today"
       icon="sunny"
       lead={t('home.today')}
-      detail={count > 0 ? dotted(figures) : data && t('home.nothingYet')}
-      onPress={stored && (() => router.push('Day', { day }))}
+      detail={count > 0 ? dotted(figures) : stored === undefined ? undefined : t('home.nothingYet')}
+      onPress={stored ? () => router.push('Day', { day }) : undefined}
     />
   );
 }
