@@ -3,10 +3,19 @@ import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import { Deflate, Z_FULL_FLUSH } from 'pako';
 
 const DEFLATED = 8;
-/** The quickest level. Tracks repeat so much that the slower ones gain little. */
-const OPTIONS = { raw: true, level: 1, memLevel: 6, chunkSize: 16 * 1024 } as const;
-/** After one, the compressor starts afresh, which is quicker than sliding its window along. */
-const LONG_CHUNK_BYTES = 8 * 1024;
+/**
+ * The quickest level: tracks repeat so much that the slower ones gain little. Only the legacy hash
+ * allows a small table, which is quicker to clear at each start.
+ */
+const OPTIONS = {
+  raw: true,
+  level: 1,
+  legacyHash: true,
+  memLevel: 5,
+  chunkSize: 16 * 1024,
+} as const;
+/** After this much the compressor starts afresh, which is quicker than sliding its window along. */
+const STRETCH_BYTES = 24 * 1024;
 
 /** Writes a zip of text files as they come, holding none of them. */
 export class ZipWriter {
@@ -29,11 +38,14 @@ export class ZipWriter {
     const deflater = new Deflate(OPTIONS);
     // A copy, since each comes in a buffer of the full chunk size.
     deflater.onData = bytes => entry.ondata!(null, bytes.slice(), false);
+    let freshAt = 0;
     await fill(chunk => {
       const bytes = strToU8(chunk);
       entry.size += bytes.length;
       entry.crc = crc32(bytes, entry.crc);
-      deflater.push(bytes, bytes.length > LONG_CHUNK_BYTES ? Z_FULL_FLUSH : false);
+      const isDue = entry.size - freshAt > STRETCH_BYTES;
+      if (isDue) freshAt = entry.size;
+      deflater.push(bytes, isDue ? Z_FULL_FLUSH : false);
       return this.flush();
     });
     deflater.push(new Uint8Array(), true);
