@@ -126,7 +126,7 @@ describe('an archive of many sports', () => {
   test('goes by Strava’s list where it has one', async () => {
     const list = [
       'Aktivitäts-ID,Datum,Name,Art,Beschreibung,Dateiname',
-      `1,"10.01.2026, 08:00","Powder, at last",Ski Alpin,"${'deep\n'.repeat(9000)}",activities/1.fit.gz`,
+      `1,"10.01.2026, 08:00","Powder,\0\tat last",Ski Alpin,"${'deep\n'.repeat(9000)}",activities/1.fit.gz`,
       '2,"11.01.2026, 08:00",Morning,Lauf,,activities/2.gpx',
     ];
     const found = await foundIn(

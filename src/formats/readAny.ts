@@ -72,8 +72,7 @@ async function tracksIn(
 ): Promise<Found> {
   const sifted = onlySkiing && path !== '' && listed?.isOtherSport !== false;
   const log = await read(sifted, span(step, 0, READING));
-  const days = await stepThrough(daysOf(log), step);
-  if (listed?.title) for (const day of days) day.title = listed.title;
+  const days = await stepThrough(daysOf(log, listed?.title), step);
   return { path, days, step: span(step, READING, 1) };
 }
 

@@ -7,7 +7,7 @@ import { HOUR_MS, MINUTE_MS } from '~/util/time';
 
 import { refuse } from '../errors';
 import type { Log, Pressure } from './log';
-import { dropPlaceholders, isPlaced } from './placeholders';
+import { dropPlaceholders, isRealPlace } from './placeholders';
 
 export const MIN_POINTS = 10;
 /** Far more than a day's name keeps. */
@@ -65,7 +65,7 @@ function* cutAtNights(fixes: readonly Fix[]): Steps<{ pieces: Fix[][]; placed: n
   let placedBefore = 0;
   for (let i = 0; i < fixes.length; i++) {
     if (i % STEP_POINTS === 0) yield 0;
-    if (isPlaced(fixes[i]!)) placed++;
+    if (isRealPlace(fixes[i]!)) placed++;
     if (i + 1 < fixes.length && fixes[i + 1]!.t - fixes[i]!.t <= NIGHT_MS) continue;
     if (placed - placedBefore >= MIN_POINTS) pieces.push(fixes.slice(start, i + 1));
     [start, placedBefore] = [i + 1, placed];
@@ -87,16 +87,22 @@ function refuseEmpty({ fixes, untimed, unplaced }: Log, distinct: number, placed
   return refuse(untimed > 0 && fixes.length + unplaced === 0 ? 'noTimes' : 'tooFewPoints');
 }
 
+const oneLine = (title: string) =>
+  title
+    .trim()
+    .slice(0, TITLE_CHARS)
+    .replace(/[\s\0-\x1f]+/g, ' ')
+    .trim();
+
 /** The name that the day's tracks share, or else the file's. */
 function titleOf({ title, trackTitles }: Log, startT: number, endT: number): string {
   const within = trackTitles.filter(({ t }) => t >= startT && t <= endT);
   const titles = new Set((within.length > 0 ? within : trackTitles).map(track => track.title));
-  const shared = titles.size === 1 ? [...titles][0]!.trim() : '';
-  return (shared || title.trim()).slice(0, TITLE_CHARS).replace(/\s+/g, ' ').trim();
+  return (titles.size === 1 && oneLine([...titles][0]!)) || oneLine(title);
 }
 
-/** The runs in a file, oldest first. Without any, it is refused with the cause. */
-export function* daysOf(log: Log): Steps<TrackDay[]> {
+/** The runs in a file, oldest first, or the cause of its refusal. Its archive may have a title for it. */
+export function* daysOf(log: Log, listedTitle = ''): Steps<TrackDay[]> {
   refuseFlawed(log);
   const ordered = yield* inTimeOrder(log.fixes);
   const { pieces, placed } = yield* cutAtNights(ordered);
@@ -111,7 +117,7 @@ export function* daysOf(log: Log): Steps<TrackDay[]> {
     days.push({
       fixes,
       pressures: pressures.slice(byTime.left(pressures, startT), byTime.right(pressures, endT)),
-      title: titleOf(log, startT, endT),
+      title: oneLine(listedTitle) || titleOf(log, startT, endT),
       utcOffsetMin: log.utcOffsetMin ?? log.times.offsetMin,
     });
   }

@@ -18,7 +18,9 @@ const CHORD = { points: 4, every: 16, minMps: 3, maxS: 40 };
 /** Knots, the nearest other unit, read 1.94 times too high. */
 const SPEED_RATIO = { min: 0.6, max: 1.6 };
 
-export const isPlaced = ({ lat, lon }: Fix) => (lat !== 0 || lon !== 0) && lat <= 90 && lat >= -90;
+/** Receivers say 0,0 when they have no position, and a FIT file's latitude can pass the pole. */
+export const isRealPlace = ({ lat, lon }: Fix) =>
+  (lat !== 0 || lon !== 0) && lat <= 90 && lat >= -90;
 
 type IsFake = (first: Fix, last: Fix, before: Fix | undefined, after: Fix | undefined) => boolean;
 
@@ -83,7 +85,7 @@ export function* dropPlaceholders(fixes: readonly Fix[]): Steps<void> {
     if (i % STEP_POINTS === 0) yield 0;
     const fix = fixes[i]!;
     const { altM, speedMs } = fix;
-    if (!(altM! >= ALTITUDE_M.min && altM! <= ALTITUDE_M.max) || !isPlaced(fix)) fix.altM = null;
+    if (!(altM! >= ALTITUDE_M.min && altM! <= ALTITUDE_M.max) || !isRealPlace(fix)) fix.altM = null;
     else hasNought ||= isNought(fix);
     if (speedsOff || !(speedMs! >= 0 && speedMs! <= MAX_SPEED_MPS)) fix.speedMs = null;
     if (!(fix.accuracyM! > 0)) fix.accuracyM = null;

@@ -21,7 +21,10 @@ export async function readStravaList(content: Content, step: Step): Promise<Map<
   try {
     await readCsv(content, step, cells => {
       const [, , title = '', type = ''] = cells;
-      const file = cells.slice(4).find(cell => cell.startsWith('activities/'));
+      const file = cells
+        .slice(4)
+        .map(cell => cell.trim())
+        .find(cell => cell.startsWith('activities/'));
       if (file) listed.set(file, { title, isOtherSport: isOtherSport(type) });
     });
   } catch (error) {
