@@ -1,5 +1,6 @@
 // Exports through the command line, and reads the files back with tools that are not ours.
-// Needs xmllint and gpsbabel (Debian: libxml2-utils, gpsbabel).
+// Needs xmllint and gpsbabel (Debian: libxml2-utils, gpsbabel). Where GPX_SCHEMAS names a folder with
+// gpx11.xsd and TrackPointExtensionv2.xsd, it also validates the GPX against them.
 import { parse } from 'csv-parse/sync';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';

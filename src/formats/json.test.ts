@@ -1,4 +1,3 @@
-import { toJsonSchema } from '@valibot/to-json-schema';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import * as fc from 'fast-check';
@@ -8,6 +7,7 @@ import { validate as isUuid } from 'uuid';
 
 import { withCorrection, withoutLastCorrection } from '~/engine/run/correct';
 import { expectUpgraded, FILES, RECORDS } from '~test/firstRelease';
+import { publishedSchema } from '~test/publishedSchema';
 import {
   anyLabel,
   anyRunFile,
@@ -21,12 +21,11 @@ import {
 } from '~test/runFiles';
 import { skiDay } from '~test/winters';
 
-import { RunFileSchema, SHARED_SCHEMAS } from './jsonSchema';
 import { NO_LABELS } from './labels';
 import { readRunJson } from './readJson';
 
 const SCHEMA_FILE = 'docs/run.schema.json';
-const schema = toJsonSchema(RunFileSchema, { typeMode: 'input', definitions: SHARED_SCHEMAS });
+const schema = publishedSchema();
 if (process.env.WRITE_SCHEMA) writeFileSync(SCHEMA_FILE, JSON.stringify(schema, null, 2));
 const published = JSON.parse(readFileSync(SCHEMA_FILE, 'utf8'));
 const validate = addFormats(new Ajv()).compile(published);

@@ -1,4 +1,5 @@
-// The JSON export, as restoring checks it. docs/run.schema.json is made from this.
+// The JSON export, as restoring checks it. docs/run.schema.json is made from this and from
+// test/publishedSchema.ts, by `WRITE_SCHEMA=1 npx jest src/formats/json && npm run format`.
 import * as v from 'valibot';
 
 import {
