@@ -1,3 +1,5 @@
+// Wires the `Archive` of types.ts. Below it, rows/ packs lists into values, runs/ and recording/ keep
+// a saved run and one under way, days/ and lessons/ what is around them, and catalog/ finds them all.
 import { correcting, undoing } from '~/engine/run/correct';
 import type { AlertState } from '~/lib/alert/state';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
@@ -10,27 +12,26 @@ import { days, season, seasons } from './catalog/progress';
 import { countedOn, lastScored, newest, newestDays } from './catalog/queries';
 import { withCatalog } from './catalog/rebuild';
 import { roster } from './catalog/roster';
-import { answerFalls, checkNumbers, checkpoint, dropCheckpoint, save } from './changes';
-import { amend } from './corrections';
-import { DayLists } from './dayLists';
+import { labelsOf, restoreLabels } from './days/labels';
+import { DayLists } from './days/lists';
+import { writeNote } from './days/notes';
+import { Pistes } from './days/pistes';
 import { NewerFormatError } from './errors';
 import { FormatGuard } from './format';
-import { Held } from './held';
-import { Journal } from './journal';
 import { ALERT_KEY } from './keys';
-import { labelsOf, restoreLabels } from './labels';
-import { learnerOf, saveLearner } from './learners';
-import { saveInSession, saveSession } from './lessonBackup';
-import { beginSession, endSession, runIdsOf, savePupil } from './lessonChanges';
-import { listPupils, pupilFile, readLesson } from './lessonLists';
-import { moveRun } from './move';
-import { writeNote } from './notes';
-import { Pistes } from './pistes';
-import { Reader } from './reader';
-import { recover } from './recovery';
-import { removeRun } from './removal';
+import { saveInSession, saveSession } from './lessons/backup';
+import { beginSession, endSession, runIdsOf, savePupil } from './lessons/changes';
+import { learnerOf, saveLearner } from './lessons/learners';
+import { listPupils, pupilFile, readLesson } from './lessons/lists';
+import { dropPupil, sweep } from './lessons/sweep';
+import { Journal } from './recording/journal';
+import { recover } from './recording/recovery';
+import { answerFalls, checkNumbers, checkpoint, dropCheckpoint, save } from './runs/changes';
+import { amend, removeRun } from './runs/edits';
+import { Held } from './runs/held';
+import { moveRun } from './runs/move';
+import { Reader } from './runs/reader';
 import { eraseSpared, findSpared, usable, writeSpared } from './spared';
-import { dropPupil, sweep } from './sweep';
 import type { Archive } from './types';
 
 interface Options {

@@ -8,7 +8,7 @@ import { withCatalog } from './catalog/rebuild';
 import { clearStore, finishClearing } from './clear';
 import type { FormatGuard } from './format';
 import { Pacer } from './pace';
-import type { Reader } from './reader';
+import type { Reader } from './runs/reader';
 
 /** The archive's queue. A long job is many calls, so that a checkpoint waits for one at most. */
 export class Calls {

@@ -5,7 +5,7 @@ import type { AlertState } from '~/lib/alert/state';
 import type { Recorder } from '~/lib/recorder/recorder';
 import { type FallOutcome, isKept, type Run, type RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
-import { answered } from './changes';
+import { answered } from './runs/changes';
 import { NewerFormatError } from './errors';
 import type { Archive } from './types';
 import { ifDamaged } from './values';

@@ -30,13 +30,18 @@ export class Pacer {
   }
 }
 
+/**
+ * The way to rest within a call to the archive. On a phone a read lets everything else through,
+ * and is answered also when the phone is locked.
+ */
+export async function restOn(store: KeyValueStore): Promise<void> {
+  await store.getItem(FORMAT_KEY).catch(() => {});
+}
+
 /** Any work on a run with no more points fits a slice. */
 const SLICE_POINTS = 3 * STEP_POINTS;
 
-/**
- * Does work on a run within a call to the archive. It rests on a read, which on a phone lets
- * everything else through, and is answered also when the phone is locked.
- */
+/** Does work on a run within a call to the archive. */
 export async function inSteps<T>(
   store: KeyValueStore,
   { points }: Pick<RunRecord, 'points'>,
@@ -46,6 +51,6 @@ export async function inSteps<T>(
   for (;;) {
     const step = steps.next();
     if (step.done) return step.value;
-    await store.getItem(FORMAT_KEY).catch(() => {});
+    await restOn(store);
   }
 }

@@ -12,7 +12,7 @@ import { FIRST_DAY, makeRecord, makeRun, MORNING } from '~test/storedRuns';
 import { createArchive } from './archive';
 import { ROOT_KEY } from './keys';
 import { createMemoryStore } from './memoryStore';
-import { pack, unpack } from './packing';
+import { pack, unpack } from './rows/packing';
 
 const number = (max, decimals) =>
   fc.double({ min: -max, max, noNaN: true }).map(value => round(value, decimals));

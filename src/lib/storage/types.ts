@@ -3,9 +3,9 @@ import type { AlertState } from '~/lib/alert/state';
 import type { Learner } from '~/lib/coaching/learner';
 import type {
   DayNote,
-  Piste,
   DayTotals,
   DescentRef,
+  Piste,
   Season,
   SeasonTotals,
   Sketch,
@@ -87,12 +87,11 @@ export interface PupilFile {
 }
 
 /**
- * Stored runs, lessons and pupils. Calls take effect in the order made, but later ones may pass `piste`,
- * and a query that has runs of format 1 to convert.
- * A failed write rejects and leaves
- * what was stored whole. A damaged run is read as far as it can be, and has `holes`. A read of one
- * that is missing, or of which nothing is left, rejects with `DamagedRecordError`. On a store that
- * a later release wrote, every promise but that of `clear` rejects with `NewerFormatError`.
+ * Stored runs, lessons and pupils. Calls take effect in the order made, but later ones may pass
+ * `piste`, and a query that has runs of format 1 to convert. A failed write rejects and leaves what
+ * was stored whole. A damaged run is read as far as it can be, and has `holes`. A read of one that
+ * is missing, or of which nothing is left, rejects with `DamagedRecordError`. On a store that a
+ * later release wrote, every promise but that of `clear` rejects with `NewerFormatError`.
  */
 export interface Archive {
   /** Rejects with `NewerFormatError`, and for no other cause. */

@@ -6,8 +6,8 @@ import { cellOf } from '~/engine/pistes/cells';
 
 import { DamagedRecordError } from '../errors';
 import { cellsKey, pisteKey, ROOT_KEY } from '../keys';
-import { TRACED, type Traced } from '../shapes';
-import type { Tuple } from '../tuples';
+import { type Traced, TRACED } from '../rows/shapes';
+import type { Tuple } from '../rows/tuples';
 import { readEach } from '../values';
 import { blockOf, type Pages } from './pages';
 

@@ -1,7 +1,8 @@
 // Brings the runs of format 1, and damaged recordings, into the catalog's totals one at a time.
-import type { Reader } from '../reader';
+import { reverse } from 'd3-array';
+
+import type { Reader } from '../runs/reader';
 import type { Pages } from './pages';
-import { reversed } from './queries';
 import { type Entry, isPending, isPendingEntry } from './rows';
 import { list, setEntry } from './update';
 
@@ -10,10 +11,10 @@ export type DaySpan = readonly [firstDay: number, lastDay: number];
 export const ALL_DAYS: DaySpan = [-Infinity, Infinity];
 
 async function newestPending(pages: Pages, [firstDay, lastDay]: DaySpan) {
-  for (const [block] of reversed((await pages.blocksOver(firstDay, lastDay)).filter(isPending))) {
-    for (const [day] of reversed((await pages.block(block)).filter(isPending))) {
+  for (const [block] of reverse((await pages.blocksOver(firstDay, lastDay)).filter(isPending))) {
+    for (const [day] of reverse((await pages.block(block)).filter(isPending))) {
       if (day < firstDay || day > lastDay) continue;
-      const entry = reversed((await pages.day(day)).entries).find(isPendingEntry);
+      const entry = reverse((await pages.day(day)).entries).find(isPendingEntry);
       if (entry) return { day, entry };
     }
   }

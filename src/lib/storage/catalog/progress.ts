@@ -3,7 +3,7 @@ import { hemispheresBy, seasonsOf, seasonSpan } from '~/lib/days/seasons';
 import { seasonTotalsOf } from '~/lib/days/totals';
 import type { DayTotals, Hemisphere, Season, SeasonTotals } from '~/model/day';
 
-import { DAY_TOTALS } from '../shapes';
+import { DAY_TOTALS } from '../rows/shapes';
 import { readEach } from '../values';
 import type { Pages } from './pages';
 import { type DayRow, unpackLandmarks } from './rows';

@@ -1,25 +1,25 @@
 // The lists of runs.
+import { reverse } from 'd3-array';
+
 import { dayOf } from '~/lib/days/totals';
 import type { Run } from '~/model/run';
 
 import { DamagedRecordError } from '../errors';
-import { readHeadless } from '../headless';
-import { type Listing, readListing, readSummary } from '../heads';
-import type { Held } from '../held';
 import { ROOT_KEY } from '../keys';
+import { readHeadless } from '../runs/headless';
+import { type Listing, readListing, readSummary } from '../runs/heads';
+import type { Held } from '../runs/held';
 import type { RunPage } from '../types';
 import { readEach } from '../values';
 import type { Pages } from './pages';
 import { byStart, isCounted } from './update';
 
-export const reversed = <T>(items: readonly T[]) => [...items].reverse();
-
 /** Up to `count` days that have runs, newest first. */
 export async function newestDays(pages: Pages, count: number): Promise<number[]> {
   const days: number[] = [];
-  for (const [block] of reversed((await pages.root()).blocks)) {
+  for (const [block] of reverse((await pages.root()).blocks)) {
     if (days.length >= count) break;
-    days.push(...reversed(await pages.block(block)).map(([day]) => day));
+    days.push(...reverse(await pages.block(block)).map(([day]) => day));
   }
   return days.slice(0, count);
 }
@@ -27,9 +27,9 @@ export async function newestDays(pages: Pages, count: number): Promise<number[]>
 /** Up to `count` ids, newest first. */
 async function newestIds(pages: Pages, count: number): Promise<string[]> {
   const ids: string[] = [];
-  for (const [block] of reversed((await pages.root()).blocks)) {
-    for (const [day] of reversed(await pages.block(block))) {
-      for (const [id] of reversed((await pages.day(day)).entries)) {
+  for (const [block] of reverse((await pages.root()).blocks)) {
+    for (const [day] of reverse(await pages.block(block))) {
+      for (const [id] of reverse((await pages.day(day)).entries)) {
         if (ids.push(id) >= count) return ids;
       }
     }
@@ -70,11 +70,11 @@ export async function countedOn(pages: Pages, held: Held, day: number): Promise<
 }
 
 export async function lastScored(pages: Pages, untilT: number): Promise<Run | null> {
-  for (const [block, blockScored] of reversed((await pages.root()).blocks)) {
+  for (const [block, blockScored] of reverse((await pages.root()).blocks)) {
     if (!blockScored) continue;
-    for (const [day, dayScored] of reversed(await pages.block(block))) {
+    for (const [day, dayScored] of reverse(await pages.block(block))) {
       if (!dayScored) continue;
-      for (const [id, startedAt, scored] of reversed((await pages.day(day)).entries)) {
+      for (const [id, startedAt, scored] of reverse((await pages.day(day)).entries)) {
         const run = scored && startedAt <= untilT && (await readSummary(pages.store, id));
         if (run) return run;
       }

@@ -3,7 +3,6 @@ import { group } from 'd3-array';
 import { dayOf } from '~/lib/days/totals';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
-import { findHead, isPinned, recordedOf, summaryOf } from '../heads';
 import {
   CATALOG_PREFIX,
   CHECKPOINT_PREFIX,
@@ -25,11 +24,13 @@ import {
   withoutSpare,
 } from '../keys';
 import { createMemoryStore } from '../memoryStore';
-import { readLines } from '../runs';
+import { restOn } from '../pace';
+import { readLines } from '../runs/detail';
+import { findHead, isPinned, recordedOf, summaryOf } from '../runs/heads';
 import { usable } from '../spared';
 import { erase, ifDamaged, readEach, spoil } from '../values';
 import { file } from './filing';
-import { blockOf, Pages, type Day } from './pages';
+import { blockOf, type Day, Pages } from './pages';
 import { rebuildRoster } from './rebuildRoster';
 import { oldestFirst } from './rows';
 import { entryOf, isCounted, setDays } from './update';
@@ -94,6 +95,7 @@ export async function rebuild(pages: Pages): Promise<void> {
     return [day, { entries, counted: [...(counted.get(day) ?? [])] }];
   };
   for (const [block, days] of group(new Set([...counted.keys(), ...byDay.keys()]), blockOf)) {
+    await restOn(store);
     await setDays(fresh, block, days.map(pageOf));
     await file(
       fresh,

@@ -12,7 +12,7 @@ import {
   SESSION_PREFIX,
   UNTAUGHT_PREFIX,
 } from '../keys';
-import { convertSession, findSession } from '../sessions';
+import { convertSession, findSession } from '../lessons/sessions';
 import { usable } from '../spared';
 import { ifDamaged, readEach } from '../values';
 import type { Pages } from './pages';

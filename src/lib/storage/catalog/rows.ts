@@ -3,8 +3,8 @@
 import { landmarksOf, type PlacedDay } from '~/lib/days/seasons';
 import type { DayTotals, Hemisphere } from '~/model/day';
 
-import type { Share } from '../shapes';
-import type { Tuple } from '../tuples';
+import type { Share } from '../rows/shapes';
+import type { Tuple } from '../rows/tuples';
 
 export const BLOCK_DAYS = 32;
 const PLACES = [null, 'north', 'south'] as const;

@@ -3,10 +3,10 @@ import { bisector } from 'd3-array';
 import { dayOf, dayTotalsOf, isOwn } from '~/lib/days/totals';
 import type { Run } from '~/model/run';
 
-import type { Outline } from '../digest';
-import type { Listing } from '../heads';
 import { blockKey, dayKey, ROOT_KEY } from '../keys';
-import { DAY_TOTALS, SHARE } from '../shapes';
+import { DAY_TOTALS, SHARE } from '../rows/shapes';
+import type { Outline } from '../runs/digest';
+import type { Listing } from '../runs/heads';
 import { file, unfile } from './filing';
 import { blockOf, type Day, type Pages } from './pages';
 import { setMember } from './roster';

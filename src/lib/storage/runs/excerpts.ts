@@ -1,11 +1,12 @@
-// Finds one descent's rows among its run's.
+// What the screens take of a whole record: one descent, or an overview.
 import { sum } from 'd3-array';
 
+import { downsample } from '~/engine/track/downsample';
 import { holding } from '~/lib/days/stretch';
 import { type Descent, isDescent, middleOf, type RunRecord, type Segment } from '~/model/run';
 import { byTime } from '~/util/byTime';
 
-import type { DescentDetail } from './types';
+import type { DescentDetail, RunOverview } from '../types';
 
 /** Both ends included. */
 export function between<Row extends { t: number }>(rows: Row[], startT: number, endT: number) {
@@ -35,4 +36,16 @@ export function detailOfDescent(record: RunRecord, t: number): DescentDetail | n
     falls: between(falls, startT, endT),
     corrections: record.corrected?.corrections.length ?? 0,
   };
+}
+
+export function overviewOf({ turns, corrected, ...record }: RunRecord): RunOverview {
+  const points = downsample(record.points);
+  // Thinning keeps only the longest gaps, and no line may cross a hole.
+  for (const { lost, endT } of record.holes ?? []) {
+    if (lost !== 'points') continue;
+    const next = points.find(({ t }) => t >= endT);
+    const nextPlaced = points.find(({ t, lat }) => t >= endT && lat !== null);
+    for (const point of [next, nextPlaced]) if (point) point.afterGap = true;
+  }
+  return { ...record, points, corrections: corrected?.corrections.length ?? 0 };
 }

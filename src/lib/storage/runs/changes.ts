@@ -9,19 +9,19 @@ import {
   type RunRecord,
 } from '~/model/run';
 
-import type { Pages } from './catalog/pages';
-import { rebuild, withCatalog } from './catalog/rebuild';
-import { count, flag, list, unlist } from './catalog/update';
-import { eraseCheckpoint } from './checkpoints';
+import type { Pages } from '../catalog/pages';
+import { rebuild, withCatalog } from '../catalog/rebuild';
+import { count, flag, list, unlist } from '../catalog/update';
+import { DamagedRecordError } from '../errors';
+import { checkpointKey, detailOf, headKey, RECORDING, spareCheckpointKey } from '../keys';
+import { inSteps } from '../pace';
+import { eraseCheckpoint } from '../recording/checkpoints';
+import type { Journal } from '../recording/journal';
+import { eraseSpared, usable } from '../spared';
+import { erase, readOrNull, write } from '../values';
+import { eraseDetail, writeRun } from './detail';
 import { outlining } from './digest';
-import { DamagedRecordError } from './errors';
 import { findHead, type FoundHead, isPinned, readHead, summaryOf, writeHead } from './heads';
-import type { Journal } from './journal';
-import { checkpointKey, detailOf, headKey, RECORDING, spareCheckpointKey } from './keys';
-import { inSteps } from './pace';
-import { eraseDetail, writeRun } from './runs';
-import { eraseSpared, usable } from './spared';
-import { erase, readOrNull, write } from './values';
 
 export const rootOf = (pages: Pages) => withCatalog(pages, () => pages.root());
 const beginChange = (pages: Pages) => withCatalog(pages, () => pages.beginChange());

@@ -1,17 +1,17 @@
 // Runs by the day, for History and the Day screen.
-import { group } from 'd3-array';
+import { group, reverse } from 'd3-array';
 
 import { dayOf } from '~/lib/days/totals';
 
-import type { Pages } from './catalog/pages';
-import { gather, reversed } from './catalog/queries';
-import type { Listing } from './heads';
-import type { Held } from './held';
+import type { Pages } from '../catalog/pages';
+import { gather } from '../catalog/queries';
+import type { Listing } from '../runs/heads';
+import type { Held } from '../runs/held';
+import type { Reader } from '../runs/reader';
+import { unpackSketch } from '../runs/thumbnail';
+import type { DayPage, ListedDay, SkiDay } from '../types';
+import { readEach } from '../values';
 import { readNote } from './notes';
-import type { Reader } from './reader';
-import { unpackSketch } from './sketch';
-import type { DayPage, ListedDay, SkiDay } from './types';
-import { readEach } from './values';
 
 export class DayLists {
   constructor(
@@ -43,12 +43,12 @@ export class DayLists {
   async day(day: number): Promise<SkiDay> {
     const outlines = await this.outlines((await this.runsOn([day])).byDay.get(day) ?? []);
     const note = await readNote(this.pages.store, day);
-    return { note, runs: reversed(outlines).map(({ run }) => run) };
+    return { note, runs: reverse(outlines).map(({ run }) => run) };
   }
 
   private async runsOn(days: readonly number[]) {
     const { pages, held } = this;
-    const listed = await readEach(days, async day => reversed((await pages.day(day)).entries));
+    const listed = await readEach(days, async day => reverse((await pages.day(day)).entries));
     const ids = listed.flat().map(([id]) => id);
     const { found, damagedIds } = await gather(pages, held, ids, (await pages.root()).damaged);
     return { byDay: group(found, ({ run }) => dayOf(run)), damagedIds };

@@ -6,18 +6,18 @@ import { dayOf } from '~/lib/days/totals';
 import type { Run } from '~/model/run';
 import { localDay } from '~/util/time';
 
-import type { Pages } from './catalog/pages';
-import { withCatalog } from './catalog/rebuild';
-import { lessonPage, setUnswept } from './catalog/roster';
-import { list, unlist } from './catalog/update';
+import type { Pages } from '../catalog/pages';
+import { withCatalog } from '../catalog/rebuild';
+import { lessonPage, setUnswept } from '../catalog/roster';
+import { list, unlist } from '../catalog/update';
+import { DamagedRecordError } from '../errors';
+import { headKey } from '../keys';
+import { addLesson, lessonsOfKnown } from '../lessons/changes';
+import { noteLeaving } from '../lessons/sweep';
 import { isRecording } from './changes';
-import { DamagedRecordError } from './errors';
 import { type Head, isPinned, readHead, summaryOf, writeHead } from './heads';
 import type { Held } from './held';
-import { headKey } from './keys';
-import { addLesson, lessonsOfKnown } from './lessonChanges';
 import type { Reader } from './reader';
-import { noteLeaving } from './sweep';
 
 type InLesson = { run: Pick<Run, 'sessionId'> };
 

@@ -7,16 +7,16 @@ import { holding } from '~/lib/days/stretch';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { isDescent, originalOf, type RunRecord, type TrackPoint, type Turn } from '~/model/run';
 
-import { Chunks } from './chunks';
-import { between, turnRangeOf } from './descents';
+import { detailKey, detailOf, ownerOf } from '../keys';
+import { Chunks } from '../rows/chunks';
+import { type Traced, TRACED } from '../rows/shapes';
+import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from '../rows/tables';
+import type { Tuple } from '../rows/tuples';
+import type { DescentDetail, RunOverview } from '../types';
+import { erase, readEach, readOrNull, write } from '../values';
 import type { Outline } from './digest';
+import { between, turnRangeOf } from './excerpts';
 import { type Contents, type FoundHead, type Head, writeHead } from './heads';
-import { detailKey, detailOf, ownerOf } from './keys';
-import { TRACED, type Traced } from './shapes';
-import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from './tables';
-import type { Tuple } from './tuples';
-import type { DescentDetail, RunOverview } from './types';
-import { erase, readEach, readOrNull, write } from './values';
 
 interface StoredOverview {
   points: Chunk;

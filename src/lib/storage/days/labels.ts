@@ -5,12 +5,12 @@ import { dayOf } from '~/lib/days/totals';
 import { MAX_NAME_LENGTH } from '~/model/day';
 import type { RunRecord } from '~/model/run';
 
-import type { Pages } from './catalog/pages';
-import { tracedOf } from './digest';
-import { pupilLabelsOf, restorePupil } from './lessonBackup';
+import type { Pages } from '../catalog/pages';
+import { pupilLabelsOf, restorePupil } from '../lessons/backup';
+import { tracedOf } from '../runs/digest';
+import { ifDamaged } from '../values';
 import { readNote, restoreNote, tidied } from './notes';
 import { isIdentical, readNames, readNamesToChange, writeNames } from './pisteNames';
-import { ifDamaged } from './values';
 
 export async function labelsOf(pages: Pages, record: RunRecord): Promise<Labels> {
   const { store } = pages;

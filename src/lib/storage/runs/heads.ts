@@ -5,9 +5,9 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { FirstReleaseRun } from '~/model/firstRelease';
 import type { Correction, Run, RunRecord } from '~/model/run';
 
+import { headKey, RECORDING } from '../keys';
+import { findSpared, type Found, usable, writeSpared } from '../spared';
 import type { Digest } from './digest';
-import { headKey, RECORDING } from './keys';
-import { findSpared, type Found, usable, writeSpared } from './spared';
 
 /**
  * `points`, `turns` and `segments` count the rows of the detail. `holes` are those that the run came

@@ -1,7 +1,7 @@
 // A list that grows at its end and is sometimes revised, stored as a sequence of patches.
 import type { Gappy } from '~/engine/run/holes';
 
-import type { Chunk, Table } from './tables';
+import type { Chunk, Table } from '../rows/tables';
 
 /** Cuts a list to `from` rows, and appends the chunk's. */
 export type Patch = [from: number, chunk: Chunk];

@@ -4,17 +4,17 @@ import { descending } from 'd3-array';
 import { dayOf } from '~/lib/days/totals';
 import type { Pupil } from '~/model/pupil';
 
-import type { Pages } from './catalog/pages';
-import { type LessonPage, lessonPage, lessonsOf, type PupilRow, roster } from './catalog/roster';
-import { byStart } from './catalog/update';
-import { readSummary } from './heads';
-import type { Held } from './held';
+import type { Pages } from '../catalog/pages';
+import { lessonPage, type LessonPage, lessonsOf, type PupilRow, roster } from '../catalog/roster';
+import { byStart } from '../catalog/update';
+import { readSummary } from '../runs/heads';
+import type { Held } from '../runs/held';
+import { usable } from '../spared';
+import type { Lesson, ListedPupil, PupilFile } from '../types';
+import { readEach } from '../values';
 import { readLearner } from './learners';
 import { readPupil } from './pupils';
 import { findSession } from './sessions';
-import { usable } from './spared';
-import type { Lesson, ListedPupil, PupilFile } from './types';
-import { readEach } from './values';
 
 /** Without a value of their own, a pupil has the label of a session of format 1, or no name. */
 export async function pupilOf(pages: Pages, id: string): Promise<Pupil> {

@@ -11,9 +11,9 @@ import type { FirstReleaseRun } from '~/model/firstRelease';
 import type { Hole, RunRecord } from '~/model/run';
 import { deviceOffsetMin } from '~/util/time';
 
-import { Chunks } from './chunks';
-import { detailOf, ownerOf, RECORDING } from './keys';
-import { POINTS, TURNS } from './tables';
+import { detailOf, ownerOf, RECORDING } from '../keys';
+import { Chunks } from '../rows/chunks';
+import { POINTS, TURNS } from '../rows/tables';
 
 /** `null` without a row to go by. */
 export function remainsOfRows(

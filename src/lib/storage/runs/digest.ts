@@ -8,10 +8,10 @@ import { hemisphereAt } from '~/lib/days/seasons';
 import { dayOf, isOwn, tallyOf } from '~/lib/days/totals';
 import { isDescent, known, type Run, type RunRecord } from '~/model/run';
 
-import { between } from './descents';
-import { SHARE, type Share, type Traced } from './shapes';
-import { type PackedSketch, thumbnailOf } from './sketch';
-import type { Tuple } from './tuples';
+import { SHARE, type Share, type Traced } from '../rows/shapes';
+import type { Tuple } from '../rows/tuples';
+import { between } from './excerpts';
+import { type PackedSketch, thumbnailOf } from './thumbnail';
 
 /** Far more than a day can hold, and their lines still fit one value. */
 const MAX_TRACED = 1000;

@@ -1,4 +1,6 @@
 // The same piste again: finding its descents, and naming it.
+import { reverse } from 'd3-array';
+
 import { cellsNear } from '~/engine/pistes/cells';
 import type { Line } from '~/engine/pistes/line';
 import { sameLine } from '~/engine/pistes/sameLine';
@@ -6,14 +8,15 @@ import { holding } from '~/lib/days/stretch';
 import { middleT } from '~/lib/days/totals';
 import { type DescentRef, MAX_NAME_LENGTH, type Piste } from '~/model/day';
 
-import type { Calls } from './calls';
-import { filedBlocks, filedIn } from './catalog/filing';
-import type { Pages } from './catalog/pages';
-import { ALL_DAYS } from './catalog/pending';
-import { reversed } from './catalog/queries';
-import type { Held } from './held';
+import type { Calls } from '../calls';
+import { filedBlocks, filedIn } from '../catalog/filing';
+import type { Pages } from '../catalog/pages';
+import { ALL_DAYS } from '../catalog/pending';
+import { Pacer } from '../pace';
+import type { Traced } from '../rows/shapes';
+import type { Held } from '../runs/held';
+import type { Reader } from '../runs/reader';
 import { tidied } from './notes';
-import { Pacer } from './pace';
 import {
   isIdentical,
   nameOf,
@@ -22,8 +25,6 @@ import {
   renamed,
   writeNames,
 } from './pisteNames';
-import type { Reader } from './reader';
-import type { Traced } from './shapes';
 
 export class Pistes {
   constructor(
@@ -96,7 +97,7 @@ export class Pistes {
 
     const cells = cellsNear(line);
     const pacer = new Pacer();
-    for (const block of reversed(await calls.settled(ALL_DAYS, () => filedBlocks(pages)))) {
+    for (const block of reverse(await calls.settled(ALL_DAYS, () => filedBlocks(pages)))) {
       if (found.length >= enough) break;
       const filed = await calls.settled(ALL_DAYS, () => filedIn(pages, block, cells));
       found.push(...filed.filter(descent => !apart.has(descent.runId) && matches(descent)));

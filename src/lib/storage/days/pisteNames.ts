@@ -4,9 +4,9 @@ import { sameLine } from '~/engine/pistes/sameLine';
 import type { NamedLine } from '~/formats/labels';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
-import { NAMES_KEY } from './keys';
-import { eraseSpared, readSparedToChange, writeSpared } from './spared';
-import { ifDamaged } from './values';
+import { NAMES_KEY } from '../keys';
+import { eraseSpared, readSparedToChange, writeSpared } from '../spared';
+import { ifDamaged } from '../values';
 
 export interface StoredName extends NamedLine {
   /** A run that has been down it. When that is deleted, the name passes to another or goes too. */

@@ -1,6 +1,6 @@
 import { type FallOutcome, isKept, type Run, type RunRecord } from '~/model/run';
 
-import type { Pages } from './catalog/pages';
+import type { Pages } from '../catalog/pages';
 import { answered, pin, remove, save } from './changes';
 
 /** Ended runs that are not saved yet. Each hides any stored run with its id. */

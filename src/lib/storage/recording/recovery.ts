@@ -1,12 +1,12 @@
 // What a launch does about the recordings that a kill cut off.
 import { isKept, type Run } from '~/model/run';
 
-import type { Pages } from './catalog/pages';
-import { dropCheckpoint, reportDamaged, rootOf } from './changes';
+import type { Pages } from '../catalog/pages';
+import { dropCheckpoint, reportDamaged, rootOf } from '../runs/changes';
+import { findHead, isPinned } from '../runs/heads';
+import type { Held } from '../runs/held';
+import { usable } from '../spared';
 import { readCheckpoint } from './checkpoints';
-import { findHead, isPinned } from './heads';
-import type { Held } from './held';
-import { usable } from './spared';
 
 /** What finds no room now is done again: by `Held` for a run, and else at the next launch. */
 const ifPossible = (change: Promise<void>) => change.catch(() => {});

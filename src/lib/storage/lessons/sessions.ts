@@ -3,11 +3,11 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { readPlainSettings } from '~/lib/settingsFile';
 import { type Pupil, pupilOfLabel } from '~/model/pupil';
 
-import { openKey, sessionKey } from './keys';
+import { openKey, sessionKey } from '../keys';
+import { find, type Found, usable } from '../spared';
+import type { LessonStart } from '../types';
+import { exists, write } from '../values';
 import { addPupil } from './pupils';
-import { find, type Found, usable } from './spared';
-import type { LessonStart } from './types';
-import { exists, write } from './values';
 
 type FirstReleaseSession = Omit<LessonStart, 'pupilId'> & { pupilLabel: string | null };
 

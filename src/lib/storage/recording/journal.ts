@@ -4,11 +4,11 @@
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { type FallEvent, isKept, type Run, type RunRecord } from '~/model/run';
 
-import { readHead } from './heads';
-import { checkpointKey, chunkKey, RECORDING, spareCheckpointKey } from './keys';
+import { checkpointKey, chunkKey, RECORDING, spareCheckpointKey } from '../keys';
+import { POINTS, SEGMENTS, TURNS } from '../rows/tables';
+import { readHead } from '../runs/heads';
+import { write } from '../values';
 import { Follower, type Patch } from './patches';
-import { POINTS, SEGMENTS, TURNS } from './tables';
-import { write } from './values';
 
 const LISTS = ['points', 'turns', 'segments'] as const;
 export type Sheet = Record<(typeof LISTS)[number], Patch>;

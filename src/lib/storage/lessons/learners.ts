@@ -1,11 +1,11 @@
 // What the coach knows of each pupil.
 import type { Learner } from '~/lib/coaching/learner';
 
-import type { Pages } from './catalog/pages';
-import { withCatalog } from './catalog/rebuild';
-import { lessonPage, lessonsOf } from './catalog/roster';
-import { learnerKey } from './keys';
-import { readOrNull, readUnlessGarbled, write } from './values';
+import type { Pages } from '../catalog/pages';
+import { withCatalog } from '../catalog/rebuild';
+import { lessonPage, lessonsOf } from '../catalog/roster';
+import { learnerKey } from '../keys';
+import { readOrNull, readUnlessGarbled, write } from '../values';
 
 export const readLearner = ({ store }: Pages, pupilId: string) =>
   readOrNull<Learner>(store, learnerKey(pupilId));

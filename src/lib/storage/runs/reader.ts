@@ -2,17 +2,14 @@ import { recordFrom } from '~/engine/run/holes';
 import type { DescentRef } from '~/model/day';
 import type { RunRecord, TrackPoint, Turn } from '~/model/run';
 
-import type { Pages } from './catalog/pages';
+import type { Pages } from '../catalog/pages';
+import { DamagedRecordError } from '../errors';
+import { headKey, RECORDING } from '../keys';
+import { readCheckpoint } from '../recording/checkpoints';
+import type { Traced } from '../rows/shapes';
+import type { DescentDetail, RunOverview } from '../types';
+import { ifDamaged } from '../values';
 import { answered, isRecording, rootOf, save } from './changes';
-import { readCheckpoint } from './checkpoints';
-import { between, detailOfDescent } from './descents';
-import { type Outline, outlineOf } from './digest';
-import { DamagedRecordError } from './errors';
-import { readHeadless } from './headless';
-import { findHead, type Head, isPinned, readHead, summaryOf } from './heads';
-import type { Held } from './held';
-import { headKey, RECORDING } from './keys';
-import { overviewOf } from './overview';
 import {
   isIntact,
   readDescent,
@@ -21,10 +18,12 @@ import {
   readPointsBetween,
   readRecord,
   readTurns,
-} from './runs';
-import type { Traced } from './shapes';
-import type { DescentDetail, RunOverview } from './types';
-import { ifDamaged } from './values';
+} from './detail';
+import { type Outline, outlineOf } from './digest';
+import { between, detailOfDescent, overviewOf } from './excerpts';
+import { readHeadless } from './headless';
+import { findHead, type Head, isPinned, readHead, summaryOf } from './heads';
+import type { Held } from './held';
 
 /** Reads one run, wherever it is. It stores a run anew only when it has read all of it. */
 export class Reader {

@@ -7,13 +7,13 @@ import type { FirstReleaseRun } from '~/model/firstRelease';
 import { endOfRun, type RunRecord } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 
-import { Chunks } from './chunks';
-import { remainsOfRows } from './headless';
-import { type Checkpoint, recordedKeys, type Sheet, SHEET, SHEET_ROWS, sheetKey } from './journal';
-import { checkpointKey, detailOf, RECORDING, spareCheckpointKey } from './keys';
+import { checkpointKey, detailOf, RECORDING, spareCheckpointKey } from '../keys';
+import { Chunks } from '../rows/chunks';
+import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from '../rows/tables';
+import { remainsOfRows } from '../runs/headless';
+import { erase, ifDamaged, read, readEach, readOrNull } from '../values';
+import { type Checkpoint, recordedKeys, SHEET, type Sheet, SHEET_ROWS, sheetKey } from './journal';
 import { applyPatches } from './patches';
-import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from './tables';
-import { erase, ifDamaged, read, readEach, readOrNull } from './values';
 
 /** How many rows are in full chunks, and the rows after them. */
 interface FirstReleaseList {

@@ -1,7 +1,7 @@
 // Each change to a pupil or a lesson. All may be done twice, as they are when they meet a damaged page.
 import type { Pupil } from '~/model/pupil';
 
-import type { Pages } from './catalog/pages';
+import type { Pages } from '../catalog/pages';
 import {
   lessonPage,
   type LessonRow,
@@ -9,16 +9,16 @@ import {
   setLesson,
   setLessons,
   setUnswept,
-} from './catalog/roster';
-import { DamagedRecordError } from './errors';
-import type { Held } from './held';
-import { openKey, pupilKey, untaughtKey } from './keys';
-import { pupilOf } from './lessonLists';
+} from '../catalog/roster';
+import { DamagedRecordError } from '../errors';
+import { openKey, pupilKey, untaughtKey } from '../keys';
+import type { Held } from '../runs/held';
+import { usable } from '../spared';
+import type { LessonStart } from '../types';
+import { erase, write } from '../values';
+import { pupilOf } from './lists';
 import { addPupil, readPupil, writePupil } from './pupils';
 import { convertSession, findSession, writeSession } from './sessions';
-import { usable } from './spared';
-import type { LessonStart } from './types';
-import { erase, write } from './values';
 
 /** Rejects when there is no such pupil. */
 export async function lessonsOfKnown(pages: Pages, pupilId: string): Promise<LessonRow[]> {

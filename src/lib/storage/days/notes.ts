@@ -1,9 +1,9 @@
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { type DayNote, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '~/model/day';
 
-import { noteKey } from './keys';
-import { eraseSpared, findSpared, readSparedToChange, usable, writeSpared } from './spared';
-import { ifDamaged } from './values';
+import { noteKey } from '../keys';
+import { eraseSpared, findSpared, readSparedToChange, usable, writeSpared } from '../spared';
+import { ifDamaged } from '../values';
 
 const NO_NOTE: DayNote = { name: '', note: '' };
 

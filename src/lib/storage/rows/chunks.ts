@@ -3,9 +3,9 @@ import { range } from 'd3-array';
 import type { Gappy } from '~/engine/run/holes';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 
-import { chunkKey } from './keys';
+import { chunkKey } from '../keys';
+import { readEach, readOrNull, write } from '../values';
 import type { Chunk, Table } from './tables';
-import { readEach, readOrNull, write } from './values';
 
 /** The numbered chunks that hold one table of one generation of a run. */
 export class Chunks<Row> {

@@ -3,9 +3,9 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '~/model/day';
 import type { Pupil } from '~/model/pupil';
 
-import { pupilKey } from './keys';
-import { tidied } from './notes';
-import { findSpared, usable, writeSpared } from './spared';
+import { tidied } from '../days/notes';
+import { pupilKey } from '../keys';
+import { findSpared, usable, writeSpared } from '../spared';
 
 export const readPupil = async (store: KeyValueStore, id: string) =>
   usable(await findSpared<Pupil>(store, pupilKey(id)));

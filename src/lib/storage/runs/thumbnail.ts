@@ -6,7 +6,7 @@ import type { Sketch } from '~/model/day';
 import type { TrackPoint } from '~/model/run';
 import { eastM, northM, squareToSegment } from '~/util/geo';
 
-import { pack, unpack } from './packing';
+import { pack, unpack } from '../rows/packing';
 
 const MAX_POINTS = 150;
 /** Of more descents and lifts than this, the shortest are left out. */

@@ -4,18 +4,18 @@ import { type Pupil, pupilOfLabel } from '~/model/pupil';
 import type { Run, RunRecord } from '~/model/run';
 import type { BackedUpSession } from '~/model/session';
 
-import type { Pages } from './catalog/pages';
-import { withCatalog } from './catalog/rebuild';
-import { lessonPage, lessonsOf, setUnswept } from './catalog/roster';
-import { save } from './changes';
-import { learnerKey, pupilKey } from './keys';
+import type { Pages } from '../catalog/pages';
+import { withCatalog } from '../catalog/rebuild';
+import { lessonPage, lessonsOf, setUnswept } from '../catalog/roster';
+import { learnerKey, pupilKey } from '../keys';
+import { save } from '../runs/changes';
+import { readSparedToChange, usable } from '../spared';
+import { ifDamaged, readUnlessGarbled } from '../values';
+import { addLesson } from './changes';
 import { readLearner, saveLearner } from './learners';
-import { addLesson } from './lessonChanges';
-import { pupilOf } from './lessonLists';
+import { pupilOf } from './lists';
 import { addPupil, writePupil } from './pupils';
 import { findSession } from './sessions';
-import { readSparedToChange, usable } from './spared';
-import { ifDamaged, readUnlessGarbled } from './values';
 
 export async function pupilLabelsOf(pages: Pages, run: Run): Promise<Pick<Labels, 'pupil'>> {
   const page = run.sessionId === null ? null : await lessonPage(pages, run.sessionId);

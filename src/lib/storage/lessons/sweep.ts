@@ -2,11 +2,16 @@
 // erases, so it needs no room. After a kill, a rebuild finds what it had left to do.
 import type { Run } from '~/model/run';
 
-import type { Pages } from './catalog/pages';
-import { withCatalog } from './catalog/rebuild';
-import { isBare, lessonPage, lessonsOf, setLesson, setLessons, setUnswept } from './catalog/roster';
-import { findHead, isPinned } from './heads';
-import type { Held } from './held';
+import type { Pages } from '../catalog/pages';
+import { withCatalog } from '../catalog/rebuild';
+import {
+  isBare,
+  lessonPage,
+  lessonsOf,
+  setLesson,
+  setLessons,
+  setUnswept,
+} from '../catalog/roster';
 import {
   checkpointKey,
   learnerKey,
@@ -15,10 +20,12 @@ import {
   sessionKey,
   spareCheckpointKey,
   untaughtKey,
-} from './keys';
+} from '../keys';
+import { findHead, isPinned } from '../runs/heads';
+import type { Held } from '../runs/held';
+import { eraseSpared } from '../spared';
+import { erase, exists, readEach, readOrNull } from '../values';
 import { isOpen } from './sessions';
-import { eraseSpared } from './spared';
-import { erase, exists, readEach, readOrNull } from './values';
 
 /** The lessons of runs that the catalog does not have yet. */
 async function awaitedLessons(pages: Pages, held: Held): Promise<Set<string | null>> {
