@@ -35,6 +35,7 @@ export class FormatGuard {
     const text = await ifDamaged(readText(this.inner, FORMAT_KEY), undefined);
     // It may be a newer one, so it is not overwritten, and each call looks again.
     if (text === undefined) return;
+    // A garbled number is written anew. One garbled into a higher number cannot be told from that.
     const format = text !== null && /^[1-9]\d*$/.test(text) ? Number(text) : 0;
     if (format > FORMAT) throw new NewerFormatError(format);
     this.state = format === FORMAT ? 'stated' : 'readable';
