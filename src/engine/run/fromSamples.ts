@@ -1,5 +1,4 @@
 import { stage, type Steps } from '~/engine/steps';
-import { makePoints, type Samples } from '~/engine/track/fromFixes';
 import type { Point } from '~/engine/track/pointMaker';
 import { findTurns } from '~/engine/turns/fromTrack';
 import type { RunRecord } from '~/model/run';
@@ -12,13 +11,10 @@ export const POINTS_SHARE = 0.4;
 /** The share of the rest that has passed by the end of each stage but the last. */
 const DONE = { segments: 0.6, turns: 0.75 };
 
-/** One unscored run from what a file recorded. It yields its progress, from 0 to 1. */
-export function* runFromSamples(samples: Samples, label: RunLabel): Steps<RunRecord> {
-  const points = yield* stage(makePoints(samples), 0, POINTS_SHARE);
-  return yield* stage(runFromPoints(points, label), POINTS_SHARE, 1);
-}
-
-/** The same from its points. It empties the list, so that they are not held beside the run's own. */
+/**
+ * One unscored run from the points of a file. It yields its progress, from 0 to 1, and empties the
+ * list, so that the points are not held beside the run's own.
+ */
 export function* runFromPoints(points: Point[], label: RunLabel): Steps<RunRecord> {
   const [startT, endT] = [points[0]!.t, points.at(-1)!.t];
   const segmenter = yield* stage(segmentWhole(startT, points, false), 0, DONE.segments);

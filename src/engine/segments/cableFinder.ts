@@ -4,19 +4,20 @@ import { byTime } from '~/util/byTime';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { MAX_PAUSE_MS } from './ascent';
 import { Cable, isSteady, paceOf } from './cable';
-import type { Climb } from './climbFinder';
+import { type Climb, MAX_LIFT_MPS } from './climbFinder';
 import { isLively } from './evidence';
 import type { Reading } from './gauge';
-import { CHAIR_MPS } from './verdicts';
+import { CHAIR_MPS, STATION_M } from './verdicts';
 
 /** Skiers hold a line and a pace for half a minute, but not for a whole one. */
 const STEADY_MS = MINUTE_MS;
 /** How often the last minute is looked at. */
 const LOOK_MS = 10 * SECOND_MS;
-/** One ride is enough when it is longer than a traverse is poled, and faster than a walk. */
-const ONCE = { m: 300, mps: 1.5 };
-/** Two rides of one lift begin, and end, this close together. */
-const STATION_M = 60;
+/**
+ * One ride is enough when it is faster than a walk and longer than a traverse is poled. Faster than
+ * a chair, it must be longer than any schuss.
+ */
+const ONCE = { mps: 1.5, m: 300, fastM: 1500 };
 /** Any two shorter stretches in one yard would pass for that. */
 const AGAIN_M = 150;
 /** More rides than anyone takes between two on the same lift. */
@@ -81,7 +82,9 @@ export class CableFinder {
     let first = byTime.left(readings, origin.t);
     const from = readings[first]!;
     const mps = paceOf(origin, place);
-    if (from.t !== origin.t || mps < MOVING_MPS || mps > CHAIR_MPS || isLively(from, reading)) {
+    // Only a line that was seen tells a cable car from a skier as fast.
+    const fastestMps = silent ? CHAIR_MPS : MAX_LIFT_MPS;
+    if (from.t !== origin.t || mps < MOVING_MPS || mps > fastestMps || isLively(from, reading)) {
       return false;
     }
     // A cabin may hide the sky, and some apps pause on a lift. Only another ride can show that.
@@ -113,7 +116,8 @@ export class CableFinder {
 }
 
 function rideOf(from: Reading, { end, mps }: Cable): Ride {
-  return { from, to: end, proven: mps >= ONCE.mps && apartM(from, end) >= ONCE.m };
+  const leastM = mps > CHAIR_MPS ? ONCE.fastM : ONCE.m;
+  return { from, to: end, proven: mps >= ONCE.mps && apartM(from, end) >= leastM };
 }
 
 function continues(a: Ride, b: Ride): boolean {

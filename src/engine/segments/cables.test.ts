@@ -42,6 +42,11 @@ describe.each([
     expect(read(blind([...lap(80, 3), ...lap(80, 3)])).kinds).toBe('lift descent lift descent');
   });
 
+  test('knows a cable car from one long ride, or from a shorter one ridden again', () => {
+    expect(read(blind(lap(200, 10))).kinds).toBe('lift descent');
+    expect(read(blind([...lap(100, 10), ...lap(100, 10)])).kinds).toBe('lift descent lift descent');
+  });
+
   test('takes a straight run faster than a chair for skiing', () => {
     expect(read(blind([stand(20), descent(120, 10)])).kinds).toBe('descent');
   });

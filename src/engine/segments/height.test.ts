@@ -101,3 +101,12 @@ test.each([
 ])('the barometer overrules an altitude that is %s', (_, spoil) => {
   expectWhole(record(DAY, { pressure: sensor(), deliver: (fix, s) => [spoil(fix, s)] }));
 });
+
+test.each([-25, 0, 15])('in air %i° from standard, the satellites set the scale', degrees => {
+  const laps = [stand(20), lift(500), stand(20), descent(240), stand(20)];
+  const [truth, fixes] = [0, 3].map(jitterM => route([...laps, ...laps], { jitterM }));
+  // Pressure falls with height in inverse proportion to the temperature, here about 272 K.
+  const pressure = (_, s) => pressureAt(2500 + ((truth[s].altM - 2500) * 272) / (272 + degrees));
+  const { verticalM } = record(fixes, { pressure }).figures;
+  expect(Math.abs(verticalM - 1200)).toBeLessThan(0.025 * 1200);
+});

@@ -1,6 +1,7 @@
 import { FIX_GAP_MS } from '~/engine/track/limits';
 import type { Point } from '~/engine/track/pointMaker';
 import { SECOND_MS } from '~/util/time';
+import { Air } from './air';
 import { Barometer } from './barometer';
 
 /** A change in height below this is noise, by its source. */
@@ -49,6 +50,7 @@ export class Height {
   byBarometer = false;
   noiseM = NOISE_M.satellites;
   private barometer: Barometer;
+  private air = new Air();
   private heights = new Smoother();
   private altitudes = new Smoother();
   /** What makes each source's height ours; NaN until it is next heard. */
@@ -65,8 +67,9 @@ export class Height {
 
   /** `metres` is the way travelled so far. False when the point says nothing new of the height. */
   add({ t, pressureHpa, altM: rawM, speedMs }: Point, metres: number, last: boolean): boolean {
-    const baroM = pressureHpa === null ? null : this.barometer.read(t, pressureHpa, last);
+    const standardM = pressureHpa === null ? null : this.barometer.read(t, pressureHpa, last);
     const altM = rawM === null || speedMs === null ? null : this.altitudes.add(t, rawM);
+    const baroM = standardM === null ? null : this.air.heightM(standardM, altM);
     if (altM !== null && Math.abs(altM - this.altM) > AUDIT.m) this.audit = null;
     this.altM = altM ?? this.altM;
     if (baroM !== null && altM !== null) this.check(baroM, altM, metres);
@@ -100,6 +103,7 @@ export class Height {
   clone(): Height {
     return Object.assign(new Height(this.indoor), this, {
       barometer: this.barometer.clone(),
+      air: this.air.clone(),
       heights: this.heights.clone(),
       altitudes: this.altitudes.clone(),
     });

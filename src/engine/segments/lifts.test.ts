@@ -84,6 +84,20 @@ describe.each([
     expectNear(figures.verticalM, 240, 0.04);
   });
 
+  test.each([5, 10])('a short ride down at the %i m/s of the way up is a lift too', mps => {
+    const up = lift(100, 0.4 * mps, mps);
+    const back = (share: number) => ({
+      seconds: 100 / share,
+      speedMs: mps * share,
+      climbMps: -up.climbMps * share,
+      headingDeg: 0,
+    });
+    const kindsOf = (down: Leg) =>
+      record(route([stand(20), up, stand(400), down, stand(20)], { jitterM: 0.2 }), { pressure })
+        .kinds;
+    expect([kindsOf(back(1)), kindsOf(back(1.25))]).toEqual(['lift lift', 'lift descent']);
+  });
+
   test('a carpet too low and slow for the receiver parts the descents', () => {
     const slope = [{ ...flat(24, 2.5), climbMps: -0.25 }, stand(10)];
     const carpet = [lift(75, 0.08, 0.8), stand(10)];

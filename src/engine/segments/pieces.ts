@@ -6,10 +6,11 @@ import type { Cut } from './cutter';
 import { type Evidence, evidenceOf } from './evidence';
 import type { Movement, Reading } from './gauge';
 import { LAG_MS, slopeWithin, withCarpets } from './slope';
-import { withoutSwivels } from './swivels';
+import { withoutSwivels, withTurnsRound } from './swivels';
 import {
   judgeClimb,
   judgeReturn,
+  judgeRideDown,
   mayBeNursery,
   judgeSteps,
   judgeTravel,
@@ -68,7 +69,9 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
   const { cuts, turns, readingAt } = sources;
   const [first, end] = [byMiddle.left(turns, from.t), byMiddle.left(turns, endT)];
   const skiedTurns = withoutSwivels(turns, first, end, readingAt);
-  const climbs = withCarpets(sources, skiedTurns, last.t);
+  const climbs = withCarpets(sources, skiedTurns, last.t).map(climb =>
+    withTurnsRound(climb, turns, readingAt),
+  );
   const pieces: Piece[] = [];
 
   /** The last piece that looked like skiing. */
@@ -83,7 +86,8 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
       fromRest,
     );
     const back = skied && movement !== 'climb' && judgeReturn(skied, b, evidence);
-    const { kind, sure } = back || JUDGES[movement](evidence);
+    const down = movement === 'moving' && judgeRideDown(sources.climbs, a, b, evidence);
+    const { kind, sure } = back || down || JUDGES[movement](evidence);
     if (kind === 'stop') return addHalt(a.t, toT, between(skiedTurns, a.t, toT));
     const piece = { kind, sure, startT: a.t, endT: toT, evidence };
     pieces.push(piece);

@@ -68,6 +68,19 @@ describe.each(Object.entries(SENSORS))('with %s', (sensors, rates) => {
   });
 });
 
+test.each([
+  ['drag lift', ski(10, TECHNIQUES.skidded), lift(90, 60, { speedMs: 3, seated: false })],
+  [
+    'carpet',
+    ski(8, { ...TECHNIQUES.snowplough, speedMs: 2.5, turnS: 4, dropM: 12 }),
+    lift(80, 12, { speedMs: 0.8, seated: false }),
+  ],
+])('turning round onto a %s and off it, with hardly a wait, adds no turn', async (_, down, up) => {
+  const acts = [stand(5), down, stand(3), up, stand(3), down, stand(5)];
+  const [{ run }] = await replay(samplesOf(acts, { placement: 'thigh' }));
+  expect(run).toMatchObject({ descentCount: 2, turnCount: 2 * down.turns });
+});
+
 test('a funicular in its tunnel is a lift', async () => {
   const acts = [...SKIED, walk(20), stand(10), lift(240, -800, { speedMs: 9 }), stand(10), ski(12)];
   const gps = { outages: [{ atS: 95, seconds: 250 }] };

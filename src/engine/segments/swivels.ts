@@ -1,9 +1,24 @@
 // Turning round on the spot, as onto a lift and off it, where a sensor would have shown travel.
+import { bisector } from 'd3-array';
+
 import { EDGED_DEG, LINKED_MS } from '~/engine/score/signs';
 import type { Turn } from '~/model/run';
+import { SECOND_MS } from '~/util/time';
+import type { Climb } from './climbFinder';
 import { type Reading, SHIFT } from './gauge';
 
 type ReadingAt = (t: number) => Reading;
+
+/** From facing down the slope to facing up it, less what a turn before or after takes. */
+const TURN_ROUND_DEG = 140;
+
+/** A carpet's last metres rise too little to show. */
+const RUN_OFF_MS = 5 * SECOND_MS;
+
+const byStart = bisector((turn: Turn) => turn.startT);
+const byEnd = bisector((turn: Turn) => turn.endT);
+
+const leans = ({ edgeAngleDeg }: Turn) => (edgeAngleDeg ?? 0) >= EDGED_DEG;
 
 /** The turns from index `first` up to `end` that were skied. One in the midst of a series always was. */
 export function withoutSwivels(
@@ -24,12 +39,26 @@ export function withoutSwivels(
 }
 
 /** A turn at the end of a series, or alone, must lose height, unless it is linked and leans. */
-function isSwivel({ startT, endT, edgeAngleDeg }: Turn, linked: boolean, at: ReadingAt): boolean {
-  const leans = (edgeAngleDeg ?? 0) >= EDGED_DEG;
-  const [from, to] = [at(startT), at(endT)];
+function isSwivel(turn: Turn, linked: boolean, at: ReadingAt): boolean {
+  const [from, to] = [at(turn.startT), at(turn.endT)];
   if (to.byBarometer && to.heightFresh && to.fastS === from.fastS) {
     const [riseM, levelM] = [to.heightM - from.heightM, SHIFT.near * to.noiseM];
-    if (riseM > (leans && linked ? levelM : -levelM)) return true;
+    if (riseM > (leans(turn) && linked ? levelM : -levelM)) return true;
   }
-  return !linked && !leans && (to.point.speedMs !== null || to.byBarometer);
+  return !linked && !leans(turn) && (to.point.speedMs !== null || to.byBarometer);
+}
+
+/** The climb, with the half circles by which the skier got onto it and off it. */
+export function withTurnsRound({ from, to }: Climb, turns: readonly Turn[], at: ReadingAt): Climb {
+  const on = turns[byStart.left(turns, from.t) - 1];
+  const off = turns[byEnd.right(turns, to.t)];
+  return {
+    from: on && turnsRound(on, from.t - on.endT) ? at(on.startT) : from,
+    to: off && turnsRound(off, off.startT - to.t) ? at(off.endT) : to,
+  };
+}
+
+/** One that leans is a turn of the descent, unless part of it was made on the climb. */
+function turnsRound(turn: Turn, apartMs: number): boolean {
+  return turn.measures?.arcDeg! >= TURN_ROUND_DEG && apartMs < (leans(turn) ? 0 : RUN_OFF_MS);
 }

@@ -1,7 +1,7 @@
 // What one stretch is, by its own evidence. Skiing is the default: any other kind needs a reason.
 import { metresBetween } from '~/engine/track/located';
 import type { SegmentKind } from '~/model/run';
-import { MAX_LIFT_MPS } from './climbFinder';
+import { type Climb, MAX_LIFT_MPS } from './climbFinder';
 import type { Evidence } from './evidence';
 import type { Reading } from './gauge';
 
@@ -22,7 +22,9 @@ export const POWERED_M = 60;
 /** The fastest chairs and gondolas. Cable cars and funiculars are faster, but also steep. */
 export const CHAIR_MPS = 7;
 /** A cable is straight and keeps its speed, but for the stations. */
-const CABLE = { straightness: 0.95, unevenness: 0.25, levelS: 60, steepS: 150 };
+const CABLE = { straightness: 0.95, unevenness: 0.25, levelS: 60, steepS: 150, paceSlack: 0.15 };
+/** Two rides of one lift begin, and end, this close together. */
+export const STATION_M = 60;
 /** A road this winding is no lift, which has one bend at most. */
 const WINDING = 0.8;
 /** No piste is this long, fast and gentle without a halt. */
@@ -115,6 +117,29 @@ export function judgeReturn(
   const backM = e.calm && regainedM > 0 ? awayM : regainedM;
   if (!(backM >= Math.max(RETURN.leastM, RETURN.share * slopeM))) return null;
   return verdict(e.onFoot ? 'walk' : 'lift', true);
+}
+
+/** The speed over the mean metre, which no halt lowers. */
+function cruisingMps(from: Reading, to: Reading): number {
+  return (to.speedSquares - from.speedSquares) / (to.metres - from.metres);
+}
+
+/** A gondola goes down as it went up: between the same two stations, and at the same speed. */
+export function judgeRideDown(
+  climbs: readonly Climb[],
+  top: Reading,
+  foot: Reading,
+  e: Evidence,
+): Verdict | null {
+  if (e.lively || e.turns > 0 || e.seconds < CABLE.levelS || !isOnCable(e, MAX_LIFT_MPS))
+    return null;
+  const meet = (a: Reading, b: Reading) =>
+    a.place !== null && b.place !== null && metresBetween(a.place, b.place) < STATION_M;
+  const retraces = ({ from, to }: Climb) =>
+    meet(to, top) &&
+    meet(from, foot) &&
+    Math.abs(cruisingMps(from, to) / cruisingMps(top, foot) - 1) < CABLE.paceSlack;
+  return climbs.some(retraces) ? verdict('lift', true) : null;
 }
 
 /** Turns where no sensor shows travel: there is none that could, or the receiver has frozen. */

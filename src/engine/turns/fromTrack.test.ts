@@ -1,4 +1,4 @@
-import { runFromSamples } from '~/engine/run/fromSamples';
+import { runFromPoints } from '~/engine/run/fromSamples';
 import { atOnce } from '~/engine/steps';
 import { pointsFromFixes } from '~/engine/track/fromFixes';
 import { simulate } from '~/sim/simulate';
@@ -24,7 +24,7 @@ function fixesAlong(...acts) {
 }
 
 const turnsIn = fixes => turnsFromPoints(pointsFromFixes(fixes));
-const runOf = fixes => atOnce(runFromSamples({ fixes, pressures: [] }, { mode: 'imported' }));
+const runOf = fixes => atOnce(runFromPoints(pointsFromFixes(fixes), { mode: 'imported' }));
 const skiing = (turns, turnS) => ({ kind: 'ski', turns, turnS, speedMs: 12, leanDeg: 30 });
 
 test.each([2, 3, 6])('turns of %d s show in positions alone, on alternate sides', turnS => {
