@@ -1,25 +1,18 @@
 // Coaches labelled recordings in order, one skier for each level and style, and checks what is said.
-// npx tsx scripts/check-coach.mjs FOLDER [--verbose], where FOLDER has index.jsonl and its traces.
+// npx tsx scripts/check-coach.mjs FOLDER [--verbose], as recordings.mjs describes it.
 import { group, mean } from 'd3-array';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { isWeakSide } from '../src/engine/score/faults';
 import { measuredIn } from '../src/engine/segments/pieces';
-import { readTrace } from '../src/formats/trace';
 import { Coach } from '../src/lib/coaching/coach';
 import { teaches } from '../src/lib/coaching/ladder';
 import { NEWCOMER, stageOf } from '../src/lib/coaching/learner';
 import { replay } from '../src/lib/replay/replay';
 import { isDescent } from '../src/model/run';
+import { recordingsOf } from './recordings.mjs';
 
-const [folder, verbose] = process.argv.slice(2);
-const cases = readFileSync(join(folder, 'index.jsonl'), 'utf8')
-  .trim()
-  .split('\n')
-  .map(line => JSON.parse(line))
-  .filter(({ level, style, turns }) => level && style && turns)
-  .sort((a, b) => a.turns[0][0] - b.turns[0][0]);
+const verbose = process.argv.includes('--verbose');
+const cases = (await recordingsOf('calf')).sort((a, b) => a.turns[0][0] - b.turns[0][0]);
 
 const tally = {
   pairs: 0,
@@ -53,9 +46,9 @@ for (const [skier, runs] of group(cases, ({ level, style }) => `${level} ${style
   let tips = [];
   coach.on('tip', tip => tips.push(tip));
   coach.on('debrief', ({ next }) => next?.tip && tips.push(next.tip));
-  for (const { file, style } of runs) {
+  for (const { samples, style } of runs) {
     const before = coach.learner.focus?.fault;
-    for (const record of await replay(readTrace(readFileSync(join(folder, file))))) {
+    for (const record of await replay(samples)) {
       for (const descent of record.segments.filter(isDescent)) {
         const turns = measuredIn(descent, record.turns);
         tips = [];

@@ -1,21 +1,16 @@
 // How far a score moves from one run to the next when nothing has changed: same skier, style and day.
-// npx tsx scripts/check-noise.mjs FOLDER, where FOLDER has index.jsonl and its traces.
+// npx tsx scripts/check-noise.mjs FOLDER, as recordings.mjs describes it.
 import { greatest, group, median, pairs } from 'd3-array';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
-import { readTrace } from '../src/formats/trace';
 import { isClearChange } from '../src/lib/days/noise';
 import { dayOf } from '../src/lib/days/totals';
 import { replay } from '../src/lib/replay/replay';
 import { SUBSCORES } from '../src/model/run';
+import { recordingsOf } from './recordings.mjs';
 
-const [folder] = process.argv.slice(2);
-const lines = readFileSync(join(folder, 'index.jsonl'), 'utf8').trim().split('\n');
 const skied = [];
-for (const { file, level, style, turns } of lines.map(line => JSON.parse(line))) {
-  if (!level || !style || !turns) continue;
-  const records = await replay(readTrace(readFileSync(join(folder, file))));
+for (const { level, style, samples } of await recordingsOf('calf')) {
+  const records = await replay(samples);
   const { run } = greatest(records, record => record.run.turnCount);
   skied.push({
     series: `${level} ${style} ${dayOf(run)}`,

@@ -1,13 +1,14 @@
-// npx tsx scripts/cross-validate-falls.mjs FOLDER
+// npx tsx scripts/cross-validate-falls.mjs FOLDER, as recordings.mjs describes it.
 // Leaves out one subject at a time, fits the slump's thresholds to the rest, and scores that subject.
-// FOLDER holds traces, and an index.jsonl with a line {"set", "file": "SET/SUBJECT_…", "fall"} each.
+// The rules and their other thresholds were chosen with every subject in view. Most folds take a higher
+// peak and a lower landing speed than the app, whose landing speed stays above an ordinary sit's.
 import { cross, greatest, group, mean } from 'd3-array';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { require } from 'tsx/cjs/api';
 
+import { recordings } from './recordings.mjs';
+
+// Both by `require`, so that the replay reads the very thresholds that are changed here.
 const { SLUMP_NEEDS } = require('../src/engine/falls/rules.ts', import.meta.url);
-const { readTrace } = require('../src/formats/trace.ts', import.meta.url);
 const { replay } = require('../src/lib/replay/replay.ts', import.meta.url);
 
 const GRID = cross(
@@ -18,14 +19,12 @@ const GRID = cross(
 );
 const CANDIDATES = [{ ...SLUMP_NEEDS }, ...GRID];
 
-const folder = process.argv[2];
-const lines = readFileSync(join(folder, 'index.jsonl'), 'utf8').trim().split('\n');
-const clips = lines.map(line => JSON.parse(line)).filter(clip => 'fall' in clip);
-for (const clip of clips) {
+const clips = [];
+for await (const { samples, ...clip } of recordings(labels => 'fall' in labels)) {
+  clips.push(clip);
   // Sets that differ only in where the sensor was worn share their subjects.
   clip.subject = clip.file.replace(/(-\w+)?\/([^_]+)_.*/, ' $2');
   clip.right = [];
-  const samples = readTrace(readFileSync(join(folder, clip.file)));
   for (const candidate of CANDIDATES) {
     Object.assign(SLUMP_NEEDS, candidate);
     const records = await replay(samples);

@@ -1,10 +1,10 @@
-// node scripts/cross-validate-turns.mjs FOLDER: leaves out one session at a time, refits the turn finder
-// on the others, and scores the one left out. docs/accuracy.md describes FOLDER's index.jsonl.
-import { buildSync } from 'esbuild';
-import { readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
-import { compileFunction } from 'node:vm';
-import { gunzipSync } from 'node:zlib';
+// npx tsx scripts/cross-validate-turns.mjs FOLDER, as recordings.mjs describes it. It takes ten minutes.
+// Leaves out one session at a time, refits the turn finder on the others, and scores the one left out.
+// The best setting has the highest sum of the two F1s less the count error. The rules and the other
+// constants were chosen with all sessions in view.
+import { sum } from 'd3-array';
+
+import { leaveOutSessions, recordingsOf, sessionOf, tunable } from './recordings.mjs';
 
 /** The constants of src/engine/turns/ that were fitted to labelled turns, and the values tried. */
 const GRID = {
@@ -18,46 +18,12 @@ const GRID = {
 /** A setting must count the chest's turns this well. That one run cannot be left out. */
 const MOST_CHEST_ERROR = 0.1;
 
-const [folder] = process.argv.slice(2);
-if (!folder) {
-  console.error('Usage: node scripts/cross-validate-turns.mjs FOLDER');
-  process.exit(2);
-}
-
-const parseLines = bytes => String(bytes).trim().split('\n').map(JSON.parse);
-const index = parseLines(readFileSync(join(folder, 'index.jsonl')));
-const load = set =>
-  index
-    .filter(labels => labels.set === set)
-    .map(labels => ({
-      ...labels,
-      samples: parseLines(gunzipSync(readFileSync(join(folder, labels.file)))),
-    }));
-const [calf, chest] = [load('calf'), load('chest')];
-/** One phone on one date. */
-const sessionOf = ({ file }) => basename(file).match(/^.*\d{4}-\d\d-\d\d/)[0];
-
-const bundle = buildSync({
-  stdin: {
-    contents: "export * from '~/engine/engine'; export * from '~/model/sample';",
-    resolveDir: join(import.meta.dirname, '..'),
-  },
-  bundle: true,
-  format: 'cjs',
-  write: false,
-}).outputFiles[0].text;
+const [calf, chest] = [await recordingsOf('calf'), await recordingsOf('chest')];
+const loadEngine = tunable(['~/engine/engine', '~/model/sample'], Object.keys(GRID));
 
 /** The app's own engine, with these constants in place of its own. */
 function finderWith(setting) {
-  let code = bundle;
-  for (const [name, value] of Object.entries(setting)) {
-    const declaration = new RegExp(`var ${name} = [^;]+;`);
-    if (!declaration.test(code)) throw new Error(`The engine has no ${name}`);
-    code = code.replace(declaration, `var ${name} = ${value};`);
-  }
-  const module = {};
-  compileFunction(code, ['module'])(module);
-  const { Engine, deliver } = module.exports;
+  const { Engine, deliver } = loadEngine((name, value) => setting[name] ?? value);
   return samples => {
     let now = samples[0][1];
     const listeners = { onFall() {}, onFix() {}, onTick() {} };
@@ -108,7 +74,6 @@ function trial(setting) {
   return { setting, runs };
 }
 
-const sum = (runs, of) => runs.reduce((total, run) => total + of(run), 0);
 const f1 = (runs, key) => sum(runs, run => run[key].matched) / sum(runs, run => run[key].all);
 const countError = runs => sum(runs, run => run.countError) / runs.length;
 const merit = runs => f1(runs, 'near') + f1(runs, 'far') - countError(runs);
@@ -126,11 +91,8 @@ const trials = Object.entries(GRID)
   .flatMap(setting => trial(setting) ?? []);
 
 console.log('runs, F1 within 0.5 s and 1 s, count error; then', ...Object.keys(GRID));
-const leftOut = [...new Set(calf.map(sessionOf))].flatMap(session => {
-  const trained = ({ runs }) => merit(runs.filter(run => run.session !== session));
-  const best = trials.reduce((a, b) => (trained(b) > trained(a) ? b : a));
-  const runs = best.runs.filter(run => run.session === session);
-  print(session, runs, Object.values(best.setting).join(' '));
+const leftOut = leaveOutSessions(trials, merit).flatMap(({ session, setting, runs }) => {
+  print(session, runs, Object.values(setting).join(' '));
   return runs;
 });
 print('cross-validated', leftOut);
