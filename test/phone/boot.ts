@@ -113,15 +113,18 @@ function asyncStorage(phone: FakePhone, values: Map<string, string>) {
       phone.beforeWrite();
       return phone.diskFull ? full() : disk.setItem(key, value);
     },
-    // Android removes the keys in one statement. iOS takes them in turn, and rewrites its manifest.
+    // Android removes the keys in one statement. iOS takes them in turn, and then needs room for its manifest.
     async multiRemove(keys: string[]) {
       const ios = phone.os === 'ios';
       if (!ios && keys.length > 999) return refuse('too many SQL variables');
+      let failed = false;
       for (const batch of ios ? keys.map(key => [key]) : [keys]) {
-        if (batch.some(key => values.has(key))) phone.beforeWrite();
-        if (ios && phone.diskFull) return full();
+        if (!batch.some(key => values.has(key))) continue;
+        phone.beforeWrite();
         await disk.multiRemove(batch);
+        failed ||= ios && phone.diskFull;
       }
+      if (failed) return full();
     },
   };
 }

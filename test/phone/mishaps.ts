@@ -71,7 +71,7 @@ class Witness {
     const { recorder, alerts, phone } = app;
     const note = (id, read) => {
       const keptT = isKept(read().run) ? (this.runs.get(id)?.keptT ?? phone.t) : undefined;
-      this.runs.set(id, { read, keptT, t: phone.t });
+      this.runs.set(id, { read, keptT, t: phone.t, ends: this.runs.get(id)?.ends ?? [] });
     };
     recorder.on('checkpoint', note);
     recorder.on('runClosed', record => {
@@ -83,6 +83,9 @@ class Witness {
     recorder.on('fall', ({ id }) => this.falls.set(id, { id, t: phone.t }));
     alerts.on('answered', ({ id }) => (this.falls.get(id).answeredT = phone.t));
     recorder.on('changed', ({ duty }) => {
+      for (const { read, ends, closed } of this.runs.values()) {
+        if (!closed) ends.push({ t: phone.t, endT: read().run.endedAt });
+      }
       if (duty?.plan !== this.duty.duty?.plan) this.duty = { t: phone.t, duty };
     });
   }
@@ -95,9 +98,15 @@ class Witness {
     const dueT = t - SECOND_MS;
     const runs = [...this.runs.values()]
       .filter(({ keptT }) => keptT < dueT)
-      .map(({ read, closed, t: notedT }) => {
+      .map(({ read, closed, ends, t: notedT }) => {
         const { run, points, turns } = read();
-        return { run, whole: closed && notedT < dueT && JSON.stringify([points, turns]) };
+        // In a lesson or a hall a run ends at a halt, and reaches over it once the skier goes on.
+        const since = ends.findLastIndex(end => end.t <= t - KILL_COSTS_MS);
+        const owedT =
+          since < 0
+            ? run.startedAt
+            : Math.min(...ends.slice(since).map(end => end.endT), run.endedAt);
+        return { run, owedT, whole: closed && notedT < dueT && JSON.stringify([points, turns]) };
       });
     return {
       t,
@@ -236,9 +245,9 @@ export class Outing {
 
 function expectRunsKept({ runs }, records) {
   expect(records.filter(({ run, holes }) => holes || run.state === 'recording')).toEqual([]);
-  for (const { run, whole } of runs) {
+  for (const { run, owedT, whole } of runs) {
     const stored = records.find(record => record.run.id === run.id);
-    expect(stored?.run.endedAt).toBeGreaterThanOrEqual(run.endedAt - KILL_COSTS_MS);
+    expect(stored?.run.endedAt).toBeGreaterThanOrEqual(owedT);
     if (!whole) continue;
     expect(stored.run).toEqual(run);
     expect(JSON.stringify([stored.points, stored.turns])).toBe(whole);
