@@ -87,7 +87,8 @@ describe.each([
     acts.push(...skiing(19.5), lap[0], ...FALL, ...lap.slice(1), ...skiing(0.5));
     const { app, counts, alerts, notices, heap } = await live(os, pro, acts, [2, 30]);
     expect({ alerts, notices }).toEqual({ alerts: [10, 29], notices: [] });
-    await app.recorder.stop();
+    // Not awaited as it is, which would keep the run in this function's frame.
+    await app.recorder.stop().then(() => {});
     await app.phone.wait(1000);
     const stoppedBytes = heapBytes();
     expect(app.phone).toMatchObject({ sensorsOn: false, serviceOn: false, locates: false });
