@@ -50,7 +50,7 @@ const OUTINGS = {
 };
 export const OUTING_NAMES = Object.keys(OUTINGS);
 
-export async function storedRuns(archive) {
+async function storedRuns(archive) {
   const { runs } = await archive.newest(Infinity);
   return Promise.all(runs.reverse().map(({ id }) => archive.read(id)));
 }
