@@ -16,6 +16,7 @@ const [FIRST, LIFT, SECOND] = TODAY.segments;
 const EARLIER = skied('earlier', [0, 2], -DAY_MS);
 /** It begins four minutes before midnight. */
 const LATE = skied('late', [1, 1], 3 * DAY_MS - 9 * HOUR_MS - 4 * MINUTE_MS);
+const RECORDING = skied('recording', [0], 5 * DAY_MS);
 const trimFrom = ({ run, segments }) => ({
   type: 'trim',
   startT: segments[2].startT,
@@ -79,10 +80,11 @@ beforeAll(async () => {
   values = await winter();
 });
 
-/** Faults begin after the launch, and writes count from there. */
+/** A run is being recorded meanwhile. Faults begin with the edit, and writes count from there. */
 async function edited(edit, faults = {}) {
   const disk = faultyStore(new Map(values));
   const archive = await launch(disk);
+  await archive.checkpoint(RECORDING);
   Object.assign(disk, { changes: 0, writes: 0 }, faults);
   const done = await edit(archive).then(
     () => true,
@@ -94,7 +96,8 @@ async function edited(edit, faults = {}) {
 test.each(Object.keys(EDITS))('%s is made or not, and can be made again', async name => {
   const edit = EDITS[name];
   const rehearsal = await edited(edit);
-  const [before, after] = [await found(values), await found(rehearsal.disk.values)];
+  const before = await found((await edited(async () => {})).disk.values);
+  const after = await found(rehearsal.disk.values);
   const halfway = HALFWAY[name] ? [await found((await edited(HALFWAY[name])).disk.values)] : [];
   expect(rehearsal.done).toBe(true);
   expect(after).not.toBe(before);

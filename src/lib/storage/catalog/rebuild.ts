@@ -25,6 +25,7 @@ import {
 } from '../keys';
 import { createMemoryStore } from '../memoryStore';
 import { restOn } from '../pace';
+import { checkpointedRun } from '../recording/journal';
 import { readLines } from '../runs/detail';
 import { findHead, isPinned, recordedOf, summaryOf } from '../runs/heads';
 import { usable } from '../spared';
@@ -104,9 +105,10 @@ export async function rebuild(pages: Pages): Promise<void> {
   }
   await rebuildRoster(pages, fresh, keys, runs);
 
+  const unfinished = await readEach(recording, id => checkpointedRun(store, id));
   // A run of unknown day may be the one that a note belongs to.
-  const knowsDays = damaged.length + recording.length === 0;
-  const skied = new Set([...runs, ...recorded].map(dayOf));
+  const knowsDays = damaged.length === 0 && !unfinished.includes(null);
+  const skied = new Set([...runs, ...recorded, ...unfinished.filter(run => !!run)].map(dayOf));
   const current = new Set(fresh.unwrittenKeys());
   const isLeftover = (key: string) => {
     if (key.startsWith(CATALOG_PREFIX)) return !current.has(key);

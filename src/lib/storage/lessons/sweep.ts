@@ -12,28 +12,20 @@ import {
   setLessons,
   setUnswept,
 } from '../catalog/roster';
-import {
-  checkpointKey,
-  learnerKey,
-  openKey,
-  pupilKey,
-  sessionKey,
-  spareCheckpointKey,
-  untaughtKey,
-} from '../keys';
+import { learnerKey, openKey, pupilKey, sessionKey, untaughtKey } from '../keys';
+import { checkpointedRun } from '../recording/journal';
 import { findHead, isPinned } from '../runs/heads';
 import type { Held } from '../runs/held';
 import { eraseSpared } from '../spared';
-import { erase, exists, readEach, readOrNull } from '../values';
+import { erase, exists, readEach } from '../values';
 import { isOpen } from './sessions';
 
 /** The lessons of runs that the catalog does not have yet. */
 async function awaitedLessons(pages: Pages, held: Held): Promise<Set<string | null>> {
-  const runIn = async (key: string) => (await readOrNull<{ run: Run }>(pages.store, key))?.run;
-  const recordings = await readEach((await pages.root()).recording, async id => {
-    if (isPinned(await findHead(pages.store, id))) return undefined;
-    return (await runIn(checkpointKey(id))) ?? runIn(spareCheckpointKey(id));
-  });
+  const { store } = pages;
+  const recordings = await readEach((await pages.root()).recording, async id =>
+    isPinned(await findHead(store, id)) ? null : checkpointedRun(store, id),
+  );
   return new Set([...held.runs(), ...recordings].map(run => run?.sessionId ?? null));
 }
 

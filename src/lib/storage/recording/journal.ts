@@ -7,7 +7,7 @@ import { type FallEvent, isKept, type Run, type RunRecord } from '~/model/run';
 import { checkpointKey, chunkKey, RECORDING, spareCheckpointKey } from '../keys';
 import { POINTS, SEGMENTS, TURNS } from '../rows/tables';
 import { readHead } from '../runs/heads';
-import { write } from '../values';
+import { readOrNull, write } from '../values';
 import { Follower, type Patch } from './patches';
 
 const LISTS = ['points', 'turns', 'segments'] as const;
@@ -104,6 +104,12 @@ export class Journal {
       () => {},
     );
   }
+}
+
+/** A recording's summary as of its checkpoint, or `null` when that cannot be read. */
+export async function checkpointedRun(store: KeyValueStore, id: string): Promise<Run | null> {
+  const runIn = async (key: string) => (await readOrNull<Checkpoint>(store, key))?.run ?? null;
+  return (await runIn(checkpointKey(id))) ?? runIn(spareCheckpointKey(id));
 }
 
 /** Looked for, not counted: a kill may have come between a sheet and its checkpoint. */

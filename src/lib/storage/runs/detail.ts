@@ -2,12 +2,14 @@
 import { bisectLeft, bisectRight, max, range } from 'd3-array';
 
 import { isWhole, recordFrom } from '~/engine/run/holes';
+import { upgrading } from '~/engine/run/upgrade';
 import { downsample } from '~/engine/track/downsample';
 import { holding } from '~/lib/days/stretch';
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { isDescent, originalOf, type RunRecord, type TrackPoint, type Turn } from '~/model/run';
 
 import { detailKey, detailOf, ownerOf } from '../keys';
+import { inSteps } from '../pace';
 import { Chunks } from '../rows/chunks';
 import { type Traced, TRACED } from '../rows/shapes';
 import { type Chunk, POINTS, SEGMENTS, type Table, TURNS } from '../rows/tables';
@@ -52,7 +54,11 @@ async function readRows(store: KeyValueStore, head: Head, contents: Contents, pr
   const points = await chunksOf(store, head, POINTS, prefix).read(0, contents.points);
   const turns = await chunksOf(store, head, TURNS, prefix).read(0, contents.turns);
   const rest = { points, turns, falls: head.falls, holes: contents.holes };
-  if (contents.segments === undefined) return recordFrom({ run: contents.run, ...rest });
+  if (contents.segments === undefined) {
+    const { run } = contents;
+    if (!isWhole(points) || !isWhole(turns)) return recordFrom({ run, ...rest });
+    return inSteps(store, { points }, upgrading({ run, points, turns, falls: head.falls }));
+  }
   const segments = await chunksOf(store, head, SEGMENTS, prefix).read(0, contents.segments);
   return recordFrom({ run: contents.run, segments, ...rest });
 }
