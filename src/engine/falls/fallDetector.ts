@@ -1,5 +1,6 @@
 import { greatest } from 'd3-array';
 import type { FallWatch } from '~/model/live';
+import { ActivePosture } from './activePosture';
 import { isEveryday, RECALL_MS } from './everyday';
 import { BOUNCE } from './impact';
 import { postureBefore } from './posture';
@@ -31,6 +32,7 @@ export class FallDetector {
   private slices: Slice[] = [];
   /** Each rule's stillness: its posture, when it was last kept, and until when the verdict holds. */
   private readonly held = new Map<Rule, { posture: Vector; t: number; untilT: number }>();
+  private active = new ActivePosture();
   private steadyFromT = -Infinity;
   /** The end of the newest slice with an impact in it. */
   private impactT = -Infinity;
@@ -63,8 +65,11 @@ export class FallDetector {
     if (this.slices.push(slice) > 2 * KEPT_SLICES) this.slices = this.slices.slice(-KEPT_SLICES);
     if (slice.peakG >= SLUMP_NEEDS.peakG) this.impactT = toT;
 
+    const steady = isSteady(slice);
+    if (!steady) this.active.add(slice);
+
     // Nearly every slice of a day fails one of these, which keeps the watch cheap.
-    if (toT - this.impactT > LONGEST_FALL_MS || !isSteady(slice)) {
+    if (!steady || toT - this.impactT > LONGEST_FALL_MS) {
       this.steadyFromT = toT;
     } else if (toT - Math.max(this.impactT, this.steadyFromT) <= LONGEST_REST_MS) {
       for (let i = 0; i < RULES.length; i++) this.follow(RULES[i]!, slice);
@@ -97,14 +102,16 @@ export class FallDetector {
 
   /** Reports a fall if there is one. False when one was explained away, which may not last. */
   private judge(rule: Rule, restFromT: number, now: number, posture: Vector): boolean {
-    const { slices, circumstances, lastFall } = this;
-    const scene = { slices, posture, circumstances, lastFall };
+    const { slices, active, circumstances, lastFall } = this;
+    const scene = { slices, posture, active, circumstances, lastFall };
     const impacts = rule.falls(this.unreported(restFromT - rule.settleMs, restFromT), scene);
     const impact = impacts.find(slice => !isEveryday(slice, scene));
     if (!impact) return impacts.length === 0;
     const peak = greatest(this.unreported(impact.toT - BOUNCE.ms, restFromT), s => s.peakG)!;
     this.lastFall = { t: now, upright: postureBefore(slices, impact) };
     this.impactT = -Infinity;
+    // A slide shakes the phone too, and is no posture to come back to.
+    this.active = new ActivePosture();
     this.onFall({ t: peak.peakT, peakG: peak.peakG });
     return true;
   }

@@ -3,7 +3,7 @@ import { between, type Slice, SLICE_MS } from '~/engine/motion/slice';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import type { Vector } from '~/util/vector';
 import { isHard, landingMps } from './impact';
-import { postureBefore, stayedDown, tumbled } from './posture';
+import { FALLING_MS, postureBefore, samePosture, stayedDown, tumbled } from './posture';
 import type { Scene } from './scene';
 import { isSlide, posturesIn } from './slide';
 import { BUZZ_G, SWAY_G } from './stillness';
@@ -59,10 +59,15 @@ function stopsBody(slices: readonly Slice[], impact: Slice): boolean {
   );
 }
 
-/** Which way was up before the impact, if the body now lies far from that. */
-function toppledFrom(impact: Slice, { slices, posture }: Scene): Vector | undefined {
+/**
+ * Which way was up before the impact, if the body now lies far from that. One that is back in the
+ * posture in which it skied has not toppled but got up, as from a chairlift.
+ */
+function toppledFrom(impact: Slice, { slices, posture, active }: Scene): Vector | undefined {
   const upright = postureBefore(slices, impact);
-  return upright && upright.angleDegTo(posture) >= SLUMP_NEEDS.tiltDeg ? upright : undefined;
+  if (!upright || upright.angleDegTo(posture) < SLUMP_NEEDS.tiltDeg) return undefined;
+  const skiing = active.before(impact.fromT - FALLING_MS);
+  return skiing && samePosture(skiing, posture) ? undefined : upright;
 }
 
 /** A softer impact that stops a body, and leaves it lying. */

@@ -1,5 +1,6 @@
 import type { Slice } from '~/engine/motion/slice';
 import type { Vector } from '~/util/vector';
+import type { ActivePosture } from './activePosture';
 import type { Activity } from './activity';
 
 /** What is known beyond the motion. */
@@ -15,6 +16,7 @@ export interface Scene {
   slices: readonly Slice[];
   /** Which way is up, now that the phone is still. */
   posture: Vector;
+  active: ActivePosture;
   circumstances: Circumstances;
   /** When the last fall was reported, and which way was up before it. */
   lastFall: { t: number; upright: Vector | undefined } | null;

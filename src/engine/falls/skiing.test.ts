@@ -60,6 +60,15 @@ describe('a simulated skier, in any pocket, with or without a gyroscope', () => 
   ])('gets no alert who %s', (_, acts) => expectFalls(0, acts));
 });
 
+test.each([5, 25])('a bump on leaving a chair, and a halt %i s later, is no fall', seconds => {
+  const ridden = [{ ...ski, turns: 20 }, stand, { kind: 'rest', seconds: 90 }];
+  const glide = { kind: 'straight', seconds, speedMs: 5, slopeDeg: 4 };
+  const left = [{ kind: 'jump', airS: 0.3, peakG: 3 }, glide];
+  expect(simulatedFalls({ acts: [...ridden, ...left, stand] })).toEqual([]);
+  const fell = [{ kind: 'fall', peakG: 3 }, lie];
+  expect(simulatedFalls({ acts: [...ridden, ...left, ...fell] })).toHaveLength(1);
+});
+
 test.each([
   ['skis', { kind: 'ski', turns: 14, turnS: 2 }],
   ['walks', { kind: 'walk', seconds: 30 }],
