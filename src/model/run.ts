@@ -231,7 +231,7 @@ export function endOfRun({ startedAt, endedAt }: Pick<Run, 'startedAt' | 'endedA
   return endedAt ?? startedAt;
 }
 
-export function hasPosition<T extends TrackPoint | FallEvent>(
+export function hasPosition<T extends Pick<TrackPoint, 'lat' | 'lon'>>(
   place: T,
 ): place is T & { lat: number; lon: number } {
   return place.lat !== null && place.lon !== null;

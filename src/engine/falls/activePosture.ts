@@ -31,7 +31,8 @@ export class ActivePosture {
     const end = countUntil(this.blocks, t);
     if (end < BLOCKS) return null;
     const up = new Vector();
-    for (const { sum } of this.blocks.slice(end - BLOCKS, end)) up.add(sum, 1 / (BLOCKS * BLOCK_SLICES));
+    for (const { sum } of this.blocks.slice(end - BLOCKS, end))
+      up.add(sum, 1 / (BLOCKS * BLOCK_SLICES));
     return up.length() >= LEAST_G ? up : null;
   }
 }

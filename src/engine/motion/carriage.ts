@@ -21,7 +21,7 @@ const SLICES_PER_SECOND = 10;
 /** The gait is looked for this often, as it costs more than all the rest. */
 const GAIT_EVERY_MS = 4 * SECOND_MS;
 /** Samples come in batches, so the last second judged stands for this long. */
-const FRESH_MS = 3 * SECOND_MS;
+const VERDICT_HOLDS_MS = 3 * SECOND_MS;
 
 /** Tells, second by second, how the phone is being carried. */
 export class Carriage {
@@ -50,7 +50,7 @@ export class Carriage {
 
   private closeSecond(toT: number): void {
     const fromT = this.slices[this.slices.length - this.fresh]!.fromT;
-    if (fromT - this.judgedT > FRESH_MS) this.note(this.judgedT, null);
+    if (fromT - this.judgedT > VERDICT_HOLDS_MS) this.note(this.judgedT, null);
     const carried = this.judge(toT);
     this.note(fromT, carried);
     if (carried === 'lively' || carried === 'steps') this.stirredT = toT;
@@ -61,9 +61,9 @@ export class Carriage {
 
   at(t: number): Carried | null {
     const { changes } = this;
-    if (t - this.judgedT > FRESH_MS) return null;
+    if (t - this.judgedT > VERDICT_HOLDS_MS) return null;
     // A little earlier, so that it does not matter whether a fix or its second's motion came first.
-    const earlierT = t - FRESH_MS / 2;
+    const earlierT = t - VERDICT_HOLDS_MS / 2;
     return changes[countUntil(changes, earlierT) - 1]?.carried ?? null;
   }
 

@@ -1,7 +1,7 @@
 import { ScoreCard, UNSCORED } from '~/engine/score/scoreCard';
 import type { Descent, Figures, MeasuredTurn, Scoring, Turn } from '~/model/run';
 import type { Odometer } from './odometer';
-import { NO_FIGURES, sumOf } from './sums';
+import { NO_FIGURES, sumOf, withSums } from './sums';
 
 /** A run's descents so far. */
 export interface Totals {
@@ -57,23 +57,7 @@ export class DescentTally {
       card,
       scoring: run,
       descentCount: before.descentCount + 1,
-      // Spelt out, since this runs every second and spreading costs ten times as much without a JIT.
-      last: {
-        kind: 'descent',
-        startT,
-        endT,
-        distanceM: figures.distanceM,
-        verticalM: figures.verticalM,
-        maxSpeedMs: figures.maxSpeedMs,
-        avgSpeedMs: figures.avgSpeedMs,
-        movingS: figures.movingS,
-        turnCount: figures.turnCount,
-        measured: figures.measured,
-        score: own.score,
-        subscores: own.subscores,
-        scoreVersion: own.scoreVersion,
-        style: own.style,
-      },
+      last: withSums({ kind: 'descent' as const, startT, endT }, figures, own),
     };
   }
 }

@@ -1,5 +1,6 @@
 import type { FallEvent, Figures, Run, RunRecord, Scoring } from '~/model/run';
 import type { RunBuilder } from './runBuilder';
+import { withSums } from './sums';
 
 /** What a run is, apart from what was skied in it. */
 export type RunLabel = Pick<
@@ -16,21 +17,9 @@ export type RunLabel = Pick<
 
 /** The builder's sums. A sensor that worked has measured even a run without a descent. */
 export function figuresOf({ totals, sensed, course }: RunBuilder): Figures & Scoring {
-  const { figures, scoring } = totals;
-  // Spelt out, since this runs every second and spreading costs ten times as much without a JIT.
-  return {
-    distanceM: figures.distanceM,
-    verticalM: figures.verticalM,
-    maxSpeedMs: figures.maxSpeedMs,
-    avgSpeedMs: figures.avgSpeedMs,
-    movingS: figures.movingS,
-    turnCount: figures.turnCount,
-    measured: { speed: sensed.speed, vertical: sensed.vertical, turns: course.measuresTurns },
-    score: scoring.score,
-    subscores: scoring.subscores,
-    scoreVersion: scoring.scoreVersion,
-    style: scoring.style,
-  };
+  const all = withSums({}, totals.figures, totals.scoring);
+  all.measured = { speed: sensed.speed, vertical: sensed.vertical, turns: course.measuresTurns };
+  return all;
 }
 
 /** The run as far as the builder has read. Its lists are the builder's own. */

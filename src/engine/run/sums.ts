@@ -1,4 +1,4 @@
-import type { Figures } from '~/model/run';
+import type { Figures, Scoring } from '~/model/run';
 import { round } from '~/util/math';
 import { averageSpeed } from './odometer';
 
@@ -29,4 +29,21 @@ export function sumOf(a: Figures, b: Figures): Figures {
       turns: a.measured.turns || b.measured.turns,
     },
   };
+}
+
+/** `Object.assign`, spelt out: this runs twice a second, and without a JIT that costs five times as much. */
+export function withSums<Head extends object>(head: Head, figures: Figures, scoring: Scoring) {
+  const all = head as Head & Figures & Scoring;
+  all.distanceM = figures.distanceM;
+  all.verticalM = figures.verticalM;
+  all.maxSpeedMs = figures.maxSpeedMs;
+  all.avgSpeedMs = figures.avgSpeedMs;
+  all.movingS = figures.movingS;
+  all.turnCount = figures.turnCount;
+  all.measured = figures.measured;
+  all.score = scoring.score;
+  all.subscores = scoring.subscores;
+  all.scoreVersion = scoring.scoreVersion;
+  all.style = scoring.style;
+  return all;
 }

@@ -1,4 +1,4 @@
-// Marks one turn. docs/scoring.md explains each scale.
+// Marks one turn. `TurnMeasures` says what each measure is.
 import type { MeasuredTurn, TurnMeasures } from '~/model/run';
 
 /** Each from 0 to 1, and `null` where it could not be measured. */

@@ -1,13 +1,13 @@
-import { isLocated } from '~/engine/track/located';
+import { isLocated, offsetFrom } from '~/engine/track/located';
 import type { Point } from '~/engine/track/pointMaker';
-import { eastM, northM } from '~/util/geo';
+import { hasPosition } from '~/model/run';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { type Reading, SHIFT } from './gauge';
 
 /** The level stretch at either station lasts no longer than this. */
 export const STATION_MS = 20 * SECOND_MS;
 /** A cable keeps to its speed within this much. */
-export const CABLE_SLACK = { factor: 1.3, mps: 1 };
+const CABLE_SLACK = { factor: 1.3, mps: 1 };
 /** Its speed is the mean of about this many points. */
 const CABLE_POINTS = 10;
 /** The climb has gone on when it has gained this much. */
@@ -38,8 +38,7 @@ export class Ascent {
   }
 
   outruns({ point: { speedMs } }: Reading): boolean {
-    const limitMps = CABLE_SLACK.factor * this.cableMps + CABLE_SLACK.mps;
-    return this.cableMps > 0 && speedMs !== null && speedMs > limitMps;
+    return this.cableMps > 0 && speedMs !== null && outrunsCable(speedMs, this.cableMps);
   }
 
   /** Takes the next reading, and tells whether the climb may still be going on. */
@@ -63,7 +62,7 @@ export class Ascent {
       this.to = reading;
       this.atStation = false;
     }
-    if (pauseMs > MAX_PAUSE_MS || this.isOffLine(reading.point)) return false;
+    if (pauseMs > MAX_PAUSE_MS || this.hasLeftLine(reading.point)) return false;
     if (!dipping) return true;
     const skis = fast || this.indoor || reading.livelyS - top.livelyS > reading.calmS - top.calmS;
     return !skis && dipM < MAX_DIP_M && dipM < (top.heightM - this.foot.heightM) / 2;
@@ -73,16 +72,20 @@ export class Ascent {
     return Object.assign(new Ascent(this.foot, this.cableMps, this.indoor), this);
   }
 
-  /** Beside the line from the foot through the top, or back down along it. */
-  private isOffLine(place: Point): boolean {
-    const { lat: footLat, lon: footLon } = this.foot.point;
-    const { lat, lon } = this.top.point;
-    if (!isLocated(place) || !place.speedMs || footLat === null || lat === null) return false;
-    const lineX = eastM(lat, footLon!, lon!);
-    const lineY = northM(footLat, lat);
-    const x = eastM(lat, lon!, place.lon);
-    const y = northM(lat, place.lat);
-    const limit = OFF_LINE_M * Math.sqrt(lineX * lineX + lineY * lineY);
-    return Math.abs(lineX * y - lineY * x) > limit || lineX * x + lineY * y < -limit;
+  private hasLeftLine(place: Point): boolean {
+    const foot = this.foot.point;
+    const top = this.top.point;
+    if (!isLocated(place) || !place.speedMs || !hasPosition(foot) || !hasPosition(top))
+      return false;
+    return isOffLine(offsetFrom(foot, top, place));
   }
+}
+
+/** Beside a cable's line, or back down along it. */
+export function isOffLine({ onM, besideM }: { onM: number; besideM: number }): boolean {
+  return besideM > OFF_LINE_M || onM < -OFF_LINE_M;
+}
+
+export function outrunsCable(mps: number, cableMps: number): boolean {
+  return mps > CABLE_SLACK.factor * cableMps + CABLE_SLACK.mps;
 }

@@ -1,11 +1,11 @@
-import { isLocated, type Located, metresBetween } from '~/engine/track/located';
+import { isLocated, type Located, metresBetween, offsetFrom } from '~/engine/track/located';
 import { eastM, northM } from '~/util/geo';
 import { SECOND_MS } from '~/util/time';
-import { CABLE_SLACK, MAX_PAUSE_MS, OFF_LINE_M } from './ascent';
+import { isOffLine, MAX_PAUSE_MS, OFF_LINE_M, outrunsCable } from './ascent';
 import type { Reading } from './gauge';
 
 /** A receiver on a chair keeps this close to where an even pace in a straight line would put it. */
-const STEADY_M = 12;
+const EVEN_M = 12;
 /** Fewer positions could lie in line by chance. */
 const LEAST_POSITIONS = 6;
 /** Progress at less than this share of the cable's speed is a queue, or a halt. */
@@ -16,7 +16,7 @@ const ALONG = 0.9;
 const PACE_MS = 5 * SECOND_MS;
 
 /** Whether the readings from `first` on, whose ends are located, went straight at an even pace. */
-export function isSteady(readings: readonly Reading[], first: number): boolean {
+export function isEven(readings: readonly Reading[], first: number): boolean {
   const from = readings[first]!.point as Located;
   const to = readings[readings.length - 1]!.point as Located;
   const east = eastM(from.lat, from.lon, to.lon);
@@ -28,13 +28,13 @@ export function isSteady(readings: readonly Reading[], first: number): boolean {
     const share = (point.t - from.t) / (to.t - from.t);
     const x = eastM(from.lat, from.lon, point.lon) - share * east;
     const y = northM(from.lat, point.lat) - share * north;
-    if (x * x + y * y > STEADY_M * STEADY_M) return false;
+    if (x * x + y * y > EVEN_M * EVEN_M) return false;
     count++;
   }
   return count >= LEAST_POSITIONS;
 }
 
-/** Follows a steady stretch on to its station, forward or back in time. */
+/** Follows an even stretch on to its station, forward or back in time. */
 export class Cable {
   readonly mps: number;
   private paced: Located;
@@ -53,19 +53,13 @@ export class Cable {
     const { origin, paced, mps } = this;
     const { point } = reading;
     if (!isLocated(point) || Math.abs(point.t - paced.t) < PACE_MS) return true;
-    const end = this.end.place!;
-    const lengthM = metresBetween(origin, end);
-    const lineX = eastM(end.lat, origin.lon, end.lon) / lengthM;
-    const lineY = northM(origin.lat, end.lat) / lengthM;
-    const x = eastM(end.lat, end.lon, point.lon);
-    const y = northM(end.lat, point.lat);
-    const aheadM = lineX * x + lineY * y;
+    const offset = offsetFrom(origin, this.end.place!, point);
     const paceMps = paceOf(paced, point);
     this.paced = point;
-    if (Math.abs(lineX * y - lineY * x) > OFF_LINE_M || aheadM < -OFF_LINE_M) return false;
-    if (paceMps > CABLE_SLACK.factor * mps + CABLE_SLACK.mps) return false;
-    const moves = paceMps > CREEP_SHARE * mps || aheadM > OFF_LINE_M;
-    if (moves && aheadM > ALONG * Math.hypot(x, y)) this.end = reading;
+    if (isOffLine(offset) || outrunsCable(paceMps, mps)) return false;
+    const { onM, besideM } = offset;
+    const moves = paceMps > CREEP_SHARE * mps || onM > OFF_LINE_M;
+    if (moves && onM > ALONG * Math.hypot(onM, besideM)) this.end = reading;
     return Math.abs(point.t - this.end.t) <= MAX_PAUSE_MS;
   }
 

@@ -3,14 +3,14 @@ import { isLocated, type Located, metresBetween } from '~/engine/track/located';
 import { byTime } from '~/util/byTime';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { MAX_PAUSE_MS } from './ascent';
-import { Cable, isSteady, paceOf } from './cable';
+import { Cable, isEven, paceOf } from './cable';
 import { type Climb, MAX_LIFT_MPS } from './climbFinder';
 import { isLively } from './evidence';
 import type { Reading } from './gauge';
 import { CHAIR_MPS, STATION_M } from './verdicts';
 
 /** Skiers hold a line and a pace for half a minute, but not for a whole one. */
-const STEADY_MS = MINUTE_MS;
+const EVEN_MS = MINUTE_MS;
 /** How often the last minute is looked at. */
 const LOOK_MS = 10 * SECOND_MS;
 /**
@@ -29,7 +29,7 @@ interface Ride extends Climb {
 
 const apartM = (a: Reading, b: Reading) => metresBetween(a.place!, b.place!);
 
-/** Finds the lifts where no height is known: they are straight and steady, or ridden again. */
+/** Finds the lifts where no height is known: they are straight and even, or ridden again. */
 export class CableFinder {
   /** Those that are over, oldest first. */
   private rides: Ride[] = [];
@@ -74,10 +74,10 @@ export class CableFinder {
   private look(reading: Reading, place: Located): boolean {
     const { readings, sinceT } = this;
     const before = readings[readings.length - 2]?.place;
-    const silent = reading.t - before?.t! >= STEADY_MS;
+    const silent = reading.t - before?.t! >= EVEN_MS;
     if (reading.t < this.lookT && !silent) return false;
     this.lookT = reading.t + LOOK_MS;
-    const origin = readings[byTime.right(readings, reading.t - STEADY_MS) - 1]?.place;
+    const origin = readings[byTime.right(readings, reading.t - EVEN_MS) - 1]?.place;
     if (!origin || origin.t < sinceT) return false;
     let first = byTime.left(readings, origin.t);
     const from = readings[first]!;
@@ -89,7 +89,7 @@ export class CableFinder {
     }
     // A cabin may hide the sky, and some apps pause on a lift. Only another ride can show that.
     if (silent) this.end({ from, to: reading, proven: false });
-    if (silent || !isSteady(readings, first)) return silent;
+    if (silent || !isEven(readings, first)) return silent;
 
     const back = new Cable(place, from);
     while (readings[--first]?.t! >= sinceT && back.goesOn(readings[first]!));

@@ -50,7 +50,7 @@ const JUDGES: Record<Movement | 'climb', (evidence: Evidence) => Verdict> = {
 
 export const byMiddle = bisector((turn: Turn, t: number) => middleOf(turn) - t);
 
-function between(turns: readonly Turn[], fromT: number, toT: number): Turn[] {
+function turnsBetween(turns: readonly Turn[], fromT: number, toT: number): Turn[] {
   return turns.slice(byMiddle.left(turns, fromT), byMiddle.left(turns, toT));
 }
 
@@ -59,7 +59,7 @@ export function measuredIn(
   { startT, endT }: { startT: number; endT: number },
   turns: readonly Turn[],
 ): MeasuredTurn[] {
-  return between(turns, startT, endT).filter(
+  return turnsBetween(turns, startT, endT).filter(
     (turn): turn is MeasuredTurn => turn.measures !== null,
   );
 }
@@ -88,7 +88,7 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
     const back = skied && movement !== 'climb' && judgeReturn(skied, b, evidence);
     const down = movement === 'moving' && judgeRideDown(sources.climbs, a, b, evidence);
     const { kind, sure } = back || down || JUDGES[movement](evidence);
-    if (kind === 'stop') return addHalt(a.t, toT, between(skiedTurns, a.t, toT));
+    if (kind === 'stop') return addHalt(a.t, toT, turnsBetween(skiedTurns, a.t, toT));
     const piece = { kind, sure, startT: a.t, endT: toT, evidence };
     pieces.push(piece);
     // The way back up shows that there was a slope.
@@ -120,7 +120,7 @@ export function piecesOf(sources: Sources, from: Reading, last: Reading, endT: n
 
   /** The barometer's noise drags a way down out into the waits at either end. */
   function addTravel(a: Reading, b: Reading, fromRest: boolean): void {
-    const slope = slopeWithin(sources, a, b, between(skiedTurns, a.t, b.t));
+    const slope = slopeWithin(sources, a, b, turnsBetween(skiedTurns, a.t, b.t));
     const [top, foot] = [slope.from, sources.open && b === last ? b : slope.to];
     if (top.t > a.t) add(a, top, 'still', false);
     add(top, foot, 'moving', fromRest || top.t > a.t);

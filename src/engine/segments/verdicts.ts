@@ -1,5 +1,5 @@
 // What one stretch is, by its own evidence. Skiing is the default: any other kind needs a reason.
-import { metresBetween } from '~/engine/track/located';
+import { metresBetween, offsetFrom } from '~/engine/track/located';
 import type { SegmentKind } from '~/model/run';
 import { type Climb, MAX_LIFT_MPS } from './climbFinder';
 import type { Evidence } from './evidence';
@@ -110,11 +110,9 @@ export function judgeReturn(
   if (!isAtWalkingPace(e) || e.seconds > RETURN.longestS || e.turns >= SERIES_TURNS) return null;
   if (e.dropM > e.noiseM / 3) return null;
   const slopeM = metresBetween(top, foot);
-  // The way from the foot, along the line to the top.
-  const [awayM, shortM] = [metresBetween(foot, now.place), metresBetween(top, now.place)];
-  const regainedM = (slopeM ** 2 + awayM ** 2 - shortM ** 2) / (2 * slopeM);
+  const regainedM = -offsetFrom(top, foot, now.place).onM;
   // A body that is carried needs no proof that it keeps to that line, and a carpet may run beside it.
-  const backM = e.calm && regainedM > 0 ? awayM : regainedM;
+  const backM = e.calm && regainedM > 0 ? metresBetween(foot, now.place) : regainedM;
   if (!(backM >= Math.max(RETURN.leastM, RETURN.share * slopeM))) return null;
   return verdict(e.onFoot ? 'walk' : 'lift', true);
 }

@@ -1,8 +1,8 @@
 import type { TrackPoint } from '~/model/run';
 
-/** A long track is cut into this many slices, and each keeps its fastest and slowest point. */
-const SLICES = 220;
-/** Lifts are straight and stops go nowhere, so their points fill a slice ten times more slowly. */
+/** A long track is cut into this many bands, and each keeps its fastest and slowest point. */
+const BANDS = 220;
+/** Lifts are straight and stops go nowhere, so their points fill a band ten times more slowly. */
 const IDLE_WEIGHT = 0.1;
 /** Of more gaps or rides than this, the shortest are too small to see. */
 const MAX_RANGES = 50;
@@ -37,13 +37,13 @@ function drawable(p: TrackPoint, afterGap: boolean): TrackPoint {
 }
 
 function extremesOf(points: readonly TrackPoint[]): number[] {
-  if (points.length <= 2 * SLICES) return points.map((_, index) => index);
+  if (points.length <= 2 * BANDS) return points.map((_, index) => index);
   const weightOf = (p: TrackPoint) => (p.phase === 'skiing' ? 1 : IDLE_WEIGHT);
-  const sliceWeight = points.reduce((sum, p) => sum + weightOf(p), 0) / SLICES;
+  const bandWeight = points.reduce((sum, p) => sum + weightOf(p), 0) / BANDS;
   const extremes: number[] = [];
   for (let i = 0; i < points.length;) {
     let [fastest, slowest, highMps, lowMps] = [i, i, -Infinity, Infinity];
-    for (let weight = 0; weight < sliceWeight && i < points.length; i++) {
+    for (let weight = 0; weight < bandWeight && i < points.length; i++) {
       const p = points[i]!;
       weight += weightOf(p);
       if (p.speedMs === null) continue;

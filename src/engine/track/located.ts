@@ -1,4 +1,4 @@
-import { distanceM } from '~/util/geo';
+import { distanceM, eastM, northM } from '~/util/geo';
 import { SECOND_MS } from '~/util/time';
 import { MOVING_MPS } from './limits';
 import type { Point } from './pointMaker';
@@ -15,6 +15,25 @@ export function isLocated(point: Point): point is Located {
 
 export function metresBetween(a: Located, b: Located): number {
   return distanceM(a.lat, a.lon, b.lat, b.lon);
+}
+
+type Place = Pick<Located, 'lat' | 'lon'>;
+
+/** Where a place lies from the end of a line: how far on along it, and how far to either side. */
+export function offsetFrom(
+  start: Place,
+  end: Place,
+  place: Place,
+): { onM: number; besideM: number } {
+  const lineX = eastM(end.lat, start.lon, end.lon);
+  const lineY = northM(start.lat, end.lat);
+  const x = eastM(end.lat, end.lon, place.lon);
+  const y = northM(end.lat, place.lat);
+  const lengthM = Math.sqrt(lineX * lineX + lineY * lineY);
+  return {
+    onM: (lineX * x + lineY * y) / lengthM,
+    besideM: Math.abs(lineX * y - lineY * x) / lengthM,
+  };
 }
 
 export function leadsDown(from: Located, to: Located): boolean {

@@ -23,8 +23,8 @@ interface Snapshot {
 }
 
 /**
- * Makes points of fixes and pressure at once, as if nothing came late. When a fix does, it goes back to a snapshot from
- * before that fix and makes them again, so the order of arrival leaves no mark.
+ * Makes points of fixes and pressure at once, as if nothing came late. When a fix does, it goes back
+ * to a snapshot from before that fix and makes them again, so the order of arrival leaves no mark.
  */
 export class Track {
   /** Always the same list. A point that is revised is replaced in it, and so is every later one. */

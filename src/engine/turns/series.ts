@@ -1,7 +1,6 @@
+import { SERIES_TURNS } from '~/engine/segments/verdicts';
 import type { TurnShape } from './shape';
 
-/** Someone on foot also swings round now and then, but seldom this many times running. */
-const LEAST_LINKED = 3;
 /** The longest traverse between turns of one series. */
 const LINK_MS = 6000;
 
@@ -20,7 +19,7 @@ export class Series {
     this.tick(shape.startT);
     this.lastEndT = shape.endT;
     this.held.push(shape);
-    this.proven ||= shape.beyondDoubt || (shape.onSkis && this.held.length >= LEAST_LINKED);
+    this.proven ||= shape.beyondDoubt || (shape.onSkis && this.held.length >= SERIES_TURNS);
     if (this.proven || !shape.onSkis) this.release();
   }
 
