@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { upgrading } from '~/engine/run/upgrade';
-import { atOnce, type Steps } from '~/engine/steps';
+import { atOnce, stage, type Steps } from '~/engine/steps';
 import { POINT_COLUMNS, TURN_COLUMNS } from '~/model/columns';
 import { isKept, type RunRecord, type Segment } from '~/model/run';
 import type { BackedUpSession } from '~/model/session';
@@ -40,6 +40,8 @@ const NewerFileSchema = v.object({ version: v.pipe(v.number(), v.gtValue(JSON_VE
 const RUN = RunFileSchema.entries.run.entries;
 const FIRST_RELEASE_RUN = FirstReleaseFileSchema.entries.run.entries;
 
+/** The share of a version 1 file's time that goes to its rows. The rest is upgrading. */
+const CHECKING = 0.3;
 /** Enough to see whether the outermost brackets close. */
 const TAIL_CHARS = 64;
 
@@ -127,9 +129,9 @@ function* toRecord(file: Checked, lists: Lists, originalLists: Lists): Steps<Run
   const { session } = file;
   if (file.version === 1) {
     const { points, turns, falls, ...run } = file.run;
-    const record = { run, ...(yield* listsOf(file.run, lists, 'run', 1)) };
+    const record = { run, ...(yield* stage(listsOf(file.run, lists, 'run', 1), 0, CHECKING)) };
     refuseField(contradiction(record, session));
-    return yield* upgrading(record);
+    return yield* stage(upgrading(record), CHECKING, 1);
   }
   const record = yield* checkedRecord(file.run, lists, session, 'run');
   if (!file.corrected) return record;

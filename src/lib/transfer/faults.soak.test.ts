@@ -4,6 +4,7 @@ import { range } from 'd3-array';
 import { dayOf } from '~/lib/days/totals';
 import { DAY_MS } from '~/util/time';
 import { coached } from '~test/coachRig';
+import { HARMS } from '~test/faultyStore';
 import { begin } from '~test/lessons';
 import { bytesOf, idOf, sampleRun } from '~test/runFiles';
 import { gpxOf, later, skiedFixes, WRITERS, zipOf } from '~test/trackFiles';
@@ -37,8 +38,9 @@ const archiveOfAnotherApp = async () =>
     'd.skiz': WRITERS['Ski Tracks'](onDay(6)),
   });
 
-async function backupOfAnotherPhone() {
-  const { archive, zipOfAll } = transferRig();
+async function anotherPhone() {
+  const rig = transferRig();
+  const { archive } = rig;
   await begin(archive, idOf(901), PUPIL, 0);
   for (const n of [10, 11]) await archive.save(sampleRun(n, 30, { sessionId: idOf(901) }));
   await archive.endSession(idOf(901));
@@ -51,7 +53,7 @@ async function backupOfAnotherPhone() {
   await archive.correct(id, { type: 'trim', startT: startedAt, endT: startedAt + 400_000 });
   await archive.setDayNote(dayOf(corrected.run), { name: 'Powder', note: 'Cold' });
   await archive.namePiste({ runId: id, t: startedAt + 100_000 }, 'Red 7');
-  return zipOfAll('json');
+  return rig;
 }
 
 /** All that a skier can see of a store, after a launch. */
@@ -70,16 +72,15 @@ async function launched(values) {
   };
 }
 
-/** From this write on there is no room. Removing still works. */
-function fillAt({ store }, writes) {
-  const { setItem } = store;
-  store.setItem = (...entry) =>
-    writes-- > 0 ? setItem(...entry) : Promise.reject(new Error('disk is full'));
+/** After so many more writes there is no room. Every other time a refused value is cached, as on iOS. */
+function fillAt(disk, count) {
+  const first = disk.writes + count;
+  Object.assign(disk, { isFullAt: write => write >= first, caches: count % 2 === 1 });
 }
 
 describe.each([
   ['an archive', archiveOfAnotherApp],
-  ['a backup', backupOfAnotherPhone],
+  ['a backup', async () => (await anotherPhone()).zipOfAll('json')],
 ])('%s', (_, make) => {
   let file, stored, before, whole, changes;
 
@@ -164,4 +165,17 @@ describe.each([
       await expectRetryToComplete(disk);
     }
   });
+});
+
+test('a backup of all runs is made and restores, whichever value is damaged, also on a full disk', async () => {
+  const { values } = (await anotherPhone()).disk;
+  for (const key of values.keys()) {
+    for (const [name, harm] of Object.entries(HARMS)) {
+      const rig = transferRig(new Map(values));
+      harm(rig.disk, key);
+      fillAt(rig.disk, 0);
+      const { added, failures } = await transferRig().importBytes(await rig.zipOfAll('json'));
+      expect([key, name, added.length, failures]).toEqual([key, name, 4, []]);
+    }
+  }
 });
