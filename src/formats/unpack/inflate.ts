@@ -26,7 +26,7 @@ export function isGzip(head: Uint8Array): boolean {
 }
 
 /** Unpacks no more than a chunk at a time, whatever the input. It checks a gzip's CRC. */
-export class Inflater {
+class Inflater {
   private readonly stream = new ZStream();
   private hasEnded = false;
 
