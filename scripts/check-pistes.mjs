@@ -2,6 +2,9 @@
 // npx tsx scripts/check-pistes.mjs FOLDER [--verbose], where FOLDER has the files that it names.
 // A resort there has its `days`, other files of the same days as `copies`, and its `pistes`: each
 // is the descents that went down it, by an epoch second within them. Any other was skied once.
+// The labels are model-made: descents with tops within 350 m and feet within 450 m were drawn together,
+// without the matcher's verdicts. One piste is one corridor from one top to one foot. Another entrance
+// or a short swerve is the same, and a way that parts for longer or goes on to another lift is not.
 import { cross, greatest, sum } from 'd3-array';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
