@@ -1,7 +1,7 @@
 import EventEmitter from 'eventemitter3';
 
 import { createArchive } from '~/lib/storage/archive';
-import { learnerKey } from '~/lib/storage/keys';
+import { learnerKey, spareKey } from '~/lib/storage/keys';
 import { TECHNIQUES } from '~/sim/skiing';
 import { HOUR_MS } from '~/util/time';
 import { faultyStore, HARMS } from '~test/faultyStore';
@@ -266,7 +266,7 @@ describe.each([
 
   test('is left alone while it cannot be read, and taken up once it can', async () => {
     const before = disk.values.get(key);
-    HARMS.unreadable(disk, key);
+    for (const copy of [key, spareKey(key)]) HARMS.unreadable(disk, copy);
     const app = await skiing();
     await app.ski(WEAK_RIGHT);
     expect(shown(app.coaching.view).focus.fault).toBe('weakRight');
@@ -283,8 +283,14 @@ describe.each([
     expect(shown((await skiing()).coaching.view)).toEqual(learner);
   });
 
-  test('is learned anew when it is garbled', async () => {
+  test('outlasts one garbled copy', async () => {
+    const learner = shown((await skiing()).coaching.view);
     HARMS['cut short'](disk, key);
+    expect(shown((await skiing()).coaching.view)).toEqual(learner);
+  });
+
+  test('is learned anew when both copies are garbled', async () => {
+    for (const copy of [key, spareKey(key)]) HARMS['cut short'](disk, copy);
     await (await skiing()).ski(WEAK_RIGHT);
     expect(shown((await skiing()).coaching.view).focus.fault).toBe('weakRight');
   });

@@ -1,7 +1,7 @@
 // Where each skier's learner is kept.
 import type { KeyValueStore } from '~/lib/ports/keyValueStore';
+import { readSparedToChange, writeSpared } from '~/lib/storage/spared';
 import type { Archive } from '~/lib/storage/types';
-import { readUnlessGarbled, write } from '~/lib/storage/values';
 import { WriteQueue } from '~/lib/storage/writeQueue';
 import type { Learner } from './learner';
 
@@ -39,10 +39,10 @@ export class Memory {
 
   private async owner(): Promise<Recalled> {
     const { store, queue } = this;
-    const stored = await readUnlessGarbled<{ owner: Learner }>(store, OWNER_KEY);
+    const stored = await readSparedToChange<{ owner: Learner }>(store, OWNER_KEY);
     return {
       learner: stored?.owner ?? null,
-      keep: owner => void queue.put(OWNER_KEY, () => write(store, OWNER_KEY, { owner })),
+      keep: owner => void queue.put(OWNER_KEY, () => writeSpared(store, OWNER_KEY, { owner })),
     };
   }
 

@@ -23,7 +23,7 @@ export const NOTE_PREFIX = 'ski/note/';
 export const CATALOG_PREFIX = 'ski/catalog/';
 export const DAY_PREFIX = `${CATALOG_PREFIX}day/`;
 
-/** The copy of a head, a note, a pupil, the piste names or the alert. */
+/** The copy of a head, a note, a pupil, a learner, the piste names or the alert. */
 export const spareKey = (key: string) => key.replace(/^ski\//, 'ski/spare/');
 /** The key that a spare copies, and any other key as it is. */
 export const withoutSpare = (key: string) => key.replace(/^ski\/spare\//, 'ski/');

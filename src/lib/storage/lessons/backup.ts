@@ -10,7 +10,7 @@ import { lessonPage, lessonsOf, setUnswept } from '../catalog/roster';
 import { learnerKey, pupilKey } from '../keys';
 import { save } from '../runs/changes';
 import { readSparedToChange, usable } from '../spared';
-import { ifDamaged, readUnlessGarbled } from '../values';
+import { ifDamaged } from '../values';
 import { addLesson } from './changes';
 import { readLearner, saveLearner } from './learners';
 import { pupilOf } from './lists';
@@ -59,6 +59,6 @@ export async function restorePupil(pages: Pages, backup: NonNullable<Labels['pup
     const [name, notes] = [own?.name || backup.name, own?.notes || backup.notes];
     if (name !== own?.name || notes !== own.notes) await writePupil(store, { id, name, notes });
   }
-  const learned = await ifDamaged(readUnlessGarbled(store, learnerKey(id)), 'unread');
+  const learned = await ifDamaged(readSparedToChange(store, learnerKey(id)), 'unread');
   if (learner && !learned) await saveLearner(pages, id, learner);
 }

@@ -5,19 +5,19 @@ import type { Pages } from '../catalog/pages';
 import { withCatalog } from '../catalog/rebuild';
 import { lessonPage, lessonsOf } from '../catalog/roster';
 import { learnerKey } from '../keys';
-import { readOrNull, readUnlessGarbled, write } from '../values';
+import { findSpared, readSparedToChange, usable, writeSpared } from '../spared';
 
-export const readLearner = ({ store }: Pages, pupilId: string) =>
-  readOrNull<Learner>(store, learnerKey(pupilId));
+export const readLearner = async ({ store }: Pages, pupilId: string) =>
+  usable(await findSpared<Learner>(store, learnerKey(pupilId)));
 
 /** Outside a query, which would take a learner that cannot be read for a damaged page. */
 export async function learnerOf(pages: Pages, sessionId: string) {
   const page = await withCatalog(pages, () => lessonPage(pages, sessionId));
   if (!page) return null;
   const { pupilId } = page;
-  return { pupilId, learner: await readUnlessGarbled<Learner>(pages.store, learnerKey(pupilId)) };
+  return { pupilId, learner: await readSparedToChange<Learner>(pages.store, learnerKey(pupilId)) };
 }
 
 export async function saveLearner(pages: Pages, pupilId: string, learner: Learner): Promise<void> {
-  if (await lessonsOf(pages, pupilId)) await write(pages.store, learnerKey(pupilId), learner);
+  if (await lessonsOf(pages, pupilId)) await writeSpared(pages.store, learnerKey(pupilId), learner);
 }

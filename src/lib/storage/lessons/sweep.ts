@@ -41,7 +41,7 @@ export async function dropPupil(pages: Pages, id: string): Promise<void> {
   await pages.beginChange();
   await erase(pages.store, [untaughtKey(id)]);
   for (const [lessonId] of (await lessonsOf(pages, id)) ?? []) await dropLesson(pages, lessonId);
-  await erase(pages.store, [learnerKey(id)]);
+  await eraseSpared(pages.store, learnerKey(id));
   await eraseSpared(pages.store, pupilKey(id));
   await setLessons(pages, id, null);
   await setUnswept(pages, id, false);
