@@ -49,6 +49,11 @@ function promisedBy(path: string): FileErrorKind | null {
   return /\.(tcx|fit|slopes|skiz|zip)$/i.test(name) ? 'file' : null;
 }
 
+/** Archives have much other JSON, which is not worth reading. A script may have reordered ours. */
+const mayBeBackup = (head: string) =>
+  head.includes(JSON_FORMAT) ||
+  /^\s*{\s*"(version|session|labels|run|corrected|skiers)"/.test(head);
+
 /** A file's failure is a finding like any other. In an archive, what is no track is passed over. */
 function* failure(error: unknown, kind: FileErrorKind, place: Place): Generator<Found> {
   const { path, allowance } = place;
@@ -114,10 +119,7 @@ async function* read(unknown: Content, place: Place): AsyncGenerator<Found> {
     } else if (first === '<') {
       kind = isTcx(head) ? 'file' : 'gpx';
       yield await tracksIn((...how) => readXmlTrack(content, ...how), place);
-    } else if (
-      first === '{' &&
-      (!path || kind === 'backup' || decodeText(head).includes(JSON_FORMAT))
-    ) {
+    } else if (first === '{' && (!path || kind === 'backup' || mayBeBackup(decodeText(head)))) {
       kind = 'backup';
       const backup = await readBackup(content, span(step, 0, READING));
       yield { path, backup, step: span(step, READING, 1) };

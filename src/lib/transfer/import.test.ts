@@ -115,6 +115,13 @@ describe('a backup', () => {
     expect(await rig.records()).toEqual(RECORDS.map(uncounted));
   });
 
+  test('restores from a zip after a script has renamed and reordered it', async () => {
+    const fields = Object.entries(JSON.parse(textOf(RECORDS[0], 'json'))).toReversed();
+    const rig = transferRig();
+    await rig.importBytes(zipSync({ monday: strToU8(JSON.stringify(Object.fromEntries(fields))) }));
+    expect(await rig.records()).toEqual([uncounted(RECORDS[0])]);
+  });
+
   test('is no bomb, even of a run whose rows hold nothing but the time', async () => {
     const blank = { lat: null, lon: null, altM: null, speedMs: null, pressureHpa: null };
     const row = i => ({ ...blank, t: MORNING + i * 1000, phase: 'stopped', afterGap: false });
