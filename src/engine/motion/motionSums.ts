@@ -1,3 +1,4 @@
+/* eslint-disable no-var -- Without a JIT, each use of a closure's `let` checks that it is set. */
 import { MAX_POWER_G2, MAX_RAD_S, MIN_RAD_S, type Timeframe } from '~/engine/validator';
 import { SECOND_MS } from '~/util/time';
 import { Vector } from '~/util/vector';
@@ -30,7 +31,7 @@ export interface MotionListener {
 
 /** Reads one stream's running sums: gives the mean of the samples since its last call, if any. */
 function cursor() {
-  let [count, x, y, z] = [0, 0, 0, 0];
+  var [count, x, y, z] = [0, 0, 0, 0];
   return (toCount: number, toX: number, toY: number, toZ: number): Vector | null => {
     const samples = toCount - count;
     if (samples === 0) return null;
@@ -46,25 +47,25 @@ function cursor() {
 /**
  * Checks and sums the motion samples, which is all the work that is done for each of them. Slices
  * follow the accelerometer's time and moments the gyroscope's, and both are differences of the
- * same sums. It is a closure because, without a JIT, variables are quicker than fields.
+ * same sums. It is a closure, since variables are quicker than fields.
  */
 export function motionSums(timeframe: Timeframe, falls: { add(slice: Slice): void }) {
-  let [accelT, gyroT] = [-Infinity, -Infinity];
+  var [accelT, gyroT] = [-Infinity, -Infinity];
   /** Up to when each stream is known to be in the timeframe, which spares asking for each sample. */
-  let [accelUntilT, gyroUntilT] = [-Infinity, -Infinity];
-  let [accels, accelX, accelY, accelZ] = [0, 0, 0, 0];
-  let [gyros, gyroX, gyroY, gyroZ] = [0, 0, 0, 0];
+  var [accelUntilT, gyroUntilT] = [-Infinity, -Infinity];
+  var [accels, accelX, accelY, accelZ] = [0, 0, 0, 0];
+  var [gyros, gyroX, gyroY, gyroZ] = [0, 0, 0, 0];
 
-  const [sliceAccel, sliceGyro] = [cursor(), cursor()];
-  let [fromT, toT] = [-Infinity, -Infinity];
-  let [accelsBefore, powers, peakPower, peakT] = [0, 0, 0, 0];
-  let afterGap = false;
+  var [sliceAccel, sliceGyro] = [cursor(), cursor()];
+  var [fromT, toT] = [-Infinity, -Infinity];
+  var [accelsBefore, powers, peakPower, peakT] = [0, 0, 0, 0];
+  var afterGap = false;
 
-  let listener: MotionListener | null = null;
-  const [momentAccel, momentGyro] = [cursor(), cursor()];
+  var listener: MotionListener | null = null;
+  var [momentAccel, momentGyro] = [cursor(), cursor()];
   /** Without an accelerometer, the phone is taken to lie flat. */
-  let meanAccel = new Vector(0, 0, 1);
-  let [momentT, momentDueT] = [-Infinity, Infinity];
+  var meanAccel = new Vector(0, 0, 1);
+  var [momentT, momentDueT] = [-Infinity, Infinity];
 
   const lastT = () => (accelT > gyroT ? accelT : gyroT);
 
