@@ -1,3 +1,4 @@
+import { SHIFT } from '~/engine/segments/gauge';
 import { MOVING_MPS, SKIING_MPS } from '~/engine/track/limits';
 import type { Receiver } from '~/engine/track/receiver';
 import { FRESH_MS } from '~/engine/track/track';
@@ -13,7 +14,9 @@ export function activityAt(trail: Trail, impactT: number, now: number, unasked: 
   const { track, segmenter } = trail;
   const before = track.points[countUntil(track.points, impactT - FALLING_MS) - 1];
   if ((before?.speedMs ?? 0) > SKIING_MPS) return 'skiing';
-  const carriedAway = (track.speedMs(now) ?? 0) > MOVING_MPS;
+  const [hit, rest] = [segmenter.readingAt(impactT), segmenter.readingAt(now)];
+  const lifted = rest.byBarometer && rest.heightM - hit.heightM > SHIFT.moved * rest.noiseM;
+  const carriedAway = lifted || (track.speedMs(now) ?? 0) > MOVING_MPS;
   const onBreak = unasked && segmenter.parts.at(-1)!.kind === 'stop';
   const moves = segmenter.parts.filter(part => part.kind !== 'stop' && part.startT < impactT);
   const cameBy = moves.at(-1)?.kind;

@@ -112,6 +112,13 @@ describe('a soft landing', () => {
     expect(alertTs[0]).toBeGreaterThan(T0 + 18_000);
   });
 
+  test('is a chair by the barometer alone', async () => {
+    const acts = [ski(8), stand(8), sit(1), lift(30, 30)];
+    expect(await alerts(await recording(), acts, { rates: { fix: 0 } })).toBe(0);
+    const fallen = [ski(8), stand(8), ...slump];
+    expect(await alerts(await recording(), fallen, { rates: { fix: 0 } })).toBe(1);
+  });
+
   test('is a chair that was skied up to in a plain watch too, and a fall if it stays', async () => {
     const r = rig();
     await r.launch();
