@@ -8,7 +8,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { dotted } from '~/lib/text/format';
 
 import { Column } from '../stack';
-import { AppText } from '../text';
+import { AppText, Note } from '../text';
 import { Picked } from './cursor';
 import { type Axis, Plot } from './plot';
 import { Reading } from './reading';
@@ -118,11 +118,7 @@ export function Trend<Row>(props: TrendProps<Row>) {
         </Plot>
       </Picked>
       {series.length > 1 && <SeriesKeys names={series.map(({ name }) => name)} />}
-      {changed.includes(true) && (
-        <AppText size="small" color="muted">
-          {t('progress.scalesChanged')}
-        </AppText>
-      )}
+      {changed.includes(true) && <Note>{t('progress.scalesChanged')}</Note>}
     </Column>
   );
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useRouter } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { bestOf, type DayDescent, refOf } from '~/lib/days/descents';
+import { isScoredWhole } from '~/lib/text/caveat';
 
 import { SectionTitle } from '../list/sectionTitle';
 import { Inset, Outset } from '../page/inset';
-import { isScoredWhole } from '../score/older';
-import { AppText } from '../text';
+import { Note } from '../text';
 import { DescentRow } from './row';
 
 /** The descents of a day or a run, on a page of cards. Each opens its own screen. */
@@ -42,9 +42,7 @@ export function DescentList({ descents }: { descents: DayDescent[] }) {
       ))}
       {descents.some(({ run, descent }) => isScoredWhole(run) && descent.score === null) && (
         <Inset>
-          <AppText size="small" color="muted">
-            {t('summary.scoredWhole')}
-          </AppText>
+          <Note>{t('summary.scoredWhole')}</Note>
         </Inset>
       )}
     </Outset>

@@ -41,7 +41,7 @@ export function DescentRow({ run, descent, number, piste, mark, onPress }: Props
       tag={mark ? { icon: 'trophy', text: mark } : undefined}
       value={descent.score === null ? undefined : format.number(descent.score)}
       subvalue={t('run.score')}
-      trail={<Icon name="chevron-forward" color="muted" />}
+      trail={descent.score === null && <Icon name="chevron-forward" color="muted" />}
       onPress={onPress}
     />
   );

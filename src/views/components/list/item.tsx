@@ -7,7 +7,7 @@ import { SIZES, SPACE, type ColorName } from '~/util/theme';
 import { Icon, type IconName } from '../icon';
 import { Column, Line } from '../stack';
 import { Tappable } from '../tappable';
-import { AppText } from '../text';
+import { AppText, Note } from '../text';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
   title: string;
@@ -36,11 +36,7 @@ export function ListItem(props: Props) {
       {typeof lead === 'string' ? <Icon name={lead} color={color} /> : lead}
       <Column grow>
         <AppText color={color}>{title}</AppText>
-        {Boolean(detail) && (
-          <AppText size="small" color="muted">
-            {detail}
-          </AppText>
-        )}
+        {Boolean(detail) && <Note>{detail}</Note>}
         {tag && (
           <Line gap="xs">
             <Icon name={tag.icon} size={SPACE.l} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useRunText } from '~/hooks/useRunText';
+import { caveatOf } from '~/lib/text/caveat';
 import { dotted } from '~/lib/text/format';
 import type { Descent, Run } from '~/model/run';
 
@@ -10,8 +11,7 @@ import { Badge } from '../badge';
 import { Card } from '../card';
 import { CardHead } from '../card/head';
 import { Column } from '../stack';
-import { AppText } from '../text';
-import { isScoredWhole } from './older';
+import { Note } from '../text';
 import { Stats } from './stats';
 
 interface Props {
@@ -21,15 +21,6 @@ interface Props {
   title: string;
   /** Under the figures. */
   children?: ReactNode;
-}
-
-/** Why there is no score, or the run does not count. */
-function caveatOf(run: Run, descent?: Descent) {
-  const { state, mode, turnCount, descentCount, noScoreReason } = run;
-  if (state === 'discarded') return mode === 'indoor' && turnCount > 0 ? 'lowerSlope' : 'uncounted';
-  if (descentCount === 0) return 'noDescent';
-  if (noScoreReason || descent?.score !== null) return noScoreReason;
-  return isScoredWhole(run) ? 'olderRun' : 'noTurns';
 }
 
 /** The head of a run's screen, or a descent's: its score and its figures. */
@@ -59,11 +50,7 @@ export function ScoreCard({ run, descent, title, children }: Props) {
         }
       />
       <Stats run={run} descent={descent} />
-      {caveat && (
-        <AppText size="small" color="muted">
-          {t(`summary.noScore.${caveat}`)}
-        </AppText>
-      )}
+      {caveat && <Note>{t(`summary.noScore.${caveat}`)}</Note>}
       {children}
     </Card>
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/hooks/useFormat';
 import { type Descent, endOfRun, estimatesTurns, known, type Run, secondsOf } from '~/model/run';
 
-import { FigureGrid } from '../figure/grid';
+import { FigureGrid } from '../figure';
 import { Column } from '../stack';
-import { AppText } from '../text';
+import { Note } from '../text';
 
 /** What was skied in a run or one of its descents. A hall has no speeds or distance. */
 export function Stats({ run, descent }: { run: Run; descent?: Descent }) {
@@ -32,9 +32,7 @@ export function Stats({ run, descent }: { run: Run; descent?: Descent }) {
         ]}
       />
       {skied && estimatesTurns(run) && (
-        <AppText size="small" color="muted">
-          {t(turnCount === null ? 'turn.tooSparse' : 'turn.estimated')}
-        </AppText>
+        <Note>{t(turnCount === null ? 'turn.tooSparse' : 'turn.estimated')}</Note>
       )}
     </Column>
   );

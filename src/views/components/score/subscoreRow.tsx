@@ -9,7 +9,7 @@ import { Icon } from '../icon';
 import { Meter } from '../meter';
 import { Column, Line } from '../stack';
 import { Tappable } from '../tappable';
-import { AppText } from '../text';
+import { AppText, Note } from '../text';
 
 interface Props {
   name: SubscoreName;
@@ -44,9 +44,7 @@ export function SubscoreRow({ name, value, children }: Props) {
       </Tappable>
       {open && (
         <Column gap="s" style={{ paddingBottom: SPACE.m }}>
-          <AppText size="small" color="muted">
-            {t(`subscore.${name}.${value === null ? 'missing' : 'what'}`)}
-          </AppText>
+          <Note>{t(`subscore.${name}.${value === null ? 'missing' : 'what'}`)}</Note>
           {children}
         </Column>
       )}

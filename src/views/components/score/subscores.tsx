@@ -1,4 +1,5 @@
 import { usePro } from '~/hooks/usePro';
+import { isScoredWhole } from '~/lib/text/caveat';
 import { showsSubscore } from '~/lib/tiers';
 import { type Descent, INDOOR_SUBSCORES, type Run, SUBSCORES } from '~/model/run';
 import { SPACE } from '~/util/theme';
@@ -6,7 +7,6 @@ import { SPACE } from '~/util/theme';
 import { Card } from '../card';
 import { Measurements } from './measurements';
 import { MoreWithPro } from './moreWithPro';
-import { isScoredWhole } from './older';
 import { SubscoreRow } from './subscoreRow';
 
 /** The subscores of a run, or of one of its descents. */

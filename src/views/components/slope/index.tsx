@@ -5,7 +5,7 @@ import { useTheme } from '~/hooks/useTheme';
 
 const PEAKS = 'M0 96 52 54 84 78 148 18 196 66 228 44 290 92 332 52 400 104V300H0z';
 const SNOW = 'M0 132C90 128 150 150 230 176S350 214 400 218V300H0z';
-const TRACK = 'M36 150C-6 176 118 168 92 200S176 214 206 232 214 282 330 310';
+const TRACK = 'M-10 204C60 200 20 232 84 230S120 258 190 254 230 290 330 310';
 
 /** Peaks and a pair of carved tracks, tone on tone. It fills a ground of the brand's colour. */
 export function Slope() {
@@ -25,7 +25,7 @@ export function Slope() {
         <Path d={PEAKS} fill={brandDeep} opacity={0.3} />
         <Path d={SNOW} fill={brandDeep} opacity={0.4} />
         <Path {...track} />
-        <Path {...track} transform="translate(9 -3)" />
+        <Path {...track} transform="translate(8 -7)" />
       </Svg>
     </View>
   );

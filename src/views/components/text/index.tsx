@@ -56,3 +56,8 @@ export function AppText({
     />
   );
 }
+
+/** A remark in small print. */
+export function Note(props: AppTextProps) {
+  return <AppText size="small" color="muted" {...props} />;
+}

@@ -52,7 +52,7 @@ export function AlertBody({ alert }: { alert: AlertState }) {
             weight={lng === language ? 'bold' : 'regular'}
             accessibilityLanguage={lng}
           >
-            {t('alert.passerBy', { lng, number })}
+            {t('alert.passerBy', { lng, number }).replace('. ', '.\n')}
           </AlertText>
         ))}
     </>

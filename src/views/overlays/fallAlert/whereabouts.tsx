@@ -26,8 +26,8 @@ export function Whereabouts({ alert: { position, facilityId, now } }: { alert: A
       <AlertText size="display" weight="heavy" tabular selectable>
         {decimalDegrees(position).join('\n')}
       </AlertText>
-      <AlertText size="title" maxScale={1} weight="bold" tabular selectable>
-        {degreesMinutes(position).join('  ')}
+      <AlertText size="title" maxScale={1} weight="bold" selectable>
+        {degreesMinutes(position).join(', ')}
       </AlertText>
       <AlertText size="small" tabular>
         {t('alert.positionDetail', {

@@ -5,6 +5,7 @@ import { changeStored } from '~/hooks/changeStored';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
 import { useStored } from '~/hooks/useStored';
+import { isScoredWhole } from '~/lib/text/caveat';
 import { secondsOf, type Segment, Correction } from '~/model/run';
 import { Banner } from '~/views/components/banner';
 import { Button } from '~/views/components/button';
@@ -13,7 +14,6 @@ import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Footer } from '~/views/components/page';
 import { Inset } from '~/views/components/page/inset';
 import { Pending } from '~/views/components/page/pending';
-import { isScoredWhole } from '~/views/components/score/older';
 import { Column } from '~/views/components/stack';
 import { AppText } from '~/views/components/text';
 

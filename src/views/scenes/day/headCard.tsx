@@ -10,7 +10,7 @@ import { ActionBar } from '~/views/components/button/bar';
 import { Card } from '~/views/components/card';
 import { CardHead } from '~/views/components/card/head';
 import { Remark } from '~/views/components/coach/remark';
-import { FigureGrid } from '~/views/components/figure/grid';
+import { FigureGrid } from '~/views/components/figure';
 import { AppText } from '~/views/components/text';
 
 export function HeadCard({ fullDay: { day, note, runs, descents } }: { fullDay: FullDay }) {

@@ -13,7 +13,7 @@ import { CardHead } from '~/views/components/card/head';
 import { FocusRow } from '~/views/components/coach/focus';
 import { Remark } from '~/views/components/coach/remark';
 import { countingAxis, LEAST_READINGS, Trend } from '~/views/components/chart/trend';
-import { FigureGrid } from '~/views/components/figure/grid';
+import { FigureGrid } from '~/views/components/figure';
 
 /** A visit's totals, its best lap, and the score lap by lap. */
 export function VisitCards({ runs, laps }: { runs: Run[]; laps: Run[] }) {

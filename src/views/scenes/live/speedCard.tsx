@@ -65,7 +65,7 @@ function MaxSpeed({ large }: { large?: boolean }) {
 
   return (
     <Figure
-      large={large}
+      size={large ? 'display' : 'figure'}
       label={t(isNew ? 'live.newMax' : 'live.max')}
       value={value}
       unit={format.speedUnit}
@@ -79,5 +79,12 @@ function AverageSpeed({ large }: { large?: boolean }) {
   const format = useFormat();
   const value = useLiveStore(state => format.speedFigure(speedsOf(state)?.avgSpeedMs ?? null));
 
-  return <Figure large={large} label={t('live.average')} value={value} unit={format.speedUnit} />;
+  return (
+    <Figure
+      size={large ? 'display' : 'figure'}
+      label={t('live.average')}
+      value={value}
+      unit={format.speedUnit}
+    />
+  );
 }

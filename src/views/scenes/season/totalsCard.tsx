@@ -4,7 +4,7 @@ import { useFormat } from '~/hooks/useFormat';
 import type { SeasonTotals } from '~/model/day';
 import { known } from '~/model/run';
 import { Card } from '~/views/components/card';
-import { FigureGrid } from '~/views/components/figure/grid';
+import { FigureGrid } from '~/views/components/figure';
 
 export function TotalsCard({ season }: { season: SeasonTotals }) {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { LinkItem } from '~/views/components/list/link';
 import { SectionTitle } from '~/views/components/list/sectionTitle';
 import { Page } from '~/views/components/page';
 import { Inset } from '~/views/components/page/inset';
-import { AppText } from '~/views/components/text';
+import { Note } from '~/views/components/text';
 import { VoiceBanner } from '~/views/components/voiceBanner';
 
 import { MusicRows } from './musicRows';
@@ -105,9 +105,7 @@ export function SettingsScene() {
         onPress={deleteAll}
       />
       <Inset>
-        <AppText size="small" color="muted">
-          {t('settings.dataHint')}
-        </AppText>
+        <Note>{t('settings.dataHint')}</Note>
       </Inset>
     </Page>
   );

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useWidth } from '~/hooks/useWidth';
 import type { Sketch as Lines } from '~/model/day';
 import { SIZES } from '~/util/theme';
-import { FigureGrid } from '~/views/components/figure/grid';
+import { FigureGrid } from '~/views/components/figure';
 import { Picture } from '~/views/components/picture';
-import { AppText } from '~/views/components/text';
+import { Note } from '~/views/components/text';
 import { Sketch } from '~/views/components/trace/sketch';
 
 interface Props extends Pick<ComponentProps<typeof FigureGrid>, 'figures'> {
@@ -20,11 +20,7 @@ interface Props extends Pick<ComponentProps<typeof FigureGrid>, 'figures'> {
 export function TracePicture({ lines, figures, ...rest }: Props) {
   const { t } = useTranslation();
   const [width, onLayout] = useWidth();
-  const privacy = (
-    <AppText size="small" color="muted">
-      {t('share.privacy')}
-    </AppText>
-  );
+  const privacy = <Note>{t('share.privacy')}</Note>;
 
   return (
     <Picture {...rest} below={privacy}>
