@@ -139,6 +139,8 @@ class App {
   async choose(name) {
     const option = this.page.getByRole('button', { name, exact: true }).last();
     await expect(option).toBeVisible();
+    const hasArrived = node => !node.closest('[style*="opacity: 0"][style*=translateY]');
+    await expect.poll(() => option.evaluate(hasArrived)).toBe(true);
     await expect(async () => {
       await option.click({ timeout: 1000 });
       await expect(option).toBeHidden({ timeout: 1500 });
