@@ -1,5 +1,6 @@
 // Marks one turn. `TurnMeasures` says what each measure is.
 import type { MeasuredTurn, TurnMeasures } from '~/model/run';
+import { clamp } from '~/util/math';
 
 /** Each from 0 to 1, and `null` where it could not be measured. */
 export interface Marks {
@@ -82,11 +83,13 @@ function markSpeed(edgeDeg: number, { gainMps2, arcDeg }: TurnMeasures): number 
 const JOLT: Scale = [0.15, 0.04];
 /** No marks from halfway between two counts of beats. */
 const OFF_BEAT_OCTAVES: Scale = [0.5, 0.04];
+/** Two bars: eight beats. */
+const MOST_OCTAVES = 3;
 
-/** How much longer a turn is than the nearest of 1, 2, 4, 8, 16… beats, in doublings. */
+/** How much longer a turn is than the nearest of 1, 2, 4 and 8 beats, in doublings. */
 export function octavesLate(beats: number): number {
   const octaves = Math.log2(beats);
-  return octaves - Math.max(0, Math.round(octaves));
+  return octaves - clamp(Math.round(octaves), 0, MOST_OCTAVES);
 }
 
 export function markTurn({ edgeAngleDeg, measures }: MeasuredTurn): Marks {
