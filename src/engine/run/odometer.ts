@@ -46,7 +46,7 @@ export class Odometer {
     this.last = this.strideFrom = place && t - place.t <= FIX_GAP_MS ? place : null;
     this.topM = top.heightM;
     // A skier creeps to the edge too slowly for that to show as movement.
-    for (let i = byTime.left(readings, t) - 1; readings[i]?.t! >= t - CREEP_MS; i--) {
+    for (let i = byTime.left(readings, t) - 1; i >= 0 && readings[i]!.t >= t - CREEP_MS; i--) {
       const { heightM, noiseM, point } = readings[i]!;
       // Before a short lift lies the last descent.
       if (top.heightM - heightM >= noiseM) break;

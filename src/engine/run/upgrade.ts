@@ -82,7 +82,8 @@ function skiedParts({ run, points, turns }: FirstReleaseRecord & { run: Run }): 
   const pieces = points.map(({ t, phase }, i) => {
     const startT = points[i - 1]?.t ?? run.startedAt;
     while (turn < turns.length && turns[turn]!.endT <= startT) turn++;
-    const kind = phase === 'stopped' && turns[turn]?.startT! < t ? 'descent' : KINDS[phase];
+    const turning = turn < turns.length && turns[turn]!.startT < t;
+    const kind = phase === 'stopped' && turning ? 'descent' : KINDS[phase];
     return { kind, startT, endT: t, sure: kind === 'lift' };
   });
   const parts = partsOf(pieces.filter(({ startT, endT }) => endT > startT));

@@ -25,7 +25,8 @@ export class Air {
 
   /** Takes each height of the barometer, with the altitude if there is one, and gives it to scale. */
   heightM(baroM: number, altM: number | null): number {
-    if (altM !== null && !(Math.abs(baroM - this.step?.baroM!) < STEP_M)) this.compare(baroM, altM);
+    const stepped = !this.step || Math.abs(baroM - this.step.baroM) >= STEP_M;
+    if (altM !== null && stepped) this.compare(baroM, altM);
     this.m += this.scale * (baroM - this.baroM);
     this.baroM = baroM;
     return this.m;

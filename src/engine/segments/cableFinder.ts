@@ -74,7 +74,7 @@ export class CableFinder {
   private look(reading: Reading, place: Located): boolean {
     const { readings, sinceT } = this;
     const before = readings[readings.length - 2]?.place;
-    const silent = reading.t - before?.t! >= EVEN_MS;
+    const silent = !!before && reading.t - before.t >= EVEN_MS;
     if (reading.t < this.lookT && !silent) return false;
     this.lookT = reading.t + LOOK_MS;
     const origin = readings[byTime.right(readings, reading.t - EVEN_MS) - 1]?.place;
@@ -92,7 +92,7 @@ export class CableFinder {
     if (silent || !isEven(readings, first)) return silent;
 
     const back = new Cable(place, from);
-    while (readings[--first]?.t! >= sinceT && back.goesOn(readings[first]!));
+    while (--first >= 0 && readings[first]!.t >= sinceT && back.goesOn(readings[first]!));
     this.riding = { from: back.end, cable: new Cable(origin, reading) };
     return true;
   }

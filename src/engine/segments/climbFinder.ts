@@ -70,7 +70,7 @@ export class ClimbFinder {
     const { heightM, heightFresh, noiseM } = reading;
     const last = readings.length - 1;
     let first = last - Math.min(this.count, last);
-    const tooFast = reading.point.speedMs! > MAX_LIFT_MPS;
+    const tooFast = (reading.point.speedMs ?? 0) > MAX_LIFT_MPS;
     if (!lastMeasured || tooFast || (heightFresh && heightM <= readings[first]!.heightM)) {
       first = last;
     }

@@ -132,7 +132,7 @@ export class Gauge {
         this.shiftedT = t;
     }
 
-    const walks = carried === 'steps' && !(point.speedMs! > RUNNING_MPS);
+    const walks = carried === 'steps' && (point.speedMs ?? 0) <= RUNNING_MPS;
     // The motion says nothing of a time that the app slept through.
     const seconds = Math.min(t - before.t, FIX_GAP_MS) / SECOND_MS;
     return (this.before = {

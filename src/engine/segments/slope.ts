@@ -82,8 +82,9 @@ export function withCarpets(
     const fromT = turns[i]!.endT;
     const toT = turns[i + 1]?.startT ?? endT;
     if (toT - fromT < CARPET_MS) continue;
-    while (climbs[next]?.from.t! < toT) all.push(climbs[next++]!);
-    while (turns[first]?.endT! < all[all.length - 1]?.to.t!) first++;
+    while (next < climbs.length && climbs[next]!.from.t < toT) all.push(climbs[next++]!);
+    const topT = all.at(-1)?.to.t ?? -Infinity;
+    while (first < turns.length && turns[first]!.endT < topT) first++;
     if (i + 1 - first < SERIES_TURNS) continue;
     const carpet = carpetBetween(
       readings,

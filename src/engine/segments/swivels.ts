@@ -28,10 +28,12 @@ export function withoutSwivels(
   readingAt: ReadingAt,
 ): Turn[] {
   const skied: Turn[] = [];
-  let follows = turns[first]?.startT! - turns[first - 1]?.endT! < LINKED_MS;
+  let follows =
+    first > 0 && first < end && turns[first]!.startT - turns[first - 1]!.endT < LINKED_MS;
   for (let i = first; i < end; i++) {
     const turn = turns[i]!;
-    const leadsOn = turns[i + 1]?.startT! - turn.endT < LINKED_MS;
+    const next = turns[i + 1];
+    const leadsOn = next !== undefined && next.startT - turn.endT < LINKED_MS;
     if ((follows && leadsOn) || !isSwivel(turn, follows || leadsOn, readingAt)) skied.push(turn);
     follows = leadsOn;
   }
@@ -60,5 +62,5 @@ export function withTurnsRound({ from, to }: Climb, turns: readonly Turn[], at: 
 
 /** One that leans is a turn of the descent, unless part of it was made on the climb. */
 function turnsRound(turn: Turn, apartMs: number): boolean {
-  return turn.measures?.arcDeg! >= TURN_ROUND_DEG && apartMs < (leans(turn) ? 0 : RUN_OFF_MS);
+  return (turn.measures?.arcDeg ?? 0) >= TURN_ROUND_DEG && apartMs < (leans(turn) ? 0 : RUN_OFF_MS);
 }

@@ -16,7 +16,7 @@ export class Receiver {
     const { t, lat, lon, altM, accuracyM } = fix;
     if (isAccurate(fix) && t > this.accurateT) {
       this.accurateT = t;
-      if (fix.speedMs! > CLEARLY_MOVING_MPS) this.movedT = t;
+      if ((fix.speedMs ?? 0) > CLEARLY_MOVING_MPS) this.movedT = t;
     }
     if (!this.position || t >= this.position.t) {
       this.position = { t, lat, lon, altM, accuracyM: accuracyM || null };

@@ -93,7 +93,7 @@ export class Track {
 
     const { snapshots } = this;
     const reachT = now - MAX_LATE_MS - FIX_GAP_MS;
-    if (!(snapshots[1]?.t! < reachT)) return;
+    if (snapshots.length < 2 || snapshots[1]!.t >= reachT) return;
     snapshots.splice(0, byTime.left(snapshots, reachT) - 1);
     const oldestT = snapshots[0]!.t;
     this.used -= this.fixes.splice(0, byTime.right(this.fixes, oldestT)).length;

@@ -32,7 +32,8 @@ function meanSpeed(points: readonly Point[], span: Span, leastMps: number): numb
   const toT = span.endT + POINT_REACH_MS;
   let count = 0;
   let sum = 0;
-  for (let i = byTime.left(points, span.startT - POINT_REACH_MS); points[i]?.t! <= toT; i++) {
+  const first = byTime.left(points, span.startT - POINT_REACH_MS);
+  for (let i = first; i < points.length && points[i]!.t <= toT; i++) {
     const { speedMs } = points[i]!;
     if (speedMs === null || speedMs < leastMps) continue;
     count++;
@@ -53,7 +54,8 @@ function trend(
   let sumSS = 0;
   let sumProducts = 0;
   let least = Infinity;
-  for (let i = byTime.left(points, span.startT - leadMs); points[i]?.t! <= span.endT; i++) {
+  const first = byTime.left(points, span.startT - leadMs);
+  for (let i = first; i < points.length && points[i]!.t <= span.endT; i++) {
     const point = points[i]!;
     const value = point[key];
     if (value === null) continue;
