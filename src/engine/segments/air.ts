@@ -18,7 +18,7 @@ export class Air {
   /** The barometer's way up and down in all, and how much longer the satellites make it. */
   private wayM = 0;
   private excessM = 0;
-  private step: { baroM: number; altM: number } | null = null;
+  private step: { baroM: number; altM: number; sign: number } | null = null;
   /** The barometer's last height, and what it came to. */
   private baroM = 0;
   private m = 0;
@@ -38,8 +38,9 @@ export class Air {
 
   private compare(baroM: number, altM: number): void {
     const { step } = this;
-    this.step = { baroM, altM };
-    if (!step) return;
+    this.step = { baroM, altM, sign: step ? Math.sign(baroM - step.baroM) : 0 };
+    // Altitudes lag, which shortens only a step that sets off or turns round.
+    if (!step || step.sign !== this.step.sign) return;
     const share = (altM - step.altM) / (baroM - step.baroM);
     if (Math.abs(share - 1) > MOST_MISMATCH) return;
     // The error at the end of one step is that at the start of the next, and cancels.

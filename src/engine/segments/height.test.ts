@@ -110,3 +110,12 @@ test.each([-25, 0, 15])('in air %i° from standard, the satellites set the scale
   const { verticalM } = record(fixes, { pressure }).figures;
   expect(Math.abs(verticalM - 1200)).toBeLessThan(0.025 * 1200);
 });
+
+test.each([80, 120, 200, 300])('altitudes that lag leave the scale of %i m laps alone', dropM => {
+  const lap = [stand(30), lift(dropM / 2, 2), stand(30), descent(dropM / 2.5)];
+  const truth = route(Array(6).fill(lap).flat());
+  const lagging = truth.map((fix, s) => ({ ...fix, altM: truth[Math.max(0, s - 2)].altM }));
+  const pressure = (_, s) => pressureAt(truth[s].altM);
+  const { verticalM } = record(lagging, { pressure }).figures;
+  expect(Math.abs(verticalM / (6 * dropM) - 1)).toBeLessThan(0.01);
+});
