@@ -2,14 +2,16 @@ import { type Slice, SLICE_MS } from '~/engine/motion/slice';
 import { countUntil } from '~/util/byTime';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import { Vector } from '~/util/vector';
+import { samePosture } from './posture';
 
-const BLOCK_SLICES = (3 * SECOND_MS) / SLICE_MS;
+const BLOCK_MS = 3 * SECOND_MS;
+const BLOCK_SLICES = BLOCK_MS / SLICE_MS;
 /** Half a minute of shaking, which a lift's towers do not add up to. */
-const BLOCKS = 10;
+const LEAST_BLOCKS = MINUTE_MS / 2 / BLOCK_MS;
+/** More than twice as long as a tuck is held, or a phone is read on foot. */
+const RECALLED_BLOCKS = (2 * MINUTE_MS) / BLOCK_MS;
 /** Enough to look back past the longest slide. */
-const KEPT_BLOCKS = BLOCKS + (1.5 * MINUTE_MS) / (BLOCK_SLICES * SLICE_MS);
-/** A shorter mean is of more than one posture. */
-const LEAST_G = 0.85;
+const KEPT_BLOCKS = RECALLED_BLOCKS + (1.5 * MINUTE_MS) / BLOCK_MS;
 
 /** Remembers which way is up while the phone is shaken, as on skis or on foot, over a rest of any length. */
 export class ActivePosture {
@@ -26,13 +28,10 @@ export class ActivePosture {
     this.count = 0;
   }
 
-  /** `null` where there was too little shaking before `t`, or no one posture in it. */
-  before(t: number): Vector | null {
-    const end = countUntil(this.blocks, t);
-    if (end < BLOCKS) return null;
-    const up = new Vector();
-    for (const { sum } of this.blocks.slice(end - BLOCKS, end))
-      up.add(sum, 1 / (BLOCKS * BLOCK_SLICES));
-    return up.length() >= LEAST_G ? up : null;
+  /** Whether most of the shaking before `t` was in this posture. False where there was too little. */
+  wasUsual(posture: Vector, t: number): boolean {
+    const recalled = this.blocks.slice(0, countUntil(this.blocks, t)).slice(-RECALLED_BLOCKS);
+    const alike = recalled.filter(({ sum }) => samePosture(sum, posture));
+    return recalled.length >= LEAST_BLOCKS && alike.length > recalled.length / 2;
   }
 }

@@ -14,8 +14,17 @@ export function steppingMs(slices: readonly Slice[]): number {
   });
 }
 
+/** A slide or a tuck shows steps or turns by chance, but not for this share of its time. */
+const CHANCE_SHARE = 1 / 3;
+
+const chanceMs = (slices: readonly Slice[]) =>
+  CHANCE_SHARE * sum(slices, ({ fromT, toT }) => toT - fromT);
+
+export const showsWalking = (slices: readonly Slice[]) => steppingMs(slices) > chanceMs(slices);
+export const showsSkiing = (slices: readonly Slice[]) => turningMs(slices) > chanceMs(slices);
+
 /** The time spent in turns that bent the path. A body that slides yaws without doing so. */
-export function turningMs(slices: readonly Slice[]): number {
+function turningMs(slices: readonly Slice[]): number {
   let ms = 0;
   const finder = new TurnFinder(({ onSkis, forceG, startT, endT }) => {
     if (onSkis && forceG >= FIRM_FORCE_G) ms += endT - startT;

@@ -132,3 +132,31 @@ describe('no alert', () => {
     expect(moving().land(3.5).move(5).move(1, LYING).still(9).falls).toEqual([]);
   });
 });
+
+describe('with the posture that is usual on skis', () => {
+  const random = noise();
+  const shaken = (trace, seconds, up) =>
+    trace.still(0, up).play(seconds, () => up.map(v => v + 0.2 * random()));
+  const skiing = () => shaken(new FallTrace(), 120, UPRIGHT);
+  const TUCKED = tilted(70);
+
+  test.each([
+    [12, 6],
+    [12, 25],
+    [30, 25],
+    [45, 50],
+  ])('a tuck of %i s, a compression, and a halt %i s after rising is no fall', (tuckS, runOutS) => {
+    const tucked = shaken(skiing(), tuckS, TUCKED).land(2.6);
+    expect(shaken(tucked, runOutS, UPRIGHT).still(9).falls).toEqual([]);
+  });
+
+  test('a slide out of a tuck is a fall', () => {
+    const tucked = shaken(skiing(), 30, TUCKED).land(2.6);
+    expect(shaken(tucked, 25, tilted(-90)).still(9).falls).toHaveLength(1);
+  });
+
+  test('a faint is a fall although the phone has lain that way before, in a hand or a tuck', () => {
+    const standing = shaken(skiing(), 40, LYING).still(20, UPRIGHT);
+    expect(standing.land(3, 3).still(9, LYING).falls).toHaveLength(1);
+  });
+});

@@ -2,8 +2,10 @@
 import { between, type Slice, SLICE_MS } from '~/engine/motion/slice';
 import { MINUTE_MS, SECOND_MS } from '~/util/time';
 import type { Vector } from '~/util/vector';
+import { RECALL_MS } from './everyday';
 import { isHard, landingMps } from './impact';
-import { FALLING_MS, postureBefore, samePosture, stayedDown, tumbled } from './posture';
+import { showsSkiing, showsWalking } from './motions';
+import { FALLING_MS, postureBefore, stayedDown, tumbled } from './posture';
 import type { Scene } from './scene';
 import { isSlide, posturesIn } from './slide';
 import { BUZZ_G, SWAY_G } from './stillness';
@@ -60,14 +62,20 @@ function stopsBody(slices: readonly Slice[], impact: Slice): boolean {
 }
 
 /**
- * Which way was up before the impact, if the body now lies far from that. One that is back in the
- * posture in which it skied has not toppled but got up, as from a chairlift.
+ * Back in the posture that is usual on skis, as from a chairlift or a tuck. Turns or steps in the
+ * other posture show that the phone had been turned, and that it was upright then.
  */
-function toppledFrom(impact: Slice, { slices, posture, active }: Scene): Vector | undefined {
-  const upright = postureBefore(slices, impact);
-  if (!upright || upright.angleDegTo(posture) < SLUMP_NEEDS.tiltDeg) return undefined;
-  const skiing = active.before(impact.fromT - FALLING_MS);
-  return skiing && samePosture(skiing, posture) ? undefined : upright;
+function gotUp({ fromT }: Slice, { slices, posture, active }: Scene): boolean {
+  if (!active.wasUsual(posture, fromT - FALLING_MS)) return false;
+  const before = between(slices, fromT - RECALL_MS.posture, fromT);
+  return !showsSkiing(before) && !showsWalking(before);
+}
+
+/** Which way was up before the impact, if the body now lies far from that. */
+function toppledFrom(impact: Slice, scene: Scene): Vector | undefined {
+  const upright = postureBefore(scene.slices, impact);
+  if (!upright || upright.angleDegTo(scene.posture) < SLUMP_NEEDS.tiltDeg) return undefined;
+  return gotUp(impact, scene) ? undefined : upright;
 }
 
 /** A softer impact that stops a body, and leaves it lying. */

@@ -79,3 +79,17 @@ test.each([
     expect(simulatedFalls({ acts, shift })).toEqual([]);
   }
 });
+
+test.each([
+  ['skis', { kind: 'ski', turns: 14, turnS: 2 }],
+  ['walks', { kind: 'walk', seconds: 28 }],
+])('a fall is one in whatever posture, if the phone was turned and the skier %s on', (_, on) => {
+  const acts = [{ ...ski, turns: 40, turnS: 2 }, on, { kind: 'fall', peakG: 3 }, lie];
+  for (const yawDeg of [0, 90, 180, -90]) {
+    for (const rollDeg of [90, -90]) {
+      const shift = { atS: 80, to: { yawDeg, pitchDeg: 0, rollDeg } };
+      const phone = { yawDeg: 0, pitchDeg: 0, rollDeg: 0 };
+      expect(simulatedFalls({ acts, phone, shift })).toHaveLength(1);
+    }
+  }
+});
