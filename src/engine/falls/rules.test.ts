@@ -150,6 +150,11 @@ describe('with the posture that is usual on skis', () => {
     expect(shaken(tucked, runOutS, UPRIGHT).still(9).falls).toEqual([]);
   });
 
+  test('getting up from the snow with a jolt, gliding on and kneeling down is no fall', () => {
+    const gliding = shaken(skiing().still(20, LYING).land(2.6), 25, UPRIGHT);
+    expect(gliding.move(1, tilted(-60)).still(9).falls).toEqual([]);
+  });
+
   test('a slide out of a tuck is a fall', () => {
     const tucked = shaken(skiing(), 30, TUCKED).land(2.6);
     expect(shaken(tucked, 25, tilted(-90)).still(9).falls).toHaveLength(1);

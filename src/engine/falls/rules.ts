@@ -5,7 +5,7 @@ import type { Vector } from '~/util/vector';
 import { RECALL_MS } from './everyday';
 import { isHard, landingMps } from './impact';
 import { showsSkiing, showsWalking } from './motions';
-import { FALLING_MS, postureBefore, stayedDown, tumbled } from './posture';
+import { FALLING_MS, postureBefore, samePosture, stayedDown, tumbled } from './posture';
 import type { Scene } from './scene';
 import { isSlide, posturesIn } from './slide';
 import { BUZZ_G, SWAY_G } from './stillness';
@@ -95,7 +95,7 @@ const LONG_SLIDE: Rule = {
   ...SLUMP,
   settleMs: MINUTE_MS,
   falls(before, scene) {
-    const { slices, posture } = scene;
+    const { slices, posture, active } = scene;
     const restT = before.at(-1)?.toT ?? -Infinity;
     // Most stops are upright, and are spared the search.
     const topples = (up: Vector) => up.angleDegTo(posture) >= SLUMP_NEEDS.tiltDeg;
@@ -103,8 +103,11 @@ const LONG_SLIDE: Rule = {
     return between(before, -Infinity, restT - SETTLE_MS).filter(impact => {
       const blow = isHard(slices, impact) || stopsBody(slices, impact);
       const upright = blow && toppledFrom(impact, scene);
-      const slide = upright && between(before, impact.toT, restT);
-      return slide && isSlide(slide, restT - SETTLE_MS, upright, posture);
+      if (!upright) return false;
+      // Whoever was down before the impact may have got up with it.
+      const isUpright = (up: Vector) =>
+        samePosture(up, upright) || active.wasUsual(up, impact.fromT - FALLING_MS);
+      return isSlide(between(before, impact.toT, restT), restT - SETTLE_MS, isUpright, posture);
     });
   },
 };

@@ -3,7 +3,7 @@ import { between, meanAccel, type Slice, stretches } from '~/engine/motion/slice
 import { SECOND_MS } from '~/util/time';
 import type { Vector } from '~/util/vector';
 import { showsSkiing, showsWalking } from './motions';
-import { samePosture, tumbled } from './posture';
+import { tumbled } from './posture';
 import { isRestless } from './stillness';
 
 /** Longer than a roll, over which a tumble's readings cancel to less than this. */
@@ -20,10 +20,10 @@ export function posturesIn(slices: readonly Slice[]): Vector[] {
 export function isSlide(
   slices: Slice[],
   runOutT: number,
-  upright: Vector,
+  isUpright: (up: Vector) => boolean,
   posture: Vector,
 ): boolean {
-  if (posturesIn(slices).some(up => samePosture(up, upright))) return false;
+  if (posturesIn(slices).some(isUpright)) return false;
   if (!stretches(between(slices, -Infinity, runOutT), HELD.ms).every(isRestless)) return false;
   if (showsSkiing(slices)) return false;
   // A tumble bounces as evenly as steps do.
