@@ -181,6 +181,14 @@ describe('a run that is deleted or moved', () => {
     expect(app.coaching.view.owner).toMatchObject({ focus: null, shownStage: null, recent: [] });
   });
 
+  test('is unlearned with what a trim has cut off', async () => {
+    const app = await ownerAfter([WEAK_LEFT]);
+    const { startedAt, endedAt } = (await app.archive.read('run0')).run;
+    await app.archive.correct('run0', { type: 'trim', startT: startedAt + 5000, endT: endedAt });
+    await remove(app, 'run0');
+    expect(app.coaching.view.owner).toMatchObject({ focus: null, recent: [] });
+  });
+
   test('changes nothing if it is an import of the same time, or if it stays', async () => {
     const app = await ownerAfter([WEAK_LEFT]);
     const before = app.coaching.view.owner;
@@ -281,6 +289,19 @@ describe.each([
       lastScore: { score: resultOf(WEAK_RIGHT).score },
     });
     expect(shown((await skiing()).coaching.view)).toEqual(learner);
+  });
+
+  test('keeps its chosen stage, however much is learned before it can be read', async () => {
+    const first = await skiing();
+    if (sessionId) await first.archive.saveLearner(A.id, { ...NEWCOMER, chosenStage: 'carving' });
+    else first.coaching.owner.chooseStage('carving');
+    await settle();
+    for (const copy of [key, spareKey(key)]) HARMS.unreadable(disk, copy);
+    const app = await skiing();
+    for (let descent = 0; descent < 3; descent++) await app.ski(WEAK_RIGHT);
+    disk.unreadable.clear();
+    await app.ski(WEAK_RIGHT);
+    expect(shown((await skiing()).coaching.view).chosenStage).toBe('carving');
   });
 
   test('outlasts one garbled copy', async () => {

@@ -4,6 +4,7 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import type { Standing } from '~/lib/recorder/events';
 import type { Recorder } from '~/lib/recorder/recorder';
 import type { Archive } from '~/lib/storage/types';
+import { originalOf, type Run } from '~/model/run';
 import type { CoachTip } from '~/model/tip';
 import { SECOND_MS } from '~/util/time';
 import type { CoachOptions } from './coach';
@@ -46,7 +47,7 @@ interface Events {
 interface Options {
   recorder: Recorder;
   store: KeyValueStore;
-  archive: PupilArchive & Pick<Archive, 'overview'>;
+  archive: PupilArchive & Pick<Archive, 'overview' | 'read'>;
   settings(): CoachOptions;
   alarmSounds(): boolean;
 }
@@ -84,7 +85,7 @@ export class Coaching extends EventEmitter<Events> {
 
   /** Does `change`, which deletes a run or gives it to someone else, and has its coach unlearn it. */
   async letGo(runId: string, change: () => Promise<void>): Promise<void> {
-    const { run } = await this.options.archive.overview(runId).catch(() => ({ run: null }));
+    const run = await this.asRecorded(runId).catch(() => null);
     // An import taught nothing, and may cover the time of a run that did.
     if (!run || run.mode === 'imported') return change();
     // A pupil is read first, as their lesson may go with the run. They may be in a later one now.
@@ -98,6 +99,13 @@ export class Coaching extends EventEmitter<Events> {
   /** Forgets every write that has not begun. */
   drop(): Promise<void> {
     return this.memory.drop();
+  }
+
+  /** The coach has also learned from what a trim has cut off. */
+  private async asRecorded(runId: string): Promise<Run> {
+    const { archive } = this.options;
+    const { run, corrections } = await archive.overview(runId);
+    return corrections > 0 ? originalOf(await archive.read(runId)).run : run;
   }
 
   private get skiing(): RememberingCoach {

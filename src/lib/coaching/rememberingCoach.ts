@@ -28,7 +28,9 @@ export class RememberingCoach extends Coach {
       if (this.recalled || !(this.recalled = await this.read())) return;
       const since = this.learner;
       const stored = this.recalled.learner ?? NEWCOMER;
-      this.learner = since === NEWCOMER ? stored : joined(stored, since);
+      // The skier has not seen their stored choice since, and so has not taken it back.
+      const chosenStage = since.chosenStage ?? stored.chosenStage;
+      this.learner = since === NEWCOMER ? stored : joined(stored, { ...since, chosenStage });
       if (since !== NEWCOMER) this.recalled.keep(this.learner);
       this.onChange();
       this.followTier();
