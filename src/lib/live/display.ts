@@ -55,7 +55,10 @@ export class Display extends EventEmitter<{ changed(state: LiveState): void }> {
       next.gps = receiver.state(now);
       if (skiing && !plan?.facility) next.speedMs = trail!.track.speedMs(now);
     }
-    if (descents) [next.descentCount, next.descent] = [descents.descentCount, descents.last];
+    if (descents) {
+      next.descentCount = descents.descentCount;
+      next.descent = descents.last;
+    }
     if (skiing) this.addSkiing(next, skiing, now);
     this.shown = skiing && { skiing, totals: skiing.totals, ended: skiing.segments.at(-2) };
     return next;
