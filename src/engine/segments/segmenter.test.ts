@@ -81,6 +81,15 @@ test.each([
   expect(run).toMatchObject({ descentCount: 2, turnCount: 2 * down.turns });
 });
 
+test('a last turn that runs on into the turning round stays in its descent, with its drop', async () => {
+  const down = [ski(9, { dropM: 40 }), stand(4)];
+  const acts = [stand(4), ...down, lift(40, 40, { seated: false }), stand(4), ...down];
+  const [{ segments }] = await replay(samplesOf(acts));
+  const descents = segments.filter(({ kind }) => kind === 'descent');
+  expect(descents.map(({ turnCount }) => turnCount)).toEqual([9, 9]);
+  for (const { verticalM } of descents) expect(Math.abs(verticalM - 40)).toBeLessThan(3);
+});
+
 test('a funicular in its tunnel is a lift', async () => {
   const acts = [...SKIED, walk(20), stand(10), lift(240, -800, { speedMs: 9 }), stand(10), ski(12)];
   const gps = { outages: [{ atS: 95, seconds: 250 }] };

@@ -6,6 +6,7 @@ import type { Turn } from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 import type { Climb } from './climbFinder';
 import { type Reading, SHIFT } from './gauge';
+import { LAG_MS } from './slope';
 
 type ReadingAt = (t: number) => Reading;
 
@@ -55,12 +56,18 @@ export function withTurnsRound({ from, to }: Climb, turns: readonly Turn[], at: 
   const on = turns[byStart.left(turns, from.t) - 1];
   const off = turns[byEnd.right(turns, to.t)];
   return {
-    from: on && turnsRound(on, from.t - on.endT) ? at(on.startT) : from,
-    to: off && turnsRound(off, off.startT - to.t) ? at(off.endT) : to,
+    from:
+      on && turnsRound(on, from.t - on.endT, at(on.startT + LAG_MS), from) ? at(on.startT) : from,
+    to: off && turnsRound(off, off.startT - to.t, to, at(off.endT)) ? at(off.endT) : to,
   };
 }
 
-/** One that leans is a turn of the descent, unless part of it was made on the climb. */
-function turnsRound(turn: Turn, apartMs: number): boolean {
-  return (turn.measures?.arcDeg ?? 0) >= TURN_ROUND_DEG && apartMs < (leans(turn) ? 0 : RUN_OFF_MS);
+/**
+ * One that leans is a turn of the descent, unless part of it was made on the climb. So is one that
+ * would give the climb a way downhill, from `a` to `b`: it has only run on into the turning round.
+ */
+function turnsRound(turn: Turn, apartMs: number, a: Reading, b: Reading): boolean {
+  const descends = a.heightM - b.heightM > SHIFT.moved * b.noiseM;
+  const isNear = apartMs < (leans(turn) ? 0 : RUN_OFF_MS);
+  return (turn.measures?.arcDeg ?? 0) >= TURN_ROUND_DEG && isNear && !descends;
 }
