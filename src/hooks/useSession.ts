@@ -1,24 +1,15 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Archive } from '~/lib/storage/types';
-import { useRunsStore } from '~/store/runs';
-
+import { readOnce } from './readOnce';
 import { useStored } from './useStored';
-
-let reads = { revision: -1, byId: new Map<string, ReturnType<Archive['session']>>() };
-
-/** Every row of a lesson asks for it, and one read serves them all. */
-function readSession(archive: Archive, id: string) {
-  const { revision } = useRunsStore.getState();
-  if (reads.revision !== revision) reads = { revision, byId: new Map() };
-  if (!reads.byId.has(id)) reads.byId.set(id, archive.session(id));
-  return reads.byId.get(id)!;
-}
 
 export function useSession(id: string | null) {
   return useStored(
-    useCallback(async archive => (id === null ? null : readSession(archive, id)), [id]),
+    useCallback(
+      async archive => (id === null ? null : readOnce(`session ${id}`, () => archive.session(id))),
+      [id],
+    ),
   );
 }
 

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBin } from '~/hooks/useBin';
+import { useLater } from '~/hooks/useLater';
 import type { SceneProps } from '~/hooks/useRouter';
 import { useStored } from '~/hooks/useStored';
 import { hallVisit } from '~/lib/days/listing';
@@ -25,6 +26,7 @@ export function HallScene({ route: { params } }: SceneProps<'Hall'>) {
     ),
   );
   const { binned, bin } = useBin(data ?? []);
+  const later = useLater(Boolean(data));
   if (!data) return <Pending failed={failed} />;
   const runs = data.filter(({ id }) => !binned.includes(id));
   if (runs.length === 0) return <Empty icon="business-outline" text={t('day.empty')} />;
@@ -34,7 +36,9 @@ export function HallScene({ route: { params } }: SceneProps<'Hall'>) {
 
   return (
     <NumberedRuns
-      rows={[...titled(t('hall.lapCount'), laps), ...titled(t('run.uncounted'), others)]}
+      rows={
+        later ? [...titled(t('hall.lapCount'), laps), ...titled(t('run.uncounted'), others)] : []
+      }
       nameOf={run => isOwn(run) && t('hall.lap', { number: laps.indexOf(run) + 1 })}
       onSwiped={bin}
       header={
@@ -43,7 +47,7 @@ export function HallScene({ route: { params } }: SceneProps<'Hall'>) {
         </Inset>
       }
       footer={
-        others.some(run => run.turnCount > 0) ? (
+        later && others.some(run => run.turnCount > 0) ? (
           <Inset>
             <AppText color="muted">{t('hall.lowerSlope')}</AppText>
           </Inset>

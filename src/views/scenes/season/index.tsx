@@ -1,9 +1,8 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SceneProps } from '~/hooks/useRouter';
 import { useRunText } from '~/hooks/useRunText';
-import { useStored } from '~/hooks/useStored';
+import { useSeason } from '~/hooks/useSeason';
 import type { Season } from '~/model/day';
 import { LEAST_READINGS } from '~/views/components/chart/trend';
 import { Later } from '~/views/components/later';
@@ -19,12 +18,7 @@ import { TotalsCard } from './totalsCard';
 export function SeasonScene({ route: { params }, navigation }: SceneProps<'Season'>) {
   const { t } = useTranslation();
   const text = useRunText();
-  const { data, failed } = useStored(
-    useCallback(
-      async archive => ({ all: await archive.seasons(), season: await archive.season(params) }),
-      [params],
-    ),
-  );
+  const { data, failed } = useSeason(params);
   if (!data) return <Pending failed={failed} />;
 
   const { all, season } = data;
