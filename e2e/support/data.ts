@@ -4,6 +4,9 @@ import { createArchive } from '../../src/lib/storage/archive';
 import { createMemoryStore } from '../../src/lib/storage/memoryStore';
 import { SCENARIOS } from '../../src/sim/scenarios';
 import { simulate } from '../../src/sim/simulate';
+import { METRES_PER_DEG } from '../../src/util/geo';
+import { clamp, RAD_PER_DEG } from '../../src/util/math';
+import { SECOND_MS } from '../../src/util/time';
 
 export const DRIVE = { kind: 'drive', seconds: 300, speedMs: 25, riseM: -100 };
 
@@ -22,15 +25,24 @@ export async function recorded(played, time, changes = {}) {
 const LIFT_S = 230;
 const STAND = { kind: 'stand', seconds: 10 };
 
-/** A descent and the lift back. The simulator's lift runs due north, so its fixes are bent home. */
-function lap(technique, startT) {
+/**
+ * A descent and the lift back. The simulator's lift runs due north, so its fixes are bent home.
+ * `bend` moves the piste east by so many metres at each share of the way down.
+ */
+function lap({ bend, ...technique }, startT) {
   const ski = { kind: 'ski', turns: 40, speedMs: 8, turnS: 2.3, dropM: 200, ...technique };
   const lift = { kind: 'lift', seconds: LIFT_S, riseM: ski.dropM, speedMs: 3 };
   const samples = [...simulate({ acts: [STAND, ski, STAND, lift], startT, seed: startT })];
   const fixes = samples.filter(([kind]) => kind === 'fix');
+  for (const fix of bend ? fixes : []) {
+    const skied = ((fix[1] - startT) / SECOND_MS - STAND.seconds) / (ski.turns * ski.turnS);
+    fix[3] += bend(clamp(skied, 0, 1)) / METRES_PER_DEG / Math.cos(fix[2] * RAD_PER_DEG);
+    // The receiver's speed and bearing were those of the straight piste.
+    if (skied > 0 && skied < 1) fix[5] = fix[7] = null;
+  }
   const [[, , topLat, topLon], [, endT, endLat, endLon]] = [fixes[0], fixes.at(-1)];
   for (const fix of fixes) {
-    const ridden = Math.max(0, 1 - (endT - fix[1]) / (LIFT_S * 1000));
+    const ridden = Math.max(0, 1 - (endT - fix[1]) / (LIFT_S * SECOND_MS));
     fix[2] += ridden * (topLat - endLat);
     fix[3] += ridden * (topLon - endLon);
   }
