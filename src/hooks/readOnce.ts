@@ -6,6 +6,12 @@ let reads = { revision: -1, byKey: new Map<string, Promise<unknown>>() };
 export function readOnce<T>(key: string, read: () => Promise<T>): Promise<T> {
   const { revision } = useRunsStore.getState();
   if (reads.revision !== revision) reads = { revision, byKey: new Map() };
-  if (!reads.byKey.has(key)) reads.byKey.set(key, read());
-  return reads.byKey.get(key) as Promise<T>;
+  const { byKey } = reads;
+  if (!byKey.has(key)) {
+    const reading = read();
+    byKey.set(key, reading);
+    // One that fails is tried again by whoever asks next.
+    reading.catch(() => byKey.delete(key));
+  }
+  return byKey.get(key) as Promise<T>;
 }
