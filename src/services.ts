@@ -37,7 +37,7 @@ import { createFormat } from '~/lib/text/format';
 import { allowsMusicLink } from '~/lib/tiers';
 import { createTransfer } from '~/lib/transfer/transfer';
 import { Warden } from '~/lib/watch/warden';
-import { isKept } from '~/model/run';
+import { endOfRun, isKept } from '~/model/run';
 import { useCoachingStore } from '~/store/coaching';
 import { useDiagnosisStore } from '~/store/diagnosis';
 import { forgetImports, queueOpened } from '~/store/imports';
@@ -102,7 +102,7 @@ let pressedT = -Infinity;
 
 crew.keeper.on('stored', runsChanged);
 crew.keeper.on('tried', ({ run }) => {
-  if (run.endedAt! <= pressedT) return;
+  if (endOfRun(run) <= pressedT) return;
   // The run of a fall alone is in History, but is not what a Stop leads to.
   if (run.state === 'finished' || (isKept(run) && run.fallCount === 0)) {
     useRunsStore.setState({ lastRecordedId: run.id });

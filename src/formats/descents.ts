@@ -1,7 +1,6 @@
 // What the files that list or number a run's descents have in common.
-import { bisector } from 'd3-array';
-
 import { isDescent, middleOf, type Segment, type Turn } from '~/model/run';
+import { byEnd } from '~/util/byTime';
 
 /** Decimal places of a figure in CSV and GPX. */
 export const FIGURE_DECIMALS = 3;
@@ -11,8 +10,6 @@ export interface Numbered {
   /** `null` for any segment but a descent. */
   descent: number | null;
 }
-
-const byEnd = bisector((segment: Segment) => segment.endT);
 
 export function numbered(segments: readonly Segment[], first: number): Numbered[] {
   let next = first;

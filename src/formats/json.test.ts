@@ -5,7 +5,8 @@ import { strFromU8, strToU8 } from 'fflate';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { validate as isUuid } from 'uuid';
 
-import { withCorrection, withoutLastCorrection } from '~/engine/run/correct';
+import { undoing, withCorrection } from '~/engine/run/correct';
+import { atOnce } from '~/engine/steps';
 import { expectUpgraded, FILES, RECORDS } from '~test/firstRelease';
 import { publishedSchema } from '~test/publishedSchema';
 import {
@@ -221,7 +222,7 @@ describe('a corrected run', () => {
     expect(exported().run).toEqual(runToJson(record));
     const restored = read(exported()).record;
     expect(restored).toEqual(record);
-    expect(withoutLastCorrection(withoutLastCorrection(restored))).toEqual(original);
+    expect(atOnce(undoing(atOnce(undoing(restored))))).toEqual(original);
   });
 
   test.each([

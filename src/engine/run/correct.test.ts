@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 import * as fc from 'fast-check';
 
 import { contradiction, segmentContradiction } from '~/formats/contradictions';
+import { atOnce } from '~/engine/steps';
 import { readRunJson } from '~/formats/readJson';
 import { replay } from '~/lib/replay/replay';
 import { isDescent, middleOf, SEGMENT_KINDS } from '~/model/run';
@@ -9,7 +10,7 @@ import { FILES } from '~test/firstRelease';
 import { lift, samplesOf, ski, stand } from '~test/recorderRig';
 import { withFall } from '~test/storedRuns';
 import { skiDay } from '~test/winters';
-import { withCorrection, withoutLastCorrection } from './correct';
+import { undoing, withCorrection } from './correct';
 
 const LAP = [ski(14), stand(10), lift(100, 100), stand(8)];
 const firstRelease = name => readRunJson(FILES[name]).record;
@@ -140,7 +141,7 @@ test('what cannot be done is refused by its cause', () => {
   ]) {
     expect(() => withCorrection(record, correction)).toThrow(refusal(reason));
   }
-  expect(() => withoutLastCorrection(skied)).toThrow(refusal('nothingToUndo'));
+  expect(() => atOnce(undoing(skied))).toThrow(refusal('nothingToUndo'));
 });
 
 /** Each end is a segment's, or anywhere. */
@@ -193,7 +194,7 @@ test('any corrections leave a sound run, and undoing them gives each earlier one
         }
         let record = states.pop();
         while (states.length > 0) {
-          record = withoutLastCorrection(record);
+          record = atOnce(undoing(record));
           expect(record).toEqual(states.pop());
         }
         expect(record).toEqual(untouched);

@@ -103,4 +103,3 @@ export function* undoing(record: RunRecord): Steps<RunRecord> {
 
 export const withCorrection = (record: RunRecord, correction: Correction) =>
   atOnce(correcting(record, correction));
-export const withoutLastCorrection = (record: RunRecord) => atOnce(undoing(record));

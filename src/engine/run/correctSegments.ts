@@ -1,6 +1,4 @@
 // Gives each part of a corrected run its figures and rows: its own if it is as it was recorded.
-import { bisector } from 'd3-array';
-
 import { firstReading, Gauge, type Reading } from '~/engine/segments/gauge';
 import type { Part } from '~/engine/segments/parts';
 import { STEP_POINTS, type Steps } from '~/engine/steps';
@@ -14,7 +12,7 @@ import {
   type TrackPoint,
   type Turn,
 } from '~/model/run';
-import { byTime } from '~/util/byTime';
+import { byEnd, byTime } from '~/util/byTime';
 import type { Span } from './correctParts';
 import { RunBuilder } from './runBuilder';
 
@@ -24,7 +22,6 @@ export interface Stretch {
   turns: Turn[];
 }
 
-const byEnd = bisector((segment: Segment) => segment.endT);
 const overlap = (a: Span, b: Span) => a.startT < b.endT && b.startT < a.endT;
 
 /** A point tells of the way to it, so one on a boundary goes with the earlier segment. */

@@ -3,6 +3,7 @@ import { bisector } from 'd3-array';
 
 import { EDGED_DEG, LINKED_MS } from '~/engine/score/signs';
 import type { Turn } from '~/model/run';
+import { byEnd } from '~/util/byTime';
 import { SECOND_MS } from '~/util/time';
 import type { Climb } from './climbFinder';
 import { type Reading, SHIFT } from './gauge';
@@ -17,7 +18,6 @@ const TURN_ROUND_DEG = 140;
 const RUN_OFF_MS = 5 * SECOND_MS;
 
 const byStart = bisector((turn: Turn) => turn.startT);
-const byEnd = bisector((turn: Turn) => turn.endT);
 
 const leans = ({ edgeAngleDeg }: Turn) => (edgeAngleDeg ?? 0) >= EDGED_DEG;
 

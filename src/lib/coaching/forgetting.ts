@@ -1,11 +1,11 @@
-import type { Run } from '~/model/run';
+import { endOfRun, type Run } from '~/model/run';
 import { chooseFocus, groundsOf } from './focus';
 import { usualStage } from './ladder';
 import type { Learner } from './learner';
 
 /** The learner without the descents of a run that is no longer the skier's; the same if it has none. */
-export function forgetting(learner: Learner, { startedAt, endedAt }: Run, pro: boolean): Learner {
-  const isOfRun = ({ t }: { t: number }) => t >= startedAt && t <= endedAt!;
+export function forgetting(learner: Learner, run: Run, pro: boolean): Learner {
+  const isOfRun = ({ t }: { t: number }) => t >= run.startedAt && t <= endOfRun(run);
   const first = learner.recent.findIndex(isOfRun);
   if (first < 0) return learner;
 

@@ -31,7 +31,7 @@ import { amend, removeRun } from './runs/edits';
 import { Held } from './runs/held';
 import { moveRun } from './runs/move';
 import { Reader } from './runs/reader';
-import { eraseSpared, findSpared, usable, writeSpared } from './spared';
+import { eraseSpared, readSpared, writeSpared } from './spared';
 import type { Archive } from './types';
 
 interface Options {
@@ -193,6 +193,6 @@ export function createArchive(unguarded: KeyValueStore, options: Options = {}): 
 
     saveAlert: alert =>
       call(() => (alert ? writeSpared(store, ALERT_KEY, alert) : eraseSpared(store, ALERT_KEY))),
-    alert: () => call(async () => usable(await findSpared<AlertState>(store, ALERT_KEY))),
+    alert: () => call(() => readSpared<AlertState>(store, ALERT_KEY)),
   };
 }

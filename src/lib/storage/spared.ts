@@ -18,6 +18,10 @@ export async function findSpared<T>(store: KeyValueStore, key: string): Promise<
   return usable(found) ?? (await find<T>(store, spareKey(key))) ?? found;
 }
 
+/** `null` for one that is missing or damaged. */
+export const readSpared = async <T>(store: KeyValueStore, key: string) =>
+  usable(await findSpared<T>(store, key));
+
 /** For a value that is to be built on. It rejects while a copy that may be whole cannot be read. */
 export async function readSparedToChange<T>(store: KeyValueStore, key: string): Promise<T | null> {
   const found = await findSpared<T>(store, key);

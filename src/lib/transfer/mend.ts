@@ -5,7 +5,14 @@ import { withCorrection } from '~/engine/run/correct';
 import { CorrectionError } from '~/engine/run/correctParts';
 import { endOf, startOf } from '~/engine/run/holes';
 import { contradiction, segmentContradiction } from '~/formats/contradictions';
-import { type Hole, originalOf, type RunRecord, type TrackPoint, type Turn } from '~/model/run';
+import {
+  endOfRun,
+  type Hole,
+  originalOf,
+  type RunRecord,
+  type TrackPoint,
+  type Turn,
+} from '~/model/run';
 import { SECOND_MS } from '~/util/time';
 
 /** The holes of neighbouring chunks overlap between two points, where nothing is missing. */
@@ -59,7 +66,7 @@ function merged(base: RunRecord, other: RunRecord): RunRecord {
 function asRecorded(stored: RunRecord, backup: RunRecord): RunRecord | null {
   const saysMore = lacksSummary(stored)
     ? !lacksSummary(backup)
-    : !lacksSummary(backup) && backup.run.endedAt! > stored.run.endedAt!;
+    : !lacksSummary(backup) && endOfRun(backup.run) > endOfRun(stored.run);
   const record = !backup.holes
     ? backup
     : saysMore

@@ -6,7 +6,7 @@ import { MIN_POINTS, type TrackDay } from '~/formats/tracks/days';
 import { dayOf } from '~/lib/days/totals';
 import type { Archive } from '~/lib/storage/types';
 import { ifDamaged } from '~/lib/storage/values';
-import { hasPosition, originalOf, type Run, type TrackPoint } from '~/model/run';
+import { endOfRun, hasPosition, originalOf, type Run, type TrackPoint } from '~/model/run';
 import { byTime } from '~/util/byTime';
 import { distanceM } from '~/util/geo';
 import { localDay, SECOND_MS } from '~/util/time';
@@ -65,7 +65,7 @@ export class Twins {
     for (let day = localDay(startT, 0) - 1; day <= localDay(endT, 0) + 1; day++) {
       await step(0);
       for (const run of await this.runsOn(day)) {
-        if (run.startedAt >= endT || run.endedAt! <= startT || !matters(run)) continue;
+        if (run.startedAt >= endT || endOfRun(run) <= startT || !matters(run)) continue;
         const twin = await ifDamaged(this.compare(run, track), null);
         if (twin) twins.push(twin);
         await step(0);
@@ -94,10 +94,8 @@ export class Twins {
       : run.sessionId === null;
     if (!isSame) return null;
     const isCorrected = corrections > 0;
-    const { startedAt, endedAt } = isCorrected
-      ? originalOf(await this.archive.read(run.id)).run
-      : run;
-    return { run, isCorrected, startT: startedAt, endT: endedAt! };
+    const recorded = isCorrected ? originalOf(await this.archive.read(run.id)).run : run;
+    return { run, isCorrected, startT: recorded.startedAt, endT: endOfRun(recorded) };
   }
 }
 

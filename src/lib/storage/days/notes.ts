@@ -2,7 +2,7 @@ import type { KeyValueStore } from '~/lib/ports/keyValueStore';
 import { type DayNote, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '~/model/day';
 
 import { noteKey } from '../keys';
-import { eraseSpared, findSpared, readSparedToChange, usable, writeSpared } from '../spared';
+import { eraseSpared, readSpared, readSparedToChange, writeSpared } from '../spared';
 import { ifDamaged } from '../values';
 
 const NO_NOTE: DayNote = { name: '', note: '' };
@@ -13,7 +13,7 @@ export function tidied(text: string, maxLength: number): string {
 }
 
 export async function readNote(store: KeyValueStore, day: number): Promise<DayNote> {
-  return usable(await findSpared<DayNote>(store, noteKey(day))) ?? NO_NOTE;
+  return (await readSpared<DayNote>(store, noteKey(day))) ?? NO_NOTE;
 }
 
 export function writeNote(store: KeyValueStore, day: number, typed: DayNote): Promise<void> {

@@ -5,10 +5,10 @@ import type { Pages } from '../catalog/pages';
 import { withCatalog } from '../catalog/rebuild';
 import { lessonPage, lessonsOf } from '../catalog/roster';
 import { learnerKey } from '../keys';
-import { findSpared, readSparedToChange, usable, writeSpared } from '../spared';
+import { readSpared, readSparedToChange, writeSpared } from '../spared';
 
-export const readLearner = async ({ store }: Pages, pupilId: string) =>
-  usable(await findSpared<Learner>(store, learnerKey(pupilId)));
+export const readLearner = ({ store }: Pages, pupilId: string) =>
+  readSpared<Learner>(store, learnerKey(pupilId));
 
 /** Outside a query, which would take a learner that cannot be read for a damaged page. */
 export async function learnerOf(pages: Pages, sessionId: string) {

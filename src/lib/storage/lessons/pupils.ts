@@ -5,10 +5,10 @@ import type { Pupil } from '~/model/pupil';
 
 import { tidied } from '../days/notes';
 import { pupilKey } from '../keys';
-import { findSpared, usable, writeSpared } from '../spared';
+import { findSpared, readSpared, writeSpared } from '../spared';
 
-export const readPupil = async (store: KeyValueStore, id: string) =>
-  usable(await findSpared<Pupil>(store, pupilKey(id)));
+export const readPupil = (store: KeyValueStore, id: string) =>
+  readSpared<Pupil>(store, pupilKey(id));
 
 export function writePupil(store: KeyValueStore, { id, name, notes }: Pupil): Promise<void> {
   const pupil = { id, name: tidied(name, MAX_NAME_LENGTH), notes: tidied(notes, MAX_NOTE_LENGTH) };

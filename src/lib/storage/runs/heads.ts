@@ -6,7 +6,7 @@ import type { FirstReleaseRun } from '~/model/firstRelease';
 import type { Correction, Run, RunRecord } from '~/model/run';
 
 import { headKey, RECORDING } from '../keys';
-import { findSpared, type Found, usable, writeSpared } from '../spared';
+import { findSpared, type Found, readSpared, usable, writeSpared } from '../spared';
 import type { Digest } from './digest';
 
 /**
@@ -48,8 +48,7 @@ export const recordedOf = (head: Head): Run => head.corrected?.original.run ?? s
 export const findHead = (store: KeyValueStore, id: string) => findSpared<Head>(store, headKey(id));
 
 /** `null` for a run that is missing or damaged. */
-export const readHead = async (store: KeyValueStore, id: string) =>
-  usable(await findHead(store, id));
+export const readHead = (store: KeyValueStore, id: string) => readSpared<Head>(store, headKey(id));
 
 export async function readListing(store: KeyValueStore, id: string): Promise<Listing | null> {
   const head = await readHead(store, id);
